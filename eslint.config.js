@@ -1,0 +1,60 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from 'eslint-plugin-react-native';
+import globals from 'globals';
+
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const noServer = { regex: '(^|/)api/(src|test)/', message: 'Only the server imports the server. Share through rules/.' };
+const noApp = { regex: '(^|/)app/(src|test)/', message: 'Only the app imports the app. Share through rules/.' };
+const noNode = { regex: '^node:', message: 'This code also runs on the phone.' };
+const noLayer = (...layers) => ({ regex: `^(\\.\\./)+(${layers.join('|')})/`, message: 'Imports run one way: see docs/architecture.md.' });
+const noHttp = { regex: '^axios$|/services/api$', message: 'A screen reads and writes through recoil/.' };
+
+export default [
+  { ignores: ['**/dist', 'app/android', 'app/ios', 'bench/.work', 'data', 'demo-data', 'test-results'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-eval': 'error',
+      'no-new-func': 'error',
+      'no-var': 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  { ignores: ['app/src/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  { files: ['rules/**/*.test.js'], languageOptions: { globals: globals.node } },
+  { files: ['rules/**'], ignores: ['**/*.test.js'], rules: forbid(noServer, noApp, noNode) },
+  { files: ['api/**'], rules: forbid(noApp) },
+  { files: ['api/src/{services,middleware}/**'], rules: forbid(noApp, noLayer('controllers', 'commands')) },
+  { files: ['api/src/record/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware')) },
+  { files: ['api/src/{db,models}/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware', 'services', 'record')) },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['app/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...reactNative.environments['react-native'].globals, ...globals['shared-node-browser'] },
+    },
+    settings: { react: { version: '19' } },
+    rules: {
+      ...forbid(noServer),
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-native/no-unused-styles': 'error',
+    },
+  },
+  { files: ['app/src/scenes/**'], rules: forbid(noServer, noNode, noHttp) },
+  { files: ['app/src/components/**'], rules: forbid(noServer, noNode, noHttp, noLayer('scenes', 'navigation')) },
+  { files: ['app/src/recoil/**'], rules: forbid(noServer, noNode, noLayer('scenes', 'navigation', 'components')) },
+  { files: ['app/src/{services,utils,icons}/**'], rules: forbid(noServer, noNode, noLayer('scenes', 'navigation', 'components', 'recoil')) },
+  { files: ['app/**/*.web.js'], languageOptions: { globals: globals.browser } },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+];

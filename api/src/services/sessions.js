@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { Problem } from '#rules/problem';
+import { config } from '../config.js';
+import { row, rows, sql } from '../db/query.js';
+import { keyedHash, keyFor, sameHash } from './secrets.js';
+
+const IDLE_LIFE = '90 days';
+const REFRESH_TOKEN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.(\d{1,9})\.[\w-]+$/;
+
+const refreshTokenOf = ({ id, memberId }, generation) => `${id}.${generation}.${keyedHash('refresh', `${id} ${memberId} ${generation}`)}`;
+
+const tokensOf = (session) => ({
+  accessToken: jwt.sign({ sid: session.id }, keyFor('access'), { subject: session.memberId, expiresIn: config.ACCESS_TOKEN_SECONDS }),
+  refreshToken: refreshTokenOf(session, session.generation),
+});
+
+/** Signs a member in on one device, and returns `{ accessToken, refreshToken }`. */
+export const startSession = async (member) =>
+  tokensOf(
+    await row(sql`INSERT INTO sessions VALUES (${randomUUID()}, ${member.orgId}, ${member.id}, 0, now() + ${IDLE_LIFE}::interval) RETURNING *`)
+  );
+
+/** The active member behind an access token's claims, with `sessionId`. Asked on every request, so a leaver is out at once. */
+export const memberOfSession = ({ sid, sub }) =>
+  row(
+    sql`SELECT m.*, s.id AS "sessionId" FROM sessions s JOIN members m ON m.id = s."memberId" WHERE s.id = ${sid} AND m.id = ${sub} AND m.active`,
+    'member of session'
+  );
+
+export const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
+
+/**
+ * Trades a refresh token for the next, and returns `{ member, accessToken, refreshToken }`. A token works until its successor has
+ * been used, so a lost reply does no harm. After that it can only be a copy, and showing it ends the session.
+ */
+export const renewSession = async (token) => {
+  const [, id, digits] = token.match(REFRESH_TOKEN) ?? [];
+  const generation = Number(digits);
+  const session = id && (await row(sql`SELECT * FROM sessions WHERE id = ${id} AND "expiresAt" > now()`));
+  if (!session || !sameHash(token, refreshTokenOf(session, generation))) throw new Problem('signed_out');
+  const renewed = await row(
+    sql`UPDATE sessions SET generation = ${generation + 1}, "expiresAt" = now() + ${IDLE_LIFE}::interval
+        WHERE id = ${id} AND generation <= ${generation + 1} RETURNING *`
+  );
+  const { sessionId, ...member } = (renewed && (await memberOfSession({ sid: id, sub: session.memberId }))) ?? {};
+  if (!sessionId) {
+    await endSession(id);
+    throw new Problem('signed_out');
+  }
+  return { member, ...tokensOf(renewed) };
+};

@@ -1,0 +1,112 @@
+// Runs the real `sims` command on a scratch folder: on the embedded database, or on a new database of TEST_DATABASE_URL's server.
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+import { openEngine } from '../../src/db/embedded/engine.js';
+import { createClient } from './client.js';
+
+const CLI = fileURLToPath(new URL('../../src/cli.js', import.meta.url));
+const BLANK_DATABASE = fileURLToPath(new URL('../../../node_modules/.cache/blank-database', import.meta.url));
+
+export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
+export const scratchFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'sims-'));
+
+const withClient = async (connectionString, action) => {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  try {
+    return await action(async (text, values) => (await client.query(text, values)).rows);
+  } finally {
+    await client.end();
+  }
+};
+
+// Creating an embedded database takes seconds, so each install starts from a copy of one.
+const copyBlankDatabase = async (target) => {
+  if (!fs.existsSync(BLANK_DATABASE)) {
+    const made = `${BLANK_DATABASE}-${randomUUID()}`;
+    await (await openEngine(made)).close();
+    await fs.promises.rename(made, BLANK_DATABASE).catch(() => fs.rmSync(made, { recursive: true }));
+  }
+  fs.cpSync(BLANK_DATABASE, target, { recursive: true });
+};
+
+/** An empty install, not yet running. `env` adds settings; `embedded` keeps it off PostgreSQL. */
+export const createInstall = async ({ env = {}, embedded = !onPostgres } = {}) => {
+  const dataDir = scratchFolder();
+  const name = `sims_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = embedded ? '' : new URL(`/${name}`, process.env.TEST_DATABASE_URL).href;
+  const administer = (statement) => withClient(process.env.TEST_DATABASE_URL, (query) => query(statement));
+  await (embedded ? copyBlankDatabase(path.join(dataDir, 'database')) : administer(`CREATE DATABASE ${name}`));
+
+  const install = {
+    dataDir,
+    env: { ...process.env, PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env },
+    output: '',
+
+    /** Starts the server. A restart keeps its port. */
+    async start() {
+      const child = spawn(process.execPath, [CLI, 'serve'], { env: install.env, stdio: ['ignore', 'pipe', 'pipe'] });
+      install.process = child;
+      install.url = await new Promise((resolve, reject) => {
+        const listen = (chunk) => {
+          install.output += chunk;
+          const port = String(chunk).match(/running at https:\S+:(\d+)/)?.[1];
+          if (port) resolve(`https://127.0.0.1:${(install.env.PORT = port)}`);
+        };
+        child.stdout.on('data', listen);
+        child.stderr.on('data', listen);
+        child.once('close', () => reject(new Error(`The server stopped:\n${install.output}`)));
+      });
+      install.authority = fs.readFileSync(path.join(dataDir, 'tls', 'authority.crt'));
+      install.anonymous = install.client();
+      return install;
+    },
+
+    async stop(signal = 'SIGTERM') {
+      const child = install.process;
+      install.process = null;
+      if (child?.kill(signal)) await once(child, 'close');
+    },
+
+    client: (token) => createClient(install, token),
+
+    /** Runs a command to its end: `{ code, output }`. */
+    run: (args, extraEnv) =>
+      new Promise((resolve) => {
+        execFile(process.execPath, [CLI, ...args], { env: { ...install.env, ...extraEnv } }, (error, stdout, stderr) =>
+          resolve({ code: error?.code ?? 0, output: stdout + stderr })
+        );
+      }),
+
+    /** Gives `action` a `query(text, values)` as the database's superuser. An embedded server is stopped meanwhile. */
+    async asSuperuser(action) {
+      if (!embedded) return withClient(databaseUrl, action);
+      const wasRunning = Boolean(install.process);
+      await install.stop();
+      const engine = await openEngine(path.join(dataDir, 'database'));
+      try {
+        return await action(async (text, values) => (await engine.query(text, values)).rows);
+      } finally {
+        await engine.close();
+        if (wasRunning) await install.start();
+      }
+    },
+
+    async remove() {
+      await install.stop('SIGKILL');
+      if (!embedded) await administer(`DROP DATABASE ${name} WITH (FORCE)`);
+      fs.rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+  return install;
+};
+
+/** A running install. Call its `remove` when done. */
+export const startServer = async (options) => (await createInstall(options)).start();

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { MAX_TEXT } from '../forms/limits.js';
+import { optionalList } from '../forms/schema.js';
+import { own } from '../forms/values.js';
+import { check, id, oneOf, requiredText } from '../input.js';
+import { invalid, Problem } from '../problem.js';
+import { SEVERITIES } from '../vocabulary.js';
+import { assertReads, permissionsFor } from './access.js';
+import { isLessSevere, runAutomations } from './automations.js';
+import { answersInput, occurredAtProblem, reportInput, versionInput } from './content.js';
+import { addStep, begin, CORRECTABLE, movedFields, withRevisions } from './decision.js';
+import { checkChangedAnswers } from './form.js';
+
+const changesInput = z.strictObject({
+  ...Object.fromEntries(CORRECTABLE.map((key) => [key, reportInput.shape[key]])),
+  severity: oneOf(SEVERITIES),
+  answers: answersInput,
+});
+
+/** `changes` is read by the decision, so that its problems fall on the same paths as a report's: `title`, `answers.injury`. */
+export const correctionInput = z.object({
+  id: id.optional(),
+  baseVersion: versionInput,
+  changes: answersInput.meta({ type: 'object', description: `Any of ${CORRECTABLE.join(', ')} and answers, which holds only the keys that change.` }),
+  reason: requiredText(MAX_TEXT),
+  follows: optionalList(id, 1000, 'Name at most 1000 earlier writes.'),
+});
+
+const readChanges = (given) => {
+  const present = Object.keys(changesInput.shape).filter((key) => own(given, key) !== undefined);
+  const { data, fields } = check(changesInput.pick(Object.fromEntries(present.map((key) => [key, true]))), given);
+  if (fields) throw invalid(fields);
+  return data;
+};
+
+const assertUnmoved = (incident, paths, { baseVersion, follows = [] }) => {
+  const isStale = (revision) => revision !== undefined && revision.version > baseVersion && !follows.includes(revision.writeId);
+  if (baseVersion > incident.version || paths.some((path) => isStale(incident.revisions[path]))) {
+    throw new Problem('conflict', 'Someone else changed the same entry first.', { current: incident });
+  }
+};
+
+/** Corrects a filed case, with a reason. The form's rules apply again, and the value first reported is kept in `revisions`. */
+export const decideCorrection = (file, actor, request, now) => {
+  const { incident, type } = file;
+  assertReads(incident, actor);
+  const may = permissionsFor(file, actor);
+  if (!may.correct) throw new Problem('refused', 'Only investigators and directors can correct a closed case.');
+
+  const { answers: changedAnswers = {}, ...plain } = readChanges(request.changes);
+  assertUnmoved(incident, [...Object.keys(plain), ...Object.keys(changedAnswers).map((key) => `answers.${key}`)], request);
+  if (plain.severity && isLessSevere(plain.severity, incident.severity) && !may.lowerSeverity) {
+    throw new Problem('refused', 'Only investigators and directors can lower the severity.');
+  }
+
+  const { answers, fields } = checkChangedAnswers(type, { ...incident, ...plain }, changedAnswers);
+  const tooLate = plain.occurredAt && occurredAtProblem(plain.occurredAt, now);
+  if (tooLate || Object.keys(fields).length) throw invalid({ ...(tooLate && { occurredAt: tooLate }), ...fields });
+
+  const changes = { ...plain, answers };
+  const moved = movedFields(incident, changes).map(([path]) => path);
+  if (moved.length === 0) throw invalid({ changes: 'Nothing is different from the report as it stands.' });
+  // An answer that this correction hides is cleared too, and someone else may have given it since.
+  assertUnmoved(incident, moved, request);
+
+  const revised = withRevisions(incident, changes, { writeId: request.id, corrected: true });
+  return runAutomations(addStep(begin(incident), 'correct', revised, { reason: request.reason }), file, incident, request.id);
+};

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { REQUIRED } from '../forms/answers.js';
+import { MAX_TEXT } from '../forms/limits.js';
+import { isAnswered, isMap, isSame, own } from '../forms/values.js';
+import { id, text } from '../input.js';
+import { invalid, Problem } from '../problem.js';
+import { fold } from '../text.js';
+import { barrier, byEffort, missingAnswers, needsOf, transitionsFor } from '../workflows/actions.js';
+import { findStatus, statusName } from '../workflows/definition.js';
+import { assertReads, permissionsFor } from './access.js';
+import { runAutomations } from './automations.js';
+import { answersInput } from './content.js';
+import { addStep, begin, withRevisions } from './decision.js';
+import { enterStatus } from './due.js';
+import { checkChangedAnswers, settleCase } from './form.js';
+
+export const transitionInput = z.object({
+  id: id.optional(),
+  from: statusName.min(1, REQUIRED),
+  to: statusName.min(1, REQUIRED),
+  answers: answersInput.nullish(),
+  note: text(MAX_TEXT).nullish(),
+});
+
+const listedTransitions = (file, actor, to) => {
+  const { incident, workflow } = file;
+  const status = findStatus(workflow, to);
+  const listed = transitionsFor(file, actor).filter((transition) => transition.to === status);
+  if (listed.length) return listed;
+  const exists = workflow.transitions.some((transition) => transition.from === incident.status && transition.to === status);
+  throw new Problem('refused', `${exists ? `As ${actor.role}, you` : 'The workflow'} cannot move a case from ${incident.status} to ${status ?? to}.`);
+};
+
+// Filling a gap in a repeat's row, or adding a row, leaves everything that was reported as it was.
+const onlyAdds = (before, after) =>
+  Object.keys(before).every((key) => {
+    const [was, is] = [before[key], own(after, key)];
+    const isRepeat = Array.isArray(was) && isMap(was[0]) && Array.isArray(is);
+    return isRepeat ? was.every((row, index) => onlyAdds(row, is[index])) : isSame(was, is);
+  });
+
+const unmet = ({ transition, needs }, type, settled, note) => ({
+  ...Object.fromEntries(
+    missingAnswers(transition, type, settled).map((path) => [`answers.${path}`, `This is required before moving to ${transition.to}.`])
+  ),
+  ...(needs.note && !note && { note: 'Add a note that says why.' }),
+  ...(needs.assignee && { assignee: 'Assign the case to someone first.' }),
+  ...(needs.risk && { risk: 'Assess the risk first.' }),
+});
+
+/** Moves a case to another status, taking any answers that it needs in the same step. Changing an earlier answer is a correction. */
+export const decideTransition = (file, actor, request, now) => {
+  const { incident, type, workflow } = file;
+  assertReads(incident, actor);
+  if (fold(request.from) !== fold(incident.status)) {
+    throw new Problem('conflict', `Someone else moved this case first. It is now ${incident.status}.`, { current: incident });
+  }
+  const listed = listedTransitions(file, actor, request.to);
+  const { to } = listed[0];
+  const note = isAnswered(request.note) ? request.note.trim() : null;
+
+  const { answers, fields } = checkChangedAnswers(type, incident, request.answers);
+  const revise = (corrected) => withRevisions(incident, { answers }, { writeId: request.id, corrected });
+  const moved = enterStatus(workflow, to, now, incident.closedAt);
+  const options = { reason: note, always: ['status'] };
+  let decision = begin(incident);
+  if (onlyAdds(incident.answers, answers)) {
+    decision = addStep(decision, 'transition', { ...moved, ...revise(false) }, options);
+  } else {
+    if (!permissionsFor(file, actor).correct)
+      throw new Problem('refused', 'Only investigators and directors can change the answers of a closed case.');
+    decision = addStep(decision, 'correct', revise(true), { reason: note ?? `Changed while moving to ${to}` });
+    decision = addStep(decision, 'transition', moved, options);
+  }
+  decision = runAutomations(decision, file, incident, request.id);
+
+  // Guards judge the case as it will be, so an answer given in this step cannot slip past one.
+  const after = { ...file, incident: decision.incident };
+  const settled = settleCase(type, decision.incident);
+  const open = listed.filter((transition) => !barrier(transition, after, actor, settled));
+  if (open.length === 0) throw Object.keys(fields).length ? invalid(fields) : new Problem('refused', barrier(listed[0], after, actor, settled));
+
+  const shortfalls = open
+    .map((transition) => ({ transition, needs: needsOf(transition, after, settled) }))
+    .sort(byEffort)
+    .map((option) => ({ ...unmet(option, type, settled, note), ...fields }));
+  if (shortfalls.every((shortfall) => Object.keys(shortfall).length)) throw invalid(shortfalls[0]);
+  return decision;
+};

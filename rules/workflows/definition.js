@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import { conditionProblems } from '../conditions/check.js';
+import { conditionInput } from '../conditions/shape.js';
+import { compileForm } from '../forms/compile.js';
+import { firstRepeated } from '../forms/definition.js';
+import { MAX_FIELDS, MAX_LINE } from '../forms/limits.js';
+import { boundedList, fieldKey, optionalList, orElse, roleList } from '../forms/schema.js';
+import { own, quote, withoutEmpty } from '../forms/values.js';
+import { check, oneOf, requiredText, text } from '../input.js';
+import { fold } from '../text.js';
+
+export const MAX_STATUSES = 50;
+export const MAX_TRANSITIONS = 2500;
+export const MAX_DUE_HOURS = 87_600;
+export const REQUIREMENTS = ['note', 'assignee', 'risk'];
+export const EXCLUSIONS = ['reporter', 'assignee'];
+
+export const statusName = text(100);
+
+const statusList = boundedList(statusName, MAX_STATUSES, `A workflow can have at most ${MAX_STATUSES} statuses.`);
+const wordList = (words) => boundedList(oneOf(words), 10, 'Name each once.').transform((list) => [...new Set(list)]);
+
+const transitionShape = z
+  .strictObject({
+    from: statusName,
+    to: statusName,
+    roles: roleList,
+    requiresFields: optionalList(fieldKey, MAX_FIELDS, `Require at most ${MAX_FIELDS} fields.`),
+    label: text(100).nullish(),
+    when: conditionInput.nullish(),
+    requires: wordList(REQUIREMENTS).nullish(),
+    notBy: wordList(EXCLUSIONS).nullish(),
+  })
+  .transform(withoutEmpty);
+
+const hours = z.number('Give a number of hours.').positive('Give more than 0 hours.').max(MAX_DUE_HOURS, `Give at most ${MAX_DUE_HOURS} hours.`);
+
+const graphInput = z.object({
+  statuses: statusList,
+  transitions: optionalList(transitionShape, MAX_TRANSITIONS, `A workflow can have at most ${MAX_TRANSITIONS} transitions.`),
+  closedStatuses: orElse(statusList, () => null),
+  dueHours: orElse(z.record(z.string(), hours.nullish()).transform(withoutEmpty), () => ({})),
+});
+
+/** A workflow as a director saves it. `checkWorkflow` judges what it means. */
+export const workflowInput = graphInput.extend({ name: orElse(requiredText(MAX_LINE), () => 'Workflow') });
+
+/** The status that some text names, in any letter case; undefined if none. */
+export const findStatus = (workflow, name) => workflow.statuses.find((status) => fold(status) === fold(name));
+
+/** The statuses that close a case: by default, the one named "Closed". */
+export const closedStatusesOf = (workflow) => workflow.closedStatuses ?? workflow.statuses.filter((status) => fold(status) === 'closed');
+
+const reachable = (starts, transitions, near, far) => {
+  const reached = new Set(starts);
+  for (const status of reached) for (const transition of transitions) if (transition[near] === status) reached.add(transition[far]);
+  return reached;
+};
+
+const unknownStatus = (workflow, name) => {
+  if (workflow.statuses.includes(name)) return undefined;
+  const meant = findStatus(workflow, name);
+  return name ? `${quote(name)} is not one of the statuses.${meant ? ` Write it as ${quote(meant)}.` : ''}` : 'Choose a status.';
+};
+
+const NO_FORM = { fields: [] };
+
+// Types share a workflow and need not ask the same questions, so a guard is wrong only if it is wrong for every type.
+const guardProblem = (when, types) => {
+  const found = (types.length ? types : [NO_FORM]).map((type) => conditionProblems(when, compileForm(type.fields), { isGuard: true }));
+  const firstFaults = found.map((problems) => problems.find((problem) => !problem.unknown));
+  return found.every((problems) => problems.length > 0) ? firstFaults.find(Boolean)?.message : undefined;
+};
+
+/** Everything that stops a workflow from being saved: a sentence for each path. `types` are the current types that use it. */
+export const checkWorkflow = (given, types = []) => {
+  const { data: workflow, fields: misshapen } = check(graphInput, given);
+  if (misshapen) return misshapen;
+  const { statuses, transitions } = workflow;
+  if (statuses.length === 0) return { statuses: 'Add at least one status.' };
+
+  const problems = {};
+  const report = (path, message) => {
+    if (message) problems[path] ??= message;
+  };
+
+  const repeated = firstRepeated(statuses);
+  statuses.forEach((status, index) => {
+    if (!status) report(`statuses.${index}`, 'Give this status a name.');
+    if (status === '__proto__') report(`statuses.${index}`, 'Choose another name.');
+  });
+  if (repeated) report(`statuses.${statuses.lastIndexOf(repeated)}`, `There are two statuses named ${quote(repeated)}.`);
+
+  const closed = closedStatusesOf(workflow);
+  if (closed.length === 0) report('closedStatuses', 'No case could ever close. Name a status "Closed", or mark one as closing the case.');
+  for (const status of closed) report('closedStatuses', unknownStatus(workflow, status));
+  for (const status of Object.keys(workflow.dueHours).slice(0, MAX_STATUSES + 1)) report(`dueHours.${status}`, unknownStatus(workflow, status));
+
+  transitions.forEach(({ from, to, roles, when }, index) => {
+    report(`transitions.${index}.from`, unknownStatus(workflow, from));
+    report(`transitions.${index}.to`, unknownStatus(workflow, to));
+    if (roles.length === 0) report(`transitions.${index}.roles`, `No role may move a case from ${quote(from)} to ${quote(to)}. Choose at least one.`);
+    if (when) report(`transitions.${index}.when`, guardProblem(when, types));
+  });
+
+  const known = transitions.filter(({ from, to }) => statuses.includes(from) && statuses.includes(to));
+  const entered = reachable([statuses[0]], known, 'from', 'to');
+  const closable = reachable(closed, known, 'to', 'from');
+  statuses.forEach((status, index) => {
+    if (!entered.has(status)) report(`statuses.${index}`, `No case can reach ${quote(status)}. Add a transition to it, or remove it.`);
+    if (closed.length && !closable.has(status))
+      report(`statuses.${index}`, `A case in ${quote(status)} could never close. Add a transition out of it.`);
+  });
+  return problems;
+};
+
+/**
+ * What a director should know before saving a workflow that `checkWorkflow` accepts, by path. None of it blocks a save,
+ * because a workflow is saved before the types that use it.
+ */
+export const warningsForWorkflow = (given, types = []) => {
+  const { data: workflow } = check(graphInput, given);
+  if (!workflow) return {};
+  const warnings = {};
+  const forms = types.map((type) => compileForm(type.fields));
+  const closed = closedStatusesOf(workflow);
+
+  if (closed.includes(workflow.statuses[0])) warnings['statuses.0'] = 'Every report will be closed as soon as it is filed.';
+  for (const status of closed) if (own(workflow.dueHours, status)) warnings[`dueHours.${status}`] = 'A closed case is never overdue.';
+  if (forms.length === 0) return warnings;
+
+  workflow.transitions.forEach(({ requiresFields, when }, index) => {
+    const unasked = requiresFields.find((key) => !forms.some((form) => form.questions.has(key)));
+    if (unasked) warnings[`transitions.${index}.requiresFields`] = `No type with this workflow asks ${quote(unasked)}, so it is skipped.`;
+    const lacking = when ? types.find((_, at) => conditionProblems(when, forms[at], { isGuard: true }).length > 0) : undefined;
+    if (lacking)
+      warnings[`transitions.${index}.when`] = `${quote(lacking.name)} does not ask what this rule looks at, so there it counts as unanswered.`;
+  });
+  return warnings;
+};

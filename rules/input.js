@@ -48,6 +48,12 @@ export const date = tidy(fold, z.iso.date(orRequired('Give a real date as YYYY-M
 /** An IANA time zone, typed in any letter case. */
 export const timeZone = requiredText(80).refine(findZone, 'Choose a time zone by its IANA name, such as Europe/Berlin.').transform(findZone);
 
+/** Why something on the record was corrected, voided or dismissed. */
+export const reason = requiredText(2000);
+
+/** A write that consists of its reason. */
+export const reasonInput = z.object({ id: id.optional(), reason });
+
 /** The `limit` and `cursor` of a list. */
 export const paging = {
   limit: z.coerce

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const root = path.resolve(__dirname, '..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(root, 'rules'), path.join(root, 'node_modules')],
+  resolver: {
+    resolveRequest: (context, name, platform) => context.resolveRequest(context, name.replace(/^#rules/, path.join(root, 'rules')), platform),
+  },
+});

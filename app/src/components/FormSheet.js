@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import Button from './Button';
+import Notice from './Notice';
+import Sheet from './Sheet';
+import Stack from './Stack';
+import Text from './Text';
+
+/** A short form, from `useForm`, in a Sheet. It asks before throwing typed text away. With no fields it is a plain confirmation. */
+const FormSheet = ({ title, message, form, submitLabel = 'Save', danger, onClose, children }) => {
+  const [asking, setAsking] = useState(false);
+  const footer = asking ? (
+    <Stack>
+      <Text bold>Throw away what you entered?</Text>
+      <Stack row>
+        <Button grow kind="secondary" label="Keep editing" onPress={() => setAsking(false)} />
+        <Button grow kind="danger" label="Throw away" onPress={onClose} />
+      </Stack>
+    </Stack>
+  ) : (
+    <Stack>
+      {Boolean(form.error) && <Notice tone="danger" message={form.error} />}
+      <Button kind={danger ? 'danger' : 'primary'} label={submitLabel} busy={form.busy} onPress={async () => (await form.submit()) && onClose()} />
+    </Stack>
+  );
+  return (
+    <Sheet title={title} holdsInput={form.dirty} onClose={() => (form.dirty ? setAsking(true) : onClose())} footer={footer}>
+      {Boolean(message) && <Text>{message}</Text>}
+      {children}
+    </Sheet>
+  );
+};
+
+export default FormSheet;

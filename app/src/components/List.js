@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list';
+import styled from 'styled-components/native';
+import Column from './Column';
+import LoadState from './LoadState';
+import PullToRefresh from './PullToRefresh';
+
+const idOf = (item) => item.id;
+
+/** An endless list with its loading, error and empty states. `source` is `{ items, loading, error, refresh, loadMore }`. */
+const List = ({ source, renderItem, header, empty, keyExtractor = idOf, ...props }) => {
+  const { items, loading, error, refresh, loadMore } = source;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyExtractor}
+      renderItem={({ item, index }) => <Cell>{renderItem(item, index)}</Cell>}
+      ListHeaderComponent={<Top>{header}</Top>}
+      ListFooterComponent={
+        <Bottom>{loading || error ? <LoadState source={source} compact={items.length > 0} /> : items.length === 0 && empty}</Bottom>
+      }
+      refreshControl={refresh && <PullToRefresh onRefresh={refresh} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a new first row would arrive above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+};
+
+const Cell = styled(Column)`
+  padding-top: 10px;
+`;
+
+const Top = styled(Column)`
+  padding-top: ${({ children }) => (children ? 16 : 6)}px;
+`;
+
+const Bottom = styled(Column)`
+  padding-top: 10px;
+  padding-bottom: 92px;
+`;
+
+export default List;

@@ -1,0 +1,99 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { createContext, useContext, useEffect } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { color } from '../utils/theme';
+import Column from './Column';
+import IconButton from './IconButton';
+import Stack from './Stack';
+import Text from './Text';
+
+/** What every home screen shows above its content, such as work waiting to sync. */
+export const Banners = createContext(null);
+
+/**
+ * The frame of every screen. `actions` are icon buttons, `{ icon, label, onPress }`. `header` sits in the green under the title,
+ * and `footer` stays above the keyboard. The child is a ScrollBody or a List.
+ */
+const Screen = ({ title, subtitle, actions = [], header, footer, onBack, children, testID }) => {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirst = useNavigationState((state) => state.routes[0].key === key);
+  const banners = useContext(Banners);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const sides = { paddingLeft: left, paddingRight: right };
+  const aboveTabBar = isFirst && banners !== null;
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Frame behavior="padding" testID={testID}>
+      <Header style={[sides, { paddingTop: top + 8 }]}>
+        <Column>
+          <TitleRow $hasBack={!isFirst}>
+            {!isFirst && <IconButton icon="arrow-left" label="Back" tone="onHeader" onPress={onBack ?? (() => navigation.goBack())} />}
+            <Stack grow gap={0}>
+              <Text variant="title" tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="caption" tone="onHeaderMuted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              )}
+            </Stack>
+            {actions.filter(Boolean).map((action) => (
+              <IconButton key={action.label} tone="onHeader" {...action} />
+            ))}
+          </TitleRow>
+          {header}
+        </Column>
+      </Header>
+      <Sheet style={[sides, { paddingBottom: aboveTabBar ? 0 : bottom }]}>
+        {aboveTabBar && banners}
+        <Stack grow gap={0}>
+          {children}
+        </Stack>
+        {Boolean(footer) && (
+          <Footer>
+            <Column>{footer}</Column>
+          </Footer>
+        )}
+      </Sheet>
+    </Frame>
+  );
+};
+
+const Frame = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${color('header')};
+`;
+
+const Header = styled.View`
+  padding-bottom: 10px;
+`;
+
+const TitleRow = styled.View`
+  flex-direction: row;
+  align-items: center;
+  min-height: 52px;
+  margin-left: ${({ $hasBack }) => ($hasBack ? -12 : 0)}px;
+  margin-right: -10px;
+`;
+
+const Sheet = styled.View`
+  flex: 1;
+  overflow: hidden;
+  border-top-left-radius: 16px;
+  border-top-right-radius: 16px;
+  background-color: ${color('sheet')};
+`;
+
+const Footer = styled.View`
+  padding: 10px 0;
+  border-top-width: 1px;
+  border-color: ${color('line')};
+`;
+
+export default Screen;

@@ -1,0 +1,21 @@
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import Column from './Column';
+import PullToRefresh from './PullToRefresh';
+
+/** A screen's scrolling content, its children `gap` apart. `floating` leaves room for a NewButton. */
+const ScrollBody = ({ children, gap = 16, floating, onRefresh, ...props }) => (
+  <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />} {...props}>
+    <Content $gap={gap} $floating={floating}>
+      {children}
+    </Content>
+  </ScrollView>
+);
+
+const Content = styled(Column)`
+  gap: ${({ $gap }) => $gap}px;
+  padding-top: 16px;
+  padding-bottom: ${({ $floating }) => ($floating ? 92 : 24)}px;
+`;
+
+export default ScrollBody;

@@ -1,0 +1,61 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { color } from '../utils/theme';
+import Column from './Column';
+import IconButton from './IconButton';
+import Stack from './Stack';
+import Text from './Text';
+
+/** A dialog that rises from the bottom. Render it only while it is open. With `holdsInput`, a stray tap outside does not close it. */
+const Sheet = ({ title, onClose, holdsInput, footer, children }) => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={title}>
+      <Backdrop behavior="padding" style={{ paddingTop: top + 24 }}>
+        <Pressable style={StyleSheet.absoluteFill} onPress={holdsInput ? undefined : onClose} accessible={false} tabIndex={-1} />
+        <Panel style={{ paddingBottom: bottom + 16 }}>
+          <Stack row justify="space-between">
+            <Text variant="heading">{title}</Text>
+            <Close icon="close" label="Dismiss" tone="muted" onPress={onClose} />
+          </Stack>
+          <Body keyboardShouldPersistTaps="handled">
+            <Content>{children}</Content>
+          </Body>
+          {footer}
+        </Panel>
+      </Backdrop>
+    </Modal>
+  );
+};
+
+const Backdrop = styled(KeyboardAvoidingView)`
+  flex: 1;
+  justify-content: flex-end;
+  background-color: ${color('shadow')};
+`;
+
+const Panel = styled(Column)`
+  flex-shrink: 1;
+  gap: 8px;
+  padding-top: 8px;
+  border-top-left-radius: 16px;
+  border-top-right-radius: 16px;
+  background-color: ${color('sheet')};
+`;
+
+const Close = styled(IconButton)`
+  margin-right: -12px;
+`;
+
+const Body = styled(ScrollView)`
+  flex-grow: 0;
+  margin: 0 -4px;
+`;
+
+const Content = styled.View`
+  gap: 16px;
+  padding: 0 4px 8px;
+`;
+
+export default Sheet;

@@ -1,0 +1,3 @@
+const CaseAlerts = () => null;
+
+export default CaseAlerts;

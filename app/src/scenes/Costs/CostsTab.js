@@ -1,0 +1,3 @@
+const CostsTab = () => null;
+
+export default CostsTab;

@@ -1,0 +1,3 @@
+const ExportCase = () => null;
+
+export default ExportCase;

@@ -1,0 +1,3 @@
+const MediaTab = () => null;
+
+export default MediaTab;

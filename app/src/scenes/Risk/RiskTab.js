@@ -1,0 +1,3 @@
+const RiskTab = () => null;
+
+export default RiskTab;

@@ -129,5 +129,5 @@ export const suggestTitle = (type, { answers, location, severity, siteId } = {})
     ? formatAnswer(first, own(settle(form, answers, { severity: severity ?? type.defaultSeverity, siteId }).answers, first.key))
     : '';
   const what = choice && fold(choice) !== 'other' ? `${type.name}: ${choice}` : type.name;
-  return shorten(isAnswered(location) ? `${what} at ${location.trim().replace(/\s+/g, ' ')}` : what, MAX_TITLE);
+  return shorten(typeof location === 'string' && isAnswered(location) ? `${what} at ${location.trim().replace(/\s+/g, ' ')}` : what, MAX_TITLE);
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_TEXT } from '../forms/limits.js';
 import { optionalList } from '../forms/schema.js';
-import { own } from '../forms/values.js';
+import { isMap, own } from '../forms/values.js';
 import { check, id, oneOf, requiredText } from '../input.js';
 import { invalid, Problem } from '../problem.js';
 import { SEVERITIES } from '../vocabulary.js';
@@ -21,7 +21,10 @@ const changesInput = z.strictObject({
 export const correctionInput = z.object({
   id: id.optional(),
   baseVersion: versionInput,
-  changes: answersInput.meta({ type: 'object', description: `Any of ${CORRECTABLE.join(', ')} and answers, which holds only the keys that change.` }),
+  changes: z
+    .unknown()
+    .refine(isMap, 'Say what changes, as a map from field to new value.')
+    .meta({ type: 'object', description: `Any of ${CORRECTABLE.join(', ')} and answers, which holds only the keys that change.` }),
   reason: requiredText(MAX_TEXT),
   follows: optionalList(id, 1000, 'Name at most 1000 earlier writes.'),
 });

@@ -30,19 +30,17 @@ const valueWords = (field, value, sites) => {
 /** A condition as words: "Injury is Yes and Severity is High or Critical". `repeatKey` names the repeat that it sits in. */
 export const describeCondition = (condition, { form, questions = form?.questions, sites = [], repeatKey = null } = {}) => {
   const describe = (part, within, nested) => {
+    const bracket = (words) => (nested ? `(${words})` : words);
     if (part.not) return `not (${describe(part.not, within, false)})`;
     const parts = partsOf(part);
     if (parts?.length === 1) return describe(parts[0], within, nested);
-    if (parts) {
-      const words = parts.map((inner) => describe(inner, within, true)).join(part.all ? ' and ' : ' or ');
-      return nested ? `(${words})` : words;
-    }
+    if (parts) return bracket(parts.map((inner) => describe(inner, within, true)).join(part.all ? ' and ' : ' or '));
 
     const key = part.fieldKey;
     const field = FACTS.get(key) ?? (questions?.get(`${within}.${key}`) ?? questions?.get(key))?.field;
     const name = field?.label?.replace(/[\s?:]+$/, '') || key;
     const test = testOf(part);
-    if (test === 'some') return `for some ${name}, ${describe(part.some, key, true)}`;
+    if (test === 'some') return bracket(`for some ${name}, ${describe(part.some, key, true)}`);
     if (test === 'answered') return `${name} is ${part.answered ? '' : 'not '}answered`;
     if (!test) return name;
     const values = [part[test]].flat().map((value) => valueWords(field, value, sites));

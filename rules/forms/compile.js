@@ -60,7 +60,7 @@ const build = (fields) => {
     // Being required changes no answer, so it is judged after the form has settled and can never form a cycle.
     if (requiredIf && !shapeProblem(requiredIf)) node.requiredIf = compileCondition(requiredIf, resolve, node.repeat);
   }
-  return { fields, nodes, top, resolve, questions: listQuestions(nodes, top), ...orderByDependency(nodes) };
+  return { fields, nodes, top, resolve, questions: listQuestions(nodes, top), order: orderByDependency(nodes) };
 };
 
 /**

@@ -6,6 +6,7 @@ import { compileForm } from './compile.js';
 import { optionLabel } from './format.js';
 import { isDate } from './kinds.js';
 import { MAX_FIELDS, MAX_LINE, MAX_ROWS } from './limits.js';
+import { cyclesIn } from './order.js';
 import { flag, formInput, orElse, TOO_MANY_FIELDS } from './schema.js';
 import { quote } from './values.js';
 
@@ -77,7 +78,7 @@ export const checkType = (type) => {
     if (message) problems[path] ??= message;
   };
   const ruleProblem = (condition, repeat) => condition && conditionProblems(condition, form, { repeat })[0]?.message;
-  const cycles = new Map(form.cycles.flatMap((cycle) => cycle.map((node, position) => [node, cycleProblem(cycle, position)])));
+  const cycles = new Map(cyclesIn(form).flatMap((cycle) => cycle.map((node, position) => [node, cycleProblem(cycle, position)])));
 
   for (const node of form.nodes) {
     const { field, at, repeat } = node;

@@ -22,7 +22,10 @@ const listAnswers = (fields, answers, at, group) =>
     return [{ path: `${at}${key}`, key, label, field, text: formatAnswer(field, value), group }];
   });
 
-const formatPerson = ({ name, role, contact }) => [[name, role && `(${role})`].filter(Boolean).join(' '), contact].filter(Boolean).join(', ');
+const formatPerson = (person) => {
+  const [name, role, contact] = [person.name, person.role, person.contact].map((part) => (isAnswered(part) ? plain(part) : ''));
+  return [`${name}${role && ` (${role})`}`.trim(), contact].filter(Boolean).join(', ');
+};
 
 const formatRow = (field, row, index) => {
   const parts = listAnswers(field.fields, row, '', null).map(({ label, text }) => `${label}${/[?:]$/.test(label) ? '' : ':'} ${text}`);

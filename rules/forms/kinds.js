@@ -29,32 +29,30 @@ const indexOptions = (field) => {
   const index = new Map();
   const options = field.options ?? [];
   // Later entries win, so a stored value always means itself, even if another option was reworded to match it.
-  for (const option of options) index.set(fold(own(field.optionLabels, option) ?? option), option);
-  for (const option of options) index.set(fold(option), option);
-  for (const option of options) index.set(option, option);
+  options.forEach((option, place) => index.set(fold(own(field.optionLabels, option) ?? option), place));
+  options.forEach((option, place) => index.set(fold(option), place));
+  options.forEach((option, place) => index.set(option, place));
   optionIndexes.set(field, index);
   return index;
 };
 
-/** The stored option that some text names, by its value or its present wording and in any letter case; undefined if none. */
-export const findOption = (field, text) => {
+const placeOf = (field, text) => {
   if (typeof text !== 'string') return undefined;
   const index = optionIndexes.get(field) ?? indexOptions(field);
   return index.get(text) ?? index.get(fold(text));
 };
+
+/** The stored option that some text names, by its value or its present wording and in any letter case; undefined if none. */
+export const findOption = (field, text) => field.options?.[placeOf(field, text)];
 
 const notAnOption = (value) =>
   new Misfit(typeof value === 'string' ? `${quote(value.trim())} is not one of the options.` : 'Choose from the options.');
 
 const readMulti = (value, field) => {
   if (!Array.isArray(value) || value.length > MAX_OPTIONS) return new Misfit('Give a list of options.');
-  const ticked = new Set();
-  for (const item of value) {
-    const option = findOption(field, item);
-    if (option === undefined) return notAnOption(item);
-    ticked.add(option);
-  }
-  return field.options.filter((option) => ticked.has(option));
+  const places = value.map((item) => placeOf(field, item));
+  if (places.includes(undefined)) return notAnOption(value[places.indexOf(undefined)]);
+  return [...new Set(places)].sort((a, b) => a - b).map((place) => field.options[place]);
 };
 
 const PERSON_KEYS = ['name', 'role', 'contact'];

@@ -12,7 +12,7 @@ const latinDigit = (character) => {
 
 const simplify = (text) =>
   text
-    .normalize('NFKC')
+    .replace(/[\uff0b-\uff19]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u0660-\u1049]/g, latinDigit)
     .replace(/[\u200e\u200f\u061c]/g, '')
     .replace(/\u066b/g, '.')

@@ -1,29 +1,34 @@
-/**
- * Orders compiled fields so that each comes after all that it `dependsOn`. A form that is still being edited may hold cycles:
- * they are returned, and their fields go last.
- */
+// Depth first, with its own stack: a chain may be 1,000 fields long, and a phone's call stack is short.
+const finishingOrder = (start, neighboursOf, seen) => {
+  const finished = [];
+  const trail = [];
+  const enter = (node) => {
+    if (seen.has(node)) return;
+    seen.add(node);
+    trail.push({ node, ahead: [...neighboursOf(node)] });
+  };
+  enter(start);
+  while (trail.length) {
+    const { ahead } = trail[trail.length - 1];
+    if (ahead.length) enter(ahead.pop());
+    else finished.push(trail.pop().node);
+  }
+  return finished;
+};
+
+/** Orders compiled fields so that each comes after all that it `dependsOn`. Fields in a cycle come in no particular order. */
 export const orderByDependency = (nodes) => {
-  const waiting = nodes.map((node) => node.dependsOn.size);
+  const seen = new Set();
+  return nodes.flatMap((node) => finishingOrder(node, ({ dependsOn }) => dependsOn, seen));
+};
+
+/** The groups of fields in a form that depend on each other, each in form order. This is Kosaraju's second pass. */
+export const cyclesIn = ({ nodes, order }) => {
   const dependents = nodes.map(() => []);
   for (const node of nodes) for (const needed of node.dependsOn) dependents[needed.index].push(node);
-
-  const order = nodes.filter((node) => waiting[node.index] === 0);
-  for (let next = 0; next < order.length; next++) {
-    for (const dependent of dependents[order[next].index]) if (--waiting[dependent.index] === 0) order.push(dependent);
-  }
-
-  // A field that is still waiting waits for another such field, so following them always ends in a loop.
-  const stuck = nodes.filter((node) => waiting[node.index] > 0);
   const seen = new Set();
-  const cycles = [];
-  for (let node of stuck) {
-    const trail = [];
-    while (!seen.has(node)) {
-      seen.add(node);
-      trail.push(node);
-      node = [...node.dependsOn].find((needed) => waiting[needed.index] > 0);
-    }
-    if (trail.includes(node)) cycles.push(trail.slice(trail.indexOf(node)));
-  }
-  return { order: [...order, ...stuck], cycles };
+  return [...order]
+    .reverse()
+    .map((node) => finishingOrder(node, ({ index }) => dependents[index], seen).sort((a, b) => a.index - b.index))
+    .filter((group) => group.length > 1 || group[0]?.dependsOn.has(group[0]));
 };

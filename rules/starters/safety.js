@@ -15,7 +15,7 @@ export const emergency = {
     ask('inDanger', 'Is anyone hurt or in danger?', 'yesno'),
     ask('servicesCalled', 'Emergency services called?', 'yesno', { help: 'This report does not call them.' }),
   ],
-  automations: [{ name: 'Emergency in progress', when: { fieldKey: 'emergency', answered: true }, alertRoles: ['investigator'] }],
+  automations: [],
 };
 
 export const injury = {

@@ -15,12 +15,13 @@ export const barrier = (transition, { incident, riskLevel }, actor, settled) => 
   return undefined;
 };
 
-// A key inside a repeat is needed in each of its rows.
+// A key that only repeats have is needed in each of their rows.
 const pathsOf = (form, key, answers) => {
-  const question = form.questions.get(key);
-  if (!question || question.field.kind === 'section') return [];
-  if (!question.repeatKey) return [[key, own(answers, key)]];
-  return (own(answers, question.repeatKey) ?? []).map((row, index) => [`${question.repeatKey}.${index}.${key}`, own(row, key)]);
+  const node = form.top.byKey.get(key);
+  if (node) return node.field.kind === 'section' ? [] : [[key, own(answers, key)]];
+  return form.nodes
+    .filter((inner) => inner.key === key && inner.field.kind !== 'section')
+    .flatMap(({ repeat }) => [own(answers, repeat.key)].flat().map((row, index) => [`${repeat.key}.${index}.${key}`, own(row, key)]));
 };
 
 /** The paths of the answers that a transition requires and the case lacks. Hidden fields, and those not in its form, are skipped. */

@@ -54,6 +54,13 @@ export const reason = requiredText(2000);
 /** A write that consists of its reason. */
 export const reasonInput = z.object({ id: id.optional(), reason });
 
+/** A whole number given in a query string, such as a version or a cursor. */
+export const numberInQuery = z.coerce
+  .number('Give a number.')
+  .int('Give a whole number.')
+  .min(0, 'Give 0 or more.')
+  .max(2 ** 31 - 1, 'This number is too large.');
+
 /** The `limit` and `cursor` of a list. */
 export const paging = {
   limit: z.coerce

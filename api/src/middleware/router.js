@@ -1,13 +1,18 @@
 // Every route is declared through here, so sign-in, roles, input checks, the reply's shape and safe resending are written once.
 import { randomUUID } from 'node:crypto';
 import express from 'express';
-import { z } from 'zod';
 import { assertStorable, check, id, parse } from '#rules/input';
 import { record } from '../record/write.js';
 import { authenticate } from './authenticate.js';
 import { deviceOf } from './device.js';
 
 export const PUBLIC = 'public';
+
+/** Where a list that pages downward by number starts. */
+export const MAX_KEY = 2 ** 31 - 1;
+
+/** The cursor of a list that pages upward by id. */
+export const idCursor = id.default('00000000-0000-0000-0000-000000000000');
 
 /** One page of a list. Fetch one row more than `limit`; `cursorOf` gives the key after which the next page starts. */
 export class Page {
@@ -43,7 +48,7 @@ const respond = (route, handler) => async (req, res) => {
 
   const result = await handler({ actor, params: req.params, query, body, now: new Date().toISOString(), writeId, write, req, res });
   if (res.headersSent) return;
-  res.json(result instanceof Page ? { ok: true, ...result } : { ok: true, data: result ?? null });
+  res.json(result instanceof Page ? { ok: true, ...result } : { ok: true, data: result ?? null, ...(Array.isArray(result) && { next: null }) });
 };
 
 /**
@@ -56,7 +61,7 @@ export const createRouter = () => {
   const declare = (method) => (path, declaration, handler) => {
     const route = { method, path, ...declaration };
     const { roles, use = [], body, bodyLimit = '1mb' } = route;
-    const gate = roles === PUBLIC ? [] : [authenticate(z.array(z.string()).parse(roles))];
+    const gate = roles === PUBLIC ? [] : [authenticate(roles)];
     routes.push({ ...route, steps: [matchIds, ...gate, ...use, ...(body ? [readJson(bodyLimit)] : []), respond(route, handler)] });
   };
   return { routes, get: declare('get'), post: declare('post'), put: declare('put'), patch: declare('patch'), delete: declare('delete') };

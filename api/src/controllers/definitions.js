@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { versionInput } from '#rules/cases/content';
+import { checkType, typeInput } from '#rules/forms/definition';
+import { id, numberInQuery, paging } from '#rules/input';
+import { invalid, Problem } from '#rules/problem';
+import { fold } from '#rules/text';
+import { ROLES } from '#rules/vocabulary';
+import { checkWorkflow, workflowInput } from '#rules/workflows/definition';
+import { rows, sql } from '../db/query.js';
+import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
+import { Member } from '../models/member.js';
+import { Type } from '../models/type.js';
+import { Workflow } from '../models/workflow.js';
+import { definitionVersion, firstVersion, nextVersion, versionHistory } from '../services/definitions.js';
+
+const router = createRouter();
+
+const typeProblems = async (type, orgId) => {
+  const problems = checkType(type);
+  if (!(await Workflow.findOne({ where: { id: type.workflowId, orgId } }))) problems.workflowId = "Choose one of your organization's workflows.";
+  const members = new Set((await Member.findAll({ where: { orgId }, attributes: ['id'] })).map((member) => member.id));
+  type.automations.forEach(({ assignTo }, index) => {
+    if (assignTo && !members.has(assignTo)) problems[`automations.${index}.assignTo`] = 'Choose a member of your organization.';
+  });
+  return problems;
+};
+
+const workflowProblems = async (workflow, orgId, workflowId) => checkWorkflow(workflow, await Type.findAll({ where: { orgId, workflowId } }));
+
+const KINDS = [
+  { entity: 'type', path: '/types', Model: Type, input: typeInput, problemsOf: typeProblems },
+  { entity: 'workflow', path: '/workflows', Model: Workflow, input: workflowInput, problemsOf: workflowProblems },
+];
+
+for (const { entity, path, Model, input, problemsOf } of KINDS) {
+  const publishing = { roles: ['director'], records: entity, bodyLimit: '4mb' };
+
+  const find = async ({ orgId }, wanted) => {
+    const stored = await Model.findOne({ where: { id: wanted, orgId } });
+    if (!stored) throw new Problem('not_found');
+    return stored;
+  };
+
+  const assertSound = async (...args) => {
+    const problems = await problemsOf(...args);
+    if (Object.keys(problems).length > 0) throw invalid(problems);
+  };
+
+  router.get(path, { summary: `List every ${entity}, each in its newest version`, roles: ROLES }, ({ actor }) =>
+    Model.findAll({ where: { orgId: actor.orgId }, order: ['name', 'id'] })
+  );
+
+  router.post(
+    path,
+    { summary: `Create a ${entity}`, ...publishing, body: input.extend({ id: id.optional() }) },
+    async ({ actor, body, writeId, write }) => {
+      await write(async () => {
+        await assertSound(body, actor.orgId, writeId);
+        return [firstVersion(entity, writeId, actor.orgId, body)];
+      });
+      return find(actor, writeId);
+    }
+  );
+
+  router.put(
+    `${path}/:id`,
+    { summary: `Publish the next version of a ${entity}`, ...publishing, body: input.extend({ version: versionInput }) },
+    async ({ actor, params, body, write }) => {
+      await write(async () => {
+        const current = await find(actor, params.id);
+        if (current.version !== body.version) throw new Problem('conflict', `Someone else published version ${current.version} first.`, { current });
+        await assertSound(body, actor.orgId, params.id);
+        return [nextVersion(entity, current, body)];
+      });
+      return definitionVersion(entity, actor.orgId, params.id, body.version + 1);
+    }
+  );
+
+  router.get(
+    `${path}/:id`,
+    { summary: `Read a ${entity}, by default its newest version`, roles: ROLES, query: z.object({ version: numberInQuery.optional() }) },
+    async ({ actor, params, query }) => {
+      if (query.version === undefined) return find(actor, params.id);
+      const definition = await definitionVersion(entity, actor.orgId, params.id, query.version);
+      if (!definition) throw new Problem('not_found');
+      return definition;
+    }
+  );
+
+  router.get(
+    `${path}/:id/versions`,
+    {
+      summary: `List the versions of a ${entity}, newest first`,
+      roles: ['director'],
+      query: z.object({ ...paging, cursor: numberInQuery.default(MAX_KEY) }),
+    },
+    async ({ actor, params, query: { cursor, limit } }) => {
+      await find(actor, params.id);
+      return new Page(await versionHistory(entity, actor.orgId, params.id, cursor, limit + 1), limit, ({ version }) => version);
+    }
+  );
+}
+
+router.get(
+  '/statuses',
+  { summary: 'List the statuses of every workflow version, so that a filter finds cases in a renamed one', roles: ROLES },
+  async ({ actor }) => {
+    const published = await rows(
+      sql`SELECT after -> 'statuses' AS statuses FROM audit_events WHERE "orgId" = ${actor.orgId} AND entity = 'workflow' ORDER BY seq DESC`
+    );
+    const names = new Map();
+    for (const status of published.flatMap(({ statuses }) => statuses)) if (!names.has(fold(status))) names.set(fold(status), status);
+    return [...names.values()];
+  }
+);
+
+export default router;

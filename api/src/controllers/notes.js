@@ -1,0 +1,29 @@
+import { noteInput } from '#rules/cases/notes';
+import { invalid } from '#rules/problem';
+import { ROLES } from '#rules/vocabulary';
+import { createRouter } from '../middleware/router.js';
+import { Note } from '../models/note.js';
+import { incidentToAddTo } from '../services/cases.js';
+import { entriesQuery, listEntries } from '../services/entries.js';
+import { noteChange } from '../services/notes.js';
+
+const router = createRouter();
+
+router.get('/incidents/:id/notes', { summary: "List a case's notes, oldest first", roles: ROLES, query: entriesQuery }, listEntries('note', 'notes'));
+
+router.post(
+  '/incidents/:id/notes',
+  { summary: 'Add a note, or amend one with another', roles: ROLES, body: noteInput, records: 'note' },
+  async ({ actor, params, body, now, writeId, write }) => {
+    await write(async () => {
+      await incidentToAddTo(actor, params.id);
+      if (body.amendsId && !(await Note.findOne({ where: { id: body.amendsId, incidentId: params.id } }))) {
+        throw invalid({ amendsId: 'This case has no such note to amend.' });
+      }
+      return [noteChange(actor, params.id, { ...body, id: writeId }, now)];
+    });
+    return Note.findByPk(writeId);
+  }
+);
+
+export default router;

@@ -1,0 +1,76 @@
+// Reading one case, and turning the engine's decisions about it into changes to the record.
+import { canAddTo, canRead } from '#rules/cases/access';
+import { isOverdue } from '#rules/cases/due';
+import { Problem } from '#rules/problem';
+import { actionsFor } from '#rules/workflows/actions';
+import { row, rows, sql } from '../db/query.js';
+import { Member } from '../models/member.js';
+import { raiseAlerts } from './alerts.js';
+import { definitionVersion } from './definitions.js';
+
+/** An incident of the member's organization, whoever may see it, or undefined. */
+export const findIncident = async ({ orgId }, id) => {
+  const found = await row(sql`SELECT * FROM incidents WHERE id = ${id} AND "orgId" = ${orgId}`, 'incident');
+  delete found?.search;
+  return found;
+};
+
+const incidentIf = (isAllowed) => async (actor, id) => {
+  const incident = await findIncident(actor, id);
+  if (!incident || !isAllowed(incident, actor)) throw new Problem('not_found');
+  return incident;
+};
+
+/** An incident that the member may open, or a 404. */
+export const readIncident = incidentIf(canRead);
+
+/** An incident that the member may add to, as a past assignee still may, or a 404. */
+export const incidentToAddTo = incidentIf(canAddTo);
+
+/** The engine's `isActiveMember`, knowing those whom a type's automations name and any others given. */
+export const activeMemberTest = async (type, ...others) => {
+  const ids = [...type.automations.map(({ assignTo }) => assignTo), ...others].filter(Boolean);
+  const active = ids.length > 0 ? await Member.findAll({ where: { id: ids, orgId: type.orgId, active: true }, attributes: ['id'] }) : [];
+  return (id) => active.some((member) => member.id === id);
+};
+
+const riskLevelOf = async (incidentId, lastSeq = Number.MAX_SAFE_INTEGER) => {
+  const latest = await row(
+    sql`SELECT after ->> 'level' AS level FROM audit_events WHERE "incidentId" = ${incidentId} AND entity = 'risk' AND seq <= ${lastSeq} ORDER BY seq DESC LIMIT 1`,
+    'risk level'
+  );
+  return latest?.level ?? null;
+};
+
+/** All that the engine needs to decide about a case. `assigneeId` is a member whom the decision may name. */
+export const fileOf = async (incident, assigneeId) => {
+  const type = await definitionVersion('type', incident.orgId, incident.typeId, incident.typeVersion);
+  const workflow = await definitionVersion('workflow', incident.orgId, incident.workflowId, incident.workflowVersion);
+  return { incident, type, workflow, riskLevel: await riskLevelOf(incident.id), isActiveMember: await activeMemberTest(type, assigneeId) };
+};
+
+/** A case as the API shows it. One who may no longer read it, such as a past assignee resending a write, learns only its number. */
+export const caseView = (file, actor, now) => {
+  const { incident, riskLevel } = file;
+  if (!canRead(incident, actor)) return { id: incident.id, number: incident.number };
+  return { ...incident, draft: false, riskLevel, overdue: isOverdue(incident, now), actions: actionsFor(file, actor) };
+};
+
+/** A case as it stood after the event with a `seq`, or at a time, replayed from the log. */
+export const caseAsOf = async (id, moment) => {
+  const bound = typeof moment === 'number' ? sql`seq <= ${moment}` : sql`at <= ${moment}`;
+  const events = await rows(
+    sql`SELECT seq, at, CASE WHEN entity = 'incident' THEN after END AS after FROM audit_events WHERE "incidentId" = ${id} AND ${bound} ORDER BY seq`
+  );
+  if (!events.some(({ after }) => after)) throw new Problem('not_found', 'This case had not been submitted by then.');
+  const { seq, at } = events.at(-1);
+  const incident = events.reduce((state, { after }) => Object.assign(state, after), {});
+  const overdue = isOverdue(incident, typeof moment === 'number' ? at : moment);
+  return { ...incident, draft: false, riskLevel: await riskLevelOf(id, seq), overdue, actions: [], asOf: { seq, at } };
+};
+
+/** What `write` must do for a decision: an event for each step, then `more`, with any alerts stored in the same transaction. */
+export const decisionChanges = ({ incident, steps, alerts }, more = []) => ({
+  changes: [...steps.map((step) => ({ entity: 'incident', entityId: incident.id, incidentId: incident.id, ...step })), ...more],
+  alongside: alerts.length > 0 ? () => raiseAlerts(incident, alerts) : undefined,
+});

@@ -1,0 +1,52 @@
+// Types and workflows. A publish logs the whole definition, so any version is one event away.
+import { randomUUID } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { typeInput } from '#rules/forms/definition';
+import { parse } from '#rules/input';
+import { STARTER_TYPES, STARTER_WORKFLOW } from '#rules/starters/index';
+import { workflowInput } from '#rules/workflows/definition';
+import { row, rows, sql } from '../db/query.js';
+import { created } from '../record/changes.js';
+
+// A version never changes, and the engine compiles a form once for as long as it is handed the same object.
+const versions = new LRUCache({ maxSize: 8_000_000, sizeCalculation: (definition) => JSON.stringify(definition).length });
+
+const publishes = (entity, orgId, id) => sql`FROM audit_events WHERE "entityId" = ${id} AND entity = ${entity} AND "orgId" = ${orgId}`;
+
+/** One version of a 'type' or 'workflow', or undefined. */
+export const definitionVersion = async (entity, orgId, id, version) => {
+  const key = `${entity} ${orgId} ${id} ${version}`;
+  if (!versions.has(key)) {
+    const event = await row(sql`SELECT after ${publishes(entity, orgId, id)} AND after ->> 'version' = ${String(version)} ORDER BY seq LIMIT 1`);
+    if (event) versions.set(key, { ...event.after, id, orgId });
+  }
+  return versions.get(key);
+};
+
+/** Who published each version and when, newest first, from below version `before`. */
+export const versionHistory = (entity, orgId, id, before, limit) =>
+  rows(
+    sql`SELECT (after ->> 'version')::int AS version, after ->> 'name' AS name, "actorId" AS "publishedBy", at AS "publishedAt"
+        ${publishes(entity, orgId, id)} AND (after ->> 'version')::int < ${before} ORDER BY seq DESC LIMIT ${limit}`
+  );
+
+/** The change that stores a definition's first version. */
+export const firstVersion = (entity, id, orgId, definition) => created(entity, { ...definition, id, orgId, version: 1 }, { action: 'publish' });
+
+/** The change that replaces a stored definition with its next version. */
+export const nextVersion = (entity, { id, orgId: _orgId, ...before }, definition) => ({
+  entity,
+  entityId: id,
+  action: 'publish',
+  before,
+  after: { ...definition, version: before.version + 1 },
+});
+
+/** The workflow and types that let a new organization file at once. */
+export const starterChanges = (orgId) => {
+  const workflowId = randomUUID();
+  return [
+    firstVersion('workflow', workflowId, orgId, parse(workflowInput, STARTER_WORKFLOW)),
+    ...STARTER_TYPES.map((type) => firstVersion('type', randomUUID(), orgId, parse(typeInput, { ...type, workflowId }))),
+  ];
+};

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { id, oneOf, text } from '#rules/input';
+import { SEVERITIES } from '#rules/vocabulary';
+import { empty, join, rows, sql } from '../db/query.js';
+import { scopesOf } from './visibility.js';
+
+/** The filters that the list and its export share. */
+export const filterInput = z.object({
+  status: text(100).optional(),
+  typeId: id.optional(),
+  siteId: id.optional(),
+  severity: oneOf(SEVERITIES).optional(),
+  assignee: oneOf(['me']).optional(),
+  overdue: oneOf(['true', 'false']).optional(),
+  q: text(200).optional(),
+});
+
+// "#12" can only be a number. "12" may also be a word of the report, as in "Gate 12".
+const searchFor = (typed) => {
+  const [, sign, digits] = typed.match(/^(#?)\s*(\d{1,9})$/) ?? [];
+  const words = sql`i.search @@ search_query(${typed})`;
+  if (!digits) return words;
+  return sign ? sql`i.number = ${Number(digits)}` : sql`(i.number = ${Number(digits)} OR ${words})`;
+};
+
+/** The filters as SQL that follows a scope in the WHERE of `incidents i`. */
+export const filtersOf = (actor, { status, typeId, siteId, severity, assignee, overdue, q }) => {
+  const conditions = [
+    status && sql`lower(i.status) = lower(${status})`,
+    typeId && sql`i."typeId" = ${typeId}`,
+    siteId && sql`i."siteId" = ${siteId}`,
+    severity && sql`i.severity = ${severity}`,
+    assignee && sql`i."assigneeId" = ${actor.id}`,
+    overdue === 'true' && sql`i."dueAt" < now()`,
+    q && searchFor(q),
+  ].filter(Boolean);
+  return conditions.length > 0 ? join(conditions, ' AND ', ' AND ') : empty;
+};
+
+/** Up to `limit` matching incidents that the member may see, newest first, with numbers below `before`. `columns` must include the number. */
+export const findIncidents = (actor, filters, { columns, before, limit }) => {
+  const parts = scopesOf(actor).map(
+    (scope) =>
+      sql`(SELECT ${columns} FROM incidents i WHERE ${scope} AND i.number < ${before} ${filtersOf(actor, filters)} ORDER BY i.number DESC LIMIT ${limit})`
+  );
+  return rows(sql`SELECT * FROM (${join(parts, ' UNION ALL ')}) found ORDER BY number DESC LIMIT ${limit}`);
+};

@@ -1,0 +1,39 @@
+import { decideSubmit } from '#rules/cases/submit';
+import { invalid, Problem } from '#rules/problem';
+import { row, sql } from '../db/query.js';
+import { announce } from './attachments.js';
+import { activeMemberTest, decisionChanges } from './cases.js';
+import { definitionVersion } from './definitions.js';
+import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
+
+// All that a submit must read, in one round trip.
+const readSetting = ({ orgId }, id, { typeId = null, siteId = null }) =>
+  row(
+    sql`SELECT t.version AS "typeVersion", w.id AS "workflowId", w.version AS "workflowVersion",
+          EXISTS (SELECT FROM sites WHERE id = ${siteId} AND "orgId" = t."orgId") AS "hasSite",
+          (SELECT to_jsonb(d) FROM drafts d WHERE id = ${id}) AS draft
+        FROM types t JOIN workflows w ON w.id = t."workflowId" WHERE t.id = ${typeId} AND t."orgId" = ${orgId}`,
+    'submit setting'
+  );
+
+/** Decides a submit: `{ file, changes, alongside }`, where the file's incident still lacks its number. */
+export const prepareSubmit = async (actor, id, content, now) => {
+  const setting = await readSetting(actor, id, content);
+  if (!setting) throw unknownType();
+  const { draft } = setting;
+  if (draft && draft.reporterId !== actor.id) throw new Problem('not_found');
+  if (content.siteId && !setting.hasSite) throw invalid({ siteId: "Choose one of your organization's sites." });
+  const type = await definitionVersion('type', actor.orgId, content.typeId, typeVersionOf(content, draft, setting.typeVersion));
+  if (!type) throw invalid({ typeVersion: `This type has versions 1 to ${setting.typeVersion}.` });
+  const workflow = await definitionVersion('workflow', actor.orgId, setting.workflowId, setting.workflowVersion);
+
+  const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
+  const createdAt = draft && new Date(draft.createdAt).toISOString();
+  const decision = decideSubmit(file, actor, { id, content, createdAt, filedAt: actor.device?.madeAt, sourceEventId: draft?.sourceEventId }, now);
+  const { changes, alongside: alert } = decisionChanges(decision, announce(actor, id, content.media, now));
+  const alertAndClear = async () => {
+    await alert?.();
+    await removeDraft(actor, id);
+  };
+  return { file: { ...file, incident: decision.incident }, changes, alongside: draft ? alertAndClear : alert };
+};

@@ -50,8 +50,9 @@ const Persons = ({ persons, onChange, errors }) => (
 /**
  * Everything a report says. Severity and site come first, since questions may depend on them, and the title last, since it can be
  * suggested from the rest. `children` go before the title. The site is asked only where there is a choice.
+ * For a filed case, `reportedSeverity` is the one that its questions depend on.
  */
-const ReportFields = ({ type, content, onChange, errors: given, children }) => {
+const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity, children }) => {
   const errors = given ?? {};
   const sites = useSites();
   const site = sites.find(({ id }) => id === content.siteId);
@@ -68,7 +69,7 @@ const ReportFields = ({ type, content, onChange, errors: given, children }) => {
           fields={type.fields}
           answers={content.answers}
           errors={errors}
-          context={{ severity, siteId: content.siteId }}
+          context={{ severity: reportedSeverity ?? severity, siteId: content.siteId }}
           onChange={(answers) => onSet('answers', answers)}
         />
       </Stack>

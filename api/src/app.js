@@ -6,6 +6,7 @@ import { ROLES } from '#rules/vocabulary';
 import { config } from './config.js';
 import { sendError } from './errors.js';
 import { authenticate } from './middleware/authenticate.js';
+import { describeApi } from './openapi.js';
 import { routes } from './routes.js';
 
 const WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
@@ -26,6 +27,9 @@ app.get('/', (_req, res) => res.redirect('/app/'));
 app.use('/app/assets', express.static(`${WEB_APP}/assets`, { immutable: true, maxAge: '1y', fallthrough: false }));
 app.use('/app', express.static(WEB_APP));
 app.get('/app/*screen', (_req, res) => res.sendFile('index.html', { root: WEB_APP }));
+
+let apiDocument;
+app.get('/openapi.json', (_req, res) => res.json((apiDocument ??= describeApi(routes))));
 
 // The app sets its clock by Sims-Time, and takes a reply without it for a captive portal's.
 app.use((_req, res, next) => {

@@ -37,8 +37,8 @@ const copyBlankDatabase = async (target) => {
   fs.cpSync(BLANK_DATABASE, target, { recursive: true });
 };
 
-/** An empty install, not yet running. `env` adds settings; `embedded` keeps it off PostgreSQL. */
-export const createInstall = async ({ env = {}, embedded = !onPostgres } = {}) => {
+/** An empty install, not yet running. `env` adds settings; `embedded` keeps it off PostgreSQL; `cli` is another copy of the command. */
+export const createInstall = async ({ env = {}, embedded = !onPostgres, cli = CLI } = {}) => {
   const dataDir = scratchFolder();
   const name = `sims_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = embedded ? '' : new URL(`/${name}`, process.env.TEST_DATABASE_URL).href;
@@ -52,7 +52,7 @@ export const createInstall = async ({ env = {}, embedded = !onPostgres } = {}) =
 
     /** Starts the server. A restart keeps its port. */
     async start() {
-      const child = spawn(process.execPath, [CLI, 'serve'], { env: install.env, stdio: ['ignore', 'pipe', 'pipe'] });
+      const child = spawn(process.execPath, [cli, 'serve'], { env: install.env, stdio: ['ignore', 'pipe', 'pipe'] });
       install.process = child;
       install.url = await new Promise((resolve, reject) => {
         const listen = (chunk) => {
@@ -80,7 +80,7 @@ export const createInstall = async ({ env = {}, embedded = !onPostgres } = {}) =
     /** Runs a command to its end: `{ code, output }`. */
     run: (args, extraEnv) =>
       new Promise((resolve) => {
-        execFile(process.execPath, [CLI, ...args], { env: { ...install.env, ...extraEnv } }, (error, stdout, stderr) =>
+        execFile(process.execPath, [cli, ...args], { env: { ...install.env, ...extraEnv } }, (error, stdout, stderr) =>
           resolve({ code: error?.code ?? 0, output: stdout + stderr })
         );
       }),

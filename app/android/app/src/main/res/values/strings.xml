@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Sims</string>
+    <string name="app_name">SIMS</string>
 </resources>

@@ -1,8 +1,8 @@
 <resources>
 
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="colorAccent">@color/primary</item>
+        <item name="android:windowBackground">@color/header</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 

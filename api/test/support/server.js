@@ -13,6 +13,10 @@ import { createClient } from './client.js';
 const CLI = fileURLToPath(new URL('../../src/cli.js', import.meta.url));
 const BLANK_DATABASE = fileURLToPath(new URL('../../../node_modules/.cache/blank-database', import.meta.url));
 
+// A test file that fails while setting up never reaches its `after`.
+const children = [];
+for (const end of ['exit', 'uncaughtExceptionMonitor']) process.on(end, () => children.forEach((child) => child.kill('SIGKILL')));
+
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 export const scratchFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'sims-'));
@@ -54,6 +58,7 @@ export const createInstall = async ({ env = {}, embedded = !onPostgres, cli = CL
     async start() {
       const child = spawn(process.execPath, [cli, 'serve'], { env: install.env, stdio: ['ignore', 'pipe', 'pipe'] });
       install.process = child;
+      children.push(child);
       install.url = await new Promise((resolve, reject) => {
         const listen = (chunk) => {
           install.output += chunk;

@@ -15,11 +15,20 @@ const tokensOf = (session) => ({
   refreshToken: refreshTokenOf(session, session.generation),
 });
 
-/** Signs a member in on one device, and returns `{ accessToken, refreshToken }`. */
-export const startSession = async (member) =>
-  tokensOf(
-    await row(sql`INSERT INTO sessions VALUES (${randomUUID()}, ${member.orgId}, ${member.id}, 0, now() + ${IDLE_LIFE}::interval) RETURNING *`)
+/**
+ * Signs a member in on one device, and returns `{ member, accessToken, refreshToken }`. `passwordHash` is the one that they just
+ * matched: the row locks keep a sign-in from outliving a reset or a deactivation that overtakes it.
+ */
+export const startSession = async (member, passwordHash) => {
+  await rows(sql`DELETE FROM sessions WHERE "memberId" = ${member.id} AND "expiresAt" < now()`);
+  const session = await row(
+    sql`INSERT INTO sessions SELECT ${randomUUID()}, m."orgId", m.id, 0, now() + ${IDLE_LIFE}::interval
+        FROM members m JOIN credentials c ON c."memberId" = m.id
+        WHERE m.id = ${member.id} AND m.active AND c."passwordHash" = ${passwordHash} FOR SHARE RETURNING *`
   );
+  if (!session) throw new Problem('signed_out');
+  return { member, ...tokensOf(session) };
+};
 
 /** The active member behind an access token's claims, with `sessionId`. Asked on every request, so a leaver is out at once. */
 export const memberOfSession = ({ sid, sub }) =>
@@ -29,6 +38,9 @@ export const memberOfSession = ({ sid, sub }) =>
   );
 
 export const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
+
+/** Signs a member out on every device. */
+export const endSessionsOf = (memberId) => rows(sql`DELETE FROM sessions WHERE "memberId" = ${memberId}`);
 
 /**
  * Trades a refresh token for the next, and returns `{ member, accessToken, refreshToken }`. A token works until its successor has

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { check, email } from '#rules/input';
+import { OperatorError } from '../errors.js';
+
+export const task = async ({ address }, say) => {
+  const [{ record }, { findGrant, withCode }, { memberByEmail }, { issueReset }] = await Promise.all([
+    import('../record/write.js'),
+    import('../services/codes.js'),
+    import('../services/members.js'),
+    import('../services/resets.js'),
+  ]);
+  const member = await memberByEmail(address);
+  if (!member) throw new OperatorError(`No account has the address ${address}. Check it, and that DATA_DIR and DATABASE_URL are the server's.`);
+  if (!member.active) throw new OperatorError(`The account ${address} is deactivated. A director must reactivate it first.`);
+  const id = randomUUID();
+  await record({ orgId: member.orgId }, () => issueReset(member, { id, via: 'operator' }), { locked: true });
+  const { code, expiresAt } = withCode(await findGrant('reset', id));
+  say(`Reset code for ${address}: ${code}`);
+  say(`On Sign in, choose "Forgot your password?" and enter it before ${expiresAt}. The account is now signed out everywhere.`);
+};
+
+const resetPassword = async (typed) => {
+  const { data: address } = check(email, typed);
+  if (!address) throw new OperatorError(`${JSON.stringify(typed)} is not an e-mail address.`);
+  const { runTask } = await import('../tasks.js');
+  await runTask('reset-password', { address });
+};
+
+export const register = (program) =>
+  program.command('reset-password').argument('<email>').description('print a code with which a member sets a new password').action(resetPassword);

@@ -1,0 +1,65 @@
+import { assertUsable } from '#rules/accounts/codes';
+import { refreshInput, resetInput, resetRequestInput, signInInput } from '#rules/accounts/inputs';
+import { Problem } from '#rules/problem';
+import { ROLES } from '#rules/vocabulary';
+import { logError } from '../errors.js';
+import { deviceOf } from '../middleware/device.js';
+import { createRouter, PUBLIC } from '../middleware/router.js';
+import { Member } from '../models/member.js';
+import { record } from '../record/write.js';
+import { findGrant, used } from '../services/codes.js';
+import { limitResetRequests, tryCode, tryPassword } from '../services/limits.js';
+import { canMail } from '../services/mail.js';
+import { memberByEmail, signIn, withOrganization } from '../services/members.js';
+import { hashPassword } from '../services/passwords.js';
+import { mailReset, replacePassword } from '../services/resets.js';
+import { endSession, renewSession } from '../services/sessions.js';
+
+const router = createRouter();
+const unrecorded = 'Sessions are not part of the record.';
+
+router.post('/auth/sign-in', { summary: 'Sign in', roles: PUBLIC, body: signInInput, unrecorded }, async ({ req, body }) => {
+  const member = await memberByEmail(body.email);
+  const passwordHash = await tryPassword(req, { ...body, member });
+  if (!passwordHash) throw new Problem('signed_out', 'The e-mail address or the password is wrong.');
+  if (!member.active) throw new Problem('signed_out', 'This account was deactivated. Ask your director.');
+  return signIn(member, passwordHash);
+});
+
+router.post('/auth/refresh', { summary: 'Trade a refresh token for new tokens', roles: PUBLIC, body: refreshInput, unrecorded }, async ({ body }) =>
+  withOrganization(await renewSession(body.refreshToken))
+);
+
+router.post('/auth/sign-out', { summary: 'Sign out on this device', roles: ROLES, unrecorded }, async ({ actor }) => {
+  await endSession(actor.sessionId);
+});
+
+router.post(
+  '/auth/reset',
+  { summary: 'Ask for a reset code by e-mail', roles: PUBLIC, body: resetRequestInput, records: 'reset' },
+  async ({ req, body }) => {
+    await limitResetRequests(req, body.email);
+    // Not awaited: the time that it takes would tell a stranger which addresses have an account.
+    if (canMail) mailReset(body.email, deviceOf(req)).catch((error) => logError('reset e-mail', error));
+    return { byEmail: canMail };
+  }
+);
+
+router.post(
+  '/auth/reset/confirm',
+  { summary: 'Set a new password with a reset code, and sign in', roles: PUBLIC, body: resetInput, records: 'reset' },
+  async ({ req, body, now }) => {
+    const { id, memberId } = await tryCode(req, 'reset', body.code);
+    const member = await Member.findByPk(memberId);
+    const passwordHash = await hashPassword(member, body.password);
+    const decide = async () => {
+      const reset = await findGrant('reset', id);
+      assertUsable(reset, now, 'ask for a new one');
+      return replacePassword(member, passwordHash, used('reset', reset));
+    };
+    await record({ ...member, device: deviceOf(req) }, decide, { locked: true });
+    return signIn(member, passwordHash);
+  }
+);
+
+export default router;

@@ -1,0 +1,70 @@
+import { assertUsable } from '#rules/accounts/codes';
+import { acceptInput, codeInput, inviteInput } from '#rules/accounts/inputs';
+import { Problem } from '#rules/problem';
+import { DAY, toIso } from '#rules/time/clock';
+import { sql } from '../db/query.js';
+import { createRouter, PUBLIC } from '../middleware/router.js';
+import { Organization } from '../models/organization.js';
+import { created } from '../record/changes.js';
+import { findGrant, revoked, revokeGrants, storeCode, used, withCode } from '../services/codes.js';
+import { tryCode } from '../services/limits.js';
+import { assertStillDirects, enrol, memberByEmail } from '../services/members.js';
+import { roster, rosterQuery } from '../services/roster.js';
+
+const LIFE = 7 * DAY;
+const REMEDY = 'ask your director for a new one';
+
+const router = createRouter();
+const roles = ['director'];
+
+router.get('/invites', { summary: 'List the invites that can still be accepted', roles, query: rosterQuery }, ({ actor, query }) =>
+  roster('invites', actor.orgId, query, sql`state = 'pending' AND "expiresAt" > now()`)
+);
+
+router.post('/invites', { summary: 'Invite a member', roles, body: inviteInput, records: 'invite' }, async ({ actor, body, now, writeId, write }) => {
+  const terms = { id: writeId, orgId: actor.orgId, email: body.email, role: body.role, issuedBy: actor.id };
+  const invite = { ...terms, state: 'pending', createdAt: now, expiresAt: toIso(Date.parse(now) + LIFE) };
+  const decide = async () => {
+    await assertStillDirects(actor);
+    const member = await memberByEmail(body.email);
+    if (member?.orgId === actor.orgId) {
+      const message = `${member.displayName} has this address${member.active ? ' already.' : '. Reactivate that account instead.'}`;
+      throw new Problem('conflict', message, { fields: { email: message } });
+    }
+    return { changes: [created('invite', invite)], alongside: () => storeCode(invite) };
+  };
+  await write(decide, { locked: true });
+  return withCode(await findGrant('invite', writeId));
+});
+
+router.post('/invites/:id/revoke', { summary: 'Revoke an invite', roles, records: 'invite' }, async ({ actor, params, write }) => {
+  await write(async () => {
+    const invite = await findGrant('invite', params.id);
+    if (invite?.orgId !== actor.orgId) throw new Problem('not_found');
+    if (invite.state === 'used') throw new Problem('conflict', 'This invite has been accepted. Deactivate the member instead.', { current: invite });
+    return [revoked('invite', invite)];
+  });
+  return findGrant('invite', params.id);
+});
+
+router.post(
+  '/invites/preview',
+  { summary: 'See whom a code invites, and where', roles: PUBLIC, body: codeInput, unrecorded: 'It only reads. A POST keeps the code out of URLs.' },
+  async ({ req, body, now }) => {
+    const invite = await tryCode(req, 'invite', body.code);
+    assertUsable(invite, now, REMEDY);
+    return { email: invite.email, role: invite.role, organizationName: (await Organization.findByPk(invite.orgId)).name };
+  }
+);
+
+router.post('/invites/accept', { summary: 'Accept an invite, and sign in', roles: PUBLIC, body: acceptInput, records: 'member' }, async (request) => {
+  const { id, orgId, email, role } = await tryCode(request.req, 'invite', request.body.code);
+  const decide = async (joining) => {
+    const invite = await findGrant('invite', id);
+    assertUsable(invite, request.now, REMEDY);
+    return [joining, used('invite', invite), ...(await revokeGrants('invite', orgId, sql`email = ${email} AND id <> ${id}`))];
+  };
+  return enrol(request, { orgId, email, role, takenField: 'code', decide });
+});
+
+export default router;

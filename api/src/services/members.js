@@ -1,0 +1,61 @@
+import { directs } from '#rules/accounts/members';
+import { Problem } from '#rules/problem';
+import { deviceOf } from '../middleware/device.js';
+import { Member } from '../models/member.js';
+import { Organization } from '../models/organization.js';
+import { created } from '../record/changes.js';
+import { record } from '../record/write.js';
+import { tryPassword } from './limits.js';
+import { hashPassword, storePassword } from './passwords.js';
+import { startSession } from './sessions.js';
+
+export const memberByEmail = (email) => Member.findOne({ where: { email } });
+
+/** A member of the actor's organization, or a 404. */
+export const readMember = async (actor, id) => {
+  const member = await Member.findOne({ where: { id, orgId: actor.orgId } });
+  if (!member) throw new Problem('not_found');
+  return member;
+};
+
+/** For a `locked` write: the actor was a director when the request arrived, but another director may have got in first. */
+export const assertStillDirects = async (actor) => {
+  if (!directs(await readMember(actor, actor.id))) throw new Problem('refused', 'You are no longer a director.');
+};
+
+/** A reply with its member's `organization` added. */
+export const withOrganization = async (reply) => ({ ...reply, organization: await Organization.findByPk(reply.member.orgId) });
+
+/** The reply to every way of signing in. */
+export const signIn = async (member, passwordHash) => withOrganization(await startSession(member, passwordHash));
+
+/**
+ * Creates an account and signs it in. The member takes the write's id, so a caller whose reply was lost can send the same again.
+ * `decide(joining)` returns the write's changes, that one among them. `takenField` is where to say that the address has an account.
+ */
+export const enrol = async ({ req, body: { password, ...content }, now, writeId }, { orgId, email, role, takenField, decide, alongside }) => {
+  const member = { id: writeId, orgId, authUid: writeId, email, displayName: content.displayName, role, active: true, createdAt: now };
+  const passwordHash = await hashPassword(member, password);
+  const message = `${email} already has an account on this server. Sign in with it, or use another address.`;
+  const taken = new Problem('conflict', message, { fields: { [takenField]: message } });
+  const store = async () => {
+    await alongside?.();
+    await storePassword(member, passwordHash);
+  };
+  const { resent } = await record(
+    { ...member, device: deviceOf(req) },
+    async () => ({ changes: await decide(created('member', member)), alongside: store }),
+    {
+      id: writeId,
+      content,
+      locked: true,
+      conflicts: { members_email_key: taken },
+    }
+  );
+  if (!resent) return signIn(member, passwordHash);
+
+  const earlier = await Member.findByPk(writeId);
+  const matched = await tryPassword(req, { email, member: earlier, password });
+  if (!matched) throw taken;
+  return signIn(earlier, matched);
+};

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR, MINUTE, toIso } from '#rules/time/clock';
+import { rows, sql } from '../db/query.js';
+import { created, noted } from '../record/changes.js';
+import { record } from '../record/write.js';
+import { openGrants, revokeGrants, storeCode, withCode } from './codes.js';
+import { sendMail } from './mail.js';
+import { memberByEmail } from './members.js';
+import { hasOwnAddress, storePassword } from './passwords.js';
+import { endSessionsOf } from './sessions.js';
+
+const LIFE = { email: HOUR, director: 24 * HOUR, operator: 24 * HOUR };
+const WORTH_RESENDING = 15 * MINUTE;
+const MAX_NOTICES = 50;
+
+const newReset = (member, { id = randomUUID(), via, issuedBy = null }) => {
+  const now = Date.now();
+  return { id, orgId: member.orgId, memberId: member.id, via, issuedBy, state: 'pending', createdAt: toIso(now), expiresAt: toIso(now + LIFE[via]) };
+};
+
+const issued = (reset) => created('reset', reset, { action: 'issue' });
+
+/** The decision by which a director or the operator issues a code. It replaces earlier ones and signs the member out everywhere. */
+export const issueReset = async (member, terms) => {
+  const reset = newReset(member, terms);
+  return {
+    changes: [issued(reset), ...(await revokeGrants('reset', member.orgId, sql`"memberId" = ${member.id}`))],
+    alongside: async () => {
+      await storeCode(reset);
+      await endSessionsOf(member.id);
+    },
+  };
+};
+
+/** The decision that sets a password, with the `change` that records it. Every session ends, and so does every other open code. */
+export const replacePassword = async (member, passwordHash, change = noted('password', 'change', { memberId: member.id })) => ({
+  changes: [change, ...(await revokeGrants('reset', member.orgId, sql`"memberId" = ${member.id} AND id <> ${change.entityId}`))],
+  alongside: async () => {
+    await storePassword(member, passwordHash);
+    await endSessionsOf(member.id);
+  },
+});
+
+/**
+ * E-mails a code if the address has an active account. Anyone can ask, so asking signs nobody out and cancels no code,
+ * and asking again sends the same code: a stranger can neither lock an officer out nor fill the log.
+ */
+export const mailReset = async (email, device) => {
+  const member = await memberByEmail(email);
+  if (!member?.active || !(await hasOwnAddress(member))) return;
+  let reset;
+  const decide = async () => {
+    const mailed = sql`"memberId" = ${member.id} AND via = 'email' AND "expiresAt" > ${toIso(Date.now() + WORTH_RESENDING)}`;
+    [reset] = await openGrants('reset', member.orgId, mailed);
+    if (reset) return [];
+    reset = newReset(member, { via: 'email' });
+    return { changes: [issued(reset)], alongside: () => storeCode(reset) };
+  };
+  await record({ orgId: member.orgId, device }, decide, { locked: true });
+  const minutes = Math.round((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
+  const text = [
+    `Your code is ${withCode(reset).code}`,
+    `In SIMS, choose "Forgot your password?" and enter it within ${minutes} minutes.`,
+    'If you did not ask for it, do nothing: your password has not changed.',
+  ].join('\n\n');
+  await sendMail({ to: member.email, subject: 'Your SIMS password reset code', text });
+};
+
+/** Each time a reset code for a member was issued or used, or their password changed, newest first. Read from the log itself. */
+export const noticesOf = (member) =>
+  rows(
+    sql`SELECT e.id, e.action, r.via, issuer."displayName" AS "issuerName", e.device ->> 'model' AS "deviceModel", e.at
+        FROM resets r JOIN audit_events e ON e."entityId" = r.id AND e."orgId" = r."orgId" AND e.entity = 'reset' AND e.action <> 'revoke'
+        LEFT JOIN members issuer ON issuer.id = r."issuedBy"
+        WHERE r."memberId" = ${member.id} AND (r.via <> 'email' OR e.action = 'use' OR e.at > now() - interval '1 day')
+        UNION ALL
+        SELECT id, action, NULL, NULL, device ->> 'model', at FROM audit_events
+        WHERE "orgId" = ${member.orgId} AND entity = 'password' AND "actorId" = ${member.id}
+        ORDER BY at DESC LIMIT ${MAX_NOTICES}`
+  );

@@ -1,0 +1,79 @@
+import { describeCondition } from '../conditions/describe.js';
+import { compileForm } from '../forms/compile.js';
+import { formatAnswer, optionLabel } from '../forms/format.js';
+import { quote } from '../forms/values.js';
+import { listOf } from '../text.js';
+import { differs, isReordered } from './lists.js';
+import { outlinesOf } from './outline.js';
+import { KIND_NAMES, nounFor } from './words.js';
+
+const listOptions = (field, options) =>
+  `the ${options.length === 1 ? 'option' : 'options'} ${listOf(options.map((option) => quote(optionLabel(field, option))))}`;
+
+const optionChanges = (old, field) => {
+  const [was, is, name] = [old.options ?? [], field.options ?? [], quote(field.label)];
+  const added = is.filter((option) => !was.includes(option));
+  const removed = was.filter((option) => !is.includes(option));
+  const reworded = is.filter((option) => was.includes(option) && optionLabel(old, option) !== optionLabel(field, option));
+  return [
+    added.length > 0 && `Added ${listOptions(field, added)} to ${name}.`,
+    removed.length > 0 && `Removed ${listOptions(old, removed)} from ${name}.`,
+    ...reworded.map((option) => `Reworded ${listOptions(old, [option])} of ${name} to ${quote(optionLabel(field, option))}.`),
+    isReordered(was, is) && `Reordered the options of ${name}.`,
+  ];
+};
+
+const boundChange = (side, words) => (field, name) =>
+  field[side] == null
+    ? `${name} no longer has a ${words}.`
+    : `The ${words} of ${name} is now ${formatAnswer({ kind: field.kind === 'date' ? 'date' : 'number' }, field[side])}.`;
+
+const SETTINGS = {
+  kind: (field, name) => `${name} is now of the kind ${KIND_NAMES[field.kind]}.`,
+  required: (field, name) => `${name} is ${field.required ? 'now' : 'no longer always'} required.`,
+  showIf: (field, name, say) => (field.showIf ? `${name} now shows when ${say(field.showIf)}.` : `${name} now always shows.`),
+  requiredIf: (field, name, say) =>
+    field.requiredIf ? `${name} is now required when ${say(field.requiredIf)}.` : `${name} is no longer required by a rule.`,
+  help: (field, name) => (field.help ? `The hint of ${name} is now ${quote(field.help)}.` : `${name} no longer has a hint.`),
+  multiline: (field, name) => `${name} now takes ${field.multiline ? 'several lines' : 'one line'}.`,
+  min: boundChange('min', 'minimum'),
+  max: boundChange('max', 'maximum'),
+  maxLength: boundChange('maxLength', 'length limit'),
+};
+
+const added = (field, holder, say) =>
+  [
+    `Added the ${field.required ? 'required ' : ''}${nounFor(field)} ${quote(field.label)}${holder ? ` to ${quote(holder.label)}` : ''}`,
+    field.showIf && `shown when ${say(field.showIf)}`,
+    field.requiredIf && `required when ${say(field.requiredIf)}`,
+  ]
+    .filter(Boolean)
+    .join(', ') + '.';
+
+/** What changed in a type's fields, a sentence each. */
+export const describeFieldChanges = (before, after, sites) => {
+  const [was, is] = outlinesOf(before, after);
+  const form = compileForm(after.fields);
+
+  const edits = [...is].flatMap(([identity, { field, parent, repeatKey }]) => {
+    const say = (condition) => describeCondition(condition, { form, sites, repeatKey });
+    const holder = is.get(parent)?.field;
+    if (!was.has(identity)) return added(field, holder, say);
+    const { field: old, parent: oldParent } = was.get(identity);
+    const name = quote(field.label);
+    return [
+      old.label !== field.label && `Reworded ${quote(old.label)} to ${name}.`,
+      oldParent !== parent &&
+        (holder ? `Moved ${name} into ${quote(holder.label)}.` : `Moved ${name} out of ${quote(was.get(oldParent).field.label)}.`),
+      ...Object.keys(SETTINGS).map((key) => differs(old[key], field[key]) && SETTINGS[key](field, name, say)),
+      ...optionChanges(old, field),
+    ];
+  });
+  const removals = [...was].filter(([identity]) => !is.has(identity)).map(([, { field }]) => `Removed the ${nounFor(field)} ${quote(field.label)}.`);
+
+  const childrenOf = (outline, parent) => [...outline].filter(([, entry]) => entry.parent === parent).map(([identity]) => identity);
+  const reorderings = [...new Set([...is.values()].map((entry) => entry.parent))]
+    .filter((parent) => isReordered(childrenOf(was, parent), childrenOf(is, parent)))
+    .map((parent) => `Reordered the questions${parent ? ` in ${quote(is.get(parent).field.label)}` : ''}.`);
+  return [...edits, ...removals, ...reorderings].filter(Boolean);
+};

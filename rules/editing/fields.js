@@ -1,0 +1,126 @@
+// Edits of a type's fields. A place is written like a problem's path: `fields.2.fields.0`. Each edit returns a new type.
+import { compileForm } from '../forms/compile.js';
+import { MAX_FIELD_DEPTH } from '../forms/limits.js';
+import { shorten } from '../forms/values.js';
+import { mapTests } from './conditions.js';
+import { keyFor, keysUsedBy } from './keys.js';
+import { moveTo, patch, replaceAt } from './lists.js';
+import { addOptions, hasOptions } from './options.js';
+
+const ALWAYS_WRITTEN = ['key', 'label', 'kind', 'options', 'required', 'showIf', 'fields'];
+
+/** Whether a field is a section or a repeat. */
+export const holdsFields = (field) => field.kind === 'section' || field.kind === 'repeat';
+
+/** The compiled field at a place, or undefined. */
+export const nodeAt = (type, at) => compileForm(type.fields).nodes.find((node) => node.at === at);
+
+/** How many sections and repeats a compiled field is inside. */
+export const depthOf = (node) => (node.parent ? 1 + depthOf(node.parent) : 0);
+
+/** Whether a compiled field is another, or lies inside it. */
+export const isWithin = (node, outer) => Boolean(node) && (node === outer || isWithin(node.parent, outer));
+
+const positionsOf = (at) =>
+  at
+    ? at
+        .split('.')
+        .filter((step) => step !== 'fields')
+        .map(Number)
+    : [];
+
+const changeList = (holder, [position, ...deeper], change) => ({
+  ...holder,
+  fields:
+    position === undefined ? change(holder.fields ?? []) : replaceAt(holder.fields, position, changeList(holder.fields[position], deeper, change)),
+});
+
+const changeAt = (type, at, change) => {
+  const positions = positionsOf(at);
+  const index = positions.pop();
+  return changeList(type, positions, (list) => change(list, index));
+};
+
+const append = (type, inside, field) => changeList(type, positionsOf(inside), (list) => [...list, field]);
+
+const blankField = (key, label, kind) => ({
+  key,
+  label,
+  kind,
+  options: [],
+  required: false,
+  showIf: null,
+  ...(holdsFields({ kind }) && { fields: [] }),
+});
+
+/** Adds a field at the end of the form, or of the section or repeat at `inside`. `versions` are the published ones, whose keys stay taken. */
+export const addField = (type, { label, kind, options = [], required = false }, { inside = null, versions = [] } = {}) => {
+  const field = { ...blankField(keyFor(label, keysUsedBy([type, ...versions])), label.trim(), kind), required: required && kind !== 'section' };
+  return append(type, inside, hasOptions(field) ? addOptions(field, options) : field);
+};
+
+/** Changes a field's settings, and never its key. */
+export const editField = (type, at, changes) =>
+  changeAt(type, at, (list, index) => replaceAt(list, index, patch(list[index], { ...changes, key: list[index].key }, ALWAYS_WRITTEN)));
+
+/** The settings that turn a question into another kind, dropping what the new kind cannot use. */
+export const asKind = (field, kind) => ({
+  kind,
+  ...(!hasOptions({ kind }) && { options: [], optionLabels: null }),
+  ...(kind !== field.kind && { min: null, max: null, maxLength: null, multiline: null }),
+});
+
+/** Removes a field with all inside it. Rules that look at it are left for the director to mend, since a guess would change their meaning. */
+export const removeField = (type, at) => changeAt(type, at, (list, index) => replaceAt(list, index));
+
+/** Moves a field up or down among its neighbours. */
+export const shiftField = (type, at, steps) => changeAt(type, at, (list, index) => moveTo(list, index, index + steps));
+
+const heightOf = (field) => (holdsFields(field) ? 1 + Math.max(1, ...(field.fields ?? []).map(heightOf)) : 1);
+const hasRepeat = (field) => field.kind === 'repeat' || (field.fields ?? []).some(hasRepeat);
+
+/** Whether a field may go inside a compiled section or repeat; null stands for the top of the form. */
+export const fitsInside = (field, holder) =>
+  !holder || (depthOf(holder) + 1 + heightOf(field) <= MAX_FIELD_DEPTH && !((holder.rows || holder.repeat) && hasRepeat(field)));
+
+/** The compiled sections and repeats that the field at a place can be moved into. */
+export const holdersFor = (type, at) => {
+  const moving = nodeAt(type, at);
+  return compileForm(type.fields).nodes.filter((node) => holdsFields(node.field) && !isWithin(node, moving) && fitsInside(moving.field, node));
+};
+
+/** Moves a field to the end of a section or repeat, or of the form. Gives `{ type, at }` with its new place. */
+export const moveField = (type, at, inside) => {
+  const field = { ...nodeAt(type, at).field };
+  // Appending first leaves every other place as it was.
+  const moved = removeField(append(type, inside, field), at);
+  return { type: moved, at: compileForm(moved.fields).nodes.find((node) => node.field === field).at };
+};
+
+/** Puts a copy after a field. All in the copy gets a new key, and its rules look at the copy's own questions. Gives `{ type, at }`. */
+export const duplicateField = (type, at, { versions = [] } = {}) => {
+  const original = nodeAt(type, at);
+  const taken = keysUsedBy([type, ...versions]);
+  const newKeys = new Map();
+  for (const node of compileForm(type.fields).nodes.filter((other) => isWithin(other, original))) {
+    newKeys.set(node.key, keyFor(node.field.label, taken));
+    taken.add(newKeys.get(node.key));
+  }
+  const rekey = (condition) => mapTests(condition, (test) => ({ ...test, fieldKey: newKeys.get(test.fieldKey) ?? test.fieldKey }));
+  const copy = (field) =>
+    patch(
+      field,
+      {
+        key: newKeys.get(field.key),
+        showIf: rekey(field.showIf),
+        requiredIf: rekey(field.requiredIf),
+        ...(field.fields && { fields: field.fields.map(copy) }),
+      },
+      ALWAYS_WRITTEN
+    );
+  const twin = { ...copy(original.field), label: `${shorten(original.field.label, 490)} (copy)` };
+  return {
+    type: changeAt(type, at, (list, index) => replaceAt(list, index, list[index], twin)),
+    at: at.replace(/\d+$/, (index) => Number(index) + 1),
+  };
+};

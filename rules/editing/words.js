@@ -1,0 +1,53 @@
+// How the builders, the review before publishing and the audit trail word the parts of a type or workflow.
+import { describeCondition } from '../conditions/describe.js';
+import { quote } from '../forms/values.js';
+import { capitalize, listOf } from '../text.js';
+import { describeEffects, nameRoles } from './automations.js';
+
+export const KIND_NAMES = {
+  text: 'Text',
+  number: 'Number',
+  choice: 'One choice',
+  multi: 'Several choices',
+  yesno: 'Yes or no',
+  date: 'Date',
+  person: 'Person',
+  section: 'Section',
+  repeat: 'Repeat',
+};
+
+export const REQUIREMENT_NAMES = { note: 'a note', assignee: 'an assignee', risk: 'a risk assessment' };
+export const EXCLUSION_NAMES = { reporter: 'the reporter', assignee: 'anyone ever assigned' };
+
+/** "question", "section" or "repeat". */
+export const nounFor = ({ kind }) => (kind === 'section' || kind === 'repeat' ? kind : 'question');
+
+/** An automation as a sentence. `context` is that of `describeCondition`, with `members`. */
+export const describeAutomation = (automation, context) =>
+  `${automation.when ? `When ${describeCondition(automation.when, context)}` : 'On every report'}: ${describeEffects(automation, context.members) || 'do nothing'}.`;
+
+/** What a transition asks for before it can be taken, such as `"Root cause" and a note`; empty if nothing. */
+export const describeNeeds = ({ requiresFields, requires }, form) =>
+  listOf([
+    ...(requiresFields ?? []).map((key) => quote(form.questions.get(key)?.field.label ?? key)),
+    ...(requires ?? []).map((requirement) => REQUIREMENT_NAMES[requirement]),
+  ]);
+
+/** Who is kept from a transition so that a second person must take it; empty if nobody. */
+export const describeExclusions = ({ notBy }) =>
+  listOf(
+    (notBy ?? []).map((who) => EXCLUSION_NAMES[who]),
+    'or'
+  );
+
+/** A transition's policy in short sentences: who, when, and with what. */
+export const describeTransition = (transition, context) => {
+  const [needs, excluded] = [describeNeeds(transition, context.form), describeExclusions(transition)];
+  return [
+    `${capitalize(nameRoles(transition.roles) || 'nobody')}${excluded && `, but not ${excluded}`}.`,
+    transition.when && `Only when ${describeCondition(transition.when, context)}.`,
+    needs && `Needs ${needs}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+};

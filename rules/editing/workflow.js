@@ -1,0 +1,118 @@
+// Edits of a workflow. Each returns a new one.
+import { own, quote } from '../forms/values.js';
+import { countOf } from '../text.js';
+import { CASE_ROLES } from '../vocabulary.js';
+import { closedStatusesOf } from '../workflows/definition.js';
+import { moveTo, patch, replaceAt } from './lists.js';
+
+/** A transition as a sentence names it. */
+export const nameTransition = ({ from, to, label }) => `the transition ${label ? `${quote(label)} ` : ''}from ${from} to ${to}`;
+
+/** Due hours as "4 hours", or as "7 days" where they are whole days beyond the first. */
+export const formatHours = (hours) => (hours > 24 && hours % 24 === 0 ? countOf(hours / 24, 'day') : countOf(hours, 'hour'));
+
+/** Whether a transition touches a status. */
+export const touches = (transition, status) => transition.from === status || transition.to === status;
+
+/** A workflow with statuses renamed everywhere at once. `names` is a Map from old name to new. */
+export const renameStatuses = (workflow, names) => {
+  if (names.size === 0) return workflow;
+  const rename = (status) => names.get(status) ?? status;
+  return {
+    ...workflow,
+    statuses: workflow.statuses.map(rename),
+    // Written out, since a status that closed cases only by being named "Closed" must go on closing them.
+    closedStatuses: closedStatusesOf(workflow).map(rename),
+    dueHours: Object.fromEntries(Object.entries(workflow.dueHours).map(([status, hours]) => [rename(status), hours])),
+    transitions: workflow.transitions.map((transition) => ({ ...transition, from: rename(transition.from), to: rename(transition.to) })),
+  };
+};
+
+/** A status's settings: `{ name, closes, dueHours }`. */
+export const statusSettings = (workflow, name) => ({
+  name,
+  closes: closedStatusesOf(workflow).includes(name),
+  dueHours: own(workflow.dueHours, name),
+});
+
+const withSettings = (workflow, { name, closes, dueHours }) => {
+  const closed = closedStatusesOf(workflow);
+  const others = Object.entries(workflow.dueHours).filter(([status]) => status !== name);
+  return {
+    ...workflow,
+    ...(closed.includes(name) !== Boolean(closes) && { closedStatuses: closes ? [...closed, name] : closed.filter((status) => status !== name) }),
+    dueHours: Object.fromEntries(dueHours && !closes ? [...others, [name, dueHours]] : others),
+  };
+};
+
+/** Adds a status: a closing one at the end, any other before the closing ones. */
+export const addStatus = (workflow, settings) => {
+  const firstClosed = workflow.statuses.findIndex((status) => closedStatusesOf(workflow).includes(status));
+  const last = workflow.statuses.length;
+  const statuses = moveTo([...workflow.statuses, settings.name], last, settings.closes || firstClosed < 0 ? last : firstClosed);
+  return withSettings({ ...workflow, statuses }, settings);
+};
+
+/** Changes a status's settings. A new name follows it into every transition. */
+export const editStatus = (workflow, name, settings) =>
+  withSettings(name === settings.name ? workflow : renameStatuses(workflow, new Map([[name, settings.name]])), settings);
+
+/** Removes a status with the transitions into and out of it. */
+export const removeStatus = (workflow, name) => ({
+  ...withSettings(workflow, { name }),
+  statuses: workflow.statuses.filter((status) => status !== name),
+  transitions: workflow.transitions.filter((transition) => !touches(transition, name)),
+});
+
+/** Moves a status up or down. New cases start in the first. */
+export const shiftStatus = (workflow, name, steps) => {
+  const index = workflow.statuses.indexOf(name);
+  return { ...workflow, statuses: moveTo(workflow.statuses, index, index + steps) };
+};
+
+/** Adds a transition, open to the roles that work cases. */
+export const addTransition = (workflow, from, to) => ({
+  ...workflow,
+  transitions: [...workflow.transitions, { from, to, roles: CASE_ROLES, requiresFields: [] }],
+});
+
+/** Changes a transition's settings. */
+export const editTransition = (workflow, index, changes) => ({
+  ...workflow,
+  transitions: replaceAt(workflow.transitions, index, patch(workflow.transitions[index], changes, ['from', 'to', 'roles', 'requiresFields'])),
+});
+
+/** A workflow without one transition. */
+export const removeTransition = (workflow, index) => ({ ...workflow, transitions: replaceAt(workflow.transitions, index) });
+
+const linksOf = (workflow, status, rename = (name) => name) =>
+  new Set(
+    workflow.transitions
+      .filter((transition) => touches(transition, status))
+      .map(({ from, to }) => (from === status ? `>${rename(to)}` : `<${rename(from)}`))
+  );
+
+/**
+ * Which statuses of one version live on in another under a new name, as a Map from old name to new. A version stores only names,
+ * so a new name counts as a renaming when it has the same place or the same transitions as one that has gone.
+ */
+export const findRenames = (before, after) => {
+  const gone = before.statuses.filter((status) => !after.statuses.includes(status));
+  const fresh = after.statuses.filter((status) => !before.statuses.includes(status));
+  const atSamePlace = (status) => after.statuses[before.statuses.indexOf(status)];
+  const guess = (status) => (gone.includes(status) && fresh.includes(atSamePlace(status)) ? atSamePlace(status) : status);
+
+  const pairs = gone.flatMap((old) => {
+    const oldLinks = linksOf(before, old, guess);
+    return fresh.map((name) => {
+      const links = linksOf(after, name);
+      const shared = [...links].filter((link) => oldLinks.has(link)).length / Math.max(1, links.size, oldLinks.size);
+      return { old, name, likeness: shared + (atSamePlace(old) === name ? 0.5 : 0) };
+    });
+  });
+  const renames = new Map();
+  for (const { old, name, likeness } of pairs.sort((a, b) => b.likeness - a.likeness)) {
+    if (likeness >= 0.75 && !renames.has(old) && ![...renames.values()].includes(name)) renames.set(old, name);
+  }
+  return renames;
+};

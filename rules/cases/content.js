@@ -5,8 +5,8 @@ import { formatAnswer } from '../forms/format.js';
 import { MAX_FIELDS, MAX_LINE, MAX_TEXT } from '../forms/limits.js';
 import { optionalList, orElse } from '../forms/schema.js';
 import { settle } from '../forms/settle.js';
-import { isAnswered, isMap, own, shorten } from '../forms/values.js';
-import { assertStorable, check, id, oneOf, requiredText, text, time } from '../input.js';
+import { isAnswered, isMap, own, shorten, unstorable } from '../forms/values.js';
+import { check, id, oneOf, requiredText, text, time } from '../input.js';
 import { fold } from '../text.js';
 import { MINUTE } from '../time/clock.js';
 import { PERSON_ROLES, SEVERITIES } from '../vocabulary.js';
@@ -75,16 +75,7 @@ export const draftInput = z.object({
 
 /** Why a time cannot be when an incident occurred, or undefined. */
 export const occurredAtProblem = (occurredAt, now) =>
-  new Date(occurredAt) - new Date(now) > FUTURE_MINUTES * MINUTE ? 'This is in the future. Check the date and time.' : undefined;
-
-const unstorable = (content) => {
-  try {
-    assertStorable(content);
-    return {};
-  } catch (problem) {
-    return problem.fields;
-  }
-};
+  Date.parse(occurredAt) - Date.parse(now) > FUTURE_MINUTES * MINUTE ? 'This is in the future. Check the date and time.' : undefined;
 
 // Answers are judged even when the rest is wrong, and the form needs the severity and site for that.
 const readLeniently = (given) => Object.fromEntries(Object.entries(reportInput.shape).map(([key, part]) => [key, part.safeParse(given[key]).data]));
@@ -102,9 +93,10 @@ export const checkReport = (report, { type, now, mediaCount }) => {
   const read = data ?? readLeniently(given);
   const severity = read.severity ?? type.defaultSeverity;
   const checked = checkAnswers(compileForm(type.fields), read.answers, { severity, siteId: read.siteId });
-  const content = { ...read, typeVersion: type.version ?? read.typeVersion, severity, answers: checked.answers };
+  const content = Object.assign(read, { typeVersion: type.version ?? read.typeVersion, severity, answers: checked.answers });
 
-  const problems = { ...checked.fields, ...misshapen };
+  const { title, location, persons } = content;
+  const problems = Object.assign(checked.fields, unstorable({ title, location, persons }), misshapen);
   let remaining = checked.remaining + Object.values(misshapen).filter((message) => message === REQUIRED).length;
   const tooLate = read.occurredAt && occurredAtProblem(read.occurredAt, now);
   if (tooLate) problems.occurredAt = tooLate;
@@ -117,8 +109,8 @@ export const checkReport = (report, { type, now, mediaCount }) => {
     }
   }
 
-  const found = Object.entries(problems);
-  return { content, fields: found.length ? Object.fromEntries(found.sort(([a], [b]) => placeOf(a) - placeOf(b))) : unstorable(content), remaining };
+  const inFormOrder = Object.entries(problems).sort(([a], [b]) => placeOf(a) - placeOf(b));
+  return { content, fields: Object.fromEntries(inFormOrder), remaining };
 };
 
 /** A title from the type, its first choice and the location: "Facility fault: Lighting at Gate 3". */

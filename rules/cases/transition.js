@@ -22,6 +22,13 @@ export const transitionInput = z.object({
   note: text(MAX_TEXT).nullish(),
 });
 
+const unbarred = (transitions, file, actor) => {
+  const settled = settleCase(file.type, file.incident);
+  const barriers = transitions.map((transition) => barrier(transition, file, actor, settled));
+  if (barriers.every(Boolean)) throw new Problem('refused', barriers[0]);
+  return transitions.filter((_, index) => !barriers[index]);
+};
+
 const listedTransitions = (file, actor, to) => {
   const { incident, workflow } = file;
   const status = findStatus(workflow, to);
@@ -55,8 +62,8 @@ export const decideTransition = (file, actor, request, now) => {
   if (fold(request.from) !== fold(incident.status)) {
     throw new Problem('conflict', `Someone else moved this case first. It is now ${incident.status}.`, { current: incident });
   }
-  const listed = listedTransitions(file, actor, request.to);
-  const { to } = listed[0];
+  const offered = unbarred(listedTransitions(file, actor, request.to), file, actor);
+  const { to } = offered[0];
   const note = isAnswered(request.note) ? request.note.trim() : null;
 
   const { answers, fields } = checkChangedAnswers(type, incident, request.answers);
@@ -74,13 +81,10 @@ export const decideTransition = (file, actor, request, now) => {
   }
   decision = runAutomations(decision, file, incident, request.id);
 
-  // Guards judge the case as it will be, so an answer given in this step cannot slip past one.
+  // A guard must also hold for the case as it will be, so that an answer given in this step cannot slip past it.
   const after = { ...file, incident: decision.incident };
   const settled = settleCase(type, decision.incident);
-  const open = listed.filter((transition) => !barrier(transition, after, actor, settled));
-  if (open.length === 0) throw Object.keys(fields).length ? invalid(fields) : new Problem('refused', barrier(listed[0], after, actor, settled));
-
-  const shortfalls = open
+  const shortfalls = (Object.keys(fields).length ? offered : unbarred(offered, after, actor))
     .map((transition) => ({ transition, needs: needsOf(transition, after, settled) }))
     .sort(byEffort)
     .map((option) => ({ ...unmet(option, type, settled, note), ...fields }));

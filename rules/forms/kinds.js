@@ -3,7 +3,7 @@ import { fold, listOf } from '../text.js';
 import { formatDate } from '../time/clock.js';
 import { PERSON_ROLES } from '../vocabulary.js';
 import { MAX_LINE, MAX_OPTIONS, MAX_ROWS, MAX_TEXT } from './limits.js';
-import { isAnswered, isMap, own, quote } from './values.js';
+import { isAnswered, isMap, own, quote, unstorable } from './values.js';
 
 export const QUESTION_KINDS = ['text', 'number', 'choice', 'multi', 'yesno', 'date', 'person'];
 export const FIELD_KINDS = [...QUESTION_KINDS, 'section', 'repeat'];
@@ -55,6 +55,11 @@ const readMulti = (value, field) => {
   return [...new Set(places)].sort((a, b) => a - b).map((place) => field.options[place]);
 };
 
+const readText = (value) => {
+  const problem = typeof value === 'string' ? unstorable(value)?.body : 'This must be text.';
+  return problem ? new Misfit(problem) : value.trim();
+};
+
 const PERSON_KEYS = ['name', 'role', 'contact'];
 
 const readPerson = (value) => {
@@ -64,7 +69,9 @@ const readPerson = (value) => {
     if (!PERSON_KEYS.includes(key)) return new Misfit(`${quote(key)} is not accepted here. A person has a name, a role and a contact.`);
     if (part != null && typeof part !== 'string') return new Misfit(`The ${key} must be text.`);
     if (!isAnswered(part)) continue;
-    person[key] = key === 'role' ? fold(part) : part.trim();
+    const text = readText(part);
+    if (text instanceof Misfit) return text;
+    person[key] = key === 'role' ? fold(text) : text;
     if (person[key].length > MAX_LINE) return new Misfit(`Use at most ${MAX_LINE} characters for the ${key}.`);
   }
   if (!person.name) return new Misfit("Enter the person's name.");
@@ -79,7 +86,7 @@ const readRows = (value, field) => {
 };
 
 const READERS = {
-  text: (value) => (typeof value === 'string' ? value.trim() : new Misfit('This must be text.')),
+  text: readText,
   // Adding 0 turns -0 into 0, which is what JSON would store.
   number: (value) => (Number.isFinite(value) ? value + 0 : new Misfit('Enter a number.')),
   choice: (value, field) => findOption(field, value) ?? notAnOption(value),

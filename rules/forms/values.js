@@ -1,3 +1,5 @@
+import { assertStorable } from '../input.js';
+
 /** Whether a value is a JSON object, and not a list or null. */
 export const isMap = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -28,3 +30,12 @@ export const shorten = (text, max) => (text.length <= max ? text : `${text.slice
 
 /** A value as a message quotes it. */
 export const quote = (value) => `"${shorten(String(value), 80)}"`;
+
+/** Why some shallow JSON could not be stored, by path (`body` for a bare value); undefined if it could. */
+export const unstorable = (value) => {
+  try {
+    return assertStorable(value);
+  } catch (problem) {
+    return problem.fields;
+  }
+};

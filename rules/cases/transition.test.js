@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ask, is } from '../starters/parts.js';
+import { actionsFor } from '../workflows/actions.js';
+import { decideAssignment } from './assign.js';
+import { isOverdue } from './due.js';
+import { colleague, director, filed, INJURED, investigator, LATER, NOW, refusalOf, reporter, step, then, uuid } from './fixtures.js';
+import { decideTransition } from './transition.js';
+
+const go = (file, actor, to, more, now) => then(file, decideTransition, actor, { id: uuid(60), from: file.incident.status, to, ...more }, now);
+const refused = (...move) => refusalOf(() => go(...move));
+const offered = (file, actor) => actionsFor(file, actor).map((action) => action.to);
+const closing = (rules, setup) => filed({ workflow: { transitions: [step('Open', 'Closed', rules)] }, ...setup });
+
+test('Acceptance 4: a transition limited to other roles is neither offered nor accepted', () => {
+  assert.deepEqual([offered(filed(), reporter), offered(filed(), investigator)], [[], ['Working', 'Closed']]);
+  assert.equal(refused(filed(), reporter, 'Closed').status, 403);
+});
+
+test('a transition that the workflow does not list is refused', () => {
+  for (const to of ['Open', 'Nowhere'])
+    assert.match(refused(go(filed(), director, 'Working'), director, to).message, /cannot move a case from Working/);
+});
+
+test('a transition is one step with its note as the reason, and statuses match in any letter case', () => {
+  assert.deepEqual(go(filed(), investigator, 'closed', { from: 'OPEN', note: ' Done ' }).steps, [
+    {
+      action: 'transition',
+      before: { status: 'Open', closedAt: null, version: 1 },
+      after: { status: 'Closed', closedAt: LATER, version: 2 },
+      reason: 'Done',
+    },
+  ]);
+});
+
+test('F10: the second of two transitions gets a 409 with the new state', () => {
+  const won = go(filed(), investigator, 'Working');
+  const { status, current } = refused(won, director, 'Closed', { from: 'Open' });
+  assert.deepEqual([status, current], [409, won.incident]);
+});
+
+test('a member who may not read a case learns nothing of it from a stale transition', () => {
+  const { status, current } = refused(filed(), colleague, 'Closed', { from: 'Working' });
+  assert.deepEqual([status, current], [404, undefined]);
+});
+
+test('F11: reopening a case clears closedAt, and the step keeps it', () => {
+  const { incident, steps } = go(go(filed(), investigator, 'Closed'), investigator, 'Open');
+  assert.deepEqual([incident.closedAt, steps[0].before.closedAt], [null, LATER]);
+});
+
+test('any status can be a closing one, and the first closing time stands between two of them', () => {
+  const workflow = {
+    statuses: ['New', 'Done', 'Filed'],
+    closedStatuses: ['Done', 'Filed'],
+    transitions: [step('New', 'Done'), step('Done', 'Filed')],
+  };
+  assert.equal(go(go(filed({ workflow }), director, 'Done', {}, NOW), director, 'Filed').incident.closedAt, NOW);
+});
+
+test('a case is overdue once it has rested in a status past its hours, and never when closed', () => {
+  const open = filed({ workflow: { dueHours: { Open: 6, Working: 0.5, Closed: 1 } } });
+  assert.deepEqual([isOverdue(open.incident, LATER), isOverdue(open.incident, '2027-01-06T15:00:01Z')], [false, true]);
+  assert.equal(go(open, director, 'Working').incident.dueAt, '2027-01-06T15:30:00.000Z');
+  assert.equal(isOverdue(go(open, director, 'Closed').incident, '2030-01-01T00:00:00Z'), false);
+});
+
+test('F5: requiresFields takes no and 0 as filled, and skips what is hidden or not in the form', () => {
+  const file = closing({ requiresFields: ['injury', 'loss', 'hospital', 'elsewhere'] }, { content: { answers: { injury: false, loss: 0 } } });
+  assert.deepEqual(actionsFor(file, director), [{ to: 'Closed', label: 'Closed', needs: { fields: [], note: false, assignee: false, risk: false } }]);
+  assert.equal(go(file, director, 'Closed').incident.status, 'Closed');
+});
+
+test('an action says all that it still needs, and takes the answers and the note in the same step', () => {
+  const file = closing({ label: 'Close', requiresFields: ['cause'], requires: ['note', 'assignee', 'risk'] });
+  assert.deepEqual(actionsFor(file, director), [
+    { to: 'Closed', label: 'Close', needs: { fields: ['cause'], note: true, assignee: true, risk: true } },
+  ]);
+  assert.deepEqual(Object.keys(refused(file, director, 'Closed', { note: ' ' }).fields), ['answers.cause', 'note', 'assignee', 'risk']);
+
+  const ready = { ...then(file, decideAssignment, director, { assigneeId: investigator.id }), riskLevel: 'low' };
+  const { incident, steps } = go(ready, director, 'Closed', { answers: { cause: 'Wet floor' }, note: 'Done' });
+  assert.deepEqual([steps.length, incident.answers.cause, incident.revisions['answers.cause'].corrected], [1, 'Wet floor', false]);
+});
+
+test('a required key inside a repeat is needed in every row, and filling it is no correction', () => {
+  const fields = [ask('items', 'Item', 'repeat', { fields: [ask('name', 'Name', 'text'), ask('value', 'Value', 'number')] })];
+  const file = closing({ requiresFields: ['value'] }, { type: { fields }, content: { answers: { items: [{ value: 1 }, { name: 'Key' }] } } });
+  assert.deepEqual(actionsFor(file, director)[0].needs.fields, ['items']);
+  assert.deepEqual(Object.keys(refused(file, director, 'Closed').fields), ['answers.items.1.value']);
+  assert.equal(go(file, director, 'Closed', { answers: { items: [{ value: 1 }, { name: 'Key', value: 5 }] } }).steps.length, 1);
+});
+
+test("answers given with a transition obey the form's rules", () => {
+  assert.deepEqual(Object.keys(refused(filed(), director, 'Closed', { answers: { injury: true, odd: 1 } }).fields), [
+    'answers.treated',
+    'answers.odd',
+  ]);
+});
+
+test('changing an earlier answer with a transition is recorded as a correction, and sets off automations', () => {
+  const file = filed({ type: { automations: [{ name: 'Hurt', when: is('injury'), severityAtLeast: 'high' }] } });
+  const { incident, steps } = go(file, director, 'Working', { answers: INJURED, note: 'Spoke to her' });
+  assert.deepEqual(
+    steps.map(({ action, reason }) => `${action}: ${reason}`),
+    ['correct: Spoke to her', 'transition: Spoke to her', 'automation: Hurt']
+  );
+  assert.deepEqual(incident.revisions['answers.injury'], { corrected: true, original: false, version: 2, writeId: uuid(60) });
+});
+
+test("an officer who may reopen a case still cannot change a closed case's answers", () => {
+  const closed = go(
+    filed({ workflow: { transitions: [step('Open', 'Closed'), step('Closed', 'Open', { roles: ['officer'] })] } }),
+    director,
+    'Closed'
+  );
+  assert.equal(refused(closed, reporter, 'Open', { answers: INJURED }).status, 403);
+  assert.equal(go(closed, reporter, 'Open', { answers: { cause: 'Ice' } }).incident.status, 'Open');
+});
+
+test('a guard sees the present severity and the risk level', () => {
+  const when = { all: [is('$severity', 'high'), { fieldKey: '$riskLevel', lt: 'high' }] };
+  const file = closing({ when }, { type: { automations: [{ name: 'Raise', severityAtLeast: 'high' }] } });
+  assert.deepEqual(
+    [null, 'moderate', 'extreme'].map((riskLevel) => offered({ ...file, riskLevel }, director)),
+    [[], ['Closed'], []]
+  );
+  assert.equal(refused(file, director, 'Closed').status, 403);
+});
+
+test('an answer given in the same step cannot slip past a guard', () => {
+  const file = closing({ when: { not: { fieldKey: 'loss', gt: 1000 } } });
+  assert.equal(refused(file, director, 'Closed', { answers: { loss: 5000 } }).status, 403);
+  assert.equal(go(file, director, 'Closed', { answers: { loss: 50 } }).incident.status, 'Closed');
+  const costly = { ...file, incident: { ...file.incident, answers: { injury: false, loss: 5000 } } };
+  assert.equal(refused(costly, director, 'Closed', { answers: { loss: 50 } }).status, 403);
+});
+
+test('second-person approval shuts out the reporter, and an assignee who has since handed the case on', () => {
+  const own = closing({ notBy: ['reporter'] }, { by: director });
+  assert.deepEqual([offered(own, director), offered(own, investigator)], [[], ['Closed']]);
+  assert.match(refused(own, director, 'Closed').message, /second person/);
+
+  const assign = (file, assigneeId) => then(file, decideAssignment, investigator, { assigneeId });
+  const handedOn = assign(assign(closing({ notBy: ['assignee'] }), investigator.id), null);
+  assert.deepEqual([offered(handedOn, investigator), offered(handedOn, director)], [[], ['Closed']]);
+  assert.equal(refused(handedOn, investigator, 'Closed').status, 403);
+});
+
+test('of two transitions to one status, the less demanding is offered and either will do', () => {
+  const transitions = [
+    step('Open', 'Closed', { label: 'Close', requires: ['risk'] }),
+    step('Open', 'Closed', { label: 'Dismiss', requires: ['note'] }),
+  ];
+  const file = filed({ workflow: { transitions } });
+  assert.deepEqual(
+    actionsFor(file, director).map((action) => action.label),
+    ['Dismiss']
+  );
+  assert.deepEqual(Object.keys(refused(file, director, 'Closed').fields), ['note']);
+  assert.equal(go({ ...file, riskLevel: 'low' }, director, 'Closed').incident.status, 'Closed');
+});

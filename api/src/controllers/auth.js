@@ -1,7 +1,6 @@
 import { assertUsable } from '#rules/accounts/codes';
 import { refreshInput, resetInput, resetRequestInput, signInInput } from '#rules/accounts/inputs';
 import { Problem } from '#rules/problem';
-import { ROLES } from '#rules/vocabulary';
 import { logError } from '../errors.js';
 import { deviceOf } from '../middleware/device.js';
 import { createRouter, PUBLIC } from '../middleware/router.js';
@@ -13,7 +12,7 @@ import { canMail } from '../services/mail.js';
 import { memberByEmail, signIn, withOrganization } from '../services/members.js';
 import { hashPassword } from '../services/passwords.js';
 import { mailReset, replacePassword } from '../services/resets.js';
-import { endSession, renewSession } from '../services/sessions.js';
+import { renewSession, signOut } from '../services/sessions.js';
 
 const router = createRouter();
 const unrecorded = 'Sessions are not part of the record.';
@@ -22,7 +21,8 @@ router.post('/auth/sign-in', { summary: 'Sign in', roles: PUBLIC, body: signInIn
   const member = await memberByEmail(body.email);
   const passwordHash = await tryPassword(req, { ...body, member });
   if (!passwordHash) throw new Problem('signed_out', 'The e-mail address or the password is wrong.');
-  if (!member.active) throw new Problem('signed_out', 'This account was deactivated. Ask your director.');
+  // The id lets the phone show a leaver the work that it never sent.
+  if (!member.active) throw new Problem('signed_out', 'This account was deactivated. Ask your director.', { current: { memberId: member.id } });
   return signIn(member, passwordHash);
 });
 
@@ -30,9 +30,9 @@ router.post('/auth/refresh', { summary: 'Trade a refresh token for new tokens', 
   withOrganization(await renewSession(body.refreshToken))
 );
 
-router.post('/auth/sign-out', { summary: 'Sign out on this device', roles: ROLES, unrecorded }, async ({ actor }) => {
-  await endSession(actor.sessionId);
-});
+router.post('/auth/sign-out', { summary: "End a refresh token's session", roles: PUBLIC, body: refreshInput, unrecorded }, ({ body }) =>
+  signOut(body.refreshToken)
+);
 
 router.post(
   '/auth/reset',

@@ -37,25 +37,35 @@ export const memberOfSession = ({ sid, sub }) =>
     'member of session'
   );
 
-export const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
+const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
 
 /** Signs a member out on every device. */
 export const endSessionsOf = (memberId) => rows(sql`DELETE FROM sessions WHERE "memberId" = ${memberId}`);
+
+const sessionOfToken = async (token) => {
+  const [, id, digits] = token.match(REFRESH_TOKEN) ?? [];
+  const session = id && (await row(sql`SELECT id, "memberId" FROM sessions WHERE id = ${id} AND "expiresAt" > now()`));
+  return session && sameHash(token, refreshTokenOf(session, Number(digits))) ? { ...session, generation: Number(digits) } : null;
+};
+
+/** Ends the session of a refresh token, if it still has one. */
+export const signOut = async (token) => {
+  const session = await sessionOfToken(token);
+  if (session) await endSession(session.id);
+};
 
 /**
  * Trades a refresh token for the next, and returns `{ member, accessToken, refreshToken }`. A token works until its successor has
  * been used, so a lost reply does no harm. After that it can only be a copy, and showing it ends the session.
  */
 export const renewSession = async (token) => {
-  const [, id, digits] = token.match(REFRESH_TOKEN) ?? [];
-  const generation = Number(digits);
-  const session = id && (await row(sql`SELECT * FROM sessions WHERE id = ${id} AND "expiresAt" > now()`));
-  if (!session || !sameHash(token, refreshTokenOf(session, generation))) throw new Problem('signed_out');
+  const { id, memberId, generation } = (await sessionOfToken(token)) ?? {};
+  if (!id) throw new Problem('signed_out');
   const renewed = await row(
     sql`UPDATE sessions SET generation = ${generation + 1}, "expiresAt" = now() + ${IDLE_LIFE}::interval
         WHERE id = ${id} AND generation <= ${generation + 1} RETURNING *`
   );
-  const { sessionId, ...member } = (renewed && (await memberOfSession({ sid: id, sub: session.memberId }))) ?? {};
+  const { sessionId, ...member } = (renewed && (await memberOfSession({ sid: id, sub: memberId }))) ?? {};
   if (!sessionId) {
     await endSession(id);
     throw new Problem('signed_out');

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import canonicalize from 'canonicalize';
 import { raw } from '../db/query.js';
 import { keyedHash } from '../services/secrets.js';
@@ -7,8 +8,17 @@ const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actor
 /** The columns of audit_events that make an AuditEvent, and so a leaf. */
 export const EVENT_COLUMNS = raw(FIELDS.map((field) => `"${field}"`).join(', '));
 
+/** An event's leaf: its fields as RFC 8785 JSON. The tree hashes this text's UTF-8 bytes. */
+export const leafOf = (event) => canonicalize(Object.fromEntries(FIELDS.map((field) => [field, event[field]])));
+
+/** The RFC 9162 hash of a leaf's text. */
+export const hashOfLeaf = (leaf) => hash('sha256', `\0${leaf}`, 'buffer');
+
+/** Whether an event stores a new incident, and so carries the number that the database gave it. */
+export const opensIncident = ({ entity, before }) => entity === 'incident' && before === null;
+
 /** The keyed tag that shows an event to be the server's own. It leaves out what the database assigns: `seq`, and a new incident's number. */
 export const tagOf = ({ id, orgId, entity, entityId, incidentId, actorId, action, before, after, reason, device, at }) => {
-  const content = entity === 'incident' && before === null ? { ...after, number: undefined } : after;
+  const content = opensIncident({ entity, before }) ? { ...after, number: undefined } : after;
   return keyedHash('event', canonicalize([id, orgId, entity, entityId, incidentId, actorId, action, before, content, reason, device, at]));
 };

@@ -1,0 +1,22 @@
+import { alarmOf, logAlarm, raiseAlarm } from './alarm.js';
+import { hashOfLeaf, leafOf } from './event.js';
+import { faultOf, logSize, PAGE, pagesOf } from './log.js';
+import { signedSoFar } from './signer.js';
+import { storedHashes } from './tree.js';
+
+/** Yields the log's leaves from a `seq` on, one a line. It serves what the database holds, and raises the alarm if that was not signed. */
+export async function* leafLines(orgId, from) {
+  const lookedAt = new Date().toISOString();
+  const signed = signedSoFar(orgId).checkpoint?.size ?? 0;
+  for await (const { start, events } of pagesOf(orgId, from, await logSize(orgId))) {
+    const leaves = events.map(leafOf);
+    const stored = storedHashes(orgId, start, start + PAGE);
+    const wrong = events.find(({ seq }, index) => seq < signed && !stored.leaf(seq).equals(hashOfLeaf(leaves[index])));
+    if (wrong && !alarmOf(orgId)?.stopped) {
+      const faults = [faultOf(wrong, 'is not the event that was signed.')];
+      raiseAlarm(orgId, lookedAt, faults);
+      logAlarm(orgId, faults);
+    }
+    yield leaves.map((leaf) => `${leaf}\n`).join('');
+  }
+}

@@ -1,0 +1,63 @@
+// Reads the log in order, a page at a time, so that memory stays flat and other queries get their turn.
+import { row, rows, sql } from '../db/query.js';
+import { EVENT_COLUMNS, hashOfLeaf, leafOf } from './event.js';
+
+export const PAGE = 500;
+
+/** Each organization that has events, with the `size` of its log, all as of one moment. */
+export const logSizes = async () => {
+  const found = await rows(sql`
+    WITH RECURSIVE heads AS (
+      (SELECT "orgId", seq FROM audit_events ORDER BY "orgId" DESC, seq DESC LIMIT 1)
+      UNION ALL
+      SELECT next.* FROM heads, LATERAL (
+        SELECT "orgId", seq FROM audit_events WHERE "orgId" < heads."orgId" ORDER BY "orgId" DESC, seq DESC LIMIT 1) next)
+    SELECT "orgId", seq + 1 AS size FROM heads`);
+  return new Map(found.map(({ orgId, size }) => [orgId, size]));
+};
+
+/** The size of one organization's log. */
+export const logSize = async (orgId) =>
+  (await row(sql`SELECT seq + 1 AS size FROM audit_events WHERE "orgId" = ${orgId} ORDER BY seq DESC LIMIT 1`, 'log size'))?.size ?? 0;
+
+/** The events `[start, end)`, with their tags. */
+export const eventsBetween = (orgId, start, end) =>
+  rows(sql`SELECT ${EVENT_COLUMNS}, tag FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
+
+/** Yields `{ start, end, events }` for `[from, to)`, where `read(orgId, start, end)` gives the events. A stretch with none is one page. */
+export async function* pagesOf(orgId, from, to, read = eventsBetween) {
+  for (let start = from; start < to;) {
+    let end = Math.min(start + PAGE, to);
+    const events = await read(orgId, start, end);
+    if (events.length === 0) {
+      const next = await row(sql`SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${end} ORDER BY seq LIMIT 1`);
+      // Beyond 2^53 a forged seq cannot be counted up to.
+      end = Number.isSafeInteger(next?.seq) ? Math.min(next.seq, to) : to;
+    }
+    yield { start, end, events };
+    start = end;
+  }
+}
+
+/** The hash of an event's leaf. A row that has been given what RFC 8785 cannot hold, such as 1e999, hashes as an empty leaf. */
+export const hashOfEvent = (event) => {
+  try {
+    return hashOfLeaf(leafOf(event));
+  } catch {
+    return hashOfLeaf('');
+  }
+};
+
+/** "Event 12 (note create)", for a fault's message. It quotes nothing that a report says. */
+export const nameOf = ({ seq, entity, action }) => `Event ${seq} (${`${entity} ${action}`.replace(/[^\w ]/g, '?').slice(0, 60)})`;
+
+/** The fault of the events `[start, end)` being absent. */
+export const missing = (start, end) => ({
+  kind: 'event',
+  seq: start,
+  end,
+  message: end - start === 1 ? `Event ${start} is missing.` : `Events ${start} to ${end - 1} are missing.`,
+});
+
+/** A fault of one event. */
+export const faultOf = (event, complaint) => ({ kind: 'event', seq: event.seq, end: event.seq + 1, message: `${nameOf(event)} ${complaint}` });

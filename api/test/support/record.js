@@ -1,0 +1,35 @@
+import { decodeProof, openCheckpoint } from '#rules/proof/checkpoint';
+import { merkle } from '#rules/proof/merkle';
+
+/** The server's checkpoint, opened with its key: `{ size, root, note, key, stopped }`. */
+export const checkpointOf = async (member) => {
+  const [{ key }, { checkpoint, stopped }] = await Promise.all([member.get('/record/key'), member.get('/record/checkpoint')]);
+  return { ...openCheckpoint(checkpoint, key), key, stopped };
+};
+
+/** Whether the server proves that one checkpoint only adds to another. */
+export const follows = async (member, older, newer) =>
+  merkle.verifyConsistency(older, newer, decodeProof((await member.get(`/record/consistency?from=${older.size}&to=${newer.size}`)).proof));
+
+/** The log's leaves, as text. */
+export const leavesOf = async (director, query = '') =>
+  (await director.send('get', `/record/entries${query}`, undefined, { responseType: 'text' })).body.split('\n').slice(0, -1);
+
+export const eventsOf = async (director) => (await leavesOf(director)).map((leaf) => JSON.parse(leaf));
+
+/** Runs statements as the database's superuser, with triggers off. */
+export const tamper = (install, ...statements) =>
+  install.asSuperuser(async (query) => {
+    for (const statement of ['SET session_replication_role = replica', ...statements]) await query(statement);
+  });
+
+/** Asks until the answer is truthy, and returns it. */
+export const eventually = async (ask) => {
+  const deadline = AbortSignal.timeout(60_000);
+  for (;;) {
+    const answer = await ask();
+    if (answer) return answer;
+    deadline.throwIfAborted();
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  }
+};

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { canAddTo, canRead, permissionsFor } from './access.js';
 import { decideAssignment } from './assign.js';
-import { colleague, director, filed, investigator, leaver, outsider, refusalOf, reporter, then } from './fixtures.js';
+import { colleague, director, filed, investigator, leaver, outsider, refusalOf, reporter, decided } from './fixtures.js';
 
-const assign = (file, actor, assigneeId) => then(file, decideAssignment, actor, { assigneeId });
+const assign = (file, actor, assigneeId) => decided(file, decideAssignment, actor, { assigneeId });
 
 test('officers read only their own cases, and nobody reads those of another organization', () => {
   const readers = [reporter, colleague, investigator, director, outsider].filter((member) => canRead(filed().incident, member));

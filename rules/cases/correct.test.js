@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import { parse } from '../input.js';
 import { is, need } from '../starters/parts.js';
 import { correctionInput, decideCorrection } from './correct.js';
-import { colleague, director, filed, INJURED, investigator, refusalOf, reporter, then, uuid } from './fixtures.js';
+import { colleague, director, filed, INJURED, investigator, refusalOf, reporter, decided, uuid } from './fixtures.js';
 import { decideTransition } from './transition.js';
 
 const correct = (file, actor, changes, more) =>
-  then(
+  decided(
     file,
     decideCorrection,
     actor,
@@ -78,7 +78,7 @@ test('a correction based on a version that the case never had is a conflict', ()
 
 test('an officer can raise a severity, but not lower one, correct a closed case or touch a case that is not theirs', () => {
   assert.deepEqual(correct(filed(), reporter, { severity: 'critical' }).alerts, [{ cause: 'critical', roles: ['director'] }]);
-  const closed = then(filed(), decideTransition, director, { from: 'Open', to: 'Closed' });
+  const closed = decided(filed(), decideTransition, director, { from: 'Open', to: 'Closed' });
   assert.equal(refused(filed(), reporter, { severity: 'low' }).status, 403);
   assert.equal(refused(closed, reporter, { title: 'Slip' }).status, 403);
   assert.equal(refused(filed(), colleague, { title: 'Slip' }).status, 404);

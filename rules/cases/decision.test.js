@@ -14,7 +14,7 @@ import { checkWorkflow, warningsForWorkflow } from '../workflows/definition.js';
 import { decideAssignment } from './assign.js';
 import { checkReport, suggestTitle } from './content.js';
 import { correctionInput, decideCorrection } from './correct.js';
-import { colleague, director, filed, INJURED, investigator, NOW, refusalOf, reporter, reportWith, step, then, uuid } from './fixtures.js';
+import { colleague, director, filed, INJURED, investigator, NOW, refusalOf, reporter, reportWith, step, decided, uuid } from './fixtures.js';
 import { decideTransition } from './transition.js';
 
 const members = fc.constantFrom(reporter, colleague, investigator, director);
@@ -47,7 +47,7 @@ const forRandomHistories = (seed, visit) => {
     for (const [actor, [decide, request]] of history) {
       const { status: from, version: baseVersion } = file.incident;
       const refusal = refusalOf(() => {
-        file = then(file, decide, actor, { from, baseVersion, ...request });
+        file = decided(file, decide, actor, { from, baseVersion, ...request });
         log.push(...file.steps);
       });
       assert.ok(!refusal || refusal instanceof Problem, refusal);
@@ -70,7 +70,9 @@ test('after any history, replaying the steps rebuilds the case, one version at a
 test('after any history, a transition is accepted exactly when it is offered with nothing missing', () => {
   forRandomHistories(2, (file, _log, actor) => {
     const ready = actionsFor(file, actor).filter(({ needs }) => !needs.fields.length && !needs.assignee);
-    const accepted = file.workflow.statuses.filter((to) => !refusalOf(() => then(file, decideTransition, actor, { from: file.incident.status, to })));
+    const accepted = file.workflow.statuses.filter(
+      (to) => !refusalOf(() => decided(file, decideTransition, actor, { from: file.incident.status, to }))
+    );
     assert.deepEqual(
       ready.map(({ to }) => to),
       accepted
@@ -146,7 +148,7 @@ test('no report or correction of any shape makes the rules throw anything but a 
     for (const { text } of answerRows(compileForm(fields), typed)) assert.equal(typeof text, 'string');
     for (const each of [changed, { answers: typed }]) {
       const { data } = check(correctionInput, { baseVersion: 1, reason: 'Checked', changes: each });
-      const refusal = data && refusalOf(() => then(file, decideCorrection, director, data));
+      const refusal = data && refusalOf(() => decided(file, decideCorrection, director, data));
       assert.ok(!refusal || refusal instanceof Problem, refusal);
     }
   });

@@ -63,7 +63,7 @@ export const filed = ({ type, workflow, content, by = reporter, ...request } = {
 };
 
 /** The file after a decision, with that decision's steps and alerts. */
-export const then = (file, decide, actor, request, now = LATER) => ({ ...file, ...decide(file, actor, request, now) });
+export const decided = (file, decide, actor, request, now = LATER) => ({ ...file, ...decide(file, actor, request, now) });
 
 /** What a call throws; undefined if it does not. */
 export const refusalOf = (call) => {

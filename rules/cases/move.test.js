@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { director, filed, investigator, refusalOf, step, then, workflowWith } from './fixtures.js';
+import { director, filed, investigator, refusalOf, step, decided, workflowWith } from './fixtures.js';
 import { decideMove } from './move.js';
 import { decideTransition } from './transition.js';
 
 const renamed = { ...workflowWith({ statuses: ['New', 'Closed'], transitions: [step('New', 'Closed')], dueHours: { New: 4 } }), version: 2 };
-const move = (file, actor, statusMap, workflow = renamed) => ({ ...then(file, decideMove, actor, { workflow, statusMap }), workflow });
-const close = (file) => then(file, decideTransition, director, { from: file.incident.status, to: 'Closed' });
+const move = (file, actor, statusMap, workflow = renamed) => ({ ...decided(file, decideMove, actor, { workflow, statusMap }), workflow });
+const close = (file) => decided(file, decideTransition, director, { from: file.incident.status, to: 'Closed' });
 
 test('F9: a case in a renamed status still closes, on its own version or once moved to the new one', () => {
   const moved = move(filed(), director, { Open: 'New' });

@@ -4,10 +4,10 @@ import { ask, is } from '../starters/parts.js';
 import { actionsFor } from '../workflows/actions.js';
 import { decideAssignment } from './assign.js';
 import { isOverdue } from './due.js';
-import { colleague, director, filed, INJURED, investigator, LATER, NOW, refusalOf, reporter, step, then, uuid } from './fixtures.js';
+import { colleague, director, filed, INJURED, investigator, LATER, NOW, refusalOf, reporter, step, decided, uuid } from './fixtures.js';
 import { decideTransition } from './transition.js';
 
-const go = (file, actor, to, more, now) => then(file, decideTransition, actor, { id: uuid(60), from: file.incident.status, to, ...more }, now);
+const go = (file, actor, to, more, now) => decided(file, decideTransition, actor, { id: uuid(60), from: file.incident.status, to, ...more }, now);
 const refused = (...move) => refusalOf(() => go(...move));
 const offered = (file, actor) => actionsFor(file, actor).map((action) => action.to);
 const closing = (rules, setup) => filed({ workflow: { transitions: [step('Open', 'Closed', rules)] }, ...setup });
@@ -78,7 +78,7 @@ test('an action says all that it still needs, and takes the answers and the note
   ]);
   assert.deepEqual(Object.keys(refused(file, director, 'Closed', { note: ' ' }).fields), ['answers.cause', 'note', 'assignee', 'risk']);
 
-  const ready = { ...then(file, decideAssignment, director, { assigneeId: investigator.id }), riskLevel: 'low' };
+  const ready = { ...decided(file, decideAssignment, director, { assigneeId: investigator.id }), riskLevel: 'low' };
   const { incident, steps } = go(ready, director, 'Closed', { answers: { cause: 'Wet floor' }, note: 'Done' });
   assert.deepEqual([steps.length, incident.answers.cause, incident.revisions['answers.cause'].corrected], [1, 'Wet floor', false]);
 });
@@ -141,7 +141,7 @@ test('second-person approval shuts out the reporter, and an assignee who has sin
   assert.deepEqual([offered(own, director), offered(own, investigator)], [[], ['Closed']]);
   assert.match(refused(own, director, 'Closed').message, /second person/);
 
-  const assign = (file, assigneeId) => then(file, decideAssignment, investigator, { assigneeId });
+  const assign = (file, assigneeId) => decided(file, decideAssignment, investigator, { assigneeId });
   const handedOn = assign(assign(closing({ notBy: ['assignee'] }), investigator.id), null);
   assert.deepEqual([offered(handedOn, investigator), offered(handedOn, director)], [[], ['Closed']]);
   assert.equal(refused(handedOn, investigator, 'Closed').status, 403);

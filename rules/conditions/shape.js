@@ -5,6 +5,7 @@ import { listOf } from '../text.js';
 
 export const MAX_CONDITION_DEPTH = 10;
 export const MAX_CONDITION_PARTS = 1000;
+export const MAX_PARTS_IN_ALL = 10_000;
 
 export const ORDER_TESTS = ['gt', 'gte', 'lt', 'lte'];
 export const TESTS = ['equals', 'notEquals', 'oneOf', ...ORDER_TESTS, 'answered', 'some'];
@@ -14,6 +15,10 @@ export const testOf = (condition) => TESTS.find((test) => condition[test] !== un
 
 /** The conditions that `all`, `any` or `not` joins; undefined for a condition on one field. */
 export const partsOf = (condition) => condition.all ?? condition.any ?? (condition.not ? [condition.not] : undefined);
+
+/** How many tests and groups some well-formed conditions hold in all. */
+export const countParts = (conditions) =>
+  conditions.filter(Boolean).reduce((count, condition) => count + 1 + countParts(partsOf(condition) ?? [condition.some]), 0);
 
 const isScalar = (value) => (typeof value === 'string' ? value.length <= MAX_TEXT : typeof value === 'boolean' || Number.isFinite(value));
 

@@ -1,13 +1,14 @@
 import { conditionProblems } from '../conditions/check.js';
+import { countParts, MAX_PARTS_IN_ALL } from '../conditions/shape.js';
 import { check, id, oneOf, requiredText } from '../input.js';
 import { fold, listOf } from '../text.js';
 import { SEVERITIES } from '../vocabulary.js';
 import { compileForm } from './compile.js';
 import { optionLabel } from './format.js';
 import { isDate } from './kinds.js';
-import { MAX_FIELDS, MAX_LINE, MAX_ROWS } from './limits.js';
+import { MAX_LINE, MAX_ROWS } from './limits.js';
 import { cyclesIn } from './order.js';
-import { flag, formInput, orElse, TOO_MANY_FIELDS } from './schema.js';
+import { flag, formInput, orElse } from './schema.js';
 import { quote } from './values.js';
 
 /** An incident type as a director saves it. `checkType` judges what it means. */
@@ -17,8 +18,6 @@ export const typeInput = formInput.extend({
   workflowId: id,
   archived: orElse(flag, () => false),
 });
-
-const countFields = (fields = []) => fields.reduce((count, field) => count + 1 + countFields(field.fields), 0);
 
 /** The first text that another in the list repeats, whatever its letter case; undefined if none. */
 export const firstRepeated = (texts) => {
@@ -70,9 +69,10 @@ const cycleProblem = (cycle, position) => {
 export const checkType = (type) => {
   const { data, fields: misshapen } = check(formInput, type);
   if (misshapen) return misshapen;
-  if (countFields(data.fields) > MAX_FIELDS) return { fields: TOO_MANY_FIELDS };
-
   const form = compileForm(data.fields);
+  const rules = [...form.nodes.flatMap(({ field }) => [field.showIf, field.requiredIf]), ...data.automations.map(({ when }) => when)];
+  if (countParts(rules) > MAX_PARTS_IN_ALL) return { fields: `A type's rules can have at most ${MAX_PARTS_IN_ALL} parts in all.` };
+
   const problems = {};
   const report = (path, message) => {
     if (message) problems[path] ??= message;

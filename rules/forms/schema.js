@@ -4,20 +4,27 @@ import { conditionInput } from '../conditions/shape.js';
 import { id, oneOf, text } from '../input.js';
 import { ROLES, SEVERITIES } from '../vocabulary.js';
 import { FIELD_KINDS } from './kinds.js';
-import { MAX_AUTOMATIONS, MAX_FIELD_DEPTH, MAX_FIELDS, MAX_LINE, MAX_OPTIONS, MAX_TEXT } from './limits.js';
-import { withoutEmpty } from './values.js';
+import { MAX_AUTOMATIONS, MAX_FIELD_DEPTH, MAX_FIELDS, MAX_LINE, MAX_OPTIONS, MAX_OPTIONS_IN_FORM, MAX_TEXT } from './limits.js';
+import { isMap, withoutEmpty } from './values.js';
 
-export const TOO_MANY_FIELDS = `A form can have at most ${MAX_FIELDS} fields.`;
+// Size is judged before anything inside is read, so an oversized input is refused at once.
+const sized = (schema, tooLarge) =>
+  z.preprocess((value, context) => {
+    const message = tooLarge(value);
+    if (message) context.addIssue({ code: 'custom', message });
+    return value;
+  }, schema);
 
-/** A list whose length is refused before any of its items is read. */
-export const boundedList = (item, max, message) =>
-  z.preprocess(
-    (value, context) => {
-      if (Array.isArray(value) && value.length > max) context.addIssue({ code: 'custom', message });
-      return value;
-    },
-    z.array(item, { error: ({ input }) => (input == null ? undefined : 'This must be a list.') })
-  );
+const lengthOf = (list) => (Array.isArray(list) ? list.length : 0);
+
+const arrayOf = (item) => z.array(item, { error: ({ input }) => (input == null ? undefined : 'This must be a list.') });
+
+/** A list of at most `max` items. */
+export const boundedList = (item, max, message) => sized(arrayOf(item), (list) => lengthOf(list) > max && message);
+
+/** A map of at most `max` entries. */
+export const boundedMap = (value, max, message) =>
+  sized(z.record(z.string(), value), (map) => isMap(map) && Object.keys(map).length > max && message);
 
 /** A value that takes `fallback()` when it is absent or null. */
 export const orElse = (schema, fallback) => schema.nullish().transform((value) => value ?? fallback());
@@ -34,9 +41,7 @@ export const fieldKey = text(100)
 const bound = z.union([z.number(), text(10)], 'Give a number, or a date as YYYY-MM-DD.');
 
 const fieldList = (depth) =>
-  depth > MAX_FIELD_DEPTH
-    ? boundedList(z.unknown(), 0, `Fields can be nested at most ${MAX_FIELD_DEPTH} deep.`)
-    : boundedList(fieldInput(depth), MAX_FIELDS, TOO_MANY_FIELDS);
+  depth > MAX_FIELD_DEPTH ? boundedList(z.unknown(), 0, `Fields can be nested at most ${MAX_FIELD_DEPTH} deep.`) : arrayOf(fieldInput(depth));
 
 const fieldInput = (depth) =>
   z
@@ -45,7 +50,7 @@ const fieldInput = (depth) =>
       label: text(500),
       kind: oneOf(FIELD_KINDS),
       options: optionalList(text(MAX_LINE), MAX_OPTIONS, `Give at most ${MAX_OPTIONS} options.`),
-      optionLabels: z.record(z.string(), text(MAX_LINE)).nullish(),
+      optionLabels: boundedMap(text(MAX_LINE), MAX_OPTIONS, `Reword at most ${MAX_OPTIONS} options.`).nullish(),
       required: orElse(flag, () => false),
       showIf: conditionInput.nullish(),
       requiredIf: conditionInput.nullish(),
@@ -57,6 +62,21 @@ const fieldInput = (depth) =>
       fields: fieldList(depth + 1).nullish(),
     })
     .transform((field) => ({ ...withoutEmpty(field), showIf: field.showIf ?? null }));
+
+const oversizeOf = (fields) => {
+  const lists = [fields];
+  let count = 0;
+  let options = 0;
+  for (let next = 0; next < lists.length; next++) {
+    count += lengthOf(lists[next]);
+    if (count > MAX_FIELDS) return `A form can have at most ${MAX_FIELDS} fields.`;
+    for (const field of lengthOf(lists[next]) ? lists[next].filter(isMap) : []) {
+      options += Math.max(lengthOf(field.options), isMap(field.optionLabels) ? Object.keys(field.optionLabels).length : 0);
+      lists.push(field.fields);
+    }
+  }
+  return options > MAX_OPTIONS_IN_FORM && `A form can have at most ${MAX_OPTIONS_IN_FORM} options in all.`;
+};
 
 export const roleList = boundedList(oneOf(ROLES), 10, 'Name each role once.').transform((roles) => [...new Set(roles)]);
 
@@ -72,6 +92,6 @@ const automationInput = z
   .transform((automation) => ({ ...withoutEmpty(automation), when: automation.when ?? null }));
 
 export const formInput = z.object({
-  fields: orElse(fieldList(1), () => []),
+  fields: orElse(sized(fieldList(1), oversizeOf), () => []),
   automations: optionalList(automationInput, MAX_AUTOMATIONS, `A type can have at most ${MAX_AUTOMATIONS} automations.`),
 });

@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { conditionProblems } from '../conditions/check.js';
-import { conditionInput } from '../conditions/shape.js';
+import { conditionInput, countParts } from '../conditions/shape.js';
 import { compileForm } from '../forms/compile.js';
 import { firstRepeated } from '../forms/definition.js';
 import { MAX_FIELDS, MAX_LINE } from '../forms/limits.js';
-import { boundedList, fieldKey, optionalList, orElse, roleList } from '../forms/schema.js';
+import { boundedList, boundedMap, fieldKey, optionalList, orElse, roleList } from '../forms/schema.js';
 import { own, quote, withoutEmpty } from '../forms/values.js';
 import { check, oneOf, requiredText, text } from '../input.js';
 import { fold } from '../text.js';
 
 export const MAX_STATUSES = 50;
 export const MAX_TRANSITIONS = 2500;
+export const MAX_DEMANDS = 5000;
 export const MAX_DUE_HOURS = 87_600;
 export const REQUIREMENTS = ['note', 'assignee', 'risk'];
 export const EXCLUSIONS = ['reporter', 'assignee'];
@@ -39,7 +40,7 @@ const graphInput = z.object({
   statuses: statusList,
   transitions: optionalList(transitionShape, MAX_TRANSITIONS, `A workflow can have at most ${MAX_TRANSITIONS} transitions.`),
   closedStatuses: orElse(statusList, () => null),
-  dueHours: orElse(z.record(z.string(), hours.nullish()).transform(withoutEmpty), () => ({})),
+  dueHours: orElse(boundedMap(hours.nullish(), MAX_STATUSES, `Give hours for at most ${MAX_STATUSES} statuses.`).transform(withoutEmpty), () => ({})),
 });
 
 /** A workflow as a director saves it. `checkWorkflow` judges what it means. */
@@ -78,6 +79,8 @@ export const checkWorkflow = (given, types = []) => {
   if (misshapen) return misshapen;
   const { statuses, transitions } = workflow;
   if (statuses.length === 0) return { statuses: 'Add at least one status.' };
+  const demands = transitions.reduce((count, { when, requiresFields }) => count + countParts([when]) + requiresFields.length, 0);
+  if (demands > MAX_DEMANDS) return { transitions: `A workflow can have at most ${MAX_DEMANDS} required fields and parts of guards in all.` };
 
   const problems = {};
   const report = (path, message) => {
@@ -94,7 +97,7 @@ export const checkWorkflow = (given, types = []) => {
   const closed = closedStatusesOf(workflow);
   if (closed.length === 0) report('closedStatuses', 'No case could ever close. Name a status "Closed", or mark one as closing the case.');
   for (const status of closed) report('closedStatuses', unknownStatus(workflow, status));
-  for (const status of Object.keys(workflow.dueHours).slice(0, MAX_STATUSES + 1)) report(`dueHours.${status}`, unknownStatus(workflow, status));
+  for (const status of Object.keys(workflow.dueHours)) report(`dueHours.${status}`, unknownStatus(workflow, status));
 
   transitions.forEach(({ from, to, roles, when }, index) => {
     report(`transitions.${index}.from`, unknownStatus(workflow, from));

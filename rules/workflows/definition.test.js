@@ -74,3 +74,9 @@ test('a key that no type asks yet is a warning, and does not block a save', () =
   assert.deepEqual(Object.keys(warningsForWorkflow(workflow, [typeWith()])), ['transitions.0.requiresFields', 'transitions.0.when']);
   assert.deepEqual(warningsForWorkflow(workflow, []), {});
 });
+
+test('a workflow has at most 5,000 required fields and parts of guards in all', () => {
+  const transitions = Array(5).fill(step('Open', 'Closed', { requiresFields: Array.from({ length: 1000 }, (_, n) => `q${n}`) }));
+  assert.deepEqual(checkWorkflow({ ...closing(), transitions }), {});
+  assert.match(checkWorkflow({ ...closing(), transitions: [...transitions, step('Closed', 'Open', { when: is('a') })] }).transitions, /at most 5000/);
+});

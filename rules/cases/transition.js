@@ -84,10 +84,11 @@ export const decideTransition = (file, actor, request, now) => {
   // A guard must also hold for the case as it will be, so that an answer given in this step cannot slip past it.
   const after = { ...file, incident: decision.incident };
   const settled = settleCase(type, decision.incident);
-  const shortfalls = (Object.keys(fields).length ? offered : unbarred(offered, after, actor))
+  const ways = (Object.keys(fields).length ? offered : unbarred(offered, after, actor))
     .map((transition) => ({ transition, needs: needsOf(transition, after, settled) }))
-    .sort(byEffort)
-    .map((option) => ({ ...unmet(option, type, settled, note), ...fields }));
-  if (shortfalls.every((shortfall) => Object.keys(shortfall).length)) throw invalid(shortfalls[0]);
+    .sort(byEffort);
+  const isMet = ({ needs }) => needs.fields.length === 0 && (note || !needs.note) && !needs.assignee && !needs.risk;
+  const problems = { ...unmet(ways.find(isMet) ?? ways[0], type, settled, note), ...fields };
+  if (Object.keys(problems).length) throw invalid(problems);
   return decision;
 };

@@ -38,6 +38,8 @@ export const fieldKey = text(100)
   .min(1, 'This is required.')
   .refine((key) => !/^\$|\./.test(key) && key !== '__proto__', 'A key cannot start with $, hold a full stop or be __proto__.');
 
+export const fieldLabel = text(500);
+
 const bound = z.union([z.number(), text(10)], 'Give a number, or a date as YYYY-MM-DD.');
 
 const fieldList = (depth) =>
@@ -47,7 +49,7 @@ const fieldInput = (depth) =>
   z
     .strictObject({
       key: fieldKey,
-      label: text(500),
+      label: fieldLabel,
       kind: oneOf(FIELD_KINDS),
       options: optionalList(text(MAX_LINE), MAX_OPTIONS, `Give at most ${MAX_OPTIONS} options.`),
       optionLabels: boundedMap(text(MAX_LINE), MAX_OPTIONS, `Reword at most ${MAX_OPTIONS} options.`).nullish(),

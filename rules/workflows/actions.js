@@ -24,12 +24,16 @@ const pathsOf = (form, key, answers) => {
     .flatMap(({ repeat }) => [own(answers, repeat.key)].flat().map((row, index) => [`${repeat.key}.${index}.${key}`, own(row, key)]));
 };
 
+// Many transitions may require one key, and a key in a repeat is slow to look for.
+const gapsFound = new WeakMap();
+
 /** The paths of the answers that a transition requires and the case lacks. Hidden fields, and those not in its form, are skipped. */
-export const missingAnswers = (transition, type, settled) =>
-  (transition.requiresFields ?? [])
-    .flatMap((key) => pathsOf(compileForm(type.fields), key, settled.answers))
-    .filter(([path, value]) => settled.isShown(path) && !isAnswered(value))
-    .map(([path]) => path);
+export const missingAnswers = (transition, type, settled) => {
+  const gaps = gapsFound.get(settled) ?? gapsFound.set(settled, new Map()).get(settled);
+  const find = (key) =>
+    pathsOf(compileForm(type.fields), key, settled.answers).flatMap(([path, value]) => (settled.isShown(path) && !isAnswered(value) ? [path] : []));
+  return (transition.requiresFields ?? []).flatMap((key) => gaps.get(key) ?? gaps.set(key, find(key)).get(key));
+};
 
 /** What a transition still needs: `{ fields, note, assignee, risk }`. `fields` holds top-level keys. */
 export const needsOf = (transition, { incident, type, riskLevel }, settled) => {

@@ -34,13 +34,19 @@ const transitionShape = z
   })
   .transform(withoutEmpty);
 
-const hours = z.number('Give a number of hours.').positive('Give more than 0 hours.').max(MAX_DUE_HOURS, `Give at most ${MAX_DUE_HOURS} hours.`);
+export const dueHoursInput = z
+  .number('Give a number of hours.')
+  .positive('Give more than 0 hours.')
+  .max(MAX_DUE_HOURS, `Give at most ${MAX_DUE_HOURS} hours.`);
 
 const graphInput = z.object({
   statuses: statusList,
   transitions: optionalList(transitionShape, MAX_TRANSITIONS, `A workflow can have at most ${MAX_TRANSITIONS} transitions.`),
   closedStatuses: orElse(statusList, () => null),
-  dueHours: orElse(boundedMap(hours.nullish(), MAX_STATUSES, `Give hours for at most ${MAX_STATUSES} statuses.`).transform(withoutEmpty), () => ({})),
+  dueHours: orElse(
+    boundedMap(dueHoursInput.nullish(), MAX_STATUSES, `Give hours for at most ${MAX_STATUSES} statuses.`).transform(withoutEmpty),
+    () => ({})
+  ),
 });
 
 /** A workflow as a director saves it. `checkWorkflow` judges what it means. */

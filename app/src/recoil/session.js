@@ -1,7 +1,20 @@
-import { atom, useRecoilValue } from 'recoil';
+import { useEffect } from 'react';
+import { useRecoilValue } from 'recoil';
+import { FIXED_SERVER } from '../services/device';
+import { sessionStore } from '../services/session';
+import { startSession } from '../services/signIn';
+import { atomOfStore } from './mirror';
 
-const sessionState = atom({ key: 'session', default: { ready: true, member: null, organization: null } });
+export { enter, setServerUrl, signOut } from '../services/signIn';
 
-export const useSession = () => useRecoilValue(sessionState);
+export const CAN_CHOOSE_SERVER = FIXED_SERVER === null;
 
-export const useMember = () => useSession().member;
+const sessionState = atomOfStore('session', sessionStore);
+
+/** `{ ready, member, organization, serverUrl, endedBecause }`; the last is a sentence for the Sign in screen. */
+export const useSession = () => {
+  useEffect(() => void startSession(), []);
+  return useRecoilValue(sessionState);
+};
+
+export const useMember = () => useRecoilValue(sessionState).member;

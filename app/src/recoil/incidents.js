@@ -1,0 +1,120 @@
+import { useMemo } from 'react';
+import { isOverdue } from '#rules/cases/due';
+import { Problem } from '#rules/problem';
+import { fold } from '#rules/text';
+import { toIso } from '#rules/time/clock';
+import { actionsFor } from '#rules/workflows/actions';
+import { api } from '../services/api';
+import { amend, forget, remember } from '../services/cache';
+import { activeAmong, changesQueued, withQueued } from '../services/cases';
+import { now } from '../services/clock';
+import { setbacks } from '../services/courier';
+import { onDelivered } from '../services/outbox';
+import { caseOf } from '../services/writes';
+import { useSite, useTypeVersion, useWorkflowVersion } from './organization';
+import { useQueued } from './outbox';
+import { listKey, useServerList } from './server';
+import { useMember } from './session';
+import { useKept, useSource } from './source';
+
+export { addNote, assignCase, correctCase, submitReport, transitionCase } from '../services/cases';
+
+const NONE = [];
+const WHOLE_LIST = listKey('/incidents');
+
+// The server's answer to a write is the case as it now stands, so it shows without waiting for another load.
+const keepCase = (incident, isNew) => {
+  const key = `/incidents/${incident.id}`;
+  if (!incident.version) return forget(key);
+  remember(key, incident);
+  const replace = (items) => items.map((row) => (row.id === incident.id ? incident : row));
+  const isMissing = (items) => isNew && !items.some(({ id }) => id === incident.id);
+  return amend(WHOLE_LIST, ({ items, next }) => ({ items: isMissing(items) ? [incident, ...items] : replace(items), next }));
+};
+
+onDelivered((write, data) => data?.number && data.id === caseOf(write) && keepCase(data, write.kind === 'submit'));
+setbacks.subscribe((write, { current }) => current?.number && current.id === caseOf(write) && keepCase(current));
+
+// The server searches every answer. Offline, the title, location and number are all that a row has.
+const matches = (row, { status, typeId, siteId, severity, assignee, overdue, q }, member) =>
+  (!status || fold(row.status) === fold(status)) &&
+  (!typeId || row.typeId === typeId) &&
+  (!siteId || row.siteId === siteId) &&
+  (!severity || row.severity === severity) &&
+  (!assignee || row.assigneeId === member?.id) &&
+  (String(overdue) !== 'true' || Boolean(row.overdue)) &&
+  fold(q ?? '')
+    .split(' ')
+    .every((word) => fold(`#${row.number ?? ''} ${row.title} ${row.location}`).includes(word));
+
+const sketch = (row, { kind, body }) => {
+  if (kind === 'transition') return { ...row, status: body.to, overdue: false };
+  if (kind === 'assignment') return { ...row, assigneeId: body.assigneeId };
+  return kind === 'correction' ? { ...row, ...body.changes } : row;
+};
+
+/** The incidents that match the filters, as a source for List: queued reports first, and queued changes shown on their rows. */
+export const useIncidentList = (filters = {}) => {
+  const member = useMember();
+  const key = listKey('/incidents', filters);
+  const source = useServerList('/incidents', { params: filters, keep: key === WHOLE_LIST });
+  const whole = useKept(WHOLE_LIST)?.items ?? NONE;
+  const queued = useQueued();
+  const isFromKept = source.items.length === 0 && source.error?.code === 'offline';
+  const asked = JSON.stringify(filters);
+
+  const items = useMemo(() => {
+    const wanted = JSON.parse(asked);
+    const stored = isFromKept ? whole.filter((row) => matches(row, wanted, member)) : source.items;
+    const rows = new Map(stored.map((row) => [row.id, row]));
+    const reports = [];
+    for (const write of queued) {
+      const id = caseOf(write);
+      if (write.kind === 'submit' && !rows.has(id) && matches(write.preview, wanted, member)) {
+        reports.unshift(id);
+        rows.set(id, write.preview);
+      }
+      const row = rows.get(id);
+      if (row) rows.set(id, { ...(write.problem ? row : sketch(row, write)), pending: true, refused: Boolean(row.refused || write.problem) });
+    }
+    return [...reports, ...stored.map(({ id }) => id)].map((id) => rows.get(id));
+  }, [source.items, isFromKept, whole, queued, asked, member]);
+
+  return { ...source, items };
+};
+
+const loadCase = async (id) => {
+  const incident = await api.get(`/incidents/${id}`);
+  if (incident.draft) throw new Problem('not_found', 'This report is still a draft.');
+  return incident;
+};
+
+/** A case with this member's queued writes applied: `{ file, loading, error, refresh }`. `file.base` is what the server last confirmed. */
+export const useCase = (id) => {
+  const member = useMember();
+  const queued = useQueued({ lane: id });
+  const report = queued.find((write) => write.kind === 'submit' && write.id === id);
+  const source = useSource(report ? null : `/incidents/${id}`, () => loadCase(id), true);
+  const kept = useKept(`/incidents/${id}`);
+  const stored = report?.preview ?? source.data ?? kept;
+  const type = useTypeVersion(stored?.typeId, stored?.typeVersion);
+  const workflow = useWorkflowVersion(stored?.workflowId, stored?.workflowVersion);
+  const members = useKept('/members') ?? NONE;
+
+  const judged = useMemo(() => {
+    if (!member || !stored || !type.data || !workflow.data) return undefined;
+    const confirmed = { incident: stored, type: type.data, workflow: workflow.data, riskLevel: stored.riskLevel ?? null };
+    const file = withQueued({ ...confirmed, isActiveMember: activeAmong(members) }, member, queued);
+    const own = queued.filter((write) => caseOf(write) === id);
+    const sync = { pending: own.length > 0, refused: own.some(({ problem }) => problem) };
+    const derived = { riskLevel: file.riskLevel, overdue: isOverdue(file.incident, toIso(now())), actions: actionsFor(file, member) };
+    const base = { version: report ? 1 : stored.version, follows: changesQueued(queued) };
+    return { ...file, base, incident: { ...file.incident, ...derived, ...sync, draft: false } };
+  }, [id, member, stored, type.data, workflow.data, members, queued, report]);
+
+  const site = useSite(judged?.incident.siteId);
+  const file = useMemo(() => judged && { ...judged, site }, [judged, site]);
+  const error = source.error ?? type.error ?? workflow.error;
+  const refresh = () => Promise.all([source.refresh(), type.refresh(), workflow.refresh()]);
+  return { file, loading: !file && !error, error, refresh };
+};

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useRecoilValue } from 'recoil';
+import { amend } from '../services/cache';
+import { reachableStore } from '../services/http';
+import { onDelivered } from '../services/outbox';
+import { outboxStore } from '../services/queue';
+import { atomOfStore } from './mirror';
+import { listKey, useServerList } from './server';
+
+export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/outbox';
+
+const outboxState = atomOfStore('outbox', outboxStore);
+const reachableState = atomOfStore('reachable', reachableStore);
+
+export const useReachable = () => useRecoilValue(reachableState);
+
+/** This member's queued writes, oldest first, each with `problem` if it was refused. */
+export const useQueued = ({ kind, lane, id } = {}) => {
+  const items = useRecoilValue(outboxState);
+  return useMemo(
+    () => items.filter((item) => (!kind || item.kind === kind) && (!lane || item.lanes.includes(lane)) && (!id || item.id === id)),
+    [items, kind, lane, id]
+  );
+};
+
+// A delivered entry takes the place of its preview at once, rather than vanishing until the next load.
+onDelivered(({ path, preview }, data) => {
+  if (!preview || !data?.id) return;
+  amend(listKey(path), (list) => (list.items.some(({ id }) => id === data.id) ? list : { ...list, items: [...list.items, data] }));
+});
+
+/** Every row at a path, kept for use offline, followed by the previews of writes queued to that path. */
+export const useEntries = (path) => {
+  const queued = useRecoilValue(outboxState);
+  const awaitsReport = queued.some((item) => item.kind === 'submit' && path?.startsWith(`/incidents/${item.id}/`));
+  const source = useServerList(awaitsReport ? null : path, { keep: true, all: true });
+  const items = useMemo(() => {
+    const stored = new Set(source.items.map(({ id }) => id));
+    const previews = queued
+      .filter((item) => item.path === path && item.preview)
+      .map((item) => ({ id: item.body.id ?? item.id, ...item.preview, pending: true, refused: Boolean(item.problem) }));
+    return [...source.items, ...previews.filter(({ id }) => !stored.has(id))];
+  }, [source.items, queued, path]);
+  return { ...source, items };
+};

@@ -1,0 +1,108 @@
+// The one way a screen reads from the server: what is kept shows at once, and is replaced when the server answers.
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { selectorFamily, useRecoilValue } from 'recoil';
+import { cacheStore, forget, recall, remember } from '../services/cache';
+import { setbacks } from '../services/courier';
+import { onDelivered } from '../services/outbox';
+import { createSignal } from '../services/store';
+import { onChanceToSync } from '../services/triggers';
+import { atomOfStore } from './mirror';
+
+const cacheState = atomOfStore('cache', cacheStore);
+
+const keptState = selectorFamily({
+  key: 'kept',
+  get:
+    (key) =>
+    ({ get }) =>
+      get(cacheState).get(key),
+  cachePolicy_UNSTABLE: { eviction: 'most-recent' },
+  dangerouslyAllowMutability: true,
+});
+
+/** What is kept in memory under a key, without asking the server. */
+export const useKept = (key) => useRecoilValue(keptState(key));
+
+const staleness = createSignal();
+
+/** Has every screen in view load its data again. The others do so when they come back into view. */
+export const reloadShown = () => staleness.emit();
+
+onChanceToSync(reloadShown);
+onDelivered(reloadShown);
+setbacks.subscribe(reloadShown);
+
+/** Calls `reload` now, when the screen comes into view, and when its data may have changed. `reload` must be stable. */
+export const useReloads = (reload) => {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    let wasAway = navigation?.isFocused() === false;
+    reload();
+    const stops = [
+      staleness.subscribe(() => navigation?.isFocused() === false || reload()),
+      navigation?.addListener('blur', () => (wasAway = true)),
+      navigation?.addListener('focus', () => wasAway && reload()),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }, [navigation, reload]);
+};
+
+// Loads of one key run one at a time, and any number of requests made meanwhile become one more.
+const createLoader = (key, keep, load, report) => {
+  let data;
+  let last = Promise.resolve();
+  let queued = null;
+  const run = async (step) => {
+    try {
+      data = await step(keep ? cacheStore.get().get(key) : data);
+      if (keep) remember(key, data);
+      report({ data, error: null });
+    } catch (error) {
+      const isGone = [403, 404].includes(error.status);
+      if (isGone) data = undefined;
+      if (keep) await (isGone ? forget(key) : recall(key).then((kept) => (data = kept)));
+      report({ data, error });
+    }
+  };
+  const then = (step) => (last = last.then(() => run(step)));
+  const refresh = () =>
+    (queued ??= then((shown) => {
+      queued = null;
+      return load(shown);
+    }));
+  return { then, refresh };
+};
+
+/**
+ * `{ data, loading, error, refresh, extend }` for a key, or nothing while the key is null. `load(shown)` fetches the data, and
+ * `extend(step)` replaces it by `step(shown)`. A refusal removes what was kept; any other failure leaves it beside the error.
+ */
+export const useSource = (key, load, keep) => {
+  const [state, setState] = useState({});
+  const kept = useKept(keep ? key : null);
+  const loader = useRef(null);
+  const latestLoad = useRef(load);
+
+  useEffect(() => {
+    latestLoad.current = load;
+  });
+
+  useEffect(() => {
+    if (key === null) return undefined;
+    // A load that starts after its screen has gone could run as the next member.
+    const loadIfShown = (shown) => (loader.current === own ? latestLoad.current(shown) : new Promise(() => {}));
+    const own = createLoader(key, keep, loadIfShown, (result) => loader.current === own && setState({ key, ...result }));
+    loader.current = own;
+    if (keep) recall(key);
+    return () => (loader.current = null);
+  }, [key, keep]);
+
+  const refresh = useCallback(async () => (key === null ? undefined : loader.current?.refresh()), [key]);
+  const extend = useCallback(async (step) => loader.current?.then(step), []);
+  useReloads(refresh);
+
+  const { data: loaded, error = null } = state.key === key ? state : {};
+  const data = [403, 404].includes(error?.status) ? undefined : (kept ?? loaded);
+  return { data, loading: key !== null && data === undefined && !error, error, refresh, extend };
+};

@@ -1,0 +1,119 @@
+import { invalid } from '#rules/problem';
+import { deviceHeader, withToken } from './api';
+import { openCache } from './cache';
+import { restoreClock } from './clock';
+import { FIXED_SERVER } from './device';
+import { deviceStorage } from './disk';
+import { exchange } from './http';
+import { readRefreshToken } from './keychain';
+import { loadOrganization, ORGANIZATION_LISTS } from './organization';
+import { openOutbox, sendQueued } from './outbox';
+import {
+  currentAccount,
+  endSession,
+  isAccountOf,
+  readSavedSession,
+  requireAccount,
+  saveSession,
+  SESSION_LOCK,
+  sessionStore,
+  showSession,
+  storageOf,
+} from './session';
+import { createStore } from './store';
+import { exclusively, onTabs } from './tabs';
+import { onChanceToSync } from './triggers';
+
+/** The storage of a deactivated member whose password the server has just confirmed, or null. */
+export const leaverStore = createStore(null);
+
+// The queue is read before anyone is shown as signed in, so nothing ever takes unread work for delivered work.
+const adopt = async (saved) => {
+  const { serverUrl, accessToken, member, organization } = saved;
+  let account = currentAccount();
+  if (!isAccountOf(account, saved)) {
+    if (account) showSession(null);
+    account = { serverUrl, memberId: member.id, storage: storageOf(serverUrl, member.id), freshened: new Map() };
+    await Promise.all([openOutbox(account), openCache(account, ORGANIZATION_LISTS)]);
+  }
+  account.accessToken = accessToken;
+  showSession(account, { serverUrl, member, organization });
+};
+
+const catchUp = async () => {
+  sendQueued();
+  if (currentAccount()) await loadOrganization();
+};
+
+const followSaved = async (endedBecause = null) => {
+  const before = currentAccount();
+  await exclusively(SESSION_LOCK, async () => {
+    const saved = await readSavedSession();
+    return saved ? adopt(saved) : showSession(null, { endedBecause });
+  });
+  if (currentAccount() !== before) catchUp();
+};
+
+let starting;
+
+/** Picks up the saved sign-in. It needs no network. */
+export const startSession = () =>
+  (starting ??= (async () => {
+    const [serverUrl] = await Promise.all([FIXED_SERVER ?? deviceStorage.get('serverUrl'), restoreClock()]);
+    sessionStore.set((session) => ({ ...session, serverUrl }));
+    onTabs('session', followSaved);
+    onChanceToSync(() => currentAccount() && loadOrganization());
+    await followSaved();
+  })());
+
+/** Posts to a route that answers with tokens, and carries on as the member that it names. */
+export const enter = async (path, body) => {
+  await startSession();
+  const { serverUrl } = sessionStore.get();
+  if (!serverUrl) throw invalid({ serverUrl: "Enter your server's address." });
+  // Under the lock, no refresh can take the tokens that a password change has just revoked for the end of the session.
+  const attempt = (bearer) =>
+    exclusively(SESSION_LOCK, async () => {
+      const { data } = await exchange({ baseURL: serverUrl, method: 'post', url: path, data: body, headers: { ...deviceHeader(), ...bearer } });
+      await adopt(await saveSession(serverUrl, data));
+      return data;
+    });
+  const data = await (currentAccount() ? withToken(attempt) : attempt()).catch((problem) => {
+    if (problem.current?.memberId) leaverStore.set(storageOf(serverUrl, problem.current.memberId));
+    throw problem;
+  });
+  await catchUp();
+  return data;
+};
+
+// The access token may have expired, so a new one is fetched to end the session with.
+const revoke = async (baseURL, refreshToken) => {
+  const { data } = await exchange({ baseURL, method: 'post', url: '/auth/refresh', data: { refreshToken } });
+  await exchange({ baseURL, method: 'post', url: '/auth/sign-out', headers: { Authorization: `Bearer ${data.accessToken}` } });
+};
+
+/** Signs out at once, with or without a network. */
+export const signOut = async () => {
+  const account = requireAccount();
+  showSession(null);
+  await exclusively(SESSION_LOCK, async () => {
+    const refreshToken = await readRefreshToken(account.storage.scope).catch(() => null);
+    await endSession(account);
+    revoke(account.serverUrl, refreshToken).catch(() => {});
+  });
+};
+
+const ADDRESS = /^(?:https:\/\/)?([\p{L}\d](?:[\p{L}\d._-]*[\p{L}\d])?|\[[\da-f:]+\])(?::(\d{1,5}))?(?:[/?#]\S*)?$/u;
+
+/** Remembers a server by its address as typed or pasted, with or without https:// and a page after it. */
+export const setServerUrl = async (text) => {
+  const typed = (text ?? '').trim().toLowerCase();
+  if (typed.startsWith('http://')) throw invalid({ serverUrl: 'Use an https:// address, so that reports are encrypted on their way.' });
+  const [, host, port = '443'] = typed.match(ADDRESS) ?? [];
+  if (!host || Number(port) > 65535) throw invalid({ serverUrl: 'Enter an address such as sims.example.com or 192.168.1.20:8443.' });
+  const serverUrl = `https://${host}${port === '443' ? '' : `:${port}`}`;
+  await startSession();
+  await deviceStorage.set('serverUrl', serverUrl);
+  sessionStore.set((session) => ({ ...session, serverUrl }));
+  return serverUrl;
+};

@@ -1,0 +1,55 @@
+// Queued work in words that a colleague can read: for the Sync screen, for sharing, and for the note that a conflict leaves.
+import { compileForm } from '#rules/forms/compile';
+import { answerRows, formatAnswer } from '#rules/forms/format';
+import { capitalize } from '#rules/text';
+import { formatDateTime } from '#rules/time/clock';
+import { cacheStore } from './cache';
+import { deviceZone } from './clock';
+
+const lines = (...parts) => parts.flat().filter(Boolean).join('\n');
+const labelled = (label, value) => `${label}${/[?:]$/.test(label) ? '' : ':'} ${value || '(cleared)'}`;
+const findIn = (list, id) =>
+  cacheStore
+    .get()
+    .get(list)
+    ?.find((row) => row.id === id);
+const personText = ({ name, role, contact }) => [name, role && `(${role})`, contact].filter(Boolean).join(' ');
+
+export const zoneOfSite = (siteId) => findIn('/sites', siteId)?.timeZone ?? deviceZone();
+
+export const nameOfMember = (id) => findIn('/members', id)?.displayName ?? 'a colleague';
+
+/** "#12", or the title of a report that has no number yet. */
+export const nameOfCase = ({ number, title }) => (number ? `#${number}` : `"${title}"`);
+
+const plainLines = ({ title, severity, siteId, location, occurredAt, persons }, zone) =>
+  [
+    ['Title', title],
+    ['Severity', severity && capitalize(severity)],
+    ['Site', findIn('/sites', siteId)?.name],
+    ['Location', location],
+    ['Occurred', Date.parse(occurredAt) ? formatDateTime(occurredAt, zone) : occurredAt],
+    ['Persons', persons?.map(personText).join('; ')],
+  ].filter(([, value]) => value != null);
+
+/** A report or a draft, with every answer under its question. */
+export const describeReport = (content, type) =>
+  lines(
+    `${type.name} report`,
+    plainLines(content, zoneOfSite(content.siteId)).map(([label, value]) => value && labelled(label, value)),
+    answerRows(compileForm(type.fields), content.answers).map(({ group, label, text }) => labelled(group ? `${group}, ${label}` : label, text)),
+    content.media?.length > 0 && `Attachments: ${content.media.length}`
+  );
+
+const changeLines = ({ incident, type }, { answers, ...plain }) => [
+  ...plainLines(plain, zoneOfSite(plain.siteId ?? incident.siteId)).map(([label, value]) => labelled(label, value)),
+  ...Object.entries(answers ?? {}).map(([key, value]) => {
+    const { field } = compileForm(type.fields).questions.get(key);
+    return labelled(field.label, formatAnswer(field, value));
+  }),
+];
+
+export const describeTransition = (file, { from, to, answers, note }) =>
+  lines(`Move from ${from} to ${to}`, changeLines(file, { answers }), note && labelled('Note', note));
+
+export const describeCorrection = (file, { changes, reason }) => lines('Correction', changeLines(file, changes), labelled('Reason', reason));

@@ -1,0 +1,44 @@
+// The two ways in which a queued write is ever rewritten without its author.
+import { MAX_NOTE } from '#rules/cases/notes';
+import { formatDateTime, MINUTE, toIso } from '#rules/time/clock';
+import { deviceZone, inHindsight } from './clock';
+import { newId } from './ids';
+
+const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const JUST_NOW = 15 * MINUTE;
+
+/**
+ * A write made while the clock was in doubt, with its true time. Only a write that has never been sent may be given here.
+ * A time inside it moves too if it was read off the wrong clock: it is about that clock's "now", or had not come yet.
+ */
+export const withTrueTime = (item) => {
+  const believed = Date.parse(item.stamp.madeAt);
+  const truth = inHindsight(item.stamp);
+  const stamp = { clock: item.stamp.clock, madeAt: toIso(truth) };
+  if (Math.abs(truth - believed) < MINUTE) return { ...item, stamp };
+  const mend = (value) => {
+    const time = typeof value === 'string' && ISO_TIME.test(value) ? Date.parse(value) : NaN;
+    return time > truth + MINUTE || Math.abs(time - believed) < Math.min(JUST_NOW, Math.abs(truth - believed))
+      ? toIso(time + truth - believed)
+      : value;
+  };
+  const mendAll = (values) => values && Object.fromEntries(Object.entries(values).map(([key, value]) => [key, mend(value)]));
+  return { ...item, stamp, body: mendAll(item.body), preview: mendAll(item.preview) };
+};
+
+/** The case that a write is addressed to, if any. */
+export const caseOf = (write) => write.path.match(/^\/incidents\/([^/]+)\//)?.[1];
+
+/** The note that takes the place of a change which lost to a colleague's, or null if there is no case to add it to. */
+export const asConflictNote = (item, problem, authorId) => {
+  const incidentId = caseOf(item);
+  const made = formatDateTime(item.stamp.madeAt, item.zone ?? deviceZone());
+  const text = `My change of ${made} was not applied. ${problem.message}\n\n${item.text || item.summary}`;
+  if (!incidentId || item.lostConflict || text.length > MAX_NOTE) return null;
+  const body = { id: newId(), text };
+  return {
+    ...{ id: item.id, order: item.order, lanes: item.lanes, stamp: item.stamp, kind: 'note', lostConflict: true },
+    ...{ path: `/incidents/${incidentId}/notes`, body, summary: `Note in place of: ${item.summary}`, text },
+    preview: { ...body, incidentId, authorId, amendsId: null, createdAt: item.stamp.madeAt },
+  };
+};

@@ -1,6 +1,16 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
 
+    <!-- To reach your organization's server. -->
     <uses-permission android:name="android.permission.INTERNET" />
+    <!-- To take the photos and videos that are attached to a report. -->
+    <uses-permission android:name="android.permission.CAMERA" />
+    <!-- To record the sound of those videos. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+    <!-- To show directors a critical incident at once. -->
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <!-- A library asks for these two. The system's photo picker needs neither: it hands over only what was chosen. -->
+    <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
     <application
       android:name=".MainApplication"

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useRecoilValue } from 'recoil';
+import { addUploads, dropUpload, findUpload, JOINS, saveUpload, uploadsStore } from '../services/media/queue';
+import { memberStorage } from '../services/storage';
+import { atomOfStore } from './mirror';
+
+const uploadsState = atomOfStore('uploads', uploadsStore);
+
+/** The files that are still on this device only: all of the member's, or one incident's. */
+export const useUploads = (incidentId) => {
+  const uploads = useRecoilValue(uploadsState);
+  return useMemo(() => uploads.filter((upload) => !incidentId || upload.incidentId === incidentId), [uploads, incidentId]);
+};
+
+/** Call before queueing the write that announces `list`. It throws a Problem on `media` if a file is not on this device. */
+export const queueUploads = (incidentId, list) => addUploads(incidentId, list ?? [], JOINS.announced);
+
+/** Holds files for a submitted case until the member confirms them, since what is added can never be deleted. */
+export const stageUploads = (incidentId, list) => addUploads(incidentId, list, JOINS.staged);
+
+export const isStaged = (upload) => upload.joins === JOINS.staged;
+
+export const addToCase = (incidentId, list) => addUploads(incidentId, list, JOINS.direct);
+
+export const retryUpload = (id) => saveUpload(memberStorage(), { ...findUpload(id), failure: undefined });
+
+/** Removes attachments from this device, and stops their uploads. */
+export const discardAttachments = async (list) => {
+  const storage = memberStorage();
+  for (const item of list ?? []) await dropUpload(storage, item);
+};

@@ -1,0 +1,130 @@
+import { useRef, useState } from 'react';
+import styled from 'styled-components/native';
+import { formatSize, MAX_MEDIA, MEDIA_KINDS } from '#rules/media';
+import { countOf } from '#rules/text';
+import Field from '../../components/Field';
+import Notice from '../../components/Notice';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { useAbsentFiles } from '../../recoil/media';
+import { discardAttachments } from '../../recoil/uploads';
+import { ACCESS_HELP } from '../../services/media/camera';
+import { takeIn, whyNotAttached } from '../../services/media/intake';
+import { pickFromLibrary } from '../../services/media/library';
+import { color } from '../../utils/theme';
+import Camera from './Camera';
+import Gallery from './Gallery';
+import RemoveButton from './RemoveButton';
+
+const SHOOT = { photo: { icon: 'camera-outline', label: 'Take photo' }, video: { icon: 'video-outline', label: 'Record video' } };
+
+const LIBRARY_DENIED = {
+  title: 'Photo access is off',
+  message: `SIMS reads only the photos and videos that you choose. ${ACCESS_HELP.advice}`,
+  action: { label: ACCESS_HELP.label, onPress: ACCESS_HELP.open },
+};
+
+const Way = ({ icon, label, ...props }) => (
+  <WayShape {...props}>
+    <Icon name={icon} tone="primary" size={26} />
+    <Text variant="caption" tone="primary" bold center>
+      {label}
+    </Text>
+  </WayShape>
+);
+
+/** Photos and videos for a form. `value` lists them as a report announces them; their files are already kept on this device. */
+const AttachmentsField = ({ value, onChange, label = 'Photos and videos', max = MAX_MEDIA, kinds = MEDIA_KINDS, help, required, error, testID }) => {
+  const list = value ?? [];
+  const absent = useAbsentFiles(list);
+  const [shooting, setShooting] = useState(null);
+  const [saving, setSaving] = useState(false);
+  const [notice, setNotice] = useState(null);
+  const room = max - list.length;
+
+  // Keeping a file takes a while, and the form may change meanwhile.
+  const latest = useRef();
+  latest.current = { list, onChange };
+  const change = async (next) => {
+    latest.current.list = next;
+    await latest.current.onChange(next);
+  };
+
+  const add = async (capture) => {
+    const item = await takeIn(capture);
+    await change([...latest.current.list, item]);
+  };
+
+  const remove = async (item) => {
+    await change(latest.current.list.filter(({ id }) => id !== item.id));
+    await discardAttachments([item]);
+  };
+
+  const addAll = async (captures) => {
+    const reasons = [];
+    setSaving(true);
+    for (const capture of captures) {
+      if (latest.current.list.length >= max) reasons.push(`There is no room for more than ${max}.`);
+      else if (capture.kind && !kinds.includes(capture.kind)) reasons.push(`Choose a ${kinds[0]}.`);
+      else await add(capture).catch((cause) => reasons.push(whyNotAttached(cause)));
+    }
+    setSaving(false);
+    if (reasons.length > 0)
+      setNotice({ title: `${countOf(reasons.length, 'file was', 'files were')} not added`, message: [...new Set(reasons)].join('\n') });
+  };
+
+  const choose = () => {
+    setNotice(null);
+    pickFromLibrary({ kinds, limit: room }).then(addAll, ({ code, message }) => setNotice(code === 'refused' ? LIBRARY_DENIED : { message }));
+  };
+
+  const details = (item) => (
+    <Stack row justify="space-between" wrap>
+      <Text tone="muted">{formatSize(item.sizeBytes)}</Text>
+      <RemoveButton item={item} onRemove={() => remove(item)} />
+    </Stack>
+  );
+
+  return (
+    <Field label={label} help={help} required={required} error={error} testID={testID}>
+      <Stack gap={12}>
+        {list.length > 0 && <Gallery items={list.map((item) => ({ ...item, absent: absent.includes(item.id) }))} details={details} />}
+        {absent.length > 0 && (
+          <Notice
+            tone="warning"
+            title={`${countOf(absent.length, 'attachment is', 'attachments are')} on another device`}
+            message="Files stay on the device that took them until the report is submitted. Submit it from there, or open and remove them here."
+          />
+        )}
+        {notice && <Notice tone="danger" {...notice} />}
+        {saving && <Notice icon="content-save-outline" message="Saving on this device…" />}
+        {room > 0 ? (
+          <Stack row align="stretch">
+            {kinds.map((kind) => (
+              <Way key={kind} {...SHOOT[kind]} disabled={saving} onPress={() => setShooting(kind)} />
+            ))}
+            <Way icon="image-multiple-outline" label="From library" disabled={saving} onPress={choose} />
+          </Stack>
+        ) : (
+          max > 1 && <Text tone="muted">There is no room for more.</Text>
+        )}
+      </Stack>
+      {shooting && <Camera firstKind={shooting} kinds={kinds} room={room} onCapture={add} onClose={() => setShooting(null)} />}
+    </Field>
+  );
+};
+
+const WayShape = styled(Touchable)`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  min-height: 72px;
+  padding: 8px 4px;
+  border-radius: 16px;
+  background-color: ${color('primarySoft')};
+`;
+
+export default AttachmentsField;

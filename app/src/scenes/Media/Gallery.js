@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import Tag from '../../components/Tag';
+import Touchable from '../../components/Touchable';
+import { COLUMN_WIDTH } from '../../utils/theme';
+import { nameOf, tagOf } from './state';
+import Thumbnail from './Thumbnail';
+import Viewer from './Viewer';
+
+/** Attachments as a grid, each opening in the viewer. `details(item, name)` is what the viewer shows under it. */
+const Gallery = ({ items, details }) => {
+  const [openId, setOpenId] = useState(null);
+  const columns = useWindowDimensions().width < COLUMN_WIDTH * 0.8 ? 3 : 4;
+  const openIndex = items.findIndex(({ id }) => id === openId);
+  return (
+    <Grid>
+      {items.map((item, index) => {
+        const tag = tagOf(item);
+        return (
+          <Tile
+            key={item.id}
+            $columns={columns}
+            aria-label={[nameOf(item, index), tag?.label].filter(Boolean).join(', ')}
+            onPress={() => setOpenId(item.id)}>
+            <Thumbnail item={item} />
+            {tag && <Tag {...tag} />}
+          </Tile>
+        );
+      })}
+      {openIndex >= 0 && <Viewer items={items} index={openIndex} details={details} onOpen={setOpenId} />}
+    </Grid>
+  );
+};
+
+const Grid = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  margin: -4px;
+`;
+
+const Tile = styled(Touchable)`
+  width: ${({ $columns }) => Math.floor(10000 / $columns) / 100}%;
+  align-items: flex-start;
+  gap: 4px;
+  padding: 4px;
+`;
+
+export default Gallery;

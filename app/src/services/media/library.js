@@ -1,0 +1,26 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+import { SHRINK_STEPS } from '#rules/media';
+import { Problem } from '#rules/problem';
+
+// The picker compresses first, because it keeps a photo upright and nitro-image on Android does not.
+const { side, quality } = SHRINK_STEPS[1];
+
+/** Lets the member choose up to `limit` files, as `{ kind, file, seconds? }`. A 'refused' Problem means that access is denied. */
+export const pickFromLibrary = async ({ kinds, limit }) => {
+  const { assets = [], errorCode } = await launchImageLibrary({
+    mediaType: kinds.length > 1 ? 'mixed' : kinds[0],
+    selectionLimit: limit,
+    maxWidth: side,
+    maxHeight: side,
+    quality: quality / 100,
+    // JPEG and H.264 in place of HEIC and HEVC, so that colleagues on any device can view them.
+    assetRepresentationMode: 'compatible',
+  });
+  if (errorCode === 'permission') throw new Problem('refused');
+  if (errorCode) throw new Problem('failed', 'The library could not hand that over. If it is stored in the cloud, try again when you are online.');
+  return assets.map(({ uri, duration }) => ({
+    kind: duration === undefined ? 'photo' : 'video',
+    file: decodeURIComponent(uri.replace(/^file:\/\//, '')),
+    seconds: duration,
+  }));
+};

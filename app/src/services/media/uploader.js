@@ -1,0 +1,117 @@
+// Sends queued files, apart from the outbox, so that no report ever waits for a video.
+import { Problem } from '#rules/problem';
+import { api } from '../api';
+import { readReply } from '../http';
+import { isQueued, onDelivered } from '../outbox';
+import { memberStorage } from '../storage';
+import { exclusively } from '../tabs';
+import { onChanceToSync } from '../triggers';
+import { findFile } from './files';
+import { dropUpload, findUpload, JOINS, loadUploads, noteUpload, saveUpload, uploadsStore } from './queue';
+import { postFile } from './transfer';
+
+const STALL_MS = 90_000;
+const FIRST_REST_MS = 2000;
+const LONGEST_REST_MS = 300_000;
+const PASSING = ['offline', 'signed_out', 'too_fast', 'failed', 'unavailable'];
+
+// A question of a few bytes comes before each upload. It finds out that the network is down, that the announcement
+// has not arrived, or that an earlier try got through, without sending a video to learn it.
+const askServer = ({ incidentId, id }) =>
+  api.get(`/incidents/${incidentId}/media/${id}`).catch((problem) => (problem.code === 'not_found' ? null : Promise.reject(problem)));
+
+const transmit = async (storage, upload, control) => {
+  const { id, incidentId } = upload;
+  const file = await findFile(storage.scope, upload);
+  if (!file) throw new Problem('not_found', 'The file is no longer on this device.');
+  let stall;
+  const onProgress = (progress) => {
+    clearTimeout(stall);
+    if (control.signal.aborted) return;
+    stall = setTimeout(() => control.abort(), STALL_MS);
+    noteUpload(id, { progress });
+  };
+  const send = async (target) => {
+    const reply = !control.signal.aborted && (await postFile(target, { id, file, onProgress, signal: control.signal }).catch(() => null));
+    return readReply(reply?.status, reply?.body).data;
+  };
+  onProgress(0);
+  try {
+    return await api.authorized(send, `/incidents/${incidentId}/media`);
+  } finally {
+    // This also silences a progress report that arrives after the reply.
+    control.abort();
+    clearTimeout(stall);
+  }
+};
+
+const failureOf = ({ code, message }) =>
+  code && !PASSING.includes(code) ? { message, final: true } : { message: code && code !== 'offline' ? message : 'The connection was lost.' };
+
+/** Sends the signed-in member's uploads until the returned function is called. `onUploaded` gets each confirmed item. */
+export const startUploader = (onUploaded) => {
+  const storage = memberStorage();
+  // One photo and one video at a time, so that a photo does not wait for a video either.
+  const sending = new Map();
+  const rests = new Map();
+  let stopped = false;
+
+  const rest = (id) => {
+    const { timer, wait = FIRST_REST_MS } = rests.get(id) ?? {};
+    clearTimeout(timer);
+    rests.set(id, { timer: setTimeout(() => noteUpload(id, { resting: false }), wait), wait: Math.min(wait * 2, LONGEST_REST_MS) });
+    noteUpload(id, { resting: true });
+  };
+
+  const deliver = async (upload, control) => {
+    const known = !stopped && (await askServer(upload));
+    if (stopped || !findUpload(upload.id)) return;
+    if (!known && upload.joins === JOINS.announced) return noteUpload(upload.id, { unclaimed: true });
+    noteUpload(upload.id, { unclaimed: false });
+    const item = known?.uploadState === 'uploaded' ? known : await transmit(storage, upload, control);
+    if (item.sha256 !== upload.sha256) throw new Problem('conflict', 'The server’s copy differs from the file on this device, so the file is kept.');
+    await onUploaded?.(item);
+    await dropUpload(storage, upload);
+  };
+
+  const attempt = async (upload) => {
+    const control = new AbortController();
+    sending.set(upload.kind, { id: upload.id, control });
+    try {
+      await exclusively(`upload ${upload.kind}`, () => deliver(upload, control));
+    } catch (error) {
+      const current = !stopped && findUpload(upload.id);
+      // With no signal an upload has not failed. It is waiting, as the report is.
+      if (current && (error.code !== 'offline' || current.progress !== undefined)) {
+        const failure = failureOf(error);
+        await saveUpload(storage, { ...current, failure }).catch(() => noteUpload(upload.id, { failure, progress: undefined }));
+      }
+    }
+    if (!stopped && findUpload(upload.id) && !findUpload(upload.id).failure?.final) rest(upload.id);
+    sending.delete(upload.kind);
+    sendNext();
+  };
+
+  const isDue = ({ incidentId, joins, failure, resting }) => joins !== JOINS.staged && !failure?.final && !resting && !isQueued(incidentId);
+
+  const sendNext = () => {
+    if (stopped) return;
+    for (const { id, control } of sending.values()) if (!findUpload(id)) control.abort();
+    for (const upload of uploadsStore.get()) if (!sending.has(upload.kind) && isDue(upload)) attempt(upload);
+  };
+
+  const wakeAll = () => {
+    rests.forEach(({ timer }) => clearTimeout(timer));
+    rests.clear();
+    uploadsStore.set(uploadsStore.get().map((upload) => ({ ...upload, resting: false })));
+  };
+
+  const subscriptions = [uploadsStore.subscribe(sendNext), onChanceToSync(wakeAll), onDelivered(wakeAll)];
+  loadUploads(storage).then(sendNext);
+  return () => {
+    stopped = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    sending.forEach(({ control }) => control.abort());
+    wakeAll();
+  };
+};

@@ -1,0 +1,166 @@
+// Each mock has the shape of the installed library, and fails where its native code does.
+jest.mock('react-native-blob-util', () => {
+  const { createHash } = require('node:crypto');
+  const { phone, writeFile } = require('../support/phone');
+  const WRAPPED = 'ReactNativeBlobUtil-file://';
+  const read = (path) => {
+    if (!phone.files.get(path)) throw new Error(`No such file '${path}'`);
+    return phone.files.get(path);
+  };
+  const fs = {
+    get dirs() {
+      return { DocumentDir: `${phone.home}/Documents`, CacheDir: `${phone.home}/Caches` };
+    },
+    exists: async (path) => phone.files.has(path),
+    stat: async (path) => ({ path, type: 'file', size: read(path).length }),
+    hash: async (path, algorithm) => createHash(algorithm).update(read(path)).digest('hex'),
+    readFile: async (path, encoding) => read(path).toString(encoding),
+    writeFile: async (path, data, encoding) => void writeFile(path, Buffer.from(data, encoding)),
+    unlink: async (path) => {
+      if (!phone.files.delete(path)) throw new Error(`Failed to delete '${path}'`);
+    },
+    mkdir: async (path) => {
+      if (phone.files.has(path)) throw Object.assign(new Error(`Folder '${path}' already exists`), { code: 'EEXIST' });
+      phone.files.set(path, null);
+    },
+    mv: async (path, destination) => {
+      const folder = destination.slice(0, destination.lastIndexOf('/'));
+      if (!phone.files.has(folder) && !Object.values(fs.dirs).includes(folder))
+        throw new Error("mv failed because the destination directory doesn't exist");
+      phone.files.set(destination, read(path));
+      phone.files.delete(path);
+    },
+  };
+  const fetchWith = (options) => (method, url, headers, parts) => {
+    let cancel;
+    let reportProgress;
+    const exchange = async () => {
+      await null;
+      const form = parts && Object.fromEntries(parts.map(({ name, filename, data }) => [name, filename ? read(data.slice(WRAPPED.length)) : data]));
+      const reply = await phone.network({ method, url, headers, form, onProgress: (sent, total) => reportProgress?.(sent, total) });
+      const body = Buffer.from(typeof reply.body === 'string' || Buffer.isBuffer(reply.body) ? reply.body : JSON.stringify(reply.body));
+      if (options.path) writeFile(options.path, body);
+      const info = () => ({ status: reply.status, headers: { ...reply.headers } });
+      return { info, path: () => options.path ?? null, text: () => body.toString(), json: () => JSON.parse(body) };
+    };
+    const task = new Promise((resolve, reject) => {
+      cancel = () => reject(new Error('canceled'));
+      exchange().then(resolve, reject);
+    });
+    const uploadProgress = (_pace, listener) => {
+      reportProgress = listener;
+      return task;
+    };
+    return Object.assign(task, { cancel, uploadProgress });
+  };
+  const blobUtil = {
+    fs,
+    wrap: (path) => WRAPPED + path,
+    fetch: fetchWith({}),
+    config: (options) => ({ fetch: fetchWith(options) }),
+    ios: { excludeFromBackupKey: jest.fn(async () => {}), presentOptionsMenu: jest.fn(async () => {}), openDocument: jest.fn(async () => {}) },
+    android: { actionViewIntent: jest.fn(async () => true) },
+    MediaCollection: { copyToMediaStore: jest.fn(async () => 'content://media/external/downloads/1') },
+  };
+  return { __esModule: true, default: blobUtil };
+});
+
+jest.mock('react-native-nitro-image', () => {
+  const { mediaBytes, phone, writeTemporary } = require('../support/phone');
+  const imageOf = (width, height) => ({
+    width,
+    height,
+    resizeAsync: async (newWidth, newHeight) => imageOf(newWidth, newHeight),
+    saveToTemporaryFileAsync: async (format, quality) =>
+      writeTemporary(mediaBytes('photo', Math.round((width * height * phone.bytesPerPixel * quality) / 100)), format),
+  });
+  const loadFromFileAsync = async (path) => {
+    if (!phone.files.get(path)) throw new Error(`Failed to load Image from file! (Path: ${path})`);
+    return imageOf(3024, 4032);
+  };
+  return { Images: { loadFromFileAsync } };
+});
+
+jest.mock('react-native-image-picker', () => {
+  const { phone } = require('../support/phone');
+  const launchImageLibrary = async (options) => {
+    phone.libraryOptions = options;
+    return phone.library;
+  };
+  return { launchImageLibrary };
+});
+
+jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
+
+jest.mock('react-native-vision-camera', () => {
+  const { createElement, useCallback, useEffect, useState } = require('react');
+  const { Images } = require('react-native-nitro-image');
+  const { mediaBytes, phone, writeTemporary } = require('../support/phone');
+  let attached = [];
+  const assertAttached = (output) => {
+    if (!attached.includes(output)) throw new Error('The output is not yet attached to a Camera Session!');
+  };
+
+  const permissionHook = (name) => () => {
+    const [status, setStatus] = useState(phone.permissions[name]);
+    const requestPermission = useCallback(async () => {
+      if (phone.permissions[name] === 'not-determined') phone.permissions[name] = phone.answers[name];
+      setStatus(phone.permissions[name]);
+      return phone.permissions[name] === 'authorized';
+    }, []);
+    return { status, requestPermission, hasPermission: status === 'authorized', canRequestPermission: status === 'not-determined' };
+  };
+
+  const photoOutput = {
+    capturePhoto: async () => {
+      assertAttached(photoOutput);
+      let file;
+      return {
+        saveToTemporaryFileAsync: async () => (file = writeTemporary(mediaBytes('photo', phone.photoBytes), 'jpg')),
+        toImageAsync: () => Images.loadFromFileAsync(file),
+        dispose: () => (file = undefined),
+      };
+    },
+  };
+
+  const createRecorder = async (settings) => {
+    assertAttached(videoOutput);
+    const recorder = {
+      settings,
+      isRecording: false,
+      startRecording: async (onFinished, onError) => {
+        recorder.isRecording = true;
+        recorder.finish = (reason) => {
+          recorder.isRecording = false;
+          if (reason instanceof Error) onError(reason);
+          else onFinished(writeTemporary(mediaBytes('video'), 'mp4'), reason);
+        };
+      },
+      stopRecording: async () => recorder.finish('stopped'),
+    };
+    return (phone.recorder = recorder);
+  };
+  const videoOutput = { createRecorder, getSupportedVideoCodecs: () => ['h265', 'h264'], setOutputSettings: jest.fn(async () => {}) };
+
+  const Camera = ({ outputs, isActive, onStarted, ...props }) => {
+    attached = outputs;
+    useEffect(() => {
+      if (isActive) onStarted();
+    }, [isActive, onStarted]);
+    return createElement('Camera', { testID: 'camera', ...props });
+  };
+
+  const useVideoOutput = ({ enableAudio }) => {
+    if (enableAudio && phone.permissions.microphone !== 'authorized') throw new Error('Audio Permission not yet granted!');
+    return videoOutput;
+  };
+
+  return {
+    Camera,
+    useCameraPermission: permissionHook('camera'),
+    useMicrophonePermission: permissionHook('microphone'),
+    useCameraDevice: (position) => (phone.cameras.includes(position) ? { id: position, position, hasTorch: position === 'back' } : undefined),
+    usePhotoOutput: () => photoOutput,
+    useVideoOutput,
+  };
+});

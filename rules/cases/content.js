@@ -7,6 +7,7 @@ import { optionalList, orElse } from '../forms/schema.js';
 import { settle } from '../forms/settle.js';
 import { isAnswered, isMap, own, shorten, unstorable } from '../forms/values.js';
 import { check, id, oneOf, requiredText, text, time } from '../input.js';
+import { announcedMedia, MAX_MEDIA, TOO_MUCH_MEDIA } from '../media.js';
 import { fold } from '../text.js';
 import { MINUTE } from '../time/clock.js';
 import { PERSON_ROLES, SEVERITIES } from '../vocabulary.js';
@@ -29,16 +30,10 @@ export const answersInput = z
   .refine((answers) => Object.keys(answers).length <= 2 * MAX_FIELDS, 'There are more answers than any form has questions.')
   .meta({ type: 'object', description: 'Answers by field key.' });
 
-const announcedMedia = z.object({
-  id,
-  kind: oneOf(['photo', 'video']),
-  sizeBytes: z.int('Give the size in bytes.').min(1, 'This file is empty.'),
-  sha256: text(64)
-    .toLowerCase()
-    .regex(/^[0-9a-f]{64}$/, 'Give the SHA-256 as 64 hexadecimal digits.'),
-});
-
-const mediaInput = optionalList(announcedMedia, 50, 'An incident holds at most 50 attachments.');
+const mediaInput = optionalList(announcedMedia, MAX_MEDIA, TOO_MUCH_MEDIA).refine(
+  (media) => new Set(media.map((item) => item.id)).size === media.length,
+  'The same attachment is listed twice.'
+);
 
 const personInput = z.object({ name: requiredText(MAX_LINE), role: oneOf(PERSON_ROLES), contact: orElse(text(MAX_LINE), () => '') });
 

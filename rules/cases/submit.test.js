@@ -97,6 +97,13 @@ test('an automation can demand an attachment, and one still on the phone counts'
   }
 });
 
+test('attachments that could never be uploaded are refused with the report', () => {
+  const many = Array.from({ length: 51 }, (_, n) => ({ ...photo, id: uuid(n) }));
+  assert.match(judge({ media: many }).fields.media, /at most 50/);
+  assert.match(judge({ media: [photo, photo] }).fields.media, /twice/);
+  assert.deepEqual(Object.keys(judge({ media: [{ ...photo, sizeBytes: 5e6 }, null] }).fields), ['media.0.sizeBytes', 'media.1']);
+});
+
 test('a draft keeps whatever was typed, however unfinished', () => {
   const draft = { title: 'Fall ', occurredAt: '6 Jan', answers: { loss: '12,', hospital: 'St M' }, persons: [{ name: '' }], media: [] };
   assert.deepEqual(parse(draftInput, { ...draft, siteId: '' }), { ...draft, siteId: null });

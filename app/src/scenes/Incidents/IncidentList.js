@@ -1,5 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { CASE_ROLES } from '#rules/vocabulary';
+import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
+import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
+import { useIncidentList } from '../../recoil/incidents';
+import { useSession } from '../../recoil/session';
+import useNow from '../../utils/useNow';
+import useSettledValue from '../../utils/useSettledValue';
+import ExportSheet from './ExportSheet';
+import FilterBar from './FilterBar';
+import IncidentRow from './IncidentRow';
+import SearchBox from './SearchBox';
 
-const IncidentList = () => <Screen title="Incidents" />;
+const TYPING_PAUSE = 250;
+
+const IncidentList = () => {
+  const navigation = useNavigation();
+  const { member, organization } = useSession();
+  const now = useNow();
+  const [chosen, setChosen] = useState({});
+  const [search, setSearch] = useState('');
+  const [exporting, setExporting] = useState(false);
+  const q = useSettledValue(search.trim(), TYPING_PAUSE);
+  const filters = useMemo(() => Object.fromEntries(Object.entries({ ...chosen, q }).filter(([, value]) => value)), [chosen, q]);
+  const source = useIncidentList(filters);
+  const filtered = Object.keys(filters).length > 0;
+
+  const newIncident = () => navigation.navigate('TypePicker');
+  const openDrafts = () => navigation.navigate('Drafts');
+  const open = ({ id, number, refused }) => navigation.navigate(refused && !number ? 'Report' : 'Case', { id });
+  const clear = () => {
+    setChosen({});
+    setSearch('');
+  };
+
+  const actions = [
+    CASE_ROLES.includes(member?.role) && { icon: 'inbox-arrow-down-outline', label: 'Inbox', onPress: () => navigation.navigate('Inbox') },
+    { icon: 'file-edit-outline', label: 'Drafts', onPress: openDrafts },
+    { icon: 'tray-arrow-up', label: 'Export', onPress: () => setExporting(true) },
+  ];
+  const header = (
+    <>
+      <SearchBox value={search} onChange={setSearch} />
+      <FilterBar value={chosen} onChange={setChosen} />
+    </>
+  );
+  const empty = filtered ? (
+    <EmptyState
+      icon="text-search"
+      title="Nothing matches"
+      message="Try other words or fewer filters."
+      action={{ label: 'Clear search and filters', onPress: clear }}
+    />
+  ) : (
+    <EmptyState
+      icon="shield-check-outline"
+      title="No incidents yet"
+      message={CASE_ROLES.includes(member?.role) ? 'Every report that is filed appears here.' : 'What you report or are assigned appears here.'}
+      action={{ label: 'New', icon: 'plus', onPress: newIncident }}
+    />
+  );
+
+  return (
+    <Screen title="Incidents" subtitle={organization?.name} actions={actions} header={header}>
+      <List
+        key={JSON.stringify(filters)}
+        source={source}
+        empty={empty}
+        keyboardDismissMode="on-drag"
+        renderItem={(incident) => <IncidentRow incident={incident} now={now} onPress={() => open(incident)} />}
+      />
+      <NewButton label="New incident" onPress={newIncident} />
+      {exporting && <ExportSheet filters={filters} onClose={() => setExporting(false)} />}
+    </Screen>
+  );
+};
 
 export default IncidentList;

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { permissionsFor } from '#rules/cases/access';
+import { decideAssignment } from '#rules/cases/assign';
+import { changesBetween } from '#rules/cases/changes';
+import { formContext } from '#rules/cases/form';
+import { decideTransition } from '#rules/cases/transition';
+import { invalid } from '#rules/problem';
+import { listOf } from '#rules/text';
+import { toIso } from '#rules/time/clock';
+import Button from '../../components/Button';
+import AnswerFields from '../../components/form/AnswerFields';
+import FormSheet from '../../components/FormSheet';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import TextField from '../../components/TextField';
+import { assignCase, transitionCase } from '../../recoil/incidents';
+import { useMember } from '../../recoil/session';
+import { now } from '../../services/clock';
+import useForm from '../../utils/useForm';
+import AssigneeField from './AssigneeField';
+import { useEntryWords } from './entries';
+import OvertakenSheet from './OvertakenSheet';
+
+const needsSentence = ({ to, needs }, wordsFor) => {
+  const questions = needs.fields.map((key) => `“${wordsFor(`answers.${key}`).label}”`);
+  const missing = [
+    needs.risk && 'a risk assessment',
+    needs.assignee && 'an assignee',
+    questions.length > 0 && `${questions.length > 1 ? 'answers' : 'an answer'} to ${listOf(questions)}`,
+    needs.note && 'a note',
+  ].filter(Boolean);
+  return missing.length > 0 && `Moving to ${to} needs ${listOf(missing)}.`;
+};
+
+// The whole step is tried on this device first, so that a case is never assigned for a move that is then refused.
+const takeStep = async (file, member, { assigneeId, ...step }) => {
+  if (!assigneeId || assigneeId === file.incident.assigneeId) return transitionCase(file, step);
+  const assigned = { ...file, incident: decideAssignment(file, member, { assigneeId }).incident };
+  decideTransition(assigned, member, { ...step, from: file.incident.status }, toIso(now()));
+  await assignCase(file, assigneeId);
+  return transitionCase(assigned, step);
+};
+
+/** Confirms a move through the workflow, and asks in the same step for whatever it still needs. */
+const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
+  const { incident, type } = file;
+  const { to, label, needs } = action;
+  const member = useMember();
+  const wordsFor = useEntryWords(file);
+  const [opened] = useState(incident);
+  const [problems, setProblems] = useState({});
+  const newAnswers = (answers) => changesBetween(type, opened, { answers }).answers;
+  const form = useForm({
+    initial: { answers: opened.answers },
+    onSubmit: ({ answers, note, assignee }) =>
+      takeStep(file, member, { to, answers: newAnswers(answers), note, assigneeId: assignee }).catch((problem) => {
+        const entries = Object.entries(problem.fields ?? {});
+        const isAnswer = ([path]) => path.startsWith('answers.');
+        setProblems(Object.fromEntries(entries.filter(isAnswer)));
+        throw problem.fields ? invalid(Object.fromEntries(entries.filter((entry) => !isAnswer(entry)))) : problem;
+      }),
+  });
+  const [asked, setAsked] = useState(needs.fields);
+  const unasked = Object.keys(problems)
+    .map((path) => path.split('.')[1])
+    .filter((key) => !asked.includes(key));
+  if (unasked.length > 0) setAsked([...asked, ...unasked]);
+
+  if (incident.status !== opened.status && !form.busy) {
+    const answers = Object.entries(newAnswers(form.values.answers) ?? {}).map(([key, value]) => wordsFor(`answers.${key}`, value));
+    const typed = [...answers.map((words) => `${words.label}: ${words.text}`), form.values.note?.trim()].filter(Boolean).join('\n');
+    return <OvertakenSheet file={file} action={action} typed={typed} onClose={onClose} />;
+  }
+
+  const may = permissionsFor(file, member);
+  const sentence = needsSentence(action, wordsFor);
+  const needsColleague = (needs.risk && !may.assessRisk) || (needs.assignee && !may.assign);
+  if (needs.risk || needsColleague) {
+    const footer = needsColleague ? <Button label="OK" onPress={onClose} /> : <Button label="Assess the risk" onPress={onAssessRisk} />;
+    return (
+      <Sheet title={label} onClose={onClose} footer={footer}>
+        <Notice message={needsColleague ? `${sentence} Ask an investigator or a director.` : sentence} />
+      </Sheet>
+    );
+  }
+
+  const answers = form.field('answers');
+  return (
+    <FormSheet
+      title={label}
+      message={sentence || `This moves the case from ${opened.status} to ${to}.`}
+      form={form}
+      submitLabel={`Move to ${to}`}
+      onClose={onClose}>
+      {needs.assignee && <AssigneeField required {...form.field('assignee')} />}
+      {asked.length > 0 && (
+        <AnswerFields
+          fields={type.fields}
+          only={asked}
+          answers={answers.value}
+          errors={problems}
+          context={formContext(opened)}
+          onChange={(next) => {
+            setProblems({});
+            answers.onChange(next);
+          }}
+        />
+      )}
+      <TextField label="Note" required={needs.note} placeholder={needs.note ? undefined : 'Optional'} multiline {...form.field('note')} />
+    </FormSheet>
+  );
+};
+
+export default ActionSheet;

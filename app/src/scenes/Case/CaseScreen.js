@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import HeaderTabs from '../../components/HeaderTabs';
+import LoadState from '../../components/LoadState';
+import Screen from '../../components/Screen';
+import { useCase } from '../../recoil/incidents';
+import useKeyboardOpen from '../../utils/useKeyboardOpen';
+import CostsTab from '../Costs/CostsTab';
+import ExportCase from '../History/ExportCase';
+import HistoryTab from '../History/HistoryTab';
+import MediaTab from '../Media/MediaTab';
+import RiskTab from '../Risk/RiskTab';
+import ActionSheet from './ActionSheet';
+import AssignSheet from './AssignSheet';
+import CaseHeader from './CaseHeader';
+import DetailsTab from './DetailsTab';
+import NotesTab from './NotesTab';
+
+const TABS = [
+  { value: 'details', label: 'Details' },
+  { value: 'notes', label: 'Notes', Content: NotesTab },
+  { value: 'media', label: 'Media', Content: MediaTab },
+  { value: 'costs', label: 'Time & Expenses', Content: CostsTab },
+  { value: 'risk', label: 'Risk', Content: RiskTab },
+  { value: 'history', label: 'History', Content: HistoryTab },
+];
+
+const OpenCase = ({ source, tab, onTab }) => {
+  const { file } = source;
+  const { incident } = file;
+  const [sheet, setSheet] = useState(null);
+  const typing = useKeyboardOpen();
+  const { value, Content } = TABS.find((candidate) => candidate.value === tab) ?? TABS[0];
+  const close = () => setSheet(null);
+  const assessRisk = () => {
+    close();
+    onTab('risk');
+  };
+
+  // On a small phone the keyboard and the whole header would leave no room to type.
+  const header = (
+    <>
+      {!typing && (
+        <CaseHeader file={file} onAssign={() => setSheet({ name: 'assign' })} onAction={(action) => setSheet({ name: 'action', action })} />
+      )}
+      <HeaderTabs tabs={TABS} value={value} onChange={onTab} />
+    </>
+  );
+  return (
+    <Screen
+      title={incident.number ? `Case #${incident.number}` : 'New report'}
+      subtitle={incident.title}
+      actions={[Boolean(incident.number) && { icon: 'tray-arrow-up', label: 'Export case', onPress: () => setSheet({ name: 'export' }) }]}
+      header={header}>
+      {Content ? <Content file={file} /> : <DetailsTab source={source} />}
+      {sheet?.name === 'action' && <ActionSheet file={file} action={sheet.action} onAssessRisk={assessRisk} onClose={close} />}
+      {sheet?.name === 'assign' && <AssignSheet file={file} onClose={close} />}
+      {sheet?.name === 'export' && <ExportCase file={file} onClose={close} />}
+    </Screen>
+  );
+};
+
+const CaseScreen = ({ navigation, route: { params } }) => {
+  const source = useCase(params.id);
+  if (source.file?.site) return <OpenCase key={params.id} source={source} tab={params.tab} onTab={(tab) => navigation.setParams({ tab })} />;
+  return (
+    <Screen title="Case">
+      <LoadState source={source} />
+    </Screen>
+  );
+};
+
+export default CaseScreen;

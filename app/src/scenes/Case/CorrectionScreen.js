@@ -1,0 +1,131 @@
+import { useEffect, useRef, useState } from 'react';
+import { showMessage } from 'react-native-flash-message';
+import { changesBetween, contentOf, editedPaths } from '#rules/cases/changes';
+import { decideCorrection } from '#rules/cases/correct';
+import { countOf } from '#rules/text';
+import { toIso } from '#rules/time/clock';
+import Button from '../../components/Button';
+import FormBody from '../../components/form/FormBody';
+import ReportFields from '../../components/form/ReportFields';
+import FormSheet from '../../components/FormSheet';
+import LoadState from '../../components/LoadState';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useCase } from '../../recoil/incidents';
+import { useMember } from '../../recoil/session';
+import { useUnsent } from '../../recoil/unsent';
+import { now } from '../../services/clock';
+import useForm from '../../utils/useForm';
+import ReviewSheet from './ReviewSheet';
+
+const TITLE = 'Correction';
+
+const DiscardSheet = ({ onDiscard, onClose }) => (
+  <FormSheet
+    title="Undo your changes?"
+    message="They have not been saved to the case, and the report stays as it is."
+    form={useForm({ onSubmit: onDiscard })}
+    submitLabel="Undo my changes"
+    danger
+    onClose={onClose}
+  />
+);
+
+// `base` is the case as it stood when the editing began. Only what differs from it is sent, so a colleague's other changes survive.
+const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
+  const { incident, type } = file;
+  const member = useMember();
+  const [refusal, setRefusal] = useState(null);
+  const [errors, setErrors] = useState(undefined);
+  const [sheet, setSheet] = useState(null);
+  const isEdited = (kept) => editedPaths(type, kept.base, kept.content).length > 0;
+  const fresh = () => ({ base: incident, content: contentOf(incident) });
+  const [spent] = useState(unsent && !isEdited(unsent) ? unsent : null);
+  const correction = unsent && unsent !== spent ? unsent : fresh();
+  const count = editedPaths(type, correction.base, correction.content).length;
+  const saved = useRef(false);
+
+  useEffect(() => {
+    const remind = () =>
+      saved.current || showMessage({ message: 'Your correction is kept on this device, but not saved to the case.', type: 'info' });
+    return count > 0 ? navigation.addListener('beforeRemove', remind) : undefined;
+  }, [navigation, count]);
+
+  const problemWith = (content) => {
+    const changes = changesBetween(type, correction.base, content);
+    try {
+      decideCorrection(file, member, { baseVersion: incident.version, changes }, toIso(now()));
+      return null;
+    } catch (problem) {
+      return problem;
+    }
+  };
+  const review = () => {
+    const problem = problemWith(correction.content);
+    setRefusal(problem);
+    setErrors(problem?.fields);
+    if (!problem) setSheet('review');
+  };
+  const edit = (content) => {
+    setUnsent({ ...correction, content });
+    if (!refusal) return;
+    const problem = problemWith(content);
+    setErrors(problem?.fields);
+    if (!problem || problem.fields?.changes) setRefusal(null);
+  };
+  const finish = ({ sent }) => {
+    saved.current = true;
+    setUnsent(null);
+    showMessage({ message: sent ? 'Correction saved.' : 'Correction saved on this device. It is pending sync.', type: 'success' });
+    navigation.popTo('Case', { id: incident.id });
+  };
+  const undo = () => {
+    setUnsent(null);
+    setRefusal(null);
+    setErrors(undefined);
+  };
+
+  const footer = (
+    <Stack>
+      {refusal && (
+        <Notice tone="danger" message={refusal.fields && !refusal.fields.changes ? 'Some entries need your attention.' : refusal.message} />
+      )}
+      <Button label={count > 0 ? `Review ${countOf(count, 'change')}` : 'No changes yet'} disabled={count === 0} onPress={review} />
+    </Stack>
+  );
+  const undoAction = count > 0 && { icon: 'undo-variant', label: 'Undo changes', onPress: () => setSheet('undo') };
+  return (
+    <Screen title={TITLE} subtitle={incident.title} actions={[undoAction]} footer={footer}>
+      <FormBody problems={refusal?.fields}>
+        <Text tone="muted">Change what is wrong. What was first reported stays on the record, with your name and reason.</Text>
+        <ReportFields type={type} content={correction.content} reportedSeverity={incident.reportedSeverity} errors={errors} onChange={edit} />
+      </FormBody>
+      {sheet === 'undo' && <DiscardSheet onDiscard={undo} onClose={() => setSheet(null)} />}
+      {sheet === 'review' && (
+        <ReviewSheet
+          file={file}
+          correction={correction}
+          onReason={(reason) => setUnsent({ ...correction, reason })}
+          onSaved={finish}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const CorrectionScreen = ({ navigation, route: { params } }) => {
+  const source = useCase(params.id);
+  const [unsent, setUnsent] = useUnsent(`correction/${params.id}`);
+  if (source.file?.site && unsent !== undefined)
+    return <CorrectionForm navigation={navigation} file={source.file} unsent={unsent} setUnsent={setUnsent} />;
+  return (
+    <Screen title={TITLE}>
+      <LoadState source={source} />
+    </Screen>
+  );
+};
+
+export default CorrectionScreen;

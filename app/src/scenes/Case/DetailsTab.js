@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { permissionsFor } from '#rules/cases/access';
+import Button from '../../components/Button';
+import LoadState from '../../components/LoadState';
+import Notice from '../../components/Notice';
+import ScrollBody from '../../components/ScrollBody';
+import { useQueued } from '../../recoil/outbox';
+import { useMember } from '../../recoil/session';
+import CaseAlerts from '../Alerts/CaseAlerts';
+import ReportDetails from './ReportDetails';
+
+const SyncNotice = ({ incident }) => {
+  const navigation = useNavigation();
+  const refused = useQueued({ lane: incident.id }).find(({ problem }) => problem);
+  if (refused) {
+    const action =
+      refused.kind === 'submit'
+        ? { label: 'Edit the report', onPress: () => navigation.navigate('Report', { id: incident.id }) }
+        : { label: 'Open Sync', onPress: () => navigation.navigate('Sync') };
+    return <Notice tone="danger" title={`Not sent: ${refused.summary}`} message={refused.problem.message} action={action} />;
+  }
+  if (incident.number) return null;
+  return incident.severity === 'critical' ? (
+    <Notice tone="danger" title="Directors have not been alerted yet" message="This report is still on this device. Call or radio them now." />
+  ) : (
+    <Notice tone="warning" icon="cloud-upload-outline" message="Saved on this device. It gets its number once it reaches the server." />
+  );
+};
+
+const DetailsTab = ({ source }) => {
+  const navigation = useNavigation();
+  const member = useMember();
+  const { file, error, refresh } = source;
+  const { incident } = file;
+  return (
+    <ScrollBody onRefresh={refresh}>
+      <SyncNotice incident={incident} />
+      {Boolean(error && incident.number) && <LoadState source={source} compact />}
+      <CaseAlerts file={file} />
+      <ReportDetails file={file} />
+      {permissionsFor(file, member).correct && (
+        <Button
+          kind="secondary"
+          icon="pencil-outline"
+          label="Correct this report"
+          onPress={() => navigation.navigate('Correction', { id: incident.id })}
+        />
+      )}
+    </ScrollBody>
+  );
+};
+
+export default DetailsTab;

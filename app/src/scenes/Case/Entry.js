@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import styled from 'styled-components/native';
+import { valueAt } from '#rules/cases/changes';
+import LabelledValue from '../../components/LabelledValue';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { color, TOUCH_SIZE } from '../../utils/theme';
+import { useEntryWords } from './entries';
+
+/** One entry of a report. A corrected one is marked, and a tap shows what it replaced. Children stand in for the plain value. */
+const Entry = ({ file, path, children }) => {
+  const wordsFor = useEntryWords(file);
+  const [open, setOpen] = useState(false);
+  const revision = file.incident.revisions[path];
+  const { label, text } = wordsFor(path, valueAt(file.incident, path));
+  const value = children ? <Stack>{children}</Stack> : <LabelledValue label={label} value={text} />;
+  if (!revision?.corrected) return value;
+  return (
+    <Marked>
+      {value}
+      <Toggle aria-label={`${label} was corrected. ${open ? 'Hide' : 'Show'} the original`} aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Tag label="Corrected" tone="info" icon="pencil-outline" />
+        <Text variant="caption" tone="info" bold>
+          {open ? 'Hide the original' : 'Show the original'}
+        </Text>
+      </Toggle>
+      {open && (
+        <Original>
+          <Text variant="caption" tone="info" bold>
+            Originally
+          </Text>
+          <Text selectable>{wordsFor(path, revision.original).text}</Text>
+        </Original>
+      )}
+    </Marked>
+  );
+};
+
+const Marked = styled.View`
+  padding-left: 10px;
+  border-left-width: 3px;
+  border-color: ${color('info')};
+`;
+
+const Toggle = styled(Touchable)`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  align-content: center;
+  gap: 8px;
+  min-height: ${TOUCH_SIZE}px;
+  margin: -6px 0 -12px;
+`;
+
+const Original = styled.View`
+  gap: 2px;
+  margin-top: 8px;
+  padding: 10px 12px;
+  border-radius: 12px;
+  background-color: ${color('infoSoft')};
+`;
+
+export default Entry;

@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { noteInput } from '#rules/cases/notes';
+import { threadsOf } from '#rules/cases/threads';
+import { parse } from '#rules/input';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import FormSheet from '../../components/FormSheet';
+import List from '../../components/List';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import TextField from '../../components/TextField';
+import { addNote } from '../../recoil/incidents';
+import { useEntries } from '../../recoil/outbox';
+import { useUnsent } from '../../recoil/unsent';
+import useForm from '../../utils/useForm';
+import NoteThread from './NoteThread';
+
+const NewNote = ({ file }) => {
+  const [text, setText] = useUnsent(`note/${file.incident.id}`);
+  // The box empties at once, since the note shows below it at once. A refusal brings the text back.
+  const form = useForm({
+    onSubmit: async () => {
+      const note = parse(noteInput, { text });
+      setText(null);
+      await addNote(file, note).catch((problem) => {
+        setText(text);
+        throw problem;
+      });
+    },
+  });
+  return (
+    <Stack>
+      <TextField
+        aria-label="New note"
+        placeholder="Add a note"
+        multiline
+        readOnly={form.busy}
+        value={text}
+        error={form.error}
+        onChange={(typed) => setText(typed || null)}
+      />
+      <Stack row gap={12}>
+        <Stack grow>
+          <Text variant="caption" tone="muted">
+            A note can be amended, but never removed.
+          </Text>
+        </Stack>
+        <Button label="Add note" disabled={!text?.trim()} busy={form.busy} onPress={form.submit} />
+      </Stack>
+    </Stack>
+  );
+};
+
+const AmendSheet = ({ file, note, onClose }) => {
+  const form = useForm({ schema: noteInput, onSubmit: ({ text }) => addNote(file, { text, amendsId: note.id }) });
+  return (
+    <FormSheet title="Amend a note" form={form} submitLabel="Add amendment" onClose={onClose}>
+      <Text tone="muted" numberOfLines={3}>{`“${note.text}”`}</Text>
+      <TextField label="Amendment" help="The note stays as it is, and this is shown beneath it." multiline autoFocus {...form.field('text')} />
+    </FormSheet>
+  );
+};
+
+const NotesTab = ({ file }) => {
+  const source = useEntries(`/incidents/${file.incident.id}/notes`);
+  const threads = useMemo(() => threadsOf(source.items), [source.items]);
+  const [amending, setAmending] = useState(null);
+  return (
+    <>
+      <List
+        source={{ ...source, items: threads }}
+        header={<NewNote file={file} />}
+        empty={<EmptyState icon="note-text-outline" title="No notes yet" message="Write down who you spoke to and what you found." />}
+        renderItem={(thread) => <NoteThread thread={thread} zone={file.site.timeZone} onAmend={() => setAmending(thread)} />}
+      />
+      {amending && <AmendSheet file={file} note={amending} onClose={() => setAmending(null)} />}
+    </>
+  );
+};
+
+export default NotesTab;

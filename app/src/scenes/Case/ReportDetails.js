@@ -1,0 +1,91 @@
+import { capitalize } from '#rules/text';
+import { formatDateTime, minutesBetween } from '#rules/time/clock';
+import Card from '../../components/Card';
+import LabelledValue from '../../components/LabelledValue';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import Icon from '../../icons/Icon';
+import { useMemberName } from '../../recoil/organization';
+import Entry from './Entry';
+import ReportAnswers from './ReportAnswers';
+
+// A report that took longer than this to arrive was waiting on the phone.
+const LATE_MINUTES = 2;
+
+const Person = ({ person: { name, role, contact } }) => (
+  <Card row>
+    <Icon name="account-outline" tone="primary" size={24} />
+    <Stack grow gap={0}>
+      <Text bold selectable>
+        {name}
+      </Text>
+      <Text variant="caption" tone="muted" selectable>
+        {[capitalize(role), contact].filter(Boolean).join(' · ')}
+      </Text>
+    </Stack>
+  </Card>
+);
+
+const Handling = ({ file: { incident, type, site } }) => {
+  const nameOf = useMemberName();
+  const { number, filedAt, submittedAt, dueAt, closedAt } = incident;
+  const late = Boolean(number) && minutesBetween(filedAt, submittedAt) >= LATE_MINUTES;
+  const at = (time) => time && formatDateTime(time, site.timeZone);
+  const facts = [
+    ['Reported by', nameOf(incident.reporterId)],
+    ['Assigned to', incident.assigneeId ? nameOf(incident.assigneeId) : 'Nobody'],
+    late || !number ? ['Submitted on the phone', at(filedAt)] : ['Submitted', at(submittedAt)],
+    ['Arrived at the server', late && at(submittedAt)],
+    ['Severity as reported', incident.reportedSeverity !== incident.severity && capitalize(incident.reportedSeverity)],
+    ['Next step due', Boolean(number) && at(dueAt)],
+    ['Closed at', at(closedAt)],
+    ['Source', incident.sourceEventId && 'An event from another security platform'],
+    ['Form', `${type.name}, version ${incident.typeVersion}`],
+  ];
+  return (
+    <Section title="Handling">
+      <Card gap={12}>{facts.map(([label, value]) => Boolean(value) && <LabelledValue key={label} label={label} value={value} />)}</Card>
+    </Section>
+  );
+};
+
+/** Everything reported, read-only, for the present or a past state. `file` needs `incident`, its `type` version and its `site`. */
+const ReportDetails = ({ file }) => {
+  const { persons, revisions } = file.incident;
+  return (
+    <Stack gap={24}>
+      <Stack gap={16}>
+        <Entry file={file} path="title" />
+        <Stack row gap={16} align="flex-start">
+          <Stack grow>
+            <LabelledValue label="Type" value={file.type.name} />
+          </Stack>
+          <Stack grow>
+            <Entry file={file} path="severity" />
+          </Stack>
+        </Stack>
+        <Stack row gap={16} align="flex-start">
+          <Stack grow>
+            <Entry file={file} path="siteId" />
+          </Stack>
+          <Stack grow>
+            <Entry file={file} path="location" />
+          </Stack>
+        </Stack>
+        <Entry file={file} path="occurredAt" />
+      </Stack>
+      <ReportAnswers file={file} />
+      {(persons.length > 0 || revisions.persons?.corrected) && (
+        <Section title="Persons involved">
+          <Entry file={file} path="persons">
+            {persons.length > 0 ? persons.map((person, index) => <Person key={index} person={person} />) : <Text>Nobody</Text>}
+          </Entry>
+        </Section>
+      )}
+      <Handling file={file} />
+    </Stack>
+  );
+};
+
+export default ReportDetails;

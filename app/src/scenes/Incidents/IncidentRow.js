@@ -1,0 +1,30 @@
+import { formatAge } from '#rules/time/clock';
+import Card from '../../components/Card';
+import CaseTags from '../../components/CaseTags';
+import DateBlock from '../../components/DateBlock';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useSite, useTypes } from '../../recoil/organization';
+
+const IncidentRow = ({ incident, now, onPress }) => {
+  const { number, title, typeId, siteId, occurredAt, filedAt, submittedAt } = incident;
+  const site = useSite(siteId);
+  const type = useTypes().find(({ id }) => id === typeId);
+  const facts = [number && `#${number}`, type?.name, formatAge(filedAt ?? submittedAt, now)];
+  return (
+    <Card row onPress={onPress} testID="incident-row">
+      <DateBlock time={occurredAt} zone={site?.timeZone ?? 'UTC'} />
+      <Stack grow gap={4}>
+        <Text bold numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        <CaseTags incident={incident} now={now} />
+      </Stack>
+    </Card>
+  );
+};
+
+export default IncidentRow;

@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { changesBetween, clashingPaths, contentOf, withChanges } from './changes.js';
+import { decideCorrection } from './correct.js';
+import { filed, INJURED, investigator, then } from './fixtures.js';
+import { threadsOf } from './threads.js';
+
+const file = filed({ content: { answers: { ...INJURED, cause: 'Wet floor' } } });
+const { type, incident } = file;
+const edited = (changes) => withChanges(incident, changes);
+
+test('content that was only retyped, or answered where the form hides it, is no change', () => {
+  assert.deepEqual(changesBetween(type, incident, edited({ location: ' Gate 3 ', answers: { hospital: 'St Mary ' } })), {});
+  const uninjured = filed().incident;
+  assert.deepEqual(changesBetween(type, uninjured, withChanges(uninjured, { answers: { hospital: 'St Mary' } })), {});
+});
+
+test('a correction holds only what differs, with null for an answer that was cleared or hidden', () => {
+  const changes = changesBetween(type, incident, edited({ location: 'Gate 4', answers: { treated: false, cause: '', loss: 0 } }));
+  assert.deepEqual(changes, { location: 'Gate 4', answers: { treated: false, hospital: null, cause: null, loss: 0 } });
+  const corrected = then(file, decideCorrection, investigator, { baseVersion: 1, changes, reason: 'Checked the log' });
+  assert.deepEqual(contentOf(corrected.incident), { ...contentOf(incident), location: 'Gate 4', answers: { injury: true, treated: false, loss: 0 } });
+});
+
+test('an edit clashes only where someone else gave the same entry a different value', () => {
+  const mine = edited({ title: 'Fall', location: 'Gate 4', answers: { cause: 'Ice' } });
+  const present = edited({ title: 'Fall', location: 'Gate 5', severity: 'high' });
+  assert.deepEqual(clashingPaths(type, incident, mine, present), ['location']);
+});
+
+test('an amendment, even of an amendment, is shown with the note it began from', () => {
+  const notes = [{ id: 'a' }, { id: 'b' }, { id: 'c', amendsId: 'a' }, { id: 'd', amendsId: 'c' }, { id: 'e', amendsId: 'not loaded' }];
+  assert.deepEqual(
+    threadsOf(notes).map(({ id, amendments }) => [id, ...amendments.map((note) => note.id)]),
+    [['e'], ['b'], ['a', 'c', 'd']]
+  );
+});

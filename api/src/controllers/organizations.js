@@ -12,9 +12,9 @@ import { enrol } from '../services/members.js';
 const router = createRouter();
 
 // Asked inside the write, under a lock, so that two strangers cannot both be the first.
-const assertFirst = async (orgId) => {
+const assertFirst = async () => {
   await rows(sql`SELECT pg_advisory_xact_lock(hashtextextended('first organization', 0))`);
-  if (await row(sql`SELECT FROM organizations WHERE id <> ${orgId} LIMIT 1`)) {
+  if (await row(sql`SELECT FROM organizations LIMIT 1`)) {
     throw new Problem('refused', 'This server takes no new organizations. Ask your director for an invite, or its operator to set ALLOW_NEW_ORGS.');
   }
 };
@@ -31,13 +31,15 @@ router.post(
       email: body.email,
       role: 'director',
       takenField: 'email',
-      decide: async (joining) => [
-        created('organization', { id: orgId, orgId, name: body.name, createdAt: now }),
-        joining,
-        created('site', { id: randomUUID(), orgId, name: 'Main site', timeZone: body.timeZone ?? 'UTC', createdAt: now }),
-        ...(await starterChanges(orgId)),
-      ],
-      alongside: () => config.ALLOW_NEW_ORGS || isLocal(req) || assertFirst(orgId),
+      decide: async (joining) => {
+        if (!config.ALLOW_NEW_ORGS && !isLocal(req)) await assertFirst();
+        return [
+          created('organization', { id: orgId, orgId, name: body.name, createdAt: now }),
+          joining,
+          created('site', { id: randomUUID(), orgId, name: 'Main site', timeZone: body.timeZone ?? 'UTC', createdAt: now }),
+          ...starterChanges(orgId),
+        ];
+      },
     });
   }
 );

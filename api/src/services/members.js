@@ -33,18 +33,15 @@ export const signIn = async (member, passwordHash) => withOrganization(await sta
  * Creates an account and signs it in. The member takes the write's id, so a caller whose reply was lost can send the same again.
  * `decide(joining)` returns the write's changes, that one among them. `takenField` is where to say that the address has an account.
  */
-export const enrol = async ({ req, body: { password, ...content }, now, writeId }, { orgId, email, role, takenField, decide, alongside }) => {
+export const enrol = async ({ req, body: { password, ...content }, now, writeId }, { orgId, email, role, takenField, decide }) => {
   const member = { id: writeId, orgId, authUid: writeId, email, displayName: content.displayName, role, active: true, createdAt: now };
   const passwordHash = await hashPassword(member, password);
   const message = `${email} already has an account on this server. Sign in with it, or use another address.`;
   const taken = new Problem('conflict', message, { fields: { [takenField]: message } });
-  const store = async () => {
-    await alongside?.();
-    await storePassword(member, passwordHash);
-  };
+  const alongside = () => storePassword(member, passwordHash);
   const { resent } = await record(
     { ...member, device: deviceOf(req) },
-    async () => ({ changes: await decide(created('member', member)), alongside: store }),
+    async () => ({ changes: await decide(created('member', member)), alongside }),
     {
       id: writeId,
       content,

@@ -1,1 +1,4 @@
-export default { screens: [] };
+import Account from './Account';
+import NoticeBanner from './NoticeBanner';
+
+export default { screens: [{ name: 'Account', path: 'account', component: Account }], Banner: NoticeBanner };

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { inviteInput } from '#rules/accounts/inputs';
+import EmailField from '../../components/EmailField';
+import FormSheet from '../../components/FormSheet';
+import { send } from '../../recoil/server';
+import { newId } from '../../services/ids';
+import useForm from '../../utils/useForm';
+import RoleField from './RoleField';
+
+const InviteSheet = ({ onInvited, onClose }) => {
+  const [id] = useState(newId);
+  const form = useForm({
+    schema: inviteInput,
+    initial: { id, role: 'officer' },
+    onSubmit: async (values) => onInvited(await send('post', '/invites', values)),
+  });
+  return (
+    <FormSheet title="Invite a member" form={form} submitLabel="Create invite" onClose={onClose}>
+      <EmailField help="They will sign in with this address." autoComplete="off" {...form.field('email')} />
+      <RoleField {...form.field('role')} />
+    </FormSheet>
+  );
+};
+
+export default InviteSheet;

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { formatTime } from '#rules/time/clock';
+import LinkRow from '../../components/LinkRow';
+import List from '../../components/List';
+import NewButton from '../../components/NewButton';
+import Screen from '../../components/Screen';
+import { zoneInWords } from '../../components/ZoneField';
+import { useServerList } from '../../recoil/server';
+import { now } from '../../services/clock';
+import SiteSheet from './SiteSheet';
+
+const Sites = () => {
+  const sites = useServerList('/sites', { keep: true });
+  const [editing, setEditing] = useState(null);
+  const items = [...sites.items].sort((a, b) => a.name.localeCompare(b.name));
+  const renderSite = (site) => (
+    <LinkRow
+      icon="map-marker-outline"
+      label={site.name}
+      detail={`${zoneInWords(site.timeZone)} · ${formatTime(now(), site.timeZone)}`}
+      onPress={() => setEditing(site)}
+    />
+  );
+  return (
+    <Screen title="Sites">
+      <List source={{ ...sites, items }} renderItem={renderSite} />
+      <NewButton label="New site" onPress={() => setEditing({})} />
+      {editing && <SiteSheet site={editing} sites={items} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+};
+
+export default Sites;

@@ -3,7 +3,7 @@ import { Problem, problemForStatus } from '#rules/problem';
 import { learnTime } from './clock';
 import { createStore } from './store';
 
-export const http = axios.create({ timeout: 30_000, validateStatus: null });
+export const http = axios.create({ timeout: 30_000, validateStatus: null, headers: { 'Content-Type': 'application/json' } });
 
 /** False from when the network goes or a request goes unanswered, until the server is heard again. */
 export const reachableStore = createStore(true);
@@ -31,9 +31,10 @@ export const readReply = ({ status, headers, body: given }) => {
 };
 
 /** One request, as axios takes it. Resolves to `{ data, next }`. */
-export const exchange = async (request) => {
+export const exchange = async ({ data, ...request }) => {
   const sentTick = performance.now();
-  const { status, headers, data: body } = await http.request(request).catch(() => ({}));
+  // Given an object, axios would drop keys such as `constructor`, which a form may use.
+  const { status, headers, data: body } = await http.request({ ...request, data: JSON.stringify(data) }).catch(() => ({}));
   const serverTime = serverTimeOf({ headers, body });
   if (serverTime) learnTime(serverTime, sentTick);
   reachableStore.set(Boolean(serverTime));

@@ -86,12 +86,6 @@ export const enter = async (path, body) => {
   return data;
 };
 
-// The access token may have expired, so a new one is fetched to end the session with.
-const revoke = async (baseURL, refreshToken) => {
-  const { data } = await exchange({ baseURL, method: 'post', url: '/auth/refresh', data: { refreshToken } });
-  await exchange({ baseURL, method: 'post', url: '/auth/sign-out', headers: { Authorization: `Bearer ${data.accessToken}` } });
-};
-
 /** Signs out at once, with or without a network. */
 export const signOut = async () => {
   const account = requireAccount();
@@ -99,7 +93,7 @@ export const signOut = async () => {
   await exclusively(SESSION_LOCK, async () => {
     const refreshToken = await readRefreshToken(account.storage.scope).catch(() => null);
     await endSession(account);
-    revoke(account.serverUrl, refreshToken).catch(() => {});
+    exchange({ baseURL: account.serverUrl, method: 'post', url: '/auth/sign-out', data: { refreshToken } }).catch(() => {});
   });
 };
 

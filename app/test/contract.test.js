@@ -1,0 +1,141 @@
+// One suite for both servers, so that the stand-in cannot drift from the real one.
+import { createHash, randomUUID } from 'node:crypto';
+import { createOrganization, PASSWORD } from './support/network';
+import { photoBytes } from './support/photo';
+import { startRealServer } from './support/realServer';
+import { createStandIn } from './support/standIn/server';
+
+const SERVERS = {
+  'the stand-in': async () => ({ url: 'https://sims.example', handle: createStandIn().handle, stop: () => {} }),
+  'the real server': startRealServer,
+};
+
+const refusal = (request) =>
+  request.then(
+    () => ({ status: 200 }),
+    ({ status, fields, current }) => ({ status, fields, current })
+  );
+const statusOf = async (request) => (await refusal(request)).status;
+
+describe.each(Object.keys(SERVERS))('%s', (name) => {
+  let server, org, officer, colleague, investigator;
+
+  beforeAll(async () => {
+    server = await SERVERS[name]();
+    org = await createOrganization(server);
+    [officer, colleague, investigator] = [await org.invite('officer'), await org.invite('officer'), await org.invite('investigator')];
+  }, 180_000);
+
+  afterAll(() => server.stop());
+
+  test('a new organization has a site, a workflow and starter types', async () => {
+    expect(await officer.get('/sites')).toMatchObject([{ timeZone: 'Europe/Berlin' }]);
+    expect(await officer.get('/workflows')).toMatchObject([{ name: 'Standard', version: 1 }]);
+    expect((await officer.get('/types')).map((type) => type.name)).toEqual(expect.arrayContaining(['Injury', 'General']));
+    expect(await officer.get('/me')).toMatchObject({ member: { id: officer.id, role: 'officer' }, organization: { name: 'Harbour Works' } });
+    expect(await statusOf(org.anonymous.get('/types'))).toBe(401);
+  });
+
+  test('a refresh token works until its successor is used, and then ends the session', async () => {
+    const refresh = ({ refreshToken }) => org.anonymous.post('/auth/refresh', { refreshToken });
+    const first = await org.anonymous.post('/auth/sign-in', { email: ` ${officer.email.toUpperCase()}`, password: PASSWORD });
+    await refresh(first);
+    const third = await refresh(await refresh(first));
+    expect(third.member.id).toBe(officer.id);
+    expect([await statusOf(refresh(first)), await statusOf(refresh(third))]).toEqual([401, 401]);
+  });
+
+  test('a leaver is out at once, and only the right password says whose work may be shown', async () => {
+    const leaver = await org.invite('officer');
+    await org.director.patch(`/members/${leaver.id}`, { active: false });
+    const signIn = (password) => refusal(org.anonymous.post('/auth/sign-in', { email: leaver.email, password }));
+    expect(await statusOf(leaver.get('/me'))).toBe(401);
+    expect(await signIn('a wrong password')).toEqual({ status: 401 });
+    expect(await signIn(PASSWORD)).toEqual({ status: 401, current: { memberId: leaver.id } });
+  });
+
+  test('reports are numbered in turn, and a resend changes nothing', async () => {
+    const [path, report] = [`/incidents/${randomUUID()}/submit`, org.report()];
+    const first = await officer.post(path, report);
+    expect(first).toMatchObject({ status: 'Open', severity: 'low', version: 1, draft: false, reporterId: officer.id, actions: [] });
+    expect(await officer.post(path, report)).toEqual(first);
+    expect(await statusOf(officer.post(path, { ...report, title: 'Edited' }))).toBe(409);
+    expect((await org.file(colleague)).number).toBe(first.number + 1);
+  });
+
+  test('an invalid report is refused on its fields', async () => {
+    const { status, fields } = await refusal(org.file(officer, { title: ' ', occurredAt: '2999-01-01T00:00:00Z', answers: { unknown: 1 } }));
+    expect([status, Object.keys(fields)]).toEqual([422, ['title', 'occurredAt', 'answers.unknown']]);
+    expect((await refusal(org.file(officer, { siteId: randomUUID() }))).fields).toEqual({ siteId: "Choose one of your organization's sites." });
+  });
+
+  test('a draft is private and can be deleted, and a submitted report cannot', async () => {
+    const path = `/incidents/${randomUUID()}`;
+    expect(await officer.put(path, { title: 'Half ' })).toMatchObject({ draft: true, title: 'Half ' });
+    expect(await officer.get('/drafts')).toMatchObject([{ title: 'Half ' }]);
+    expect(await statusOf(org.director.get(path))).toBe(404);
+    await officer.delete(path);
+    expect(await officer.get('/drafts')).toEqual([]);
+    await officer.put(path, org.report());
+    await officer.post(`${path}/submit`);
+    expect([await statusOf(officer.delete(path)), await statusOf(officer.put(path, {})), await officer.get('/drafts')]).toEqual([403, 403, []]);
+  });
+
+  test('lists are newest first, paged, filtered, and limited to what an officer may see', async () => {
+    const [older, newer] = [await org.file(colleague, { severity: 'high' }), await org.file(colleague, { severity: 'high' })];
+    const first = await investigator.page('/incidents', { severity: 'high', limit: 1 });
+    const second = await investigator.page('/incidents', { severity: 'high', limit: 1, cursor: first.next });
+    expect([first.data[0].id, second.data[0].id, second.next]).toEqual([newer.id, older.id, null]);
+    expect([await officer.get('/incidents', { severity: 'high' }), await statusOf(officer.get(`/incidents/${newer.id}`))]).toEqual([[], 404]);
+  });
+
+  test('a transition needs the role and the present status, and its note joins the case', async () => {
+    const { id } = await org.file(officer);
+    const move = (member, to) => member.post(`/incidents/${id}/transitions`, { id: randomUUID(), from: 'Open', to, note: 'Seen on camera' });
+    expect(await statusOf(move(officer, 'Closed'))).toBe(403);
+    expect(await move(investigator, 'Closed')).toMatchObject({ status: 'Closed', version: 2, closedAt: expect.any(String) });
+    expect(await refusal(move(org.director, 'Investigating'))).toMatchObject({
+      status: 409,
+      current: { status: 'Closed', actions: [{ to: 'Open' }] },
+    });
+    expect(await officer.get(`/incidents/${id}/notes`)).toMatchObject([{ text: 'Seen on camera', authorId: investigator.id }]);
+  });
+
+  test('a correction conflicts with a later change of the same field, unless it follows that change', async () => {
+    const { id } = await org.file(officer);
+    const earlier = randomUUID();
+    const correct = (more) => officer.post(`/incidents/${id}/corrections`, { id: randomUUID(), baseVersion: 1, reason: 'Mistyped', ...more });
+    await correct({ id: earlier, changes: { location: 'Gate 4' } });
+    expect(await refusal(correct({ changes: { location: 'Gate 5' } }))).toMatchObject({ status: 409, current: { location: 'Gate 4' } });
+    expect(await correct({ changes: { location: 'Gate 5' }, follows: [earlier] })).toMatchObject({ location: 'Gate 5', version: 3 });
+  });
+
+  test('a past assignee may still add a note, once, but no longer reads the case', async () => {
+    const { id } = await org.file(officer);
+    for (const assigneeId of [colleague.id, null]) await investigator.post(`/incidents/${id}/assignments`, { id: randomUUID(), assigneeId });
+    const note = { id: randomUUID(), text: 'Lock replaced' };
+    expect(await colleague.post(`/incidents/${id}/notes`, note)).toEqual(await colleague.post(`/incidents/${id}/notes`, note));
+    expect(await statusOf(colleague.get(`/incidents/${id}/notes`))).toBe(404);
+    expect(await officer.get(`/incidents/${id}/notes`)).toMatchObject([note]);
+  });
+
+  test('a report keeps the type version that it names, and a stale edit of a type is refused', async () => {
+    const type = await org.director.post('/types', { ...org.type, id: undefined, name: 'Versioned' });
+    const stricter = { ...type, fields: [{ ...type.fields[0], required: true }] };
+    await org.director.put(`/types/${type.id}`, stricter);
+    expect([await statusOf(org.director.put(`/types/${type.id}`, stricter)), await statusOf(officer.post('/types', type))]).toEqual([409, 403]);
+    expect(await statusOf(org.file(officer, { typeId: type.id }))).toBe(422);
+    expect(await org.file(officer, { typeId: type.id, typeVersion: 1 })).toMatchObject({ typeVersion: 1 });
+    expect(await officer.get(`/types/${type.id}`, { version: 1 })).toMatchObject({ version: 1, fields: [{ required: false }] });
+  });
+
+  test('an announced photo is pending until the very same bytes arrive', async () => {
+    const file = photoBytes(1);
+    const photo = { id: randomUUID(), kind: 'photo', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') };
+    const path = `/incidents/${(await org.file(officer, { media: [photo] })).id}/media`;
+    expect(await officer.get(`${path}/${photo.id}`)).toMatchObject({ ...photo, uploadState: 'pending' });
+    expect(await statusOf(officer.upload(path, { id: photo.id, file: photoBytes(2) }))).toBe(409);
+    await officer.upload(path, { id: photo.id, file });
+    expect(await officer.get(path)).toMatchObject([{ ...photo, uploadState: 'uploaded', storageKey: expect.any(String) }]);
+  });
+});

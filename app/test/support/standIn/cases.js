@@ -1,0 +1,150 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { canAddTo, canRead } from '#rules/cases/access';
+import { assignmentInput, decideAssignment } from '#rules/cases/assign';
+import { draftInput } from '#rules/cases/content';
+import { correctionInput, decideCorrection } from '#rules/cases/correct';
+import { isOverdue } from '#rules/cases/due';
+import { noteInput } from '#rules/cases/notes';
+import { decideSubmit } from '#rules/cases/submit';
+import { decideTransition, transitionInput } from '#rules/cases/transition';
+import { isSame } from '#rules/forms/values';
+import { parse } from '#rules/input';
+import { invalid, Problem } from '#rules/problem';
+import { fold } from '#rules/text';
+import { actionsFor } from '#rules/workflows/actions';
+import { versionIn } from './settings';
+
+const found = (row) => {
+  if (!row) throw new Problem('not_found');
+  return row;
+};
+
+const pageOf = (rows, { limit = 50, cursor = 0 }) => {
+  const end = Number(cursor) + Number(limit);
+  return { page: rows.slice(Number(cursor), end), next: end < rows.length ? String(end) : null };
+};
+
+export const caseRoutes = (db) => {
+  const writes = new Map();
+  const isActiveMember = (id) => db.members.some((member) => member.id === id && member.active);
+  const incidentFor = ({ id, actor }, may = canRead) => found(db.incidents.has(id) && may(db.incidents.get(id), actor) && db.incidents.get(id));
+  const draftFor = ({ id, actor }) => (db.drafts.get(id)?.reporterId === actor.id ? db.drafts.get(id) : undefined);
+  const of = (rows, request) => incidentFor(request) && rows.filter(({ incidentId }) => incidentId === request.id);
+
+  const fileOf = (incident) => ({
+    incident,
+    type: versionIn(db.types, incident.typeId, incident.typeVersion),
+    workflow: versionIn(db.workflows, incident.workflowId, incident.workflowVersion),
+    riskLevel: null,
+    isActiveMember,
+  });
+
+  const view = ({ id, actor, now }) => {
+    const incident = db.incidents.get(id);
+    if (!canRead(incident, actor)) return { id, number: incident.number };
+    return { ...incident, draft: false, riskLevel: null, overdue: isOverdue(incident, now), actions: actionsFor(fileOf(incident), actor) };
+  };
+
+  const once = (writeId, { actor, path, body }, write) => {
+    const content = [actor.id, path, body];
+    if (!writes.has(writeId)) write();
+    else if (!isSame(writes.get(writeId), content)) throw new Problem('conflict', 'This id was already used for something else.');
+    writes.set(writeId, content);
+  };
+
+  const store = ({ incident, steps, alerts }, { actor, device, now }) => {
+    db.incidents.set(incident.id, { ...incident, number: incident.number ?? ++db.counter });
+    db.audit.push(...steps.map((step) => ({ ...step, entity: 'incident', incidentId: incident.id, actorId: actor.id, device, at: now })));
+    db.alerts.push(...alerts.map((alert) => ({ ...alert, incidentId: incident.id })));
+  };
+
+  const addNote = ({ id: incidentId, actor, now }, { id, text, amendsId = null }) =>
+    db.notes.push({ id, incidentId, authorId: actor.id, text, amendsId, createdAt: now });
+
+  const addMedia = ({ id, actor, now }, item) => {
+    db.media.push({ ...item, incidentId: id, memberId: actor.id, uploadState: 'pending', storageKey: null, createdAt: now });
+    return db.media.at(-1);
+  };
+
+  const refuseIfSubmitted = (request) => {
+    if (db.incidents.has(request.id) && incidentFor(request)) throw new Problem('refused', 'A submitted incident cannot be changed or deleted.');
+  };
+
+  const work = (input, decide) => (request) => {
+    const body = parse(input, { id: randomUUID(), ...request.body });
+    once(body.id, request, () => {
+      try {
+        store(decide(fileOf(incidentFor(request, canAddTo)), request.actor, body, request.now), request);
+      } catch (problem) {
+        throw Object.assign(problem, problem.current && { current: view(request) });
+      }
+      if (body.note) addNote(request, { id: randomUUID(), text: body.note });
+    });
+    return view(request);
+  };
+
+  return {
+    'GET /drafts': ({ actor, query }) =>
+      pageOf(
+        [...db.drafts.values()].filter(({ reporterId }) => reporterId === actor.id),
+        query
+      ),
+    'PUT /incidents/:id': (request) => {
+      const { id, actor, body, now } = request;
+      refuseIfSubmitted(request);
+      const earlier = db.drafts.has(id) ? found(draftFor(request)) : { id, reporterId: actor.id, sourceEventId: null, createdAt: now };
+      db.drafts.set(id, { ...earlier, ...parse(draftInput, body), draft: true, number: null, updatedAt: now });
+      return db.drafts.get(id);
+    },
+    'DELETE /incidents/:id': (request) => {
+      refuseIfSubmitted(request);
+      db.drafts.delete(found(draftFor(request)).id);
+    },
+    'POST /incidents/:id/submit': (request) => {
+      const { id, actor, body, device, now } = request;
+      once(id, request, () => {
+        const draft = draftFor(request);
+        const content = parse(draftInput, Object.keys(body).length > 0 ? body : found(draft));
+        if (content.siteId && !db.sites.some((site) => site.id === content.siteId))
+          throw invalid({ siteId: "Choose one of your organization's sites." });
+        const workflow = versionIn(db.workflows, versionIn(db.types, content.typeId).workflowId);
+        const file = { type: versionIn(db.types, content.typeId, content.typeVersion), workflow, isActiveMember };
+        store(decideSubmit(file, actor, { id, content, createdAt: draft?.createdAt, filedAt: device?.madeAt }, now), request);
+        content.media.forEach((item) => addMedia(request, item));
+        db.drafts.delete(id);
+      });
+      return view(request);
+    },
+    'GET /incidents': ({ actor, query, now }) => {
+      const { status, typeId, siteId, severity, assignee, q = '' } = query;
+      const wanted = Object.entries({ status, typeId, siteId, severity, assigneeId: assignee && actor.id }).filter(([, value]) => value);
+      const rows = [...db.incidents.values()]
+        .filter(
+          (row) => canRead(row, actor) && wanted.every(([key, value]) => row[key] === value) && fold(`#${row.number} ${row.title}`).includes(fold(q))
+        )
+        .map((row) => ({ ...row, draft: false, overdue: isOverdue(row, now) }));
+      return pageOf(rows.reverse(), query);
+    },
+    'GET /incidents/:id': (request) => draftFor(request) ?? (incidentFor(request) && view(request)),
+    'POST /incidents/:id/transitions': work(transitionInput, decideTransition),
+    'POST /incidents/:id/assignments': work(assignmentInput, decideAssignment),
+    'POST /incidents/:id/corrections': work(correctionInput, decideCorrection),
+    'GET /incidents/:id/audit': (request) => pageOf(of(db.audit, request), request.query),
+    'GET /incidents/:id/notes': (request) => pageOf(of(db.notes, request), request.query),
+    'POST /incidents/:id/notes': (request) => {
+      const note = parse(noteInput, { id: randomUUID(), ...request.body });
+      once(note.id, request, () => incidentFor(request, canAddTo) && addNote(request, note));
+      return db.notes.find(({ id }) => id === note.id);
+    },
+    'GET /incidents/:id/media': (request) => pageOf(of(db.media, request), request.query),
+    'GET /incidents/:id/media/:id': (request) => incidentFor(request, canAddTo) && found(db.media.find(({ id }) => id === request.ids[1])),
+    'POST /incidents/:id/media': (request) => {
+      const { id, file } = request.form;
+      incidentFor(request, canAddTo);
+      const read = { kind: file[0] === 0xff ? 'photo' : 'video', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') };
+      const item = db.media.find((announced) => announced.id === id) ?? addMedia(request, { id, ...read });
+      if (item.sha256 !== read.sha256) throw new Problem('conflict', 'This is not the file that was announced.');
+      return Object.assign(item, { uploadState: 'uploaded', storageKey: read.sha256 });
+    },
+  };
+};

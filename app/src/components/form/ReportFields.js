@@ -64,7 +64,7 @@ const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity
     <Stack gap={28}>
       <Stack gap={20}>
         <Part as={ChoiceField} label="Severity" options={SEVERITY_OPTIONS} {...part('severity')} value={severity} />
-        {(sites.length > 1 || !site) && <Part as={SiteField} label="Site" {...part('siteId')} />}
+        {(sites.length > 1 || !site || Boolean(errors.siteId)) && <Part as={SiteField} label="Site" {...part('siteId')} />}
         <AnswerFields
           fields={type.fields}
           answers={content.answers}

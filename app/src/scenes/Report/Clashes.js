@@ -1,0 +1,49 @@
+import { withPart } from '#rules/drafts';
+import { compileForm, fieldAt } from '#rules/forms/compile';
+import { formatAnswer } from '#rules/forms/format';
+import { check, time } from '#rules/input';
+import { capitalize } from '#rules/text';
+import { formatDateTime } from '#rules/time/clock';
+import Button from '../../components/Button';
+import LabelledValue from '../../components/LabelledValue';
+import Notice from '../../components/Notice';
+import Stack from '../../components/Stack';
+import { saveDraft } from '../../recoil/drafts';
+import { useSites } from '../../recoil/organization';
+import { deviceZone } from '../../services/clock';
+
+const describe = ({ path, value }, { type, sites, siteId }) => {
+  const siteOf = (id) => sites.find((site) => site.id === id);
+  const field = path.startsWith('answers.') && fieldAt(compileForm(type.fields), path.slice('answers.'.length));
+  if (field) return [field.label, formatAnswer(field, value)];
+  if (path === 'siteId') return ['Site', siteOf(value)?.name];
+  if (path === 'persons') return ['Persons involved', value.map((person) => formatAnswer({ kind: 'person' }, person)).join('\n')];
+  if (path === 'occurredAt')
+    return ['Occurred at', check(time, value).data ? formatDateTime(value, siteOf(siteId)?.timeZone ?? deviceZone()) : value];
+  return [capitalize(path), path === 'severity' ? capitalize(value) : formatAnswer({}, value)];
+};
+
+/** What another device typed into fields that were also changed here, each with the choice of which to keep. */
+const Clashes = ({ draft, type }) => {
+  const sites = useSites();
+  const { content, clashes } = draft;
+  const settle = (clash, chosen) => saveDraft(draft, { content: chosen, clashes: clashes.filter((other) => other !== clash) });
+  return (
+    <Notice tone="warning" title="Also edited on another device" message="The form shows what you typed here. The other device has:">
+      {clashes.map((clash) => {
+        const [label, text] = describe(clash, { type, sites, siteId: content.siteId });
+        return (
+          <Stack key={clash.path} role="group" aria-label={`${label} on the other device`} style={{ marginTop: 8 }}>
+            <LabelledValue label={label} value={text} />
+            <Stack row wrap>
+              <Button grow kind="secondary" label="Use this" onPress={() => settle(clash, withPart(content, clash.path, clash.value))} />
+              <Button grow kind="secondary" label="Keep mine" onPress={() => settle(clash, content)} />
+            </Stack>
+          </Stack>
+        );
+      })}
+    </Notice>
+  );
+};
+
+export default Clashes;

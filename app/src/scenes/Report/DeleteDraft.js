@@ -1,0 +1,21 @@
+import { showMessage } from 'react-native-flash-message';
+import { countOf } from '#rules/text';
+import FormSheet from '../../components/FormSheet';
+import { deleteDraft } from '../../recoil/drafts';
+import useForm from '../../utils/useForm';
+
+const DeleteDraft = ({ draft, onDeleted, onClose }) => {
+  const { title, media } = draft.content;
+  const form = useForm({
+    onSubmit: async () => {
+      await deleteDraft(draft);
+      showMessage({ message: 'Draft deleted', type: 'success' });
+      onDeleted?.();
+    },
+  });
+  const what = `${title?.trim() ? `“${title.trim()}”` : 'It'}${media.length > 0 ? `, with its ${countOf(media.length, 'attachment')},` : ''}`;
+  const message = `${what} will be deleted from this device and the server. This cannot be undone.`;
+  return <FormSheet danger title="Delete this draft?" message={message} submitLabel="Delete" form={form} onClose={onClose} />;
+};
+
+export default DeleteDraft;

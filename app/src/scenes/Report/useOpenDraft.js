@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { suggestTitle } from '#rules/cases/content';
+import { contentOf } from '#rules/drafts';
+import { toIso } from '#rules/time/clock';
+import { fromServer, syncDrafts, useDraft, useHabits } from '../../recoil/drafts';
+import { useSites, useTypes } from '../../recoil/organization';
+import { useQueued } from '../../recoil/outbox';
+import { useServerData } from '../../recoil/server';
+import { deviceZone, now } from '../../services/clock';
+
+const likelySite = (sites, { siteId }) =>
+  sites.find(({ id }) => id === siteId) ?? sites.find(({ timeZone }) => timeZone === deviceZone()) ?? sites[0];
+
+const blankContent = (type, site) => {
+  const content = { typeId: type.id, typeVersion: type.version, siteId: site?.id, severity: type.defaultSeverity, occurredAt: toIso(now()) };
+  return contentOf({ ...content, title: suggestTitle(type, content) });
+};
+
+/**
+ * Finds what the Report screen is to edit: a draft on this device, a refused report, a new one of `typeId`, or a draft on the server.
+ * The last three are not saved until they are changed. Gives `{ draft, isKept, refused, isFiled, source }`; `source` is for LoadState.
+ */
+const useOpenDraft = (id, typeId) => {
+  const stored = useDraft(id);
+  const [queued] = useQueued({ kind: 'submit', id });
+  const type = useTypes().find((candidate) => candidate.id === typeId);
+  const sites = useSites();
+  const habits = useHabits();
+  // Once open, the form stays as it is even if its draft ends, as it does on Submit.
+  const [opened, setOpened] = useState(null);
+  const isRead = stored !== null && habits !== null;
+  const kept = stored?.content && stored;
+  const source = useServerData(isRead && !opened && !kept && !queued && !(type && !stored) ? `/incidents/${id}` : null);
+
+  useEffect(() => {
+    if (!typeId) syncDrafts();
+  }, [typeId]);
+
+  const find = () => {
+    if (!isRead || (queued && !queued.problem)) return null;
+    if (kept) return kept;
+    if (queued) return { id, content: contentOf(queued.body) };
+    if (stored) return null;
+    if (type) return { id, content: blankContent(type, likelySite(sites, habits)) };
+    return source.data?.draft ? fromServer(source.data) : null;
+  };
+  const draft = opened ? kept || opened : find();
+  if (draft && draft !== opened) setOpened(draft);
+
+  return {
+    draft,
+    isKept: Boolean(kept),
+    refused: queued?.problem && queued,
+    isFiled: !draft && isRead && (Boolean(queued) || source.data?.draft === false),
+    isMissing: source.error?.status === 404 || Boolean(stored?.gone && (source.data?.draft || source.error)),
+    source,
+  };
+};
+
+export default useOpenDraft;

@@ -1,0 +1,87 @@
+// The present member's drafts: one AsyncStorage key each, mirrored in memory and in other tabs.
+//
+// A draft is `{ id, content, editedAt }`, and may have:
+//   base         the content that the server was last known to hold
+//   sent         content that was sent to it, with no answer yet
+//   clashes      what another device typed into the same fields, until the author chooses
+//   handingOver  Submit was pressed, so it may already be in the outbox or beyond
+//   filedAs      the number under which another device submitted it
+// One that was deleted or submitted is just `{ id, gone: true }`, until the server is known not to hold it.
+import { currentAccount, sessionStore } from '../session';
+import { createStore } from '../store';
+import { onTabs, tellTabs } from '../tabs';
+
+const FOLDER = 'draft/';
+
+/** A Map from id to draft, or null until they have been read. */
+export const draftsStore = createStore(null);
+
+/** A Map from id to the Problem that kept a draft's latest change off the disk. */
+export const unsavedStore = createStore(new Map());
+
+let shelf = null;
+
+const withEntry = (map, id, value) => {
+  if (map.get(id) === value) return map;
+  const next = new Map(map);
+  return value ? next.set(id, value) : (next.delete(id), next);
+};
+
+const openShelf = (account) => {
+  const opened = { account, waiting: new Map(), writing: Promise.resolve() };
+  opened.reading = account.storage.entries(FOLDER).then((entries) => {
+    if (shelf === opened) draftsStore.set(new Map(entries.map(([, draft]) => [draft.id, draft])));
+  });
+  return opened;
+};
+
+/** Resolves once the present member's drafts are in `draftsStore`. */
+export const openDrafts = async () => {
+  const account = currentAccount();
+  if (account === (shelf?.account ?? null)) return shelf?.reading;
+  draftsStore.set(null);
+  unsavedStore.set(new Map());
+  shelf = account && openShelf(account);
+  return shelf?.reading;
+};
+
+sessionStore.subscribe(openDrafts);
+
+export const findDraft = (id) => draftsStore.get()?.get(id);
+
+// Writes go one at a time, so an older one never lands last. Keystrokes that arrive meanwhile become one write.
+const write = (own, id, draft) => {
+  const flush = async () => {
+    const { draft: latest } = own.waiting.get(id);
+    own.waiting.delete(id);
+    const { storage } = own.account;
+    const problem = await (latest ? storage.set(FOLDER + id, latest) : storage.remove(FOLDER + id)).then(
+      () => tellTabs('draft', { scope: storage.scope, id }),
+      (cause) => cause
+    );
+    if (own === shelf) unsavedStore.set((unsaved) => withEntry(unsaved, id, problem));
+    return !problem;
+  };
+  const written = own.waiting.get(id)?.written ?? (own.writing = own.writing.then(flush));
+  own.waiting.set(id, { draft, written });
+  return written;
+};
+
+/** Shows a draft at once, or with none forgets it, and resolves to whether that reached the disk. */
+export const putDraft = async (id, draft) => {
+  if (!draftsStore.get()) return false;
+  draftsStore.set((drafts) => withEntry(drafts, id, draft));
+  return write(shelf, id, draft);
+};
+
+/** Changes a draft, unless it has gone. */
+export const amendDraft = async (id, changes) => Boolean(findDraft(id)?.content) && putDraft(id, { ...findDraft(id), ...changes });
+
+export const buryDraft = (id) => putDraft(id, { id, gone: true });
+
+onTabs('draft', async ({ scope, id }) => {
+  const own = shelf;
+  if (own?.account.storage.scope !== scope) return;
+  const [draft] = await Promise.all([own.account.storage.get(FOLDER + id), own.reading]);
+  if (own === shelf && !(findDraft(id)?.editedAt > draft?.editedAt)) draftsStore.set((drafts) => withEntry(drafts, id, draft ?? undefined));
+});

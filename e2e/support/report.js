@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** A question's text box, by its label. */
+export const boxOf = (page, label) => page.getByRole('textbox', { name: label, exact: true });
+
+/** One of a question's big buttons. */
+export const optionOf = (page, label, option) =>
+  page.getByRole('radiogroup', { name: label, exact: true }).getByRole('radio', { name: option, exact: true });
+
+/** From the list of incidents, opens a new report of a type. */
+export const startReport = async (page, typeName) => {
+  await press(page, 'New incident');
+  await press(page, typeName);
+  await expect(page.getByRole('heading', { name: typeName, exact: true })).toBeVisible();
+};
+
+/** Fills the open report: first `choose`, from label to option, then `type`, from label to text. */
+export const fillReport = async (page, { choose = {}, type = {} }) => {
+  for (const [label, option] of Object.entries(choose)) await optionOf(page, label, option).click();
+  for (const [label, text] of Object.entries(type)) await boxOf(page, label).fill(text);
+};
+
+/** Submits the open report and goes back to the list. Returns its number, or with `pending` expects that it has none yet. */
+export const submitReport = async (page, { pending = false } = {}) => {
+  await press(page, 'Submit');
+  const outcome = page.getByRole('heading', { name: pending ? 'Pending sync' : /^Incident #\d+$/ });
+  const number = (await outcome.textContent()).match(/\d+/)?.[0];
+  await press(page, 'Done');
+  await expect(page.getByRole('heading', { name: 'Incidents', exact: true })).toBeVisible();
+  return number && Number(number);
+};
+
+/** Files a report through the screens, from the list and back to it: `fileReport(page, 'General', { type: { Title: 'Door forced' } })`. */
+export const fileReport = async (page, typeName, { pending, ...answers } = {}) => {
+  await startReport(page, typeName);
+  await fillReport(page, answers);
+  return submitReport(page, { pending });
+};

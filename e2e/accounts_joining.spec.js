@@ -1,10 +1,7 @@
 import { newAddress } from '../api/test/support/accounts.js';
 import { PASSWORD } from '../api/test/support/organization.js';
+import { fill, openSettings, press } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
-const fill = (page, name, value) => page.getByRole('textbox', { name, exact: true }).fill(value);
-const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).click();
 
 test('a director creates an organization and invites an officer, who joins and sees no administration', async ({ device }) => {
   const [director, officer, email] = [await device(), await device(), newAddress()];

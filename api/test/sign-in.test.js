@@ -140,3 +140,17 @@ test('write access to the database is no way in, and holds no secret to read', a
     []
   );
 });
+
+test('a role or a reactivation put into the database opens nothing, until a director changes it back', async () => {
+  const [officer, leaver] = [await org.invite('officer'), await org.invite('officer')];
+  await org.director.patch(`/members/${leaver.id}`, { active: false });
+  await server.asSuperuser(async (query) => {
+    await query('SET session_replication_role = replica');
+    await query(`UPDATE members SET role = 'director' WHERE id = $1`, [officer.id]);
+    await query('UPDATE members SET active = true WHERE id = $1', [leaver.id]);
+  });
+  assert.equal((await officer.send('get', '/invites')).status, 401);
+  for (const { email } of [officer, leaver]) assert.match((await door.signIn(email)).error.message, /altered outside SIMS/);
+  await org.director.patch(`/members/${officer.id}`, { role: 'officer' });
+  assert.equal((await door.signIn(officer.email)).data.member.role, 'officer');
+});

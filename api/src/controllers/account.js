@@ -5,7 +5,7 @@ import { createRouter } from '../middleware/router.js';
 import { updated } from '../record/changes.js';
 import { tryPassword } from '../services/limits.js';
 import { readMember, signIn, withOrganization } from '../services/members.js';
-import { hashPassword } from '../services/passwords.js';
+import { hashPassword } from '../services/credentials.js';
 import { noticesOf, replacePassword } from '../services/resets.js';
 import { memberOfSession } from '../services/sessions.js';
 

@@ -10,7 +10,7 @@ import { findGrant, used } from '../services/codes.js';
 import { limitResetRequests, tryCode, tryPassword } from '../services/limits.js';
 import { canMail } from '../services/mail.js';
 import { memberByEmail, signIn, withOrganization } from '../services/members.js';
-import { hashPassword } from '../services/passwords.js';
+import { hashPassword } from '../services/credentials.js';
 import { mailReset, replacePassword } from '../services/resets.js';
 import { renewSession, signOut } from '../services/sessions.js';
 
@@ -58,7 +58,7 @@ router.post(
       return replacePassword(member, passwordHash, used('reset', reset));
     };
     await record({ ...member, device: deviceOf(req) }, decide, { locked: true });
-    return signIn(member, passwordHash);
+    return signIn(await Member.findByPk(memberId), passwordHash);
   }
 );
 

@@ -10,6 +10,7 @@ import { Member } from '../models/member.js';
 import { updated } from '../record/changes.js';
 import { findGrant, revokeGrants, withCode } from '../services/codes.js';
 import { assertStillDirects, readMember } from '../services/members.js';
+import { moveSeal } from '../services/credentials.js';
 import { issueReset } from '../services/resets.js';
 import { roster, rosterQuery } from '../services/roster.js';
 import { endSessionsOf } from '../services/sessions.js';
@@ -38,9 +39,13 @@ router.patch(
       assertKeepsDirector(member, body, await Member.findAll({ where: { orgId: actor.orgId, role: 'director' } }));
       await assertStillDirects(actor);
       const after = { ...member, ...body };
+      const alongside = async () => {
+        await moveSeal(member, after);
+        if (!after.active) await endSessionsOf(member.id);
+      };
       return {
         changes: [updated('member', member, body), ...(await lapsedGrants(after))],
-        alongside: () => after.active || endSessionsOf(member.id),
+        alongside,
       };
     };
     await write(decide, { locked: true });

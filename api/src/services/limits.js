@@ -4,7 +4,7 @@ import { invalid, Problem } from '#rules/problem';
 import { countOf } from '#rules/text';
 import { HOUR, MINUTE } from '#rules/time/clock';
 import { grantOfCode } from './codes.js';
-import { matchPassword } from './passwords.js';
+import { matchPassword } from './credentials.js';
 
 const createLimit = (most, windowMs, complaint) => {
   const store = new MemoryStore();

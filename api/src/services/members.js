@@ -6,7 +6,7 @@ import { Organization } from '../models/organization.js';
 import { created } from '../record/changes.js';
 import { record } from '../record/write.js';
 import { tryPassword } from './limits.js';
-import { hashPassword, storePassword } from './passwords.js';
+import { createCredentials, hashPassword, isSealed } from './credentials.js';
 import { startSession } from './sessions.js';
 
 export const memberByEmail = (email) => Member.findOne({ where: { email } });
@@ -27,7 +27,10 @@ export const assertStillDirects = async (actor) => {
 export const withOrganization = async (reply) => ({ ...reply, organization: await Organization.findByPk(reply.member.orgId) });
 
 /** The reply to every way of signing in. */
-export const signIn = async (member, passwordHash) => withOrganization(await startSession(member, passwordHash));
+export const signIn = async (member, passwordHash) => {
+  if (!(await isSealed(member))) throw new Problem('signed_out', 'This account was altered outside SIMS. Ask the operator to run "sims verify".');
+  return withOrganization(await startSession(member, passwordHash));
+};
 
 /**
  * Creates an account and signs it in. The member takes the write's id, so a caller whose reply was lost can send the same again.
@@ -38,7 +41,7 @@ export const enrol = async ({ req, body: { password, ...content }, now, writeId 
   const passwordHash = await hashPassword(member, password);
   const message = `${email} already has an account on this server. Sign in with it, or use another address.`;
   const taken = new Problem('conflict', message, { fields: { [takenField]: message } });
-  const alongside = () => storePassword(member, passwordHash);
+  const alongside = () => createCredentials(member, passwordHash);
   const { resent } = await record(
     { ...member, device: deviceOf(req) },
     async () => ({ changes: await decide(created('member', member)), alongside }),

@@ -6,12 +6,12 @@ import { record } from '../record/write.js';
 import { openGrants, revokeGrants, storeCode, withCode } from './codes.js';
 import { sendMail } from './mail.js';
 import { memberByEmail } from './members.js';
-import { hasOwnAddress, storePassword } from './passwords.js';
+import { isSealed, storePassword } from './credentials.js';
 import { endSessionsOf } from './sessions.js';
 
 const LIFE = { email: HOUR, director: 24 * HOUR, operator: 24 * HOUR };
 const WORTH_RESENDING = 15 * MINUTE;
-const MAX_NOTICES = 50;
+const MAX_NOTICES = 25;
 
 const newReset = (member, { id = randomUUID(), via, issuedBy = null }) => {
   const now = Date.now();
@@ -47,7 +47,7 @@ export const replacePassword = async (member, passwordHash, change = noted('pass
  */
 export const mailReset = async (email, device) => {
   const member = await memberByEmail(email);
-  if (!member?.active || !(await hasOwnAddress(member))) return;
+  if (!member?.active || !(await isSealed(member))) return;
   let reset;
   const decide = async () => {
     const mailed = sql`"memberId" = ${member.id} AND via = 'email' AND "expiresAt" > ${toIso(Date.now() + WORTH_RESENDING)}`;
@@ -69,12 +69,13 @@ export const mailReset = async (email, device) => {
 /** Each time a reset code for a member was issued or used, or their password changed, newest first. Read from the log itself. */
 export const noticesOf = (member) =>
   rows(
-    sql`SELECT e.id, e.action, r.via, issuer."displayName" AS "issuerName", e.device ->> 'model' AS "deviceModel", e.at
+    sql`(SELECT e.id, e.action, r.via, issuer."displayName" AS "issuerName", e.device ->> 'model' AS "deviceModel", e.at
         FROM resets r JOIN audit_events e ON e."entityId" = r.id AND e."orgId" = r."orgId" AND e.entity = 'reset' AND e.action <> 'revoke'
         LEFT JOIN members issuer ON issuer.id = r."issuedBy"
         WHERE r."memberId" = ${member.id} AND (r.via <> 'email' OR e.action = 'use' OR e.at > now() - interval '1 day')
+        ORDER BY e.seq DESC LIMIT ${MAX_NOTICES})
         UNION ALL
-        SELECT id, action, NULL, NULL, device ->> 'model', at FROM audit_events
-        WHERE "orgId" = ${member.orgId} AND entity = 'password' AND "actorId" = ${member.id}
-        ORDER BY at DESC LIMIT ${MAX_NOTICES}`
+        (SELECT id, action, NULL, NULL, device ->> 'model', at FROM audit_events
+        WHERE "orgId" = ${member.orgId} AND entity = 'password' AND "actorId" = ${member.id} ORDER BY seq DESC LIMIT ${MAX_NOTICES})
+        ORDER BY at DESC`
   );

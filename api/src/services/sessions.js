@@ -3,6 +3,7 @@ import jwt from 'jsonwebtoken';
 import { Problem } from '#rules/problem';
 import { config } from '../config.js';
 import { row, rows, sql } from '../db/query.js';
+import { fitsSeal } from './credentials.js';
 import { keyedHash, keyFor, sameHash } from './secrets.js';
 
 const IDLE_LIFE = '90 days';
@@ -31,11 +32,16 @@ export const startSession = async (member, passwordHash) => {
 };
 
 /** The active member behind an access token's claims, with `sessionId`. Asked on every request, so a leaver is out at once. */
-export const memberOfSession = ({ sid, sub }) =>
-  row(
-    sql`SELECT m.*, s.id AS "sessionId" FROM sessions s JOIN members m ON m.id = s."memberId" WHERE s.id = ${sid} AND m.id = ${sub} AND m.active`,
+export const memberOfSession = async ({ sid, sub }) => {
+  const found = await row(
+    sql`SELECT m.*, s.id AS "sessionId", c.seal FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
+        WHERE s.id = ${sid} AND m.id = ${sub} AND m.active`,
     'member of session'
   );
+  if (!found) return undefined;
+  const { seal, ...member } = found;
+  return fitsSeal(member, seal) ? member : undefined;
+};
 
 const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
 

@@ -47,7 +47,7 @@ CREATE INDEX ON resets ("memberId");
 SELECT record_table('reset', 'resets', '{state}');
 
 -- The tables below stay out of the log. What they hold is keyed from DATA_DIR, so it can be neither read nor forged from here.
-CREATE TABLE credentials ("memberId" uuid PRIMARY KEY, "orgId" uuid NOT NULL, "passwordHash" text NOT NULL, "addressSeal" text NOT NULL);
+CREATE TABLE credentials ("memberId" uuid PRIMARY KEY, "orgId" uuid NOT NULL, "passwordHash" text NOT NULL, seal text NOT NULL);
 
 CREATE TABLE codes (hash text PRIMARY KEY, "orgId" uuid NOT NULL, "subjectId" uuid NOT NULL);
 

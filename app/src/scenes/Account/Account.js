@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Stack from '../../components/Stack';
 import TextField from '../../components/TextField';
-import { send } from '../../recoil/server';
+import { reloadShown, send } from '../../recoil/server';
 import { enter, useSession } from '../../recoil/session';
 import useForm from '../../utils/useForm';
 import MemberRow from '../Settings/MemberRow';
@@ -29,6 +29,7 @@ const PasswordSheet = ({ onClose }) => {
     schema: passwordChangeInput,
     onSubmit: async (values) => {
       await enter('/me/password', values);
+      reloadShown();
       showMessage({ message: 'Password changed. Your other devices are signed out.', type: 'success' });
     },
   });

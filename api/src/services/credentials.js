@@ -7,21 +7,13 @@ import { keyedHash, sameHash } from './secrets.js';
 const COST = { N: 2 ** 14, r: 8, p: 5 };
 
 const stretch = promisify(scrypt);
-const identityOf = ({ id, orgId, email }) => JSON.stringify([id, orgId, email]);
-const addressSealOf = (member) => keyedHash('address', identityOf(member));
 const credentialsOf = (member) => row(sql`SELECT * FROM credentials WHERE "memberId" = ${member.id}`);
 
 /** A password's hash. It is keyed from DATA_DIR and names its member, so it cannot be made in the database or moved to another row. */
 export const hashPassword = async (member, password, salt = randomBytes(16).toString('base64url')) => {
   const stretched = await stretch(password, salt, 32, COST);
-  return `${salt}.${keyedHash('password', `${identityOf(member)} ${stretched.toString('hex')}`)}`;
+  return `${salt}.${keyedHash('password', `${member.id} ${stretched.toString('hex')}`)}`;
 };
-
-export const storePassword = (member, passwordHash) =>
-  rows(
-    sql`INSERT INTO credentials VALUES (${member.id}, ${member.orgId}, ${passwordHash}, ${addressSealOf(member)})
-        ON CONFLICT ("memberId") DO UPDATE SET "passwordHash" = excluded."passwordHash", "addressSeal" = excluded."addressSeal"`
-  );
 
 /** The stored hash if this is the member's password, else null. It takes as long when there is no such member. */
 export const matchPassword = async (member, password) => {
@@ -30,5 +22,19 @@ export const matchPassword = async (member, password) => {
   return sameHash(offered, stored) ? stored : null;
 };
 
-/** Whether a member's address is the one that they joined with, and not one put into the database to catch a reset code. */
-export const hasOwnAddress = async (member) => sameHash((await credentialsOf(member))?.addressSeal ?? '', addressSealOf(member));
+export const storePassword = (member, passwordHash) =>
+  rows(sql`UPDATE credentials SET "passwordHash" = ${passwordHash} WHERE "memberId" = ${member.id}`);
+
+// The seal covers what an account opens. An address or a role that was put straight into the database breaks it, and opens nothing.
+const sealOf = ({ id, orgId, email, role, active }) => keyedHash('member', JSON.stringify([id, orgId, email, role, active]));
+
+export const fitsSeal = (member, seal) => sameHash(seal, sealOf(member));
+
+export const isSealed = async (member) => fitsSeal(member, (await credentialsOf(member))?.seal ?? '');
+
+/** Carries the seal over a change of a member. A broken seal stays broken until the member is changed back. */
+export const moveSeal = (before, after) =>
+  rows(sql`UPDATE credentials SET seal = ${sealOf(after)} WHERE "memberId" = ${before.id} AND seal = ${sealOf(before)}`);
+
+export const createCredentials = (member, passwordHash) =>
+  rows(sql`INSERT INTO credentials VALUES (${member.id}, ${member.orgId}, ${passwordHash}, ${sealOf(member)})`);

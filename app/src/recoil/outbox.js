@@ -1,18 +1,31 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 import { amend } from '../services/cache';
+import { setbacks } from '../services/courier';
 import { reachableStore } from '../services/http';
+import { leaverStore } from '../services/leaver';
 import { onDelivered } from '../services/outbox';
 import { outboxStore } from '../services/queue';
 import { atomOfStore } from './mirror';
 import { listKey, useServerList } from './server';
 
+export { syncNow } from '../services/triggers';
 export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/outbox';
 
-const outboxState = atomOfStore('outbox', outboxStore);
+export const outboxState = atomOfStore('outbox', outboxStore);
 const reachableState = atomOfStore('reachable', reachableStore);
 
+const leaverState = atomOfStore('leaver', leaverStore);
+
 export const useReachable = () => useRecoilValue(reachableState);
+
+/** `{ pieces, files }` that a leaver has on this device, from when they give their password until `hideLeaversWork`. */
+export const useLeaversWork = () => useRecoilValue(leaverState);
+
+export const hideLeaversWork = () => leaverStore.set(null);
+
+/** Calls `listener(write, problem, { noted, shown })` when a queued write is refused or loses a conflict. */
+export const useSetbacks = (listener) => useEffect(() => setbacks.subscribe(listener), [listener]);
 
 /** This member's queued writes, oldest first, each with `problem` if it was refused. */
 export const useQueued = ({ kind, lane, id } = {}) => {

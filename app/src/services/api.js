@@ -17,8 +17,6 @@ import {
 } from './session';
 import { exclusively } from './tabs';
 
-export { readReply } from './http';
-
 const ENDED = 'You were signed out. Sign in again to carry on: anything not yet sent is still on this device.';
 
 /** The header that tells the record which device made a write, and when by both clocks. */

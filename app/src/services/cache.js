@@ -33,9 +33,12 @@ const show = (key, data) => cacheStore.set((cache) => new Map(cache).set(key, da
 // The cache is only a copy, so a full disk must not turn a good reply into an error.
 const ignore = () => null;
 
+/** What a member's storage keeps under a key, or null. */
+export const readKept = (storage, key) => storage.get(placeOf(key)).catch(ignore);
+
 /** Reads the organization's present settings, so that the first screen has them. */
 export const openCache = async (account, keys) => {
-  const found = await Promise.all(keys.map(async (key) => [key, await account.storage.get(placeOf(key)).catch(ignore)]));
+  const found = await Promise.all(keys.map(async (key) => [key, await readKept(account.storage, key)]));
   account.recent = new Map((await account.storage.entries('recent/used/')).sort(([, a], [, b]) => a - b));
   cacheStore.set(new Map(found.filter(([, data]) => data)));
 };
@@ -61,7 +64,7 @@ export const recall = async (key) => {
   const account = currentAccount();
   if (!account) return undefined;
   if (cacheStore.get().has(key)) return cacheStore.get().get(key);
-  const data = await account.storage.get(placeOf(key)).catch(ignore);
+  const data = await readKept(account.storage, key);
   if (account !== currentAccount()) return undefined;
   if (data !== null && !cacheStore.get().has(key)) show(key, data);
   return cacheStore.get().get(key);

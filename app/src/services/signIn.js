@@ -6,6 +6,7 @@ import { FIXED_SERVER } from './device';
 import { deviceStorage } from './disk';
 import { exchange } from './http';
 import { readRefreshToken } from './keychain';
+import { leaverStore, showLeaversWork } from './leaver';
 import { loadOrganization, ORGANIZATION_LISTS } from './organization';
 import { openOutbox, sendQueued } from './outbox';
 import {
@@ -20,12 +21,8 @@ import {
   showSession,
   storageOf,
 } from './session';
-import { createStore } from './store';
 import { exclusively, onTabs } from './tabs';
 import { onChanceToSync } from './triggers';
-
-/** The storage of a deactivated member whose password the server has just confirmed, or null. */
-export const leaverStore = createStore(null);
 
 // The queue is read before anyone is shown as signed in, so nothing ever takes unread work for delivered work.
 const adopt = async (saved) => {
@@ -33,6 +30,7 @@ const adopt = async (saved) => {
   let account = currentAccount();
   if (!isAccountOf(account, saved)) {
     if (account) showSession(null);
+    leaverStore.set(null);
     account = { serverUrl, memberId: member.id, storage: storageOf(serverUrl, member.id), freshened: new Map() };
     await Promise.all([openOutbox(account), openCache(account, ORGANIZATION_LISTS)]);
   }
@@ -78,8 +76,8 @@ export const enter = async (path, body) => {
       await adopt(await saveSession(serverUrl, data));
       return data;
     });
-  const data = await (currentAccount() ? withToken(attempt) : attempt()).catch((problem) => {
-    if (problem.current?.memberId) leaverStore.set(storageOf(serverUrl, problem.current.memberId));
+  const data = await (currentAccount() ? withToken(attempt) : attempt()).catch(async (problem) => {
+    if (problem.current?.memberId) await showLeaversWork(serverUrl, problem.current.memberId);
     throw problem;
   });
   await catchUp();

@@ -22,21 +22,21 @@ export const nameOfMember = (id) => findIn('/members', id)?.displayName ?? 'a co
 /** "#12", or the title of a report that has no number yet. */
 export const nameOfCase = ({ number, title }) => (number ? `#${number}` : `"${title}"`);
 
-const plainLines = ({ title, severity, siteId, location, occurredAt, persons }, zone) =>
+const plainLines = ({ title, severity, siteId, location, occurredAt, persons }, zone, site = findIn('/sites', siteId)) =>
   [
     ['Title', title],
     ['Severity', severity && capitalize(severity)],
-    ['Site', findIn('/sites', siteId)?.name],
+    ['Site', site?.name],
     ['Location', location],
     ['Occurred', Date.parse(occurredAt) ? formatDateTime(occurredAt, zone) : occurredAt],
     ['Persons', persons?.map(personText).join('; ')],
   ].filter(([, value]) => value != null);
 
 /** A report or a draft, with every answer under its question. */
-export const describeReport = (content, type) =>
+export const describeReport = (content, type, site = findIn('/sites', content.siteId)) =>
   lines(
     `${type.name} report`,
-    plainLines(content, zoneOfSite(content.siteId)).map(([label, value]) => value && labelled(label, value)),
+    plainLines(content, site?.timeZone ?? deviceZone(), site).map(([label, value]) => value && labelled(label, value)),
     answerRows(compileForm(type.fields), content.answers).map(({ group, label, text }) => labelled(group ? `${group}, ${label}` : label, text)),
     content.media?.length > 0 && `Attachments: ${content.media.length}`
   );
@@ -53,3 +53,10 @@ export const describeTransition = (file, { from, to, answers, note }) =>
   lines(`Move from ${from} to ${to}`, changeLines(file, { answers }), note && labelled('Note', note));
 
 export const describeCorrection = (file, { changes, reason }) => lines('Correction', changeLines(file, changes), labelled('Reason', reason));
+
+/** When a queued write was made, on its site's clocks. */
+export const timeOfWrite = ({ stamp, zone }) => formatDateTime(stamp.madeAt, zone ?? deviceZone());
+
+/** A queued write as it is shared: what it is, who made it and when, and all that was typed. */
+export const describeWrite = (write, author) =>
+  [`${write.summary}\n${author}, ${timeOfWrite(write)}`, write.text !== write.summary && write.text].filter(Boolean).join('\n\n');

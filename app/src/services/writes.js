@@ -1,10 +1,11 @@
-// The two ways in which a queued write is ever rewritten without its author.
+// The only ways in which a queued write is ever rewritten.
 import { MAX_NOTE } from '#rules/cases/notes';
-import { formatDateTime, MINUTE, toIso } from '#rules/time/clock';
-import { deviceZone, inHindsight } from './clock';
+import { MINUTE, toIso } from '#rules/time/clock';
+import { inHindsight } from './clock';
 import { newId } from './ids';
+import { timeOfWrite } from './wording';
 
-const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+export const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const JUST_NOW = 15 * MINUTE;
 
 /**
@@ -32,13 +33,29 @@ export const caseOf = (write) => write.path.match(/^\/incidents\/([^/]+)\//)?.[1
 /** The note that takes the place of a change which lost to a colleague's, or null if there is no case to add it to. */
 export const asConflictNote = (item, problem, authorId) => {
   const incidentId = caseOf(item);
-  const made = formatDateTime(item.stamp.madeAt, item.zone ?? deviceZone());
-  const text = `My change of ${made} was not applied. ${problem.message}\n\n${item.text || item.summary}`;
+  const text = `My change of ${timeOfWrite(item)} was not applied. ${problem.message}\n\n${item.text || item.summary}`;
   if (!incidentId || item.lostConflict || text.length > MAX_NOTE) return null;
   const body = { id: newId(), text };
   return {
-    ...{ id: item.id, order: item.order, lanes: item.lanes, stamp: item.stamp, kind: 'note', lostConflict: true },
+    ...{ id: item.id, order: item.order, lanes: item.lanes, stamp: item.stamp, zone: item.zone, kind: 'note', lostConflict: true },
     ...{ path: `/incidents/${incidentId}/notes`, body, summary: `Note in place of: ${item.summary}`, text },
     preview: { ...body, incidentId, authorId, amendsId: null, createdAt: item.stamp.madeAt },
+  };
+};
+
+/** A refused write with some of its body's values replaced by its author, in its words and its preview too. */
+export const withEdits = (item, edits) => {
+  const changed = Object.entries(edits).filter(([key, value]) => value !== item.body[key]);
+  const reword = (text, [key, value]) => {
+    const before = item.body[key];
+    const wording = ISO_TIME.test(value) ? timeOfWrite({ stamp: { madeAt: value }, zone: item.zone }) : value;
+    const isQuoted = typeof before === 'string' && before !== '' && text.split(before).length === 2;
+    return isQuoted ? text.split(before).join(wording ?? '') : `${text}\nChanged ${key} to: ${wording ?? ''}`;
+  };
+  return {
+    ...item,
+    body: { ...item.body, ...edits },
+    preview: item.preview && { ...item.preview, ...edits },
+    text: changed.reduce(reword, item.text ?? ''),
   };
 };

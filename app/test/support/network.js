@@ -27,11 +27,13 @@ export const reportNetwork = (isConnected) => {
 /** Someone at another device, with the methods of the app's `api`. */
 const clientOf = (server, accessToken) => {
   const request = (method, path, more) =>
-    server.handle({ method, url: server.url + path, headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {}, ...more });
+    server
+      .handle({ method, url: server.url + path, headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {}, ...more })
+      .then(({ status, body }) => ({ status, body: JSON.parse(body) }));
   const writer = (method) => async (path, body) => readReply(await request(method, path, { body: body && JSON.parse(JSON.stringify(body)) }));
   const page = async (path, params) => {
     const reply = await request('GET', `${path}?${new URLSearchParams(params)}`);
-    return { data: readReply(reply), next: JSON.parse(reply.body).next ?? null };
+    return { data: readReply(reply), next: reply.body.next ?? null };
   };
   const upload = async (path, form) => readReply(await request('POST', path, { form }));
   const get = async (path, params) => (await page(path, params)).data;

@@ -1,0 +1,57 @@
+import { showMessage } from 'react-native-flash-message';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import PendingTag from '../../components/PendingTag';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { retryWrite } from '../../recoil/outbox';
+import { isStuck } from '../../services/lanes';
+import { timeOfWrite } from '../../services/wording';
+import { canEdit } from './EditWrite';
+import { needsAttention } from './status';
+
+const explain = (write, isHeld) => {
+  if (write.problem) return [...new Set(Object.values(write.problem.fields ?? [write.problem.message]))].slice(0, 3).join(' ');
+  if (isStuck(write)) return 'The server keeps failing on this one. It is still being tried, and your other work goes past it.';
+  return isHeld ? 'Waits for an earlier item that needs your attention.' : '';
+};
+
+/** A queued write: what it is, why it waits, and what can be done about it. */
+const WriteRow = ({ write, isHeld, onShow }) => {
+  const troubled = needsAttention(write);
+  const reason = explain(write, isHeld);
+  const retry = () => retryWrite(write.id).catch(({ message }) => showMessage({ message, type: 'danger' }));
+  return (
+    <Card gap={12}>
+      <Touchable onPress={() => onShow('read')}>
+        <Stack row>
+          <Stack grow gap={6}>
+            <Text bold numberOfLines={2}>
+              {write.summary}
+            </Text>
+            <Stack row wrap>
+              <PendingTag refused={troubled} />
+              {Boolean(write.urgent) && <Tag label="critical" tone="accent" />}
+              <Text variant="caption" tone="muted">
+                {timeOfWrite(write)}
+              </Text>
+            </Stack>
+            {Boolean(reason) && <Text tone={troubled ? 'danger' : 'muted'}>{reason}</Text>}
+          </Stack>
+          <Icon name="chevron-right" />
+        </Stack>
+      </Touchable>
+      {troubled && (
+        <Stack row wrap>
+          {canEdit(write) && <Button grow kind="secondary" icon="pencil-outline" label="Edit" onPress={() => onShow('edit')} />}
+          <Button grow kind="secondary" icon="refresh" label="Retry" onPress={retry} />
+        </Stack>
+      )}
+    </Card>
+  );
+};
+
+export default WriteRow;

@@ -7,6 +7,7 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
 import { findIncident } from '../services/cases.js';
 import { draftView, listDrafts, removeDraft, saveDraft } from '../services/drafts.js';
+import { sweepDraftMedia } from '../services/evidence.js';
 
 const router = createRouter();
 const unrecorded = 'a draft is private scratch, and never enters the log';
@@ -40,6 +41,7 @@ router.delete(
   async ({ actor, params }) => {
     await refuseIfSubmitted(actor, params.id, 'A submitted incident cannot be deleted.');
     if (!(await removeDraft(actor, params.id))) throw new Problem('not_found');
+    await sweepDraftMedia();
   }
 );
 

@@ -1,7 +1,101 @@
-import { created } from '../record/changes.js';
+// How photos and videos join the record: announced by their hashes, uploaded, or brought along from a draft.
+import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
+import { invalid, Problem } from '#rules/problem';
+import { row, rows, sql } from '../db/query.js';
+import { created, updated } from '../record/changes.js';
+import { incidentToAddTo } from './cases.js';
+import { findDraft } from './drafts.js';
 
-/** The changes that put attachments on the record by their hashes, while the files are still on the phone. */
-export const announce = (actor, incidentId, list, now) =>
-  list.map((item) =>
-    created('media', { ...item, orgId: actor.orgId, incidentId, memberId: actor.id, uploadState: 'pending', storageKey: null, createdAt: now })
+// The SQLSTATE on which the write path decides again.
+const STALE = '40001';
+
+const UNKNOWN_YET = { storageKey: null, mimeType: null, durationSeconds: null, sealedAt: null, sealedBy: null, sealReason: null };
+
+const newItem = (actor, incidentId, item, now) => ({
+  uploadState: 'pending',
+  ...UNKNOWN_YET,
+  ...item,
+  orgId: actor.orgId,
+  incidentId,
+  memberId: actor.id,
+  createdAt: now,
+});
+
+const isSameFile = (a, b) => a.sha256 === b.sha256 && a.sizeBytes === b.sizeBytes && a.kind === b.kind;
+
+const assertRoom = async (incidentId, wanted, field) => {
+  const { held } = await row(
+    sql`SELECT ((SELECT count(*) FROM media WHERE "incidentId" = ${incidentId} AND "uploadState" <> 'failed')
+          + (SELECT count(*) FROM draft_media WHERE "incidentId" = ${incidentId}))::integer AS held`
   );
+  if (held + wanted > MAX_MEDIA) throw invalid({ [field]: TOO_MUCH_MEDIA });
+};
+
+/** An item on the record, or one uploaded to a draft (marked `draft`), whoever may see it. */
+export const findMedia = (id) =>
+  row(sql`SELECT *, false AS draft FROM media WHERE id = ${id} UNION ALL SELECT *, true FROM draft_media WHERE id = ${id}`);
+
+export const draftMediaOf = (draftId) => rows(sql`SELECT * FROM draft_media WHERE "incidentId" = ${draftId} ORDER BY "createdAt", id`);
+
+/** The changes that add files to a case by their hashes, while they are still on the phone. Write them `locked`, or the count can be outrun. */
+export const announce = async (actor, incidentId, list, now, field = 'media') => {
+  if (list.length > 0) await assertRoom(incidentId, list.length, field);
+  return list.map((item) => created('media', newItem(actor, incidentId, item, now)));
+};
+
+/** The changes that give a new incident its media: what was uploaded to its draft, and what its report announces. */
+export const mediaAtSubmit = (actor, incidentId, announced, uploaded, now) => {
+  const items = new Map(uploaded.map((item) => [item.id, item]));
+  for (const item of announced) {
+    if (!items.has(item.id)) items.set(item.id, newItem(actor, incidentId, item, now));
+    if (!isSameFile(items.get(item.id), item)) throw invalid({ media: `Two different files have the id ${item.id}.` });
+  }
+  if (items.size > MAX_MEDIA) throw invalid({ media: TOO_MUCH_MEDIA });
+  return [...items.values()].map((item) => created('media', item));
+};
+
+/** Clears a submitted draft's uploads, inside the submit's transaction. If they changed after they were read, the submit is decided again. */
+export const takeDraftMedia = async (draftId, uploaded, removedDraft) => {
+  const taken = await rows(sql`DELETE FROM draft_media WHERE "incidentId" = ${draftId} RETURNING "storageKey"`);
+  const keysOf = (items) => String(items.map(({ storageKey }) => storageKey).sort());
+  if (keysOf(taken) !== keysOf(uploaded) || (!removedDraft && uploaded.length > 0))
+    throw Object.assign(new Error('The draft changed.'), { code: STALE });
+};
+
+/** Whether uploads to this id go to the member's draft. It is a 404 unless they may add to it at all. */
+export const isDraftTarget = async (actor, id) => Boolean(await findDraft(actor, id)) || !(await incidentToAddTo(actor, id));
+
+/** The member's own item of this incident or draft with this id, or undefined. Anyone else's is a 409. */
+export const ownMedia = async (actor, incidentId, id) => {
+  const item = await findMedia(id);
+  if (item && (item.incidentId !== incidentId || item.memberId !== actor.id))
+    throw new Problem('conflict', 'This id was already used for something else.');
+  return item;
+};
+
+/** Decides what a stored `file` changes. The organization must be locked, so that the count holds and a draft cannot be submitted meanwhile. */
+export const decideUpload = async (actor, incidentId, file, now) => {
+  const toDraft = await isDraftTarget(actor, incidentId);
+  const known = await ownMedia(actor, incidentId, file.id);
+  if (known && !isSameFile(known, file)) {
+    throw new Problem('conflict', `This is not the file that was ${known.storageKey ? 'uploaded' : 'announced'} with this id, so it was not stored.`);
+  }
+  if (known?.storageKey) return [];
+  if (known) return [updated('media', known, { ...file, uploadState: 'uploaded' }, { action: 'upload' })];
+
+  await assertRoom(incidentId, 1, 'file');
+  const item = newItem(actor, incidentId, { ...file, uploadState: 'uploaded' }, now);
+  if (!toDraft) return [created('media', item)];
+  return {
+    changes: [],
+    alongside: () => rows(sql`INSERT INTO draft_media SELECT * FROM jsonb_populate_record(NULL::draft_media, ${JSON.stringify(item)})`),
+  };
+};
+
+/** If the very file that was announced breaks a limit it will never arrive, and colleagues should stop waiting for it. */
+export const decideRefusal = async (actor, incidentId, { id, sha256 }) => {
+  const known = await ownMedia(actor, incidentId, id);
+  return known?.uploadState === 'pending' && known.sha256 === sha256
+    ? [updated('media', known, { uploadState: 'failed' }, { action: 'refuse' })]
+    : [];
+};

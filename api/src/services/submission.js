@@ -1,7 +1,7 @@
 import { decideSubmit } from '#rules/cases/submit';
 import { invalid, Problem } from '#rules/problem';
 import { row, sql } from '../db/query.js';
-import { announce } from './attachments.js';
+import { draftMediaOf, mediaAtSubmit, takeDraftMedia } from './attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion } from './definitions.js';
 import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
@@ -29,11 +29,17 @@ export const prepareSubmit = async (actor, id, content, now) => {
 
   const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
   const createdAt = draft && new Date(draft.createdAt).toISOString();
-  const decision = decideSubmit(file, actor, { id, content, createdAt, filedAt: actor.device?.madeAt, sourceEventId: draft?.sourceEventId }, now);
-  const { changes, alongside: alert } = decisionChanges(decision, announce(actor, id, content.media, now));
+  const uploaded = draft ? await draftMediaOf(id) : [];
+  const decision = decideSubmit(
+    file,
+    actor,
+    { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: draft?.sourceEventId },
+    now
+  );
+  const { changes, alongside: alert } = decisionChanges(decision, mediaAtSubmit(actor, id, content.media, uploaded, now));
   const alertAndClear = async () => {
     await alert?.();
-    await removeDraft(actor, id);
+    await takeDraftMedia(id, uploaded, await removeDraft(actor, id));
   };
   return { file: { ...file, incident: decision.incident }, changes, alongside: draft ? alertAndClear : alert };
 };

@@ -1,8 +1,54 @@
 import { useEffect, useState } from 'react';
+import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
+import { MEDIA_FORMATS } from '#rules/media';
+import { saveFromServer } from '../services/files';
+import { newId } from '../services/ids';
 import { findFile } from '../services/media/files';
-import { openMedia } from '../services/media/viewing';
+import { startUploader } from '../services/media/uploader';
+import { forgetViewed, openMedia } from '../services/media/viewing';
 import { memberStorage } from '../services/storage';
 import { onChanceToSync } from '../services/triggers';
+import { useEntries } from './outbox';
+import { reloadShown, send } from './server';
+import { isStaged, useUploads } from './uploads';
+
+// An upload leaves the queue before its case has been loaded again. This keeps it on screen in between.
+const confirmedState = atom({ key: 'confirmed uploads', default: [] });
+
+/** Sends the member's uploads for as long as it is mounted. */
+export const useUploader = () => {
+  const setConfirmed = useSetRecoilState(confirmedState);
+  useEffect(() => {
+    const stop = startUploader((item) => {
+      setConfirmed((items) => [...items, item]);
+      reloadShown();
+    });
+    return () => {
+      stop();
+      setConfirmed([]);
+    };
+  }, [setConfirmed]);
+};
+
+/** A case's media as a source, with those still on this device. These carry their `upload`; `staged` ones are not yet confirmed. */
+export const useCaseMedia = ({ id: incidentId }) => {
+  const source = useEntries(`/incidents/${incidentId}/media`);
+  const uploads = useUploads(incidentId);
+  const confirmed = useRecoilValue(confirmedState).filter((item) => item.incidentId === incidentId);
+
+  useEffect(() => {
+    for (const { id, sealedAt } of source.items) if (sealedAt) forgetViewed(id).catch(() => {});
+  }, [source.items]);
+
+  const items = new Map(source.items.map((item) => [item.id, item]));
+  for (const item of confirmed) if (items.get(item.id)?.uploadState !== 'uploaded' && !items.get(item.id)?.sealedAt) items.set(item.id, item);
+  for (const upload of uploads) if (!isStaged(upload)) items.set(upload.id, { ...(items.get(upload.id) ?? upload), upload });
+  return { ...source, items: [...items.values()], staged: uploads.filter(isStaged) };
+};
+
+export const sealMedia = (item, reason) => send('post', `/media/${item.id}/seal`, { id: newId(), reason });
+
+export const downloadMedia = (item, name) => saveFromServer(`/media/${item.id}`, {}, `${name}.${MEDIA_FORMATS.get(item.mimeType).extension}`);
 
 /** An attachment, or null, for an Image or a Video: `{ source, loading, progress, error, refresh }`. No `source` means no file. */
 export const useMediaSource = (item, size) => {

@@ -1,1 +1,8 @@
-export default { screens: [] };
+import { useUploader } from '../../recoil/media';
+
+const Watcher = () => {
+  useUploader();
+  return null;
+};
+
+export default { screens: [], Watcher };

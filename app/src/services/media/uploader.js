@@ -33,7 +33,8 @@ const transmit = async (storage, upload, control) => {
   };
   const send = async (target) => {
     const reply = !control.signal.aborted && (await postFile(target, { id, file, onProgress, signal: control.signal }).catch(() => null));
-    return readReply(reply?.status, reply?.body).data;
+    if (!reply) throw new Problem('offline');
+    return readReply(reply);
   };
   onProgress(0);
   try {
@@ -70,7 +71,7 @@ export const startUploader = (onUploaded) => {
     noteUpload(upload.id, { unclaimed: false });
     const item = known?.uploadState === 'uploaded' ? known : await transmit(storage, upload, control);
     if (item.sha256 !== upload.sha256) throw new Problem('conflict', 'The server’s copy differs from the file on this device, so the file is kept.');
-    await onUploaded?.(item);
+    onUploaded?.(item);
     await dropUpload(storage, upload);
   };
 

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { id, parse } from '#rules/input';
+import { Problem } from '#rules/problem';
+import { ROLES } from '#rules/vocabulary';
+import { createRouter, Page } from '../middleware/router.js';
+import { receiveFile } from '../middleware/upload.js';
+import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } from '../services/attachments.js';
+import { findDraft } from '../services/drafts.js';
+import { entriesQuery, listEntries } from '../services/entries.js';
+import { hashFile, inspect, settleIncoming, store } from '../services/evidence.js';
+
+const router = createRouter();
+const fields = z.object({ id: id.default(randomUUID) });
+const listRecorded = listEntries('media', 'media');
+
+router.get(
+  '/incidents/:id/media',
+  { summary: "List the photos and videos of a case, or of one's own draft", roles: ROLES, query: entriesQuery },
+  async (request) => {
+    const { actor, params, query } = request;
+    if (!(await findDraft(actor, params.id))) return listRecorded(request);
+    return new Page((await draftMediaOf(params.id)).slice(query.cursor), query.limit, () => query.cursor + query.limit);
+  }
+);
+
+router.get(
+  '/incidents/:id/media/:mediaId',
+  { summary: 'Ask whether an item of one’s own has been announced or uploaded', roles: ROLES },
+  async ({ actor, params }) => {
+    const item = await findMedia(params.mediaId);
+    if (item?.incidentId !== params.id || item.memberId !== actor.id) throw new Problem('not_found');
+    return item;
+  }
+);
+
+const accept = async ({ actor, params, write, req }, received) => {
+  const file = { ...parse(fields, { ...req.body }), sha256: await hashFile(received.path) };
+  const facts = await inspect(received).catch(async (problem) => {
+    if (problem instanceof Problem) await write(() => decideRefusal(actor, params.id, file));
+    throw problem;
+  });
+  const stored = { ...file, ...facts, storageKey: await store(received.filename) };
+  await write(() => decideUpload(actor, params.id, stored, new Date().toISOString()), { locked: true });
+  return findMedia(file.id);
+};
+
+router.post(
+  '/incidents/:id/media',
+  { summary: "Upload a photo or video to a case, or to one's own draft", roles: ROLES, upload: fields.extend({ file: z.file() }), records: 'media' },
+  async (request) => {
+    await isDraftTarget(request.actor, request.params.id);
+    const received = await receiveFile(request.req, request.res);
+    const item = await accept(request, received).catch(async (error) => {
+      // After any other failure the row may yet commit, so the sweep decides later.
+      if (error instanceof Problem) await settleIncoming(received.filename);
+      throw error;
+    });
+    await settleIncoming(received.filename);
+    return item;
+  }
+);
+
+export default router;

@@ -1,0 +1,19 @@
+// Clears what a crash left of an upload or of a deleted draft.
+import { MINUTE } from '#rules/time/clock';
+import { isEmbedded } from '../db/sequelize.js';
+import { sweepDraftMedia, sweepIncoming } from '../services/evidence.js';
+import { repeat } from '../utils/repeat.js';
+
+// The server drops a silent connection well before this, so no process can still be receiving such a file.
+const ABANDONED_MS = 10 * MINUTE;
+
+const sweep = async (silentSince = Date.now() - ABANDONED_MS) => {
+  await sweepIncoming(silentSince);
+  await sweepDraftMedia();
+};
+
+export const start = async () => {
+  // No other process shares an embedded install, so whatever is older than this one is abandoned.
+  await sweep(isEmbedded ? performance.timeOrigin : undefined);
+  return repeat('evidence', MINUTE, sweep);
+};

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { permissionsFor } from '#rules/cases/access';
+import { canOpenMedia, formatLength, formatSize } from '#rules/media';
+import { formatDateTime } from '#rules/time/clock';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import ReasonSheet from '../../components/ReasonSheet';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import { downloadMedia, sealMedia } from '../../recoil/media';
+import { useMemberName } from '../../recoil/organization';
+import { useMember } from '../../recoil/session';
+import useForm from '../../utils/useForm';
+import { tagOf } from './state';
+
+/** What the viewer says under an item of a case: where it came from, its hash, and what can be done with it. */
+const MediaDetails = ({ file, item, name }) => {
+  const member = useMember();
+  const nameOf = useMemberName();
+  const [sealing, setSealing] = useState(false);
+  const download = useForm({ onSubmit: () => downloadMedia(item, `Incident ${file.incident.number} ${name}`) });
+  const byline = (memberId, time) => `${nameOf(memberId)}, ${formatDateTime(time, file.site.timeZone)}`;
+  const tag = !item.sealedAt && tagOf(item);
+  const measures = [item.durationSeconds && formatLength(item.durationSeconds), formatSize(item.sizeBytes)].filter(Boolean).join(' · ');
+  const canSeal = permissionsFor(file, member).seal && Boolean(item.createdAt) && !item.sealedAt;
+
+  return (
+    <Stack>
+      <Stack gap={2} align="flex-start">
+        {tag && <Tag {...tag} />}
+        <Text>{item.createdAt ? `Added by ${byline(item.memberId, item.createdAt)}` : 'Saved on this device'}</Text>
+        {Boolean(item.sealedAt) && <Text numberOfLines={4}>{`Sealed by ${byline(item.sealedBy, item.sealedAt)}: ${item.sealReason}`}</Text>}
+        <Text variant="caption" tone="muted" selectable>
+          {`${measures} · SHA-256\n${item.sha256}`}
+        </Text>
+      </Stack>
+      {Boolean(download.error) && <Notice tone="danger" message={download.error} />}
+      <Stack row wrap>
+        {canOpenMedia(item, member) && (
+          <Button grow kind="secondary" icon="download-outline" label="Download" busy={download.busy} onPress={download.submit} />
+        )}
+        {canSeal && <Button grow kind="danger" icon="lock-outline" label="Seal" onPress={() => setSealing(true)} />}
+      </Stack>
+      {sealing && (
+        <ReasonSheet
+          danger
+          title={`Seal this ${item.kind}?`}
+          message="It stays stored, but only directors can open it. Everyone else, and every export, gets just its hash. This cannot be undone."
+          submitLabel={`Seal ${item.kind}`}
+          onSubmit={({ reason }) => sealMedia(item, reason)}
+          onClose={() => setSealing(false)}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export default MediaDetails;

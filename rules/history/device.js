@@ -1,0 +1,20 @@
+import { formatDateTime, formatDuration, MINUTE, minutesBetween } from '../time/clock.js';
+
+// Less than this is the network's delay, or an ordinary clock's drift.
+const NOTICEABLE = 2 * MINUTE;
+
+const differ = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) >= NOTICEABLE;
+
+/** "Pixel 8, Android 15, app 1.0", or null for a write that named no device. */
+export const describeDevice = (device) => [device?.model, device?.system, device?.app && `app ${device.app}`].filter(Boolean).join(', ') || null;
+
+/** A sentence for each way in which the device's time differs from the server's: a write that waited, and a clock that was wrong. */
+export const describeClocks = ({ at, device }, zone) => {
+  const { clock, madeAt } = device ?? {};
+  const error = clock && madeAt && minutesBetween(madeAt, clock);
+  const amount = error ? `, ${formatDuration(Math.abs(error))} ${error > 0 ? 'fast' : 'slow'}` : '';
+  return [
+    madeAt && differ(madeAt, at) && `Made on the device on ${formatDateTime(madeAt, zone)}`,
+    clock && differ(clock, madeAt ?? at) && `The device's clock read ${formatDateTime(clock, zone)}${amount}`,
+  ].filter(Boolean);
+};

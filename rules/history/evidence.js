@@ -1,0 +1,39 @@
+import { formatSize } from '../media.js';
+import { capitalize, countOf } from '../text.js';
+
+const aboutFile = (verb) => (_event, context) => {
+  const { kind, sizeBytes, sha256 } = context.subject;
+  return { sentence: `${capitalize(kind)} ${verb}`, details: [`${formatSize(sizeBytes)}, SHA-256 ${sha256.slice(0, 12)}…`] };
+};
+
+const csv = ({ after: { rows, filters } }, { types, sites }) => {
+  const nameIn = (list, id) => list.find((row) => row.id === id)?.name;
+  const { status, typeId, siteId, severity, assignee, overdue, q } = filters;
+  const used = [
+    status && `status ${status}`,
+    typeId && `type ${nameIn(types, typeId) ?? 'unknown'}`,
+    siteId && `site ${nameIn(sites, siteId) ?? 'unknown'}`,
+    severity && `${severity} severity`,
+    assignee && 'by assignee',
+    overdue && 'overdue',
+    q && `search "${q}"`,
+  ].filter(Boolean);
+  return { sentence: `${countOf(rows, 'case')} exported as a spreadsheet`, details: [used.length > 0 && `Filters: ${used.join(', ')}`] };
+};
+
+export default {
+  note: {
+    label: 'Notes',
+    noun: 'Note',
+    icon: 'note-text-outline',
+    actions: { create: ({ after }) => ({ sentence: after.amendsId ? 'Note amended' : 'Note added', details: [after.text] }) },
+  },
+  media: {
+    label: 'Photos and videos',
+    noun: 'Attachment',
+    icon: 'image-outline',
+    icons: { seal: 'lock-outline', upload: 'cloud-check-outline' },
+    actions: { create: aboutFile('attached'), upload: aboutFile('received by the server'), seal: aboutFile('sealed') },
+  },
+  export: { label: 'Exports', noun: 'Export', icon: 'tray-arrow-up', actions: { csv, bundle: () => 'Case bundle exported' } },
+};

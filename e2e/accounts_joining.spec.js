@@ -2,6 +2,7 @@ import { newAddress } from '../api/test/support/accounts.js';
 import { PASSWORD } from '../api/test/support/organization.js';
 import { fill, openSettings, press } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
+import { fillReport, startReport, submitReport } from './support/report.js';
 
 test('a director creates an organization and invites an officer, who joins and sees no administration', async ({ device }) => {
   const [director, officer, email] = [await device(), await device(), newAddress()];
@@ -55,4 +56,22 @@ test('a director creates an organization and invites an officer, who joins and s
     await expect(officer.getByRole('alert')).toContainText('password is wrong');
     await signIn(officer, { email });
   });
+});
+
+test('signing out warns of a report that is still queued, and it is sent when its author returns', async ({ org, device }) => {
+  const officer = await org.invite('officer');
+  const phone = await device(officer);
+  await startReport(phone, 'General');
+  await fillReport(phone, { type: { Title: 'Gate left open', Location: 'Gate 3' } });
+  await expect(phone.getByText(/^CES?T$/)).toBeVisible();
+  await phone.context().setOffline(true);
+  await submitReport(phone, { pending: true });
+  await openSettings(phone);
+  await press(phone, 'Sign out');
+  await expect(phone.getByRole('heading', { name: '1 item not sent yet' })).toBeVisible();
+  await press(phone, 'Sign out anyway');
+
+  await phone.context().setOffline(false);
+  await signIn(phone, officer);
+  await expect.poll(async () => (await org.director.get('/incidents')).map(({ title }) => title)).toEqual(['Gate left open']);
 });

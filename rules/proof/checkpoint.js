@@ -6,6 +6,13 @@ import { fromBase64, openNote, ProofError, readKey, splitNote } from './note.js'
 /** The name of an organization's log, which is also the name of its key. */
 export const originOf = (orgId) => `sims/${orgId}`;
 
+/** The organization whose log or key has a name. */
+export const orgOf = (origin) => {
+  const orgId = /^sims\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/.exec(origin)?.[1];
+  if (!orgId) throw new ProofError('It does not belong to a SIMS record.');
+  return orgId;
+};
+
 /** The text of a checkpoint, ready to sign. */
 export const checkpointText = ({ origin, size, root }) => `${origin}\n${size}\n${base64.encode(root)}\n`;
 

@@ -13,6 +13,9 @@ export const inclusionQuery = z
   .object({ seq: count, size: count })
   .refine(({ seq, size }) => seq < size, { path: ['seq'], error: '"seq" must be smaller than "size".' });
 
+/** The tree size under which the record's breaks are proved. */
+export const breaksQuery = z.object({ size: count });
+
 /** Where a download of the log starts. */
 export const entriesQuery = z.object({ from: count.default(0) });
 

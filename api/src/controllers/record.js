@@ -1,12 +1,19 @@
 import { pipeline } from 'node:stream/promises';
-import { invalid } from '#rules/problem';
-import { consistencyQuery, entriesQuery, inclusionQuery } from '#rules/proof/requests';
+import { invalid, Problem } from '#rules/problem';
+import { originOf, readCheckpoint } from '#rules/proof/checkpoint';
+import { ProofError } from '#rules/proof/note';
+import { acknowledgementInput, breaksQuery, consistencyQuery, entriesQuery, inclusionQuery } from '#rules/proof/requests';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
+import { alarmOf, readState } from '../record/alarm.js';
+import { breaksOf } from '../record/breaks.js';
+import { noted } from '../record/changes.js';
 import { leafLines } from '../record/entries.js';
+import { leafOf } from '../record/event.js';
 import { verifierKey } from '../record/keys.js';
 import { currentCheckpoint, signedSoFar } from '../record/signer.js';
 import { consistencyProof, inclusionProof } from '../record/tree.js';
+import { askForCheck, checkUnderWay } from '../record/watch.js';
 
 const router = createRouter();
 
@@ -49,6 +56,59 @@ router.get(
   async ({ actor, query, res }) => {
     res.type('application/x-ndjson');
     await pipeline(leafLines(actor.orgId, query.from), res);
+  }
+);
+
+const statusOf = (orgId) => {
+  const alarm = alarmOf(orgId);
+  return {
+    alarm: alarm && !alarm.gone ? { since: alarm.since, stopped: alarm.stopped, count: alarm.count, faults: alarm.faults } : null,
+    checked: readState(orgId, 'checked'),
+    checking: checkUnderWay(orgId),
+  };
+};
+
+router.get('/record/status', { summary: "Get what the server's own checks of the record have found", roles: ['director'] }, ({ actor }) =>
+  statusOf(actor.orgId)
+);
+
+router.post(
+  '/record/checks',
+  { summary: 'Start a check of the whole record', roles: ['director'], unrecorded: 'A check only reads the record.' },
+  ({ actor }) => {
+    askForCheck(actor.orgId);
+    return statusOf(actor.orgId);
+  }
+);
+
+router.get(
+  '/record/breaks',
+  { summary: 'List restores, resumptions and their acknowledgements, each with its inclusion proof', roles: ROLES, query: breaksQuery },
+  async ({ actor: { orgId }, query: { size } }) => {
+    await assertSigned(orgId, size, 'size');
+    return (await breaksOf(orgId, size)).map((event) => ({ leaf: leafOf(event), proof: inclusionProof(orgId, event.seq, size) }));
+  }
+);
+
+const claimsOf = (checkpoint) => {
+  try {
+    return readCheckpoint(checkpoint);
+  } catch (error) {
+    throw error instanceof ProofError ? invalid({ checkpoint: error.message }) : error;
+  }
+};
+
+// The checkpoint's signature is not checked: after the loss of DATA_DIR it is by a key that the server no longer has.
+router.post(
+  '/record/acknowledgements',
+  { summary: 'Acknowledge that the record no longer follows from a checkpoint', roles: ['director'], body: acknowledgementInput, records: 'record' },
+  async ({ actor, body: { checkpoint, reason }, write, writeId }) => {
+    if (claimsOf(checkpoint).origin !== originOf(actor.orgId)) throw invalid({ checkpoint: 'This is the checkpoint of another record.' });
+    await write(() => {
+      if (alarmOf(actor.orgId)?.stopped) throw new Problem('conflict', 'The server has stopped signing. Its operator must run "sims resume" first.');
+      return [noted('record', 'acknowledge', { checkpoint }, { reason })];
+    });
+    return { id: writeId };
   }
 );
 

@@ -13,8 +13,8 @@ export const isGenuine = (event) => {
   }
 };
 
-// A resumed record may have lost incidents, so its numbering goes on from what the resumption found.
-const numberBefore = async (orgId, seq) => {
+/** The last incident number given before an event. A resumed record may have lost incidents, and goes on from what was found. */
+export const numberBefore = async (orgId, seq) => {
   const last = await row(sql`
     (SELECT seq, after -> 'number' AS number FROM audit_events
       WHERE "orgId" = ${orgId} AND entity = 'incident' AND before IS NULL AND seq < ${seq} ORDER BY seq DESC LIMIT 1)

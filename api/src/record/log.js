@@ -1,8 +1,11 @@
 // Reads the log in order, a page at a time, so that memory stays flat and other queries get their turn.
-import { row, rows, sql } from '../db/query.js';
+import { raw, row, rows, sql } from '../db/query.js';
 import { EVENT_COLUMNS, hashOfLeaf, leafOf } from './event.js';
 
 export const PAGE = 500;
+
+// A forged seq may lie beyond what a JavaScript number can count to.
+const SIZE = raw(`least(seq, ${Number.MAX_SAFE_INTEGER - 1}) + 1 AS size`);
 
 /** Each organization that has events, with the `size` of its log, all as of one moment. */
 export const logSizes = async () => {
@@ -12,27 +15,26 @@ export const logSizes = async () => {
       UNION ALL
       SELECT next.* FROM heads, LATERAL (
         SELECT "orgId", seq FROM audit_events WHERE "orgId" < heads."orgId" ORDER BY "orgId" DESC, seq DESC LIMIT 1) next)
-    SELECT "orgId", seq + 1 AS size FROM heads`);
+    SELECT "orgId", ${SIZE} FROM heads`);
   return new Map(found.map(({ orgId, size }) => [orgId, size]));
 };
 
 /** The size of one organization's log. */
 export const logSize = async (orgId) =>
-  (await row(sql`SELECT seq + 1 AS size FROM audit_events WHERE "orgId" = ${orgId} ORDER BY seq DESC LIMIT 1`, 'log size'))?.size ?? 0;
+  (await row(sql`SELECT ${SIZE} FROM audit_events WHERE "orgId" = ${orgId} ORDER BY seq DESC LIMIT 1`, 'log size'))?.size ?? 0;
 
 /** The events `[start, end)`, with their tags. */
 export const eventsBetween = (orgId, start, end) =>
   rows(sql`SELECT ${EVENT_COLUMNS}, tag FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
 
-/** Yields `{ start, end, events }` for `[from, to)`, where `read(orgId, start, end)` gives the events. A stretch with none is one page. */
-export async function* pagesOf(orgId, from, to, read = eventsBetween) {
+/** Yields `{ start, end, events }` for `[from, to)`. A stretch with none is one page. */
+export async function* pagesOf(orgId, from, to) {
   for (let start = from; start < to;) {
     let end = Math.min(start + PAGE, to);
-    const events = await read(orgId, start, end);
+    const events = await eventsBetween(orgId, start, end);
     if (events.length === 0) {
       const next = await row(sql`SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${end} ORDER BY seq LIMIT 1`);
-      // Beyond 2^53 a forged seq cannot be counted up to.
-      end = Number.isSafeInteger(next?.seq) ? Math.min(next.seq, to) : to;
+      end = Math.min(next?.seq ?? to, to);
     }
     yield { start, end, events };
     start = end;
@@ -48,8 +50,8 @@ export const hashOfEvent = (event) => {
   }
 };
 
-/** "Event 12 (note create)", for a fault's message. It quotes nothing that a report says. */
-export const nameOf = ({ seq, entity, action }) => `Event ${seq} (${`${entity} ${action}`.replace(/[^\w ]/g, '?').slice(0, 60)})`;
+// A fault's message reaches the server's output, so it quotes nothing that a report says.
+const nameOf = ({ seq, entity, action }) => `Event ${seq} (${`${entity} ${action}`.replace(/[^\w ]/g, '?').slice(0, 60)})`;
 
 /** The fault of the events `[start, end)` being absent. */
 export const missing = (start, end) => ({

@@ -18,7 +18,7 @@ CREATE TABLE audit_events (
   fingerprint text,
   PRIMARY KEY ("orgId", seq)
 );
-CREATE INDEX ON audit_events ("entityId", seq);
+CREATE INDEX ON audit_events ("entityId", seq) INCLUDE (entity);
 CREATE INDEX ON audit_events ("incidentId", seq) WHERE "incidentId" IS NOT NULL;
 CREATE INDEX ON audit_events ("orgId", entity, seq);
 CREATE INDEX ON audit_events ("orgId", "actorId", seq);

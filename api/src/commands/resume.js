@@ -1,0 +1,39 @@
+import { check, reason as reasonText } from '#rules/input';
+import { OperatorError } from '../errors.js';
+
+export const task = async ({ reason }, say) => {
+  const [{ checkRecord }, { progressLines, reportOn, titleOf }, { resumeRecords }, { signNewEvents }] = await Promise.all(
+    ['check/run', 'check/report', 'resume/run', 'signer'].map((name) => import(`../record/${name}.js`))
+  );
+  const repairs = [];
+  const onFault = (orgId, fault) => ['row', 'file'].includes(fault.kind) && repairs.push({ orgId, ...fault });
+  say('Checking the record first.');
+  const { database, organizations } = await checkRecord({ onProgress: progressLines(say), onFault });
+  await reportOn({ database, organizations }, say);
+
+  if ([...database, ...organizations.flatMap(({ findings }) => findings.faults)].some(({ kind }) => kind === 'table')) {
+    throw new OperatorError('A table or a column is gone, which resume cannot put back. "sims backup" and "sims restore" rebuild the tables from the log.');
+  }
+  const failed = organizations
+    .filter(({ findings }) => findings.count + database.length > 0)
+    .map((result) => ({ ...result, repairs: repairs.filter(({ orgId }) => orgId === result.orgId) }));
+  if (failed.length + database.length > 0) await resumeRecords(failed, database, reason);
+  for (const { orgId } of organizations) await signNewEvents(orgId);
+
+  for (const { orgId, findings } of failed) {
+    say(`${await titleOf(orgId)}: the break is on the record, and new events are signed.`);
+    if (findings.broken) say('  Phones that saw the earlier history will warn until a director acknowledges it, under Settings, Record.');
+  }
+  if (failed.length === 0) say('The record verifies and is being signed. There was nothing to resume.');
+};
+
+export const register = (program) =>
+  program
+    .command('resume')
+    .description('put a failed check on the record for good, and start signing again')
+    .option('--reason <text>', 'what happened, for the record')
+    .action(async (options) => {
+      const { data: reason, fields } = check(reasonText.optional(), options.reason);
+      if (fields) throw new OperatorError(`--reason: ${fields.body}`);
+      await (await import('../tasks.js')).runTask('resume', { reason });
+    });

@@ -1,5 +1,6 @@
 import { check, reason as reasonText } from '#rules/input';
 import { OperatorError } from '../errors.js';
+import { runOnInstall } from '../record/install.js';
 
 export const task = async ({ reason }, say) => {
   const [{ checkRecord }, { progressLines, reportOn, titleOf }, { resumeRecords }, { signNewEvents }] = await Promise.all(
@@ -35,5 +36,5 @@ export const register = (program) =>
     .action(async (options) => {
       const { data: reason, fields } = check(reasonText.optional(), options.reason);
       if (fields) throw new OperatorError(`--reason: ${fields.body}`);
-      await (await import('../tasks.js')).runTask('resume', { reason });
+      await runOnInstall('resume', { reason });
     });

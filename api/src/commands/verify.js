@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import { openCheckpoint, orgOf, readCheckpoint } from '#rules/proof/checkpoint';
 import { fingerprintOf, ProofError, readKey, tidyNote } from '#rules/proof/note';
 import { countOf } from '#rules/text';
-import { config, dataPath } from '../config.js';
 import { OperatorError } from '../errors.js';
+import { runOnInstall } from '../record/install.js';
 
 const MAX_NOTE_BYTES = 65_536;
 
@@ -65,14 +65,6 @@ export const task = async ({ key, checkpoint }, say) => {
   return faults === 0;
 };
 
-const verifyInstall = async (given) => {
-  // Without this, a mistyped DATA_DIR would be made afresh and found to be in perfect order.
-  if (!fs.existsSync(dataPath('keys')) && !fs.existsSync(dataPath('tls'))) {
-    throw new OperatorError(`${config.DATA_DIR} holds no install of sims. Set DATA_DIR to the server's folder.`);
-  }
-  return (await import('../tasks.js')).runTask('verify', given);
-};
-
 export const register = (program) =>
   program
     .command('verify')
@@ -80,5 +72,5 @@ export const register = (program) =>
     .option('--key <key>', "the organization's verifier key, or a file that holds it")
     .option('--checkpoint <file>', 'a checkpoint saved earlier, which the record must still begin with')
     .action(async (options) => {
-      if (!(await verifyInstall(readOptions(options)))) process.exitCode = 1;
+      if (!(await runOnInstall('verify', readOptions(options)))) process.exitCode = 1;
     });

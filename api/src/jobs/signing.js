@@ -3,6 +3,7 @@ import { rows, sql } from '../db/query.js';
 import { logError } from '../errors.js';
 import { alarmOf } from '../record/alarm.js';
 import { logSizes } from '../record/log.js';
+import { SERVER_NAME } from '../record/schema.js';
 import { signedSoFar, signNewEvents } from '../record/signer.js';
 import { foldersOfRecord } from '../record/tree.js';
 import { recordNews } from '../record/write.js';
@@ -10,9 +11,6 @@ import { repeat } from '../utils/repeat.js';
 
 const SIGN_MS = 250;
 const SWEEP_MS = 2000;
-
-/** How a server shows in pg_stat_activity, which is how `restore` knows that one is running. */
-export const SERVER_NAME = 'sims server';
 
 export const start = async () => {
   const due = new Set();

@@ -23,9 +23,9 @@ export const logSizes = async () => {
 export const logSize = async (orgId) =>
   (await row(sql`SELECT ${SIZE} FROM audit_events WHERE "orgId" = ${orgId} ORDER BY seq DESC LIMIT 1`, 'log size'))?.size ?? 0;
 
-/** The events `[start, end)`, with their tags. */
+/** The events `[start, end)`, with every column. */
 export const eventsBetween = (orgId, start, end) =>
-  rows(sql`SELECT ${EVENT_COLUMNS}, tag FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
+  rows(sql`SELECT ${EVENT_COLUMNS}, tag, fingerprint FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
 
 /** Yields `{ start, end, events }` for `[from, to)`. A stretch with none is one page. */
 export async function* pagesOf(orgId, from, to) {

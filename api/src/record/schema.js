@@ -12,6 +12,11 @@ export const RECORDED_TABLES = [...source.matchAll(/SELECT record_table\(\s*'(\w
   ([, entity, name, changeable = '']) => ({ entity, name, changeable: changeable.match(/\w+/g) ?? [] })
 );
 
+const ACCOUNTED_FOR = ['audit_events', 'recorded_tables', ...RECORDED_TABLES.map(({ name }) => name)];
+
+/** The names of the tables that the log does not describe, such as drafts and credentials, in the order they were created. */
+export const SIDE_TABLES = [...source.matchAll(/CREATE TABLE (\w+)/g)].map(([, name]) => name).filter((name) => !ACCOUNTED_FOR.includes(name));
+
 /** Each function with a quoted body, as `{ name, body, definition }`. A later definition replaces an earlier. */
 export const FUNCTIONS = [
   ...new Map(
@@ -21,6 +26,9 @@ export const FUNCTIONS = [
     ])
   ).values(),
 ];
+
+/** How a server shows in pg_stat_activity, which is how `restore` knows that one is running. */
+export const SERVER_NAME = 'sims server';
 
 export const quoted = (name) => `"${name.replaceAll('"', '""')}"`;
 

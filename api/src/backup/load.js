@@ -1,0 +1,73 @@
+// Fills an empty database from an unpacked backup. It runs inside `restore`'s transaction.
+import fs from 'node:fs';
+import path from 'node:path';
+import { raw, rows, sql } from '../db/query.js';
+import { OperatorError } from '../errors.js';
+import { logSizes } from '../record/log.js';
+import { foldedRows, openedIn, spansOf } from '../record/replay.js';
+import { columnList, columnsOf, RECORDED_TABLES, SIDE_TABLES } from '../record/schema.js';
+
+const MAX_LINE = 64 * 2 ** 20;
+
+// Lines are split here because readline would also split at U+2028, which JSON leaves unescaped.
+async function* batchesOf(file) {
+  let rest = '';
+  for await (const chunk of fs.createReadStream(file, { encoding: 'utf8', highWaterMark: 2 ** 20 })) {
+    const lines = (rest + chunk).split('\n');
+    rest = lines.pop();
+    if (rest.length > MAX_LINE) throw new OperatorError(`The backup's ${path.basename(file)} holds a line that is too long.`);
+    if (lines.length > 0) yield lines;
+  }
+  if (rest) yield [rest];
+}
+
+const loadFile = async (table, file, advance) => {
+  const columns = columnList(await columnsOf(table));
+  for await (const lines of batchesOf(file)) {
+    await rows(sql`INSERT INTO ${raw(table)} (${columns}) OVERRIDING SYSTEM VALUE
+                   SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${`[${lines.join(',')}]`})`);
+    advance?.(lines.length);
+  }
+};
+
+const catchUpSequences = async (table) => {
+  const counted = await rows(sql`SELECT attname AS name, pg_get_serial_sequence(${table}, attname) AS sequence FROM pg_attribute
+                                 WHERE attrelid = to_regclass(${table}) AND attnum > 0 AND NOT attisdropped`);
+  for (const { name, sequence } of counted.filter((column) => column.sequence)) {
+    await rows(sql`SELECT setval(${sequence}, max(${columnList([name])})) FROM ${raw(table)}`);
+  }
+};
+
+const replay = async ({ name, entity }, orgId, advance) => {
+  const columns = await columnsOf(name);
+  for await (const { after, last, count } of spansOf(orgId, entity)) {
+    await rows(sql`INSERT INTO ${raw(name)} (${columnList(columns)})
+                   SELECT ${columnList(columns, 'wanted.')} FROM (${foldedRows(orgId, entity, openedIn(after, last))} OFFSET 0) replayed,
+                     jsonb_populate_record(NULL::${raw(name)}, replayed.folded) wanted WHERE wanted.id IS NOT NULL`);
+    advance(count);
+  }
+};
+
+const filesIn = (folder) => (fs.existsSync(folder) ? fs.readdirSync(folder).map((name) => path.join(folder, name)) : []);
+
+export const loadDatabase = async (folder, onProgress) => {
+  const counter = (stage, total, done = 0) => (count) => onProgress({ stage, done: (done += count), total });
+  const tables = ['audit_events', ...RECORDED_TABLES.map(({ name }) => name), ...SIDE_TABLES];
+  for (const table of tables) await rows(raw(`ALTER TABLE ${table} DISABLE TRIGGER USER`));
+
+  const loaded = counter('loading events');
+  for (const file of filesIn(path.join(folder, 'log'))) await loadFile('audit_events', file, loaded);
+  await rows(sql`ANALYZE audit_events`);
+  for (const [orgId, size] of await logSizes()) {
+    const replayed = counter('rebuilding tables', size);
+    for (const table of RECORDED_TABLES) await replay(table, orgId, replayed);
+  }
+  for (const table of SIDE_TABLES) {
+    await rows(raw(`DELETE FROM ${table}`));
+    if (table === 'sessions') continue;
+    await loadFile(table, path.join(folder, 'tables', `${table}.jsonl`));
+    await catchUpSequences(table);
+  }
+
+  for (const table of tables) await rows(raw(`ALTER TABLE ${table} ENABLE TRIGGER USER; ANALYZE ${table}`));
+};

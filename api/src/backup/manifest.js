@@ -1,0 +1,28 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { z } from 'zod';
+import { time } from '#rules/input';
+import { OperatorError } from '../errors.js';
+import { MIGRATIONS } from '../record/schema.js';
+
+export const FORMAT = 'sims-backup/1';
+
+const manifestShape = z.object({ format: z.string(), madeAt: time, migrations: z.array(z.string()) });
+
+const parseManifest = (folder) => {
+  try {
+    return manifestShape.parse(JSON.parse(fs.readFileSync(path.join(folder, 'manifest.json'), 'utf8')));
+  } catch {
+    throw new OperatorError('The backup has no manifest that can be read.');
+  }
+};
+
+/** The manifest of an unpacked backup, if this version of sims can restore it. */
+export const readManifest = (folder) => {
+  const manifest = parseManifest(folder);
+  if (manifest.format !== FORMAT || !isDeepStrictEqual(manifest.migrations, MIGRATIONS)) {
+    throw new OperatorError('The backup was made by another version of sims. Restore it with that version, then upgrade.');
+  }
+  return manifest;
+};

@@ -1,7 +1,7 @@
 // Lays a workflow out for a narrow screen. Statuses stand in one column, and the way to the next one is a straight arrow.
 // Any other transition is a line of its status's box, and runs along a lane: on the right going on, on the left going back.
 import { shorten } from '../forms/values.js';
-import { formatHours, statusSettings } from './workflow.js';
+import { describeStatus, statusSettings } from './workflow.js';
 
 const TYPE_SIZES = { title: 15, label: 13, note: 12 };
 
@@ -59,11 +59,6 @@ const linksOf = ({ statuses, transitions }, role) => {
 
 const marksOf = ({ notBy, when }) => [notBy?.length > 0 && 'Second person', when && 'Has a rule'].filter(Boolean).join(' · ');
 
-const statusNote = (workflow, status, position) => {
-  const { closes, dueHours } = statusSettings(workflow, status);
-  return [position === 0 && 'Start', closes && 'Closes the case', dueHours && `Due in ${formatHours(dueHours)}`].filter(Boolean).join(' · ');
-};
-
 /**
  * The drawing of a workflow, with only the transitions of `role` if one is given: `{ width, height, boxes, arrows }`.
  * Each has `texts`; an arrow has the `points` of its line. It is wider than `width` only if its lanes cannot fit. `scale` enlarges the text.
@@ -102,7 +97,7 @@ export const layOutWorkflow = (workflow, { width, role, scale = 1 }) => {
     y += PADDING;
     const texts = [
       ...write(status, 'title', left + boxWidth / 2, 'middle'),
-      ...write(statusNote(workflow, status, position), 'note', left + boxWidth / 2, 'middle'),
+      ...write(describeStatus(workflow, status), 'note', left + boxWidth / 2, 'middle'),
     ];
     y += PADDING;
     const headHeight = y - top;
@@ -141,6 +136,7 @@ export const layOutWorkflow = (workflow, { width, role, scale = 1 }) => {
   const arrows = links.map((link) => ({
     index: link.index,
     from: link.transition.from,
+    to: link.transition.to,
     way: link.way,
     points: pointsOf(link),
     texts: exits.get(link).texts,

@@ -3,7 +3,7 @@ import { compileForm } from '../forms/compile.js';
 import { MAX_FIELD_DEPTH } from '../forms/limits.js';
 import { shorten } from '../forms/values.js';
 import { mapTests } from './conditions.js';
-import { keyFor, keysUsedBy } from './keys.js';
+import { keyFor, takenKeys } from './keys.js';
 import { moveTo, patch, replaceAt } from './lists.js';
 import { addOptions, hasOptions } from './options.js';
 
@@ -53,9 +53,9 @@ const blankField = (key, label, kind) => ({
   ...(holdsFields({ kind }) && { fields: [] }),
 });
 
-/** Adds a field at the end of the form, or of the section or repeat at `inside`. `versions` are the published ones, whose keys stay taken. */
-export const addField = (type, { label, kind, options = [], required = false }, { inside = null, versions = [] } = {}) => {
-  const field = { ...blankField(keyFor(label, keysUsedBy([type, ...versions])), label.trim(), kind), required: required && kind !== 'section' };
+/** Adds a field at the end of the form, or of the section or repeat at `inside`. `publishedKeys` are those of every earlier version. */
+export const addField = (type, { label, kind, options = [], required = false }, { inside = null, publishedKeys = [] } = {}) => {
+  const field = { ...blankField(keyFor(label, takenKeys(type, publishedKeys)), label.trim(), kind), required: required && kind !== 'section' };
   return append(type, inside, hasOptions(field) ? addOptions(field, options) : field);
 };
 
@@ -98,9 +98,9 @@ export const moveField = (type, at, inside) => {
 };
 
 /** Puts a copy after a field. All in the copy gets a new key, and its rules look at the copy's own questions. Gives `{ type, at }`. */
-export const duplicateField = (type, at, { versions = [] } = {}) => {
+export const duplicateField = (type, at, { publishedKeys = [] } = {}) => {
   const original = nodeAt(type, at);
-  const taken = keysUsedBy([type, ...versions]);
+  const taken = takenKeys(type, publishedKeys);
   const newKeys = new Map();
   for (const node of compileForm(type.fields).nodes.filter((other) => isWithin(other, original))) {
     newKeys.set(node.key, keyFor(node.field.label, taken));

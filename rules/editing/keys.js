@@ -19,11 +19,10 @@ export const keyFor = (label, taken) => {
   return freeName([...camelCase.join('')].slice(0, KEY_LENGTH).join('') || 'question', taken, '');
 };
 
-/** Every key that these versions of a type ask, or that their rules still look at. */
-export const keysUsedBy = (types) =>
-  new Set(
-    types.flatMap(({ fields, automations }) => [
-      ...compileForm(fields).nodes.flatMap(({ field }) => [field.key, ...keysOf(field.showIf), ...keysOf(field.requiredIf)]),
-      ...(automations ?? []).flatMap((automation) => keysOf(automation.when)),
-    ])
-  );
+/** The keys that a new question must avoid: those ever published, those in the form, and those that its rules still look at. */
+export const takenKeys = ({ fields, automations }, publishedKeys) =>
+  new Set([
+    ...publishedKeys,
+    ...compileForm(fields).nodes.flatMap(({ field }) => [field.key, ...keysOf(field.showIf), ...keysOf(field.requiredIf)]),
+    ...automations.flatMap((automation) => keysOf(automation.when)),
+  ]);

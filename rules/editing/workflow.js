@@ -35,6 +35,14 @@ export const statusSettings = (workflow, name) => ({
   dueHours: own(workflow.dueHours, name),
 });
 
+/** A status's settings in a few words, such as "Start · Due in 24 hours". */
+export const describeStatus = (workflow, status) => {
+  const { closes, dueHours } = statusSettings(workflow, status);
+  return [workflow.statuses[0] === status && 'Start', closes && 'Closes the case', dueHours && `Due in ${formatHours(dueHours)}`]
+    .filter(Boolean)
+    .join(' · ');
+};
+
 const withSettings = (workflow, { name, closes, dueHours }) => {
   const closed = closedStatusesOf(workflow);
   const others = Object.entries(workflow.dueHours).filter(([status]) => status !== name);

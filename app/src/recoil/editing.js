@@ -1,0 +1,101 @@
+// Unpublished edits of types and workflows. Each is a copy, `{ kind, id, base, value }`, kept on this device until it is published.
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { showMessage } from 'react-native-flash-message';
+import { typeContent, workflowContent } from '#rules/editing/content';
+import { isSame } from '#rules/forms/values';
+import { newId } from '../services/ids';
+import { currentAccount } from '../services/session';
+import { createStore } from '../services/store';
+import { useTypes, useWorkflows } from './organization';
+import { send } from './server';
+
+const PREFIX = 'editing/';
+const CONTENT = { type: typeContent, workflow: workflowContent };
+
+// Not an atom: recoil applies a change a moment later, which throws the caret of a text input to its end.
+const store = createStore({ storage: null, ready: false, copies: {} });
+const update = (changes) => store.set({ ...store.get(), ...changes });
+
+const reportFailure = (message) => () => showMessage({ message, type: 'danger' });
+
+const load = async (storage) => {
+  if (!storage || store.get().storage === storage) return;
+  store.set({ storage, ready: false, copies: {} });
+  const stored = (await storage.entries(PREFIX).catch(reportFailure('Your unpublished edits could not be read from this device.'))) ?? [];
+  if (store.get().storage === storage) update({ ready: true, copies: Object.fromEntries(stored.map(([, copy]) => [copy.id, copy])) });
+};
+
+export const discardCopy = (id) => {
+  const { [id]: _discarded, ...copies } = store.get().copies;
+  update({ copies });
+  store.get().storage.remove(`${PREFIX}${id}`).catch(reportFailure('Your edits could not be removed from this device.'));
+};
+
+/** Keeps a copy, unless it says just what its base says. */
+export const keepCopy = (copy) => {
+  if (copy.base && isSame(CONTENT[copy.kind](copy.base), copy.value)) return discardCopy(copy.id);
+  update({ copies: { ...store.get().copies, [copy.id]: copy } });
+  store
+    .get()
+    .storage.set(`${PREFIX}${copy.id}`, copy)
+    .catch(reportFailure('This edit could not be saved on this device. Publish before you close the app.'));
+};
+
+/** Begins a type or workflow that the server does not have yet, and gives its id. `notes` are shown until it is published. */
+export const beginCopy = (kind, value, notes) => {
+  const id = newId();
+  keepCopy({ kind, id, base: null, value, notes });
+  return id;
+};
+
+/** Passes an entry's value through `edit`. */
+export const editEntry = ({ kind, id, published }, edit) => {
+  const copy = store.get().copies[id] ?? { kind, id, base: published, value: CONTENT[kind](published) };
+  keepCopy({ ...copy, value: edit(copy.value) });
+};
+
+/** Publishes `value` as the version after `base`. After a 409, the entry's `published` is the other director's version. */
+export const publishVersion = ({ kind, id, base, value }) =>
+  base ? send('put', `/${kind}s/${id}`, { ...value, version: base.version }) : send('post', `/${kind}s`, { ...value, id });
+
+const entriesOf = (kind, listed, { copies }) => {
+  const newest = new Map(listed.map((definition) => [definition.id, definition]));
+  const ids = new Set([...newest.keys(), ...Object.keys(copies).filter((id) => copies[id].kind === kind)]);
+  return [...ids]
+    .map((id) => {
+      const copy = copies[id];
+      const published = newest.get(id) ?? copy?.base;
+      const base = copy ? copy.base : published;
+      const isStale = (published?.version ?? 0) > (base?.version ?? 0);
+      return { kind, id, published, base, value: copy?.value ?? CONTENT[kind](published), notes: copy?.notes, isEdited: Boolean(copy), isStale };
+    })
+    .sort((a, b) => a.value.name.localeCompare(b.value.name));
+};
+
+/**
+ * Every type and workflow as this director sees it: `{ ready, types, workflows }`. An entry has its `value` with any edits, the `base`
+ * that they began from and the newest `published` version; it `isStale` when someone has published since.
+ */
+export const useDefinitions = () => {
+  const state = useSyncExternalStore(store.subscribe, store.get);
+  const [types, workflows] = [useTypes(), useWorkflows()];
+  const storage = currentAccount()?.storage;
+  const isOurs = state.ready && state.storage === storage;
+  useEffect(() => {
+    load(storage);
+  }, [storage]);
+  return useMemo(() => {
+    // An organization always has a type and a workflow, so an empty list has not arrived yet.
+    const ready = isOurs && workflows.length > 0 && types.length > 0;
+    return { ready, types: ready ? entriesOf('type', types, state) : [], workflows: ready ? entriesOf('workflow', workflows, state) : [] };
+  }, [isOurs, state, types, workflows]);
+};
+
+/** Moves open cases to a workflow's version, batch after batch, telling `onProgress` how many so far. Resolves to how many in all. */
+export const moveCases = async ({ id, version }, statusMap, onProgress) => {
+  for (let total = 0; ;) {
+    const { moved, remaining } = await send('post', `/workflows/${id}/moves`, { id: newId(), version, statusMap });
+    onProgress((total += moved));
+    if (remaining === 0) return total;
+  }
+};

@@ -1,0 +1,59 @@
+import { comparisonsFor, readTest, takesValue, testProblem, writeTest } from '#rules/editing/comparisons';
+import { subjectsFor } from '#rules/editing/conditions';
+import { KIND_NAMES } from '#rules/editing/words';
+import { invalid } from '#rules/problem';
+import ChoiceField from '../../../components/ChoiceField';
+import FormSheet from '../../../components/FormSheet';
+import SelectField from '../../../components/SelectField';
+import useForm from '../../../utils/useForm';
+import ValueField from './ValueField';
+
+const choiceOf = ({ field, within }, index) => ({
+  value: index,
+  label: field.label,
+  detail: field.fact ? 'About the case' : [KIND_NAMES[field.kind], within && `for some ${within.label}`].filter(Boolean).join(', '),
+});
+
+const valuesFrom = (test, subjects) => {
+  const subject = subjects.findIndex(({ field, within }) => !within && field.key === test?.fieldKey);
+  return subject < 0 ? {} : { subject, ...readTest(test, subjects[subject].field) };
+};
+
+/** Picks one test: a question, a comparison and a value. `test` is the one being changed, if any. */
+const TestSheet = ({ title, test, scope, onPick, onClose }) => {
+  const subjects = subjectsFor(scope.form, scope);
+  const form = useForm({
+    initial: valuesFrom(test, subjects),
+    onSubmit: (picked) => {
+      if (!subjects[picked.subject]) throw invalid({ subject: 'Choose the question that this rule looks at.' });
+      const condition = writeTest(subjects[picked.subject], picked);
+      const problem = testProblem(condition, scope.form, scope);
+      if (problem) throw invalid({ values: problem });
+      onPick(condition);
+    },
+  });
+  const { subject, comparison, values } = form.values;
+  const field = subjects[subject]?.field;
+
+  const chooseSubject = (index) => {
+    form.set('subject', index);
+    form.set('comparison', comparisonsFor(subjects[index].field)[0].value);
+    form.set('values', []);
+  };
+  const chooseComparison = (next) => {
+    form.set('comparison', next);
+    form.set('values', values.slice(0, 1));
+  };
+
+  return (
+    <FormSheet title={title} form={form} submitLabel="Use this condition" onClose={onClose}>
+      <SelectField label="Question" options={subjects.map(choiceOf)} {...form.field('subject')} onChange={chooseSubject} />
+      {field && <ChoiceField label="Comparison" options={comparisonsFor(field)} value={comparison} onChange={chooseComparison} />}
+      {field && takesValue(comparison) && (
+        <ValueField key={subject} field={field} sites={scope.sites} several={comparison === 'equals'} {...form.field('values')} />
+      )}
+    </FormSheet>
+  );
+};
+
+export default TestSheet;

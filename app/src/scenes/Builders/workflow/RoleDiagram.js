@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { countOf } from '#rules/text';
+import ChoiceField from '../../../components/ChoiceField';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { ROLE_CHOICES } from '../choices';
+import Diagram from './Diagram';
+
+const VIEWS = [{ value: '', label: 'Everyone' }, ...ROLE_CHOICES];
+
+const summaryOf = ({ transitions }, role) => {
+  if (!role) return 'Solid lines go on, and dashed ones go back. Tap a status to pick out its lines.';
+  const open = transitions.filter(({ roles }) => roles.includes(role)).length;
+  return `Open to ${role}s: ${open} of ${countOf(transitions.length, 'transition')}.${role === 'officer' ? ' They act only on cases that they reported or are assigned.' : ''}`;
+};
+
+/** A workflow's diagram, whole or as one role would meet it. */
+const RoleDiagram = ({ workflow }) => {
+  const [role, setRole] = useState('');
+  return (
+    <Stack gap={12}>
+      <ChoiceField label="See it as" options={VIEWS} value={role} onChange={setRole} />
+      <Text variant="caption" tone="muted" role="status">
+        {summaryOf(workflow, role)}
+      </Text>
+      <Diagram workflow={workflow} role={role} />
+    </Stack>
+  );
+};
+
+export default RoleDiagram;

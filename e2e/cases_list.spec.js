@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import { rowOf } from './support/cases.js';
 import { expect, test } from './support/fixtures.js';
 
-const titlesOf = (page) => page.getByTestId('incident-row');
+const rowsOf = (page) => page.getByTestId('incident-row');
 
 const filterBy = async (page, filter, choice) => {
   await page.getByRole('button', { name: `${filter}: ` }).click();
@@ -27,30 +27,30 @@ test('an investigator searches and filters the list, and exports what it shows',
   const search = page.getByRole('searchbox');
 
   await test.step('a row has its number, type, age, severity and status', async () => {
-    await expect(titlesOf(page)).toHaveCount(3);
+    await expect(rowsOf(page)).toHaveCount(3);
     await expect(rowOf(page, 'Broken lamp')).toContainText(/#1 · General · (just now|\d min ago).*High.*Closed/);
   });
 
   await test.step('search finds words of an answer, and a number', async () => {
     await search.fill('CAFE deliv');
-    await expect(titlesOf(page)).toHaveText([/Van at the fence/]);
+    await expect(rowsOf(page)).toHaveText([/Van at the fence/]);
     await search.fill('#1');
-    await expect(titlesOf(page)).toHaveText([/Broken lamp/]);
+    await expect(rowsOf(page)).toHaveText([/Broken lamp/]);
   });
 
   await test.step('filters that match nothing say so, and clear with one tap', async () => {
     await filterBy(page, 'Severity', 'Low');
     await expect(page.getByRole('heading', { name: 'Nothing matches' })).toBeVisible();
     await page.getByRole('button', { name: 'Clear search and filters' }).click();
-    await expect(titlesOf(page)).toHaveCount(3);
+    await expect(rowsOf(page)).toHaveCount(3);
     await page.getByRole('checkbox', { name: 'Assigned to me' }).click();
-    await expect(titlesOf(page)).toHaveText([/Van at the fence/]);
+    await expect(rowsOf(page)).toHaveText([/Van at the fence/]);
     await page.getByRole('checkbox', { name: 'Assigned to me' }).click();
   });
 
   await test.step('the export holds the filtered rows', async () => {
     await filterBy(page, 'Status', 'Open');
-    await expect(titlesOf(page)).toHaveCount(2);
+    await expect(rowsOf(page)).toHaveCount(2);
     await page.getByRole('button', { name: 'Export', exact: true }).click();
     const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Save CSV' }).click()]);
     const lines = (await fs.readFile(await download.path(), 'utf8')).trimEnd().split('\r\n');

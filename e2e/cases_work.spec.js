@@ -1,9 +1,8 @@
 import { createOrganization } from '../api/test/support/organization.js';
 import { openCase, statusOf, takeAction } from './support/cases.js';
 import { expect, test } from './support/fixtures.js';
+import { boxOf, press } from './support/report.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 const notesOf = async (member, { id }) => (await member.get(`/incidents/${id}/notes`)).map(({ text }) => text);
 
 test('Acceptance 4: an officer is not shown Close, and the server rejects a forced call', async ({ org, device }) => {
@@ -13,7 +12,7 @@ test('Acceptance 4: an officer is not shown Close, and the server rejects a forc
   const officersPage = await device(officer);
   await openCase(officersPage, 'Door forced');
   await expect(statusOf(officersPage)).toContainText('Open');
-  await expect(button(officersPage, 'Close')).toHaveCount(0);
+  await expect(officersPage.getByRole('button', { name: 'Close' })).toHaveCount(0);
   expect((await officer.send('post', `/incidents/${id}/transitions`, { from: 'Open', to: 'Closed' })).status).toBe(403);
 
   const page = await device(investigator);
@@ -48,27 +47,27 @@ test('an action says what it needs, and takes the answer, assignee and note in o
   await openCase(page, 'Door forced');
 
   await test.step('one that needs a risk assessment leads to the Risk tab, which survives a reload', async () => {
-    await button(page, 'Accept the risk').click();
+    await press(page, 'Accept the risk');
     await expect(page.getByText('Moving to Accepted needs a risk assessment.')).toBeVisible();
-    await button(page, 'Assess the risk').click();
+    await press(page, 'Assess the risk');
     await expect(page).toHaveURL(/\/risk$/);
     await page.reload();
     await expect(page.getByRole('tab', { name: 'Risk', selected: true })).toBeVisible();
   });
 
   await test.step('a step that is incomplete changes nothing', async () => {
-    await button(page, 'Close').click();
+    await press(page, 'Close');
     await expect(page.getByText('Moving to Closed needs an assignee, an answer to “Details” and a note.')).toBeVisible();
-    await button(page, 'Assignee: Choose').click();
+    await press(page, 'Assignee: Choose');
     await page.getByRole('radio', { name: /Dana Director \(me\)/ }).click();
-    await button(page, 'Move to Closed').click();
+    await press(page, 'Move to Closed');
     await expect(page.getByRole('alert')).toHaveText(['This is required before moving to Closed.', 'Add a note that says why.']);
     expect((await org.director.get(`/incidents/${id}`)).version).toBe(1);
   });
 
-  await textbox(page, 'Details').fill('The lock was worn');
-  await textbox(page, 'Note').fill('Lock replaced');
-  await button(page, 'Move to Closed').click();
+  await boxOf(page, 'Details').fill('The lock was worn');
+  await boxOf(page, 'Note').fill('Lock replaced');
+  await press(page, 'Move to Closed');
   await expect(statusOf(page)).toContainText('Closed');
   await expect
     .poll(() => org.director.get(`/incidents/${id}`))
@@ -80,13 +79,13 @@ test('F10: whoever moves a case second is shown its new state, and keeps what th
   const incident = await org.file(org.director);
   const page = await device(investigator);
   await openCase(page, 'Door forced');
-  await button(page, 'Close').click();
-  await textbox(page, 'Note').fill('False alarm');
+  await press(page, 'Close');
+  await boxOf(page, 'Note').fill('False alarm');
   await org.director.post(`/incidents/${incident.id}/transitions`, { from: 'Open', to: 'Investigating' });
-  await button(page, 'Move to Closed').click();
+  await press(page, 'Move to Closed');
 
   await expect(page.getByText('It is now Investigating. Your move was not applied.')).toBeVisible();
-  await button(page, 'Keep this as a note').click();
+  await press(page, 'Keep this as a note');
   await expect(statusOf(page)).toContainText('Investigating');
   await expect.poll(() => notesOf(investigator, incident)).toEqual([expect.stringMatching(/not applied.*False alarm$/s)]);
 });
@@ -96,26 +95,26 @@ test("a correction survives a reload, never undoes a colleague's unseen, and kee
   const { id } = await org.file(officer);
   const page = await device(officer);
   await openCase(page, 'Door forced');
-  await button(page, 'Correct this report').click();
-  await textbox(page, 'Location').fill('Gate 4');
-  await button(page, 'Review 1 change').click();
-  await button(page, 'Save correction').click();
+  await press(page, 'Correct this report');
+  await boxOf(page, 'Location').fill('Gate 4');
+  await press(page, 'Review 1 change');
+  await press(page, 'Save correction');
   await expect(page.getByRole('alert')).toHaveText('This is required.');
-  await textbox(page, 'Reason').fill('Checked the log');
+  await boxOf(page, 'Reason').fill('Checked the log');
 
   await test.step('the typing is still there after a reload', async () => {
     await page.reload();
-    await expect(textbox(page, 'Location')).toHaveValue('Gate 4');
-    await button(page, 'Review 1 change').click();
-    await expect(textbox(page, 'Reason')).toHaveValue('Checked the log');
+    await expect(boxOf(page, 'Location')).toHaveValue('Gate 4');
+    await press(page, 'Review 1 change');
+    await expect(boxOf(page, 'Reason')).toHaveValue('Checked the log');
   });
 
   await test.step("a colleague's change of the same entry is shown before it is replaced", async () => {
     const changes = { location: 'Gate 5', title: 'Door forced open' };
     await org.director.post(`/incidents/${id}/corrections`, { baseVersion: 1, changes, reason: 'Seen on camera' });
-    await button(page, 'Save correction').click();
+    await press(page, 'Save correction');
     await expect(page.getByText('Someone else has just changed this to: Gate 5')).toBeVisible();
-    await button(page, 'Replace with my correction').click();
+    await press(page, 'Replace with my correction');
   });
 
   await page.getByRole('button', { name: 'Location was corrected' }).click();
@@ -131,18 +130,18 @@ test('a case is closed, noted and the note amended offline, and all of it arrive
   await page.context().setOffline(true);
 
   await test.step('a half-typed note outlasts a look at another tab', async () => {
-    await textbox(page, 'New note').fill('Spoke to Ana');
+    await boxOf(page, 'New note').fill('Spoke to Ana');
     await page.getByRole('tab', { name: 'Details' }).click();
     await takeAction(page, 'Close');
     await expect(statusOf(page)).toContainText(/Closed.*pending sync/);
     await page.getByRole('tab', { name: 'Notes' }).click();
-    await expect(textbox(page, 'New note')).toHaveValue('Spoke to Ana');
+    await expect(boxOf(page, 'New note')).toHaveValue('Spoke to Ana');
   });
 
-  await button(page, 'Add note').click();
-  await button(page, 'Amend').click();
-  await textbox(page, 'Amendment').fill('It was Anna');
-  await button(page, 'Add amendment').click();
+  await press(page, 'Add note');
+  await press(page, 'Amend');
+  await boxOf(page, 'Amendment').fill('It was Anna');
+  await press(page, 'Add amendment');
   await expect(page.getByTestId('note')).toHaveText([/pending sync.*Spoke to Ana.*Amendment.*pending sync.*It was Anna/]);
 
   await page.context().setOffline(false);

@@ -4,6 +4,7 @@ import { decideAssignment } from '#rules/cases/assign';
 import { changesBetween } from '#rules/cases/changes';
 import { formContext } from '#rules/cases/form';
 import { decideTransition } from '#rules/cases/transition';
+import { labelled } from '#rules/history/entries';
 import { invalid } from '#rules/problem';
 import { listOf } from '#rules/text';
 import { toIso } from '#rules/time/clock';
@@ -18,7 +19,7 @@ import { useMember } from '../../recoil/session';
 import { now } from '../../services/clock';
 import useForm from '../../utils/useForm';
 import AssigneeField from './AssigneeField';
-import { useEntryWords } from './entries';
+import useEntryWords from './useEntryWords';
 import OvertakenSheet from './OvertakenSheet';
 
 const needsSentence = ({ to, needs }, wordsFor) => {
@@ -68,7 +69,7 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
 
   if (incident.status !== opened.status && !form.busy) {
     const answers = Object.entries(newAnswers(form.values.answers) ?? {}).map(([key, value]) => wordsFor(`answers.${key}`, value));
-    const typed = [...answers.map((words) => `${words.label}: ${words.text}`), form.values.note?.trim()].filter(Boolean).join('\n');
+    const typed = [...answers.map((words) => labelled(words.label, words.text)), form.values.note?.trim()].filter(Boolean).join('\n');
     return <OvertakenSheet file={file} action={action} typed={typed} onClose={onClose} />;
   }
 

@@ -1,55 +1,95 @@
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { permissionsFor } from '#rules/cases/access';
-import Button from '../../components/Button';
 import CaseTags from '../../components/CaseTags';
 import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import Icon from '../../icons/Icon';
+import { useMemberName } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
-import { color } from '../../utils/theme';
+import { color, TOUCH_SIZE } from '../../utils/theme';
 import useNow from '../../utils/useNow';
 
-/** Where the case stands, and just the steps that this member may take. */
-const CaseHeader = ({ file, onAction, onAssign }) => {
-  const { incident } = file;
-  const member = useMember();
-  const now = useNow();
-  const mayAssign = permissionsFor(file, member).assign && !incident.closedAt;
+const Assignee = ({ file, onAssign }) => {
+  const { assigneeId, closedAt } = file.incident;
+  const name = useMemberName()(assigneeId);
+  const mayAssign = permissionsFor(file, useMember()).assign && !closedAt;
+  if (!name && !mayAssign) return null;
+  const control = mayAssign && { as: Touchable, onPress: onAssign, 'aria-label': name ? `Assigned to ${name}. Reassign` : 'Assign' };
   return (
-    <Box>
-      <CaseTags incident={incident} now={now} testID="case-status" />
-      {(mayAssign || incident.actions.length > 0) && (
-        <Strip horizontal showsHorizontalScrollIndicator={false}>
-          <Actions row role="toolbar" aria-label="Actions">
-            {incident.actions.map((action) => (
-              <Step key={action.to} kind="onHeader" label={action.label} onPress={() => onAction(action)} />
-            ))}
-            {mayAssign && <Step kind="onHeader" label={incident.assigneeId ? 'Reassign' : 'Assign'} onPress={onAssign} />}
-          </Actions>
-        </Strip>
-      )}
-    </Box>
+    <Holder {...control}>
+      <Icon name={name ? 'account-outline' : 'account-plus-outline'} tone="onHeader" size={20} />
+      <Text variant="label" tone="onHeader" numberOfLines={1}>
+        {name ?? 'Assign'}
+      </Text>
+      {mayAssign && <Icon name="chevron-down" tone="onHeader" size={18} />}
+    </Holder>
   );
 };
 
-const Box = styled.View`
-  gap: 12px;
-  margin: 6px 0 4px;
-  padding-bottom: 12px;
-  border-bottom-width: 1px;
-  border-color: ${color('headerPill')};
+/** Where the case stands, who has it, and just the steps that this member may take. */
+const CaseHeader = ({ file, onAction, onAssign }) => {
+  const { incident } = file;
+  const now = useNow();
+  return (
+    <>
+      <Standing row>
+        <CaseTags grow incident={incident} now={now} testID="case-status" />
+        <Assignee file={file} onAssign={onAssign} />
+      </Standing>
+      {incident.actions.length > 0 && (
+        <Strip horizontal showsHorizontalScrollIndicator={false}>
+          <Steps row gap={6} role="toolbar" aria-label="Actions">
+            {incident.actions.map((action) => (
+              <Step key={action.to} onPress={() => onAction(action)}>
+                <Text variant="label" tone="onHeader" numberOfLines={1}>
+                  {action.label}
+                </Text>
+              </Step>
+            ))}
+          </Steps>
+        </Strip>
+      )}
+    </>
+  );
+};
+
+const Standing = styled(Stack)`
+  min-height: ${TOUCH_SIZE}px;
+  padding: 2px 0;
+  margin-top: -4px;
 `;
 
-const Strip = styled(ScrollView)`
+const Holder = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 4px;
+  max-width: 48%;
+  min-height: ${TOUCH_SIZE}px;
+  margin: -2px 0;
+`;
+
+const Strip = styled(ScrollView).attrs({ contentContainerStyle: { flexGrow: 1 } })`
   flex-grow: 0;
-  margin: 0 -16px;
+  margin: 0 -16px 4px;
 `;
 
-const Actions = styled(Stack)`
+const Steps = styled(Stack)`
+  flex-grow: 1;
   padding: 0 16px;
 `;
 
-const Step = styled(Button)`
-  padding: 10px 14px;
+// Outlined, so that a step is not taken for the chosen tab beneath it.
+const Step = styled(Touchable)`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  min-height: ${TOUCH_SIZE}px;
+  padding: 0 10px;
+  border-width: 1.5px;
+  border-radius: 16px;
+  border-color: ${color('onHeaderMuted')};
 `;
 
 export default CaseHeader;

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { permissionsFor } from '#rules/cases/access';
 import HeaderTabs from '../../components/HeaderTabs';
 import LoadState from '../../components/LoadState';
 import Screen from '../../components/Screen';
 import { useCase } from '../../recoil/incidents';
+import { useMember } from '../../recoil/session';
 import useKeyboardOpen from '../../utils/useKeyboardOpen';
 import CostsTab from '../Costs/CostsTab';
 import ExportCase from '../History/ExportCase';
@@ -24,18 +26,25 @@ const TABS = [
   { value: 'history', label: 'History', Content: HistoryTab },
 ];
 
-const OpenCase = ({ source, tab, onTab }) => {
+const OpenCase = ({ source, tab, navigation }) => {
   const { file } = source;
   const { incident } = file;
   const [sheet, setSheet] = useState(null);
   const typing = useKeyboardOpen();
   const { value, Content } = TABS.find((candidate) => candidate.value === tab) ?? TABS[0];
+  const member = useMember();
+  const onTab = (chosen) => navigation.setParams({ tab: chosen });
+  const onCorrect = () => navigation.navigate('Correction', { id: incident.id });
   const close = () => setSheet(null);
   const assessRisk = () => {
     close();
     onTab('risk');
   };
 
+  const actions = [
+    permissionsFor(file, member).correct && { icon: 'pencil-outline', label: 'Correct', onPress: onCorrect },
+    Boolean(incident.number) && { icon: 'tray-arrow-up', label: 'Export case', onPress: () => setSheet({ name: 'export' }) },
+  ];
   // On a small phone the keyboard and the whole header would leave no room to type.
   const header = (
     <>
@@ -46,11 +55,7 @@ const OpenCase = ({ source, tab, onTab }) => {
     </>
   );
   return (
-    <Screen
-      title={incident.number ? `Case #${incident.number}` : 'New report'}
-      subtitle={incident.title}
-      actions={[Boolean(incident.number) && { icon: 'tray-arrow-up', label: 'Export case', onPress: () => setSheet({ name: 'export' }) }]}
-      header={header}>
+    <Screen title={incident.number ? `Case #${incident.number}` : 'New report'} subtitle={incident.title} actions={actions} header={header}>
       {Content ? <Content file={file} /> : <DetailsTab source={source} />}
       {sheet?.name === 'action' && <ActionSheet file={file} action={sheet.action} onAssessRisk={assessRisk} onClose={close} />}
       {sheet?.name === 'assign' && <AssignSheet file={file} onClose={close} />}
@@ -61,7 +66,7 @@ const OpenCase = ({ source, tab, onTab }) => {
 
 const CaseScreen = ({ navigation, route: { params } }) => {
   const source = useCase(params.id);
-  if (source.file?.site) return <OpenCase key={params.id} source={source} tab={params.tab} onTab={(tab) => navigation.setParams({ tab })} />;
+  if (source.file?.site) return <OpenCase key={params.id} source={source} tab={params.tab} navigation={navigation} />;
   return (
     <Screen title="Case">
       <LoadState source={source} />

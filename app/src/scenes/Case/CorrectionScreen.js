@@ -5,9 +5,9 @@ import { decideCorrection } from '#rules/cases/correct';
 import { countOf } from '#rules/text';
 import { toIso } from '#rules/time/clock';
 import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
 import FormBody from '../../components/form/FormBody';
 import ReportFields from '../../components/form/ReportFields';
-import FormSheet from '../../components/FormSheet';
 import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -17,21 +17,9 @@ import { useCase } from '../../recoil/incidents';
 import { useMember } from '../../recoil/session';
 import { useUnsent } from '../../recoil/unsent';
 import { now } from '../../services/clock';
-import useForm from '../../utils/useForm';
 import ReviewSheet from './ReviewSheet';
 
 const TITLE = 'Correction';
-
-const DiscardSheet = ({ onDiscard, onClose }) => (
-  <FormSheet
-    title="Undo your changes?"
-    message="They have not been saved to the case, and the report stays as it is."
-    form={useForm({ onSubmit: onDiscard })}
-    submitLabel="Undo my changes"
-    danger
-    onClose={onClose}
-  />
-);
 
 // `base` is the case as it stood when the editing began. Only what differs from it is sent, so a colleague's other changes survive.
 const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
@@ -102,7 +90,16 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
         <Text tone="muted">Change what is wrong. What was first reported stays on the record, with your name and reason.</Text>
         <ReportFields type={type} content={correction.content} reportedSeverity={incident.reportedSeverity} errors={errors} onChange={edit} />
       </FormBody>
-      {sheet === 'undo' && <DiscardSheet onDiscard={undo} onClose={() => setSheet(null)} />}
+      {sheet === 'undo' && (
+        <ConfirmSheet
+          danger
+          title="Undo your changes?"
+          message="They have not been saved to the case, and the report stays as it is."
+          submitLabel="Undo my changes"
+          onConfirm={undo}
+          onClose={() => setSheet(null)}
+        />
+      )}
       {sheet === 'review' && (
         <ReviewSheet
           file={file}

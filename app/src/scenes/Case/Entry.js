@@ -7,7 +7,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { color, TOUCH_SIZE } from '../../utils/theme';
-import { useEntryWords } from './entries';
+import useEntryWords from './useEntryWords';
 
 /** One entry of a report. A corrected one is marked, and a tap shows what it replaced. Children stand in for the plain value. */
 const Entry = ({ file, path, children }) => {
@@ -48,10 +48,10 @@ const Toggle = styled(Touchable)`
   flex-direction: row;
   flex-wrap: wrap;
   align-items: center;
-  align-content: center;
-  gap: 8px;
+  gap: 4px 8px;
   min-height: ${TOUCH_SIZE}px;
-  margin: -6px 0 -12px;
+  margin: -8px 0 -12px;
+  padding: 12px 0;
 `;
 
 const Original = styled.View`

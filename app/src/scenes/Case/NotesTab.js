@@ -15,6 +15,8 @@ import { useUnsent } from '../../recoil/unsent';
 import useForm from '../../utils/useForm';
 import NoteThread from './NoteThread';
 
+const AT_REST = { minHeight: 52, height: 52 };
+
 const NewNote = ({ file }) => {
   const [text, setText] = useUnsent(`note/${file.incident.id}`);
   // The box empties at once, since the note shows below it at once. A refusal brings the text back.
@@ -34,19 +36,22 @@ const NewNote = ({ file }) => {
         aria-label="New note"
         placeholder="Add a note"
         multiline
+        style={!text && AT_REST}
         readOnly={form.busy}
         value={text}
         error={form.error}
         onChange={(typed) => setText(typed || null)}
       />
-      <Stack row gap={12}>
-        <Stack grow>
-          <Text variant="caption" tone="muted">
-            A note can be amended, but never removed.
-          </Text>
+      {Boolean(text) && (
+        <Stack row gap={12}>
+          <Stack grow>
+            <Text variant="caption" tone="muted">
+              A note can be amended, but never removed.
+            </Text>
+          </Stack>
+          <Button label="Add note" onPress={form.submit} />
         </Stack>
-        <Button label="Add note" disabled={!text?.trim()} busy={form.busy} onPress={form.submit} />
-      </Stack>
+      )}
     </Stack>
   );
 };

@@ -13,6 +13,17 @@ import ReportAnswers from './ReportAnswers';
 // A report that took longer than this to arrive was waiting on the phone.
 const LATE_MINUTES = 2;
 
+// Two short entries share a line, unless one needs the room to show its original.
+const Pair = ({ apart, children }) =>
+  apart ? (
+    children
+  ) : (
+    <Stack row gap={16} align="flex-start">
+      <Stack grow>{children[0]}</Stack>
+      <Stack grow>{children[1]}</Stack>
+    </Stack>
+  );
+
 const Person = ({ person: { name, role, contact } }) => (
   <Card row>
     <Icon name="account-outline" tone="primary" size={24} />
@@ -57,22 +68,14 @@ const ReportDetails = ({ file }) => {
     <Stack gap={24}>
       <Stack gap={16}>
         <Entry file={file} path="title" />
-        <Stack row gap={16} align="flex-start">
-          <Stack grow>
-            <LabelledValue label="Type" value={file.type.name} />
-          </Stack>
-          <Stack grow>
-            <Entry file={file} path="severity" />
-          </Stack>
-        </Stack>
-        <Stack row gap={16} align="flex-start">
-          <Stack grow>
-            <Entry file={file} path="siteId" />
-          </Stack>
-          <Stack grow>
-            <Entry file={file} path="location" />
-          </Stack>
-        </Stack>
+        <Pair apart={revisions.severity?.corrected}>
+          <LabelledValue label="Type" value={file.type.name} />
+          <Entry file={file} path="severity" />
+        </Pair>
+        <Pair apart={revisions.siteId?.corrected || revisions.location?.corrected}>
+          <Entry file={file} path="siteId" />
+          <Entry file={file} path="location" />
+        </Pair>
         <Entry file={file} path="occurredAt" />
       </Stack>
       <ReportAnswers file={file} />

@@ -9,7 +9,7 @@ import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { correctCase } from '../../recoil/incidents';
 import useForm from '../../utils/useForm';
-import { useEntryWords } from './entries';
+import useEntryWords from './useEntryWords';
 
 /** A correction's changes, each from what to what, and its reason. Closing it loses nothing: the reason is kept with the rest. */
 const ReviewSheet = ({ file, correction: { base, content, reason }, onReason, onSaved, onClose }) => {

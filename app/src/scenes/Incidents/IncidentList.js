@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { countOf } from '#rules/text';
 import { CASE_ROLES } from '#rules/vocabulary';
 import EmptyState from '../../components/EmptyState';
+import LinkRow from '../../components/LinkRow';
 import List from '../../components/List';
 import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
+import { useDraftCount } from '../../recoil/drafts';
 import { useIncidentList } from '../../recoil/incidents';
 import { useSession } from '../../recoil/session';
 import useNow from '../../utils/useNow';
@@ -19,6 +22,7 @@ const TYPING_PAUSE = 250;
 const IncidentList = () => {
   const navigation = useNavigation();
   const { member, organization } = useSession();
+  const draftCount = useDraftCount();
   const now = useNow();
   const [chosen, setChosen] = useState({});
   const [search, setSearch] = useState('');
@@ -47,6 +51,9 @@ const IncidentList = () => {
       <FilterBar value={chosen} onChange={setChosen} />
     </>
   );
+  const drafts = draftCount > 0 && !filtered && (
+    <LinkRow icon="file-edit-outline" label={countOf(draftCount, 'draft')} detail="Not submitted. Only you can see them." onPress={openDrafts} />
+  );
   const empty = filtered ? (
     <EmptyState
       icon="text-search"
@@ -68,6 +75,7 @@ const IncidentList = () => {
       <List
         key={JSON.stringify(filters)}
         source={source}
+        header={drafts}
         empty={empty}
         keyboardDismissMode="on-drag"
         renderItem={(incident) => <IncidentRow incident={incident} now={now} onPress={() => open(incident)} />}

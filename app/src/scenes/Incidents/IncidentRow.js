@@ -3,11 +3,13 @@ import Card from '../../components/Card';
 import CaseTags from '../../components/CaseTags';
 import DateBlock from '../../components/DateBlock';
 import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { useSite, useTypes } from '../../recoil/organization';
+import { useMemberName, useSite, useTypes } from '../../recoil/organization';
 
 const IncidentRow = ({ incident, now, onPress }) => {
-  const { number, title, typeId, siteId, occurredAt, filedAt, submittedAt } = incident;
+  const { number, title, typeId, siteId, assigneeId, closedAt, occurredAt, filedAt, submittedAt } = incident;
+  const nameOf = useMemberName();
   const site = useSite(siteId);
   const type = useTypes().find(({ id }) => id === typeId);
   const facts = [number && `#${number}`, type?.name, formatAge(filedAt ?? submittedAt, now)];
@@ -21,7 +23,9 @@ const IncidentRow = ({ incident, now, onPress }) => {
         <Text variant="caption" tone="muted">
           {facts.filter(Boolean).join(' · ')}
         </Text>
-        <CaseTags incident={incident} now={now} />
+        <CaseTags incident={incident} now={now}>
+          {Boolean(assigneeId) && !closedAt && <Tag icon="account-outline" label={nameOf(assigneeId)} />}
+        </CaseTags>
       </Stack>
     </Card>
   );

@@ -40,7 +40,7 @@ router.post(
   async ({ req, body }) => {
     await limitResetRequests(req, body.email);
     // Not awaited: the time that it takes would tell a stranger which addresses have an account.
-    if (canMail) mailReset(body.email, deviceOf(req)).catch((error) => logError('reset e-mail', error));
+    if (canMail) mailReset(body.email).catch((error) => logError('reset e-mail', error));
     return { byEmail: canMail };
   }
 );

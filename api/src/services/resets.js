@@ -43,9 +43,10 @@ export const replacePassword = async (member, passwordHash, change = noted('pass
 
 /**
  * E-mails a code if the address has an active account. Anyone can ask, so asking signs nobody out and cancels no code,
- * and asking again sends the same code: a stranger can neither lock an officer out nor fill the log.
+ * and asking again sends the same code: a stranger can neither lock an officer out nor fill the log. Nothing that the caller
+ * says of their device is kept, since it would be shown to the member.
  */
-export const mailReset = async (email, device) => {
+export const mailReset = async (email) => {
   const member = await memberByEmail(email);
   if (!member?.active || !(await isSealed(member))) return;
   let reset;
@@ -56,7 +57,7 @@ export const mailReset = async (email, device) => {
     reset = newReset(member, { via: 'email' });
     return { changes: [issued(reset)], alongside: () => storeCode(reset) };
   };
-  await record({ orgId: member.orgId, device }, decide, { locked: true });
+  await record({ orgId: member.orgId }, decide, { locked: true });
   const minutes = Math.round((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
   const text = [
     `Your code is ${withCode(reset).code}`,

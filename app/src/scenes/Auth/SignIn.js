@@ -11,6 +11,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import LineIcon from '../../icons/LineIcon';
 import { enter, useSession } from '../../recoil/session';
+import UndeliveredWork from '../Sync/UndeliveredWork';
 import AuthForm from './AuthForm';
 import useAuthForm from './useAuthForm';
 
@@ -39,7 +40,7 @@ const SignIn = ({ navigation }) => {
       <LinkRow
         icon="ticket-confirmation-outline"
         label="Accept an invite"
-        detail="Join your team with a code from your director"
+        detail="Join with a code from your director"
         onPress={() => navigation.navigate('AcceptInvite')}
       />
       <LinkRow
@@ -57,6 +58,7 @@ const SignIn = ({ navigation }) => {
         <EmailField {...form.field('email')} enterKeyHint="next" onSubmitEditing={() => password.current.focus()} />
         <PasswordField {...form.field('password')} ref={password} enterKeyHint="go" onSubmitEditing={form.submit} />
       </AuthForm>
+      <UndeliveredWork />
     </Screen>
   );
 };

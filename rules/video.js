@@ -1,5 +1,8 @@
 // For the server and the browser. On a phone, the picker and the recorder report the length themselves.
-import { Input, MP4, QTFF, WEBM } from 'mediabunny';
+import { Input, Logging, LogLevel, MP4, QTFF, WEBM } from 'mediabunny';
+
+// It would warn of every codec that it cannot decode, and none is decoded here.
+Logging.level = LogLevel.Silent;
 
 /**
  * A video's length in seconds, from a mediabunny source, or null if the file is too damaged to tell.

@@ -35,8 +35,22 @@ const Way = ({ icon, label, ...props }) => (
   </WayShape>
 );
 
-/** Photos and videos for a form. `value` lists them as a report announces them; their files are already kept on this device. */
-const AttachmentsField = ({ value, onChange, label = 'Photos and videos', max = MAX_MEDIA, kinds = MEDIA_KINDS, help, required, error, testID }) => {
+/**
+ * Photos and videos for a form. `value` lists them as a report announces them; their files are already kept on this device.
+ * `onBusy` is told while files from the library are being kept, so that the form is not submitted without them.
+ */
+const AttachmentsField = ({
+  value,
+  onChange,
+  onBusy,
+  label = 'Photos and videos',
+  max = MAX_MEDIA,
+  kinds = MEDIA_KINDS,
+  help,
+  required,
+  error,
+  testID,
+}) => {
   const list = value ?? [];
   const absent = useAbsentFiles(list);
   const [shooting, setShooting] = useState(null);
@@ -54,7 +68,10 @@ const AttachmentsField = ({ value, onChange, label = 'Photos and videos', max = 
 
   const add = async (capture) => {
     const item = await takeIn(capture);
-    await change([...latest.current.list, item]);
+    await change([...latest.current.list, item]).catch(async (cause) => {
+      await discardAttachments([item]).catch(() => {});
+      throw cause;
+    });
   };
 
   const remove = async (item) => {
@@ -62,15 +79,20 @@ const AttachmentsField = ({ value, onChange, label = 'Photos and videos', max = 
     await discardAttachments([item]);
   };
 
+  const markSaving = (busy) => {
+    setSaving(busy);
+    onBusy?.(busy);
+  };
+
   const addAll = async (captures) => {
     const reasons = [];
-    setSaving(true);
+    markSaving(true);
     for (const capture of captures) {
       if (latest.current.list.length >= max) reasons.push(`There is no room for more than ${max}.`);
       else if (capture.kind && !kinds.includes(capture.kind)) reasons.push(`Choose a ${kinds[0]}.`);
       else await add(capture).catch((cause) => reasons.push(whyNotAttached(cause)));
     }
-    setSaving(false);
+    markSaving(false);
     if (reasons.length > 0)
       setNotice({ title: `${countOf(reasons.length, 'file was', 'files were')} not added`, message: [...new Set(reasons)].join('\n') });
   };
@@ -81,8 +103,8 @@ const AttachmentsField = ({ value, onChange, label = 'Photos and videos', max = 
   };
 
   const details = (item) => (
-    <Stack row justify="space-between" wrap>
-      <Text tone="muted">{formatSize(item.sizeBytes)}</Text>
+    <Stack>
+      <Text tone="muted">{item.absent ? formatSize(item.sizeBytes) : `${formatSize(item.sizeBytes)}, saved on this device`}</Text>
       <RemoveButton item={item} onRemove={() => remove(item)} />
     </Stack>
   );

@@ -1,27 +1,26 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
-import FormSheet from '../../components/FormSheet';
+import Notice from '../../components/Notice';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
 import useForm from '../../utils/useForm';
 
 /** Removes an attachment that has not reached the server, after asking: it may be the only copy. */
-const RemoveButton = ({ item, onRemove, ...button }) => {
+const RemoveButton = ({ item, onRemove, kind = 'danger' }) => {
   const [asking, setAsking] = useState(false);
   const form = useForm({ onSubmit: onRemove });
-  const message = item.absent ? 'It is left out of this report.' : 'It has not been uploaded. If it was taken in this app, there is no other copy.';
+  if (!asking) return <Button kind={kind} icon="trash-can-outline" label="Remove" onPress={() => setAsking(true)} />;
   return (
-    <>
-      <Button kind="danger" icon="trash-can-outline" label="Remove" onPress={() => setAsking(true)} {...button} />
-      {asking && (
-        <FormSheet
-          danger
-          title={`Remove this ${item.kind}?`}
-          message={message}
-          submitLabel={`Remove ${item.kind}`}
-          form={form}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <Stack>
+      <Text bold>
+        {item.absent ? 'Leave it out of this report?' : `Remove this ${item.kind}? If it was taken in this app, there is no other copy.`}
+      </Text>
+      {Boolean(form.error) && <Notice tone="danger" message={form.error} />}
+      <Stack row>
+        <Button grow kind="danger" label={`Remove ${item.kind}`} busy={form.busy} onPress={form.submit} />
+        <Button grow kind="secondary" label="Keep it" onPress={() => setAsking(false)} />
+      </Stack>
+    </Stack>
   );
 };
 

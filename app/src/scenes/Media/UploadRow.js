@@ -46,11 +46,9 @@ const UploadRow = ({ upload, onOpenCase }) => {
         </Stack>
       </Stack>
       {isStaged(upload) && <Button kind="secondary" label="Open the case" onPress={onOpenCase} />}
-      {(failed || upload.unclaimed) && (
-        <Stack row>
-          {failed && <Button grow kind="secondary" icon="refresh" label="Retry" onPress={() => retryUpload(upload.id)} />}
-          {(upload.failure?.final || upload.unclaimed) && <RemoveButton grow item={upload} onRemove={() => discardAttachments([upload])} />}
-        </Stack>
+      {failed && <Button kind="secondary" icon="refresh" label="Retry" onPress={() => retryUpload(upload.id)} />}
+      {!sending && (upload.failure?.final || upload.unclaimed) && (
+        <RemoveButton kind="quiet" item={upload} onRemove={() => discardAttachments([upload])} />
       )}
     </Card>
   );

@@ -13,7 +13,7 @@ const until = (signal, task) => {
   return task;
 };
 
-/** Posts a kept file, and resolves to the reply's `{ status, headers, body }`. `onProgress` gets a fraction. */
+/** Posts a kept file, and resolves to the reply's `{ status, body }`. `onProgress` gets a fraction. */
 export const postFile = async ({ url, headers }, { id, file, onProgress, signal }) => {
   const form = [
     { name: 'id', data: id },
@@ -22,7 +22,7 @@ export const postFile = async ({ url, headers }, { id, file, onProgress, signal 
   const task = BlobUtil.fetch('POST', url, { ...headers, 'Content-Type': 'multipart/form-data' }, form);
   task.uploadProgress({ interval: 250 }, (sent, total) => onProgress(sent / total));
   const response = await until(signal, task);
-  return { ...response.info(), body: await response.text() };
+  return { status: response.info().status, body: await response.json() };
 };
 
 /** A photo for showing. It stays under `key` in the cache that the system may empty, so it can be seen again offline. */

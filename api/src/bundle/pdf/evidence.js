@@ -1,0 +1,64 @@
+import sharp from 'sharp';
+import { threadsOf } from '#rules/cases/threads';
+import { formatLength, formatSize } from '#rules/media';
+import { capitalize } from '#rules/text';
+import { foldRows } from '../format.js';
+import { entry, label, picture, remark, section, small, strong, warning } from './blocks.js';
+
+const LONGEST_SIDE = 1400;
+
+const WITHHELD = {
+  sealed: () => warning('Sealed by a director. Only its hash is given.'),
+  absent: ({ uploadState }) =>
+    warning(`${uploadState === 'failed' ? 'The server refused this file' : 'This file had not reached the server'}. Only its hash is given.`),
+  lost: () => warning('The record notes this file as lost or damaged. Only its hash is given.'),
+  damaged: () => warning('The stored file no longer matches its hash. It is left out, and so this bundle will not verify.'),
+};
+
+// Some formats that are stored, such as HEIC, cannot be decoded here. Their originals are in the bundle all the same.
+const previewOf = (file) =>
+  sharp(file, { autoOrient: true })
+    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: '#ffffff' })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true })
+    .then(
+      ({ data, info: { width, height } }) => ({ data, width, height }),
+      () => null
+    );
+
+/** "Photo 2": how the PDF refers to each of a case's media, by id. */
+export const mediaNames = (media) =>
+  new Map(media.map((item) => [item.id, `${capitalize(item.kind)} ${media.filter(({ kind }) => kind === item.kind).indexOf(item) + 1}`]));
+
+export const photosAndVideos = async ({ media, nameOf, when }) => {
+  const names = mediaNames(media);
+  const rows = [];
+  for (const item of media) {
+    const isPhoto = item.file && item.kind === 'photo';
+    const preview = isPhoto && (await previewOf(item.file));
+    const size = [formatSize(item.sizeBytes), item.durationSeconds != null && formatLength(item.durationSeconds)].filter(Boolean).join(', ');
+    if (preview) rows.push(picture(preview));
+    rows.push(
+      entry(
+        [label(names.get(item.id)), small(size)],
+        `Attached by ${nameOf(item.memberId)} on ${when(item.createdAt)}`,
+        item.withheld ? WITHHELD[item.withheld](item) : small(item.path),
+        isPhoto && !preview && remark('This format cannot be shown here. Open the original file.'),
+        small(`SHA-256 ${item.sha256}`)
+      )
+    );
+  }
+  return section('Photos and videos', rows, 'None were attached.');
+};
+
+export const notes = ({ history, nameOf, when }) => {
+  const row = ({ authorId, createdAt, text }, mark) => entry([strong(nameOf(authorId)), small(when(createdAt))], mark, text);
+  const rows = threadsOf(foldRows(history, 'note'))
+    .reverse()
+    .flatMap(({ amendments, ...note }) => [
+      { ...row(note, amendments.length > 0 && remark('Amended below')), leads: amendments.length > 0 },
+      ...amendments.map((amendment) => row(amendment, remark('Amendment to the note above'))),
+    ]);
+  return section('Notes', rows, 'No note was added.');
+};

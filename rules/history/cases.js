@@ -78,7 +78,8 @@ const automation = (event, context) => {
     assignment(event, context),
     ...alerted.map((role) => `${capitalize(role)}s alerted`),
   ].filter(Boolean);
-  return { sentence, details, reason: null, who: `Automation ${quote(event.reason)}` };
+  const cause = `Set off by ${context.nameOf(event.actorId)}`;
+  return { sentence, details: [...details, cause], reason: null, who: `Automation ${quote(event.reason)}`, device: null };
 };
 
 export default {

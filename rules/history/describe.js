@@ -1,5 +1,5 @@
 // Turns any AuditEvent into words. An area's file maps each of its entities to `{ label, noun, icon, icons?, actions }`, where
-// `actions[action](event, context)` gives a sentence, or `{ sentence, details?, who?, reason? }`.
+// `actions[action](event, context)` gives a sentence, or `{ sentence, details?, who?, reason?, device? }`.
 import { own } from '../forms/values.js';
 import accounts from './accounts.js';
 import cases from './cases.js';
@@ -30,12 +30,12 @@ export const describeEvent = (event, { members = [], sites = [], types = [], wor
   const context = { ...rest, members, sites, types, workflows, subject, nameOf };
   const topic = own(TOPICS, event.entity);
   const told = own(topic?.actions, event.action)?.(event, context) ?? describeAnyEvent(event, context, topic?.noun);
-  const { sentence, details = [], who, reason = event.reason } = typeof told === 'string' ? { sentence: told } : told;
+  const { sentence, details = [], who, reason = event.reason, device = event.device } = typeof told === 'string' ? { sentence: told } : told;
   return {
     sentence: reason ? `${sentence}: ${reason}` : sentence,
     details: details.filter(Boolean),
     who: who ?? (event.actorId ? nameOf(event.actorId) : 'The server'),
-    device: describeDevice(event.device),
-    clocks: describeClocks(event, context.zone),
+    device: describeDevice(device),
+    clocks: describeClocks(event.at, device, context.zone),
   };
 };

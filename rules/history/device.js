@@ -9,7 +9,7 @@ const differ = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) >= NOTICEABLE;
 export const describeDevice = (device) => [device?.model, device?.system, device?.app && `app ${device.app}`].filter(Boolean).join(', ') || null;
 
 /** A sentence for each way in which the device's time differs from the server's: a write that waited, and a clock that was wrong. */
-export const describeClocks = ({ at, device }, zone) => {
+export const describeClocks = (at, device, zone) => {
   const { clock, madeAt } = device ?? {};
   const error = clock && madeAt && minutesBetween(madeAt, clock);
   const amount = error ? `, ${formatDuration(Math.abs(error))} ${error > 0 ? 'fast' : 'slow'}` : '';

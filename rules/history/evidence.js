@@ -33,7 +33,12 @@ export default {
     noun: 'Attachment',
     icon: 'image-outline',
     icons: { seal: 'lock-outline', upload: 'cloud-check-outline' },
-    actions: { create: aboutFile('attached'), upload: aboutFile('received by the server'), seal: aboutFile('sealed') },
+    actions: {
+      create: aboutFile('attached'),
+      upload: aboutFile('received by the server'),
+      refuse: aboutFile('refused by the server, for breaking a limit'),
+      seal: aboutFile('sealed'),
+    },
   },
   export: { label: 'Exports', noun: 'Export', icon: 'tray-arrow-up', actions: { csv, bundle: () => 'Case bundle exported' } },
 };

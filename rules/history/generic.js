@@ -31,7 +31,8 @@ const plain = (value, context) => {
 
 /** Any event as `{ sentence, details }`: "Shift ended", and a line for each value that it sets. Ids that name nothing known are left out. */
 export const describeAnyEvent = ({ entity, action, before, after }, context, noun = capitalize(spaced(entity))) => ({
-  sentence: `${noun} ${pastTense(action)}`,
+  // Resuming after a break in the log may adopt a row of any entity.
+  sentence: `${noun} ${action === 'adopt' ? 'taken as found in the database, after a break in the log' : pastTense(action)}`,
   details: Object.entries(isMap(after) ? after : {})
     .filter(([key, value]) => !BOOKKEEPING.has(key) && !isSame(own(before, key), value) && !UUID.test(plain(value, context)))
     .map(([key, value]) => {

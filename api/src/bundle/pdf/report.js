@@ -64,14 +64,8 @@ export const corrections = (file) => {
     const [was, is] = [original, valueAt(incident, path)].map((value) => describeEntry(path, value, file));
     const reasons = history
       .filter(({ action, after }) => action === 'correct' && after.revisions?.[path]?.version === after.version)
-      .map(({ words, at, reason }) => small(`${words.who}, ${when(at)}: ${reason}`));
-    return [[strong(is.label), was.text, is.text, reasons]];
+      .map(({ words, at, reason }) => remark(`Corrected by ${words.who} on ${when(at)}: ${reason}`));
+    return [fact(is.label, small('Originally'), was.text, small('Now'), is.text, ...reasons)];
   });
-  const columns = [
-    ['Entry', 0.19],
-    ['Originally', 0.27],
-    ['Now', 0.27],
-    ['Who, when and why', 0.27],
-  ];
-  return section('Corrections', table(columns, rows), 'Nothing has been corrected.');
+  return section('Corrections', rows, 'Nothing has been corrected.');
 };

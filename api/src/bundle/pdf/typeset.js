@@ -1,7 +1,7 @@
 // Breaks text in any mix of scripts into lines of runs, each in one font and in the order in which they are drawn.
 // pdfkit itself sets a text in one font, and left to right.
 import bidiFactory from 'bidi-js';
-import LineBreaker from 'linebreak';
+import { LineBreaker } from 'linebreak';
 
 const bidi = bidiFactory();
 
@@ -59,8 +59,7 @@ const wordsOf = (paragraph, fonts) => {
   const clusters = clustersOf(paragraph, fonts);
   const shown = clusters.map(({ text }) => text).join('');
   const { levels } = bidi.getEmbeddingLevels(shown);
-  const [breaker, starts] = [new LineBreaker(shown), new Set([0])];
-  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) starts.add(next.position);
+  const starts = new Set([0, ...Array.from(new LineBreaker(shown), ({ position }) => position)]);
   const words = [];
   let offset = 0;
   for (const cluster of clusters) {

@@ -8,7 +8,7 @@ import { inTransaction, raw, rows, sql } from '../db/query.js';
 import { alarmOf } from '../record/alarm.js';
 import { logSizes, pagesOf } from '../record/log.js';
 import { spansOf } from '../record/replay.js';
-import { MIGRATIONS, SIDE_TABLES } from '../record/schema.js';
+import { columnsOf, MIGRATIONS, SIDE_TABLES } from '../record/schema.js';
 import { signedSoFar, signNewEvents } from '../record/signer.js';
 import { bytesFor, foldersOfRecord } from '../record/tree.js';
 import { makeFolder } from '../utils/files.js';
@@ -35,17 +35,28 @@ const copyTable = async (table, file) => {
   const handle = await fs.promises.open(file, 'wx', 0o600);
   try {
     await rows(raw(`DECLARE side NO SCROLL CURSOR FOR SELECT to_jsonb(stored)::text AS line FROM ${table} stored`));
-    for (let page; (page = await rows(raw('FETCH 2000 FROM side'))).length > 0; ) await handle.appendFile(page.map(({ line }) => `${line}\n`).join(''));
+    for (let page; (page = await rows(raw('FETCH 2000 FROM side'))).length > 0;)
+      await handle.appendFile(page.map(({ line }) => `${line}\n`).join(''));
     await rows(raw('CLOSE side'));
   } finally {
     await handle.close();
   }
 };
 
-const takeSnapshot = (folder) =>
+// A draft's file may be deleted before its turn comes, so it is held open. Files on the record never go.
+const holdFiles = async (table, handles) => {
+  if (!(await columnsOf(table)).includes('storageKey')) return;
+  for (const { name } of await rows(sql`SELECT 'media/' || "storageKey" AS name FROM ${raw(table)} WHERE "storageKey" IS NOT NULL`)) {
+    const handle = isEntryName(name) && !handles.has(name) && (await fs.promises.open(dataPath(name)).catch(() => null));
+    if (handle) handles.set(name, handle);
+  }
+};
+
+const takeSnapshot = (folder, handles) =>
   inTransaction(async () => {
     await rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ`);
     const sizes = await logSizes();
+    for (const table of TABLES) await holdFiles(table, handles);
     for (const table of TABLES) await copyTable(table, path.join(folder, table));
     return sizes;
   });
@@ -73,10 +84,11 @@ export const writeBackup = async (file, onProgress) => {
   const trees = foldersOfRecord().flatMap(treeEntries);
   makeFolder(dataPath('cache'));
   const scratch = fs.mkdtempSync(dataPath('cache', 'backup-'));
+  const handles = new Map();
   try {
     const madeAt = new Date().toISOString();
-    const sizes = await takeSnapshot(scratch);
-    const media = new Set();
+    const sizes = await takeSnapshot(scratch, handles);
+    const media = new Set(handles.keys());
     const absent = [];
     for (const [orgId, size] of sizes) {
       for (const name of await mediaNames(orgId, size)) {
@@ -93,7 +105,7 @@ export const writeBackup = async (file, onProgress) => {
       name,
       open: () => {
         onProgress({ stage: 'copying files', done: index, total: media.size });
-        return onDisk(name).open();
+        return handles.get(name)?.createReadStream() ?? onDisk(name).open();
       },
     });
     const keys = fs.existsSync(dataPath('keys')) ? fs.readdirSync(dataPath('keys')) : [];
@@ -101,12 +113,16 @@ export const writeBackup = async (file, onProgress) => {
       held('manifest.json', JSON.stringify({ format: FORMAT, madeAt, migrations: MIGRATIONS })),
       ...keys.map((name) => onDisk(`keys/${name}`)).filter(({ name }) => isEntryName(name)),
       ...trees,
-      ...[...sizes].map(([orgId, size]) => ({ name: `log/${orgId}.jsonl`, open: () => Readable.from(eventLines(orgId, size, advance), { objectMode: false }) })),
+      ...[...sizes].map(([orgId, size]) => ({
+        name: `log/${orgId}.jsonl`,
+        open: () => Readable.from(eventLines(orgId, size, advance), { objectMode: false }),
+      })),
       ...TABLES.map((table) => onDisk(`tables/${table}.jsonl`, path.join(scratch, table))),
       ...[...media].map(copying),
     ]);
     return { bytes, events, files: media.size, absent, alarmed: foldersOfRecord().filter(alarmOf) };
   } finally {
+    await Promise.all([...handles.values()].map((handle) => handle.close()));
     fs.rmSync(scratch, { recursive: true, force: true });
   }
 };

@@ -9,7 +9,16 @@ const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actor
 export const EVENT_COLUMNS = raw(FIELDS.map((field) => `"${field}"`).join(', '));
 
 /** An event's leaf: its fields as RFC 8785 JSON. The tree hashes this text's UTF-8 bytes. */
-export const leafOf = (event) => canonicalize(Object.fromEntries(FIELDS.map((field) => [field, event[field]])));
+export const leafOf = (event) => {
+  const fields = {};
+  for (const field of FIELDS) fields[field] = event[field];
+  try {
+    return canonicalize(fields);
+  } catch {
+    // Only tampering stores a number such as 1e999. It counts as the null that the API serves for it.
+    return canonicalize(JSON.parse(JSON.stringify(fields)));
+  }
+};
 
 /** The RFC 9162 hash of a leaf's text. */
 export const hashOfLeaf = (leaf) => hash('sha256', `\0${leaf}`, 'buffer');

@@ -41,7 +41,7 @@ export async function* pagesOf(orgId, from, to) {
   }
 }
 
-/** The hash of an event's leaf. A row that has been given what RFC 8785 cannot hold, such as 1e999, hashes as an empty leaf. */
+/** The hash of an event's leaf. One that was given JSON nested too deep to write out hashes as an empty leaf. */
 export const hashOfEvent = (event) => {
   try {
     return hashOfLeaf(leafOf(event));

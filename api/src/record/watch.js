@@ -8,6 +8,8 @@ const HEARTBEAT_MS = 1000;
 const ABANDONED_MS = 60_000;
 // Resting in fewer, longer stretches spares the timers.
 const WORK_MS = 10;
+// A small record is checked in less than this, with no rest at all.
+const FREE_MS = 500;
 
 const stopping = new AbortController();
 let asked = Promise.resolve();
@@ -15,7 +17,7 @@ let asked = Promise.resolve();
 /** Runs a check that rests `restFactor` times as long as it works. It ends early, and quietly, when the server stops. */
 export const checkAtPace = async (restFactor, { only, onProgress } = {}) => {
   const startedAt = new Date().toISOString();
-  let restedAt = performance.now();
+  let restedAt = performance.now() + FREE_MS;
   const pace = async (progress) => {
     stopping.signal.throwIfAborted();
     onProgress?.(progress);

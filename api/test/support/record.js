@@ -1,5 +1,7 @@
 import { decodeProof, openCheckpoint } from '#rules/proof/checkpoint';
 import { merkle } from '#rules/proof/merkle';
+import { makePhoto, upload } from './media.js';
+import { createOrganization } from './organization.js';
 
 /** The server's checkpoint, opened with its key: `{ size, root, note, key, stopped }`. */
 export const checkpointOf = async (member) => {
@@ -16,6 +18,18 @@ export const leavesOf = async (director, query = '') =>
   (await director.send('get', `/record/entries${query}`, undefined, { responseType: 'text' })).body.split('\n').slice(0, -1);
 
 export const eventsOf = async (director) => (await leavesOf(director)).map((leaf) => JSON.parse(leaf));
+
+/** An organization with a signed `incident`, `note` and `photo`, its `checkpoint` and `size`, and the `seq` of the first two. */
+export const createFiledOrganization = async (server) => {
+  const org = await createOrganization(server);
+  const incident = await org.file(org.director);
+  const note = await org.director.post(`/incidents/${incident.id}/notes`, { text: 'Lock replaced' });
+  const { data: photo } = await upload(org.director, incident.id, await makePhoto());
+  const checkpoint = await checkpointOf(org.director);
+  const events = await eventsOf(org.director);
+  const seqOf = ({ id }) => events.find(({ entityId }) => entityId === id).seq;
+  return { ...org, incident, note, photo, checkpoint, size: checkpoint.size, seq: { incident: seqOf(incident), note: seqOf(note) } };
+};
 
 /** Runs statements as the database's superuser, with triggers off. */
 export const tamper = (install, ...statements) =>

@@ -12,7 +12,8 @@ const insert = (orgId, changes) =>
     const at = new Date().toISOString();
     for (let start = 0; start < changes.length; start += PAGE) {
       const events = changes.slice(start, start + PAGE).map(({ incidentId = null, reason = null, ...change }) => {
-        const event = { id: randomUUID(), orgId, actorId: null, device: null, at, incidentId, reason, ...change };
+        // The tag must be of what is stored, and what was found may not survive JSON unchanged.
+        const event = JSON.parse(JSON.stringify({ id: randomUUID(), orgId, actorId: null, device: null, at, incidentId, reason, ...change }));
         return { ...event, tag: tagOf(event) };
       });
       await rows(sql`INSERT INTO audit_events SELECT * FROM jsonb_populate_recordset(NULL::audit_events, ${JSON.stringify(events)})`);

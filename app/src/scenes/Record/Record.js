@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { fingerprintOf } from '#rules/proof/note';
+import { unacknowledged } from '#rules/proof/witness';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import LabelledValue from '../../components/LabelledValue';
+import Notice from '../../components/Notice';
+import ReasonSheet from '../../components/ReasonSheet';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { acknowledgeChange, checkRecord, useServerChecks, useWitness } from '../../recoil/record';
+import { useMember } from '../../recoil/session';
+import useForm from '../../utils/useForm';
+import Breaks from './Breaks';
+import Changes from './Changes';
+import SaveProof from './SaveProof';
+import ServerCheck from './ServerCheck';
+import Verdict from './Verdict';
+import { when } from './wording';
+
+const ACKNOWLEDGING =
+  'Do this only if you know why the history changed. Your name and reason go on the record for good. Other phones then stop warning, and show your reason.';
+
+const Record = () => {
+  const isDirector = useMember()?.role === 'director';
+  const witness = useWitness();
+  const server = useServerChecks();
+  const [acknowledging, setAcknowledging] = useState(false);
+  const check = useForm({ onSubmit: () => Promise.all([checkRecord(), server.refresh()]) });
+  const [last] = witness?.seen ?? [];
+  const canAcknowledge = isDirector && Boolean(last) && !witness.stopped;
+  const isAwaited = canAcknowledge && (Boolean(witness.failure) || unacknowledged(witness.breaks).length > 0);
+
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- Once, on opening.
+  useEffect(() => void check.submit(), []);
+
+  const footer = (
+    <Button label="Check now" icon="shield-sync-outline" kind={isAwaited ? 'secondary' : 'primary'} busy={check.busy} onPress={check.submit} />
+  );
+  return (
+    <Screen title="Record" subtitle="Proof that nothing was altered" footer={footer}>
+      <ScrollBody gap={20} onRefresh={check.submit}>
+        <Verdict witness={witness} alarm={server.data?.alarm} isDirector={isDirector} />
+        {Boolean(check.error) && <Notice tone="warning" title="Not checked just now" message={check.error} />}
+        {isAwaited && <Button label="Acknowledge the change" icon="draw-pen" onPress={() => setAcknowledging(true)} />}
+        {witness?.changes.length > 0 && <Changes changes={witness.changes} />}
+        {witness?.breaks.length > 0 && <Breaks breaks={witness.breaks} />}
+        <Section title="On this device">
+          <Text tone="muted">
+            This device keeps a signed summary of the record. Each time it syncs, the server must prove that entries were only added.
+          </Text>
+          {last && (
+            <Card gap={12}>
+              <LabelledValue label="Last verified" value={when(witness.verifiedAt)} />
+              <LabelledValue label="Entries" value={last.size.toLocaleString()} />
+              <LabelledValue label="Key fingerprint" value={fingerprintOf(witness.key)} />
+            </Card>
+          )}
+        </Section>
+        {isDirector && <ServerCheck source={server} />}
+        {last && (isDirector || witness.failure) && <SaveProof checkpoint={last} verifierKey={witness.key} />}
+        {canAcknowledge && !isAwaited && <Button kind="quiet" label="Acknowledge a restore" onPress={() => setAcknowledging(true)} />}
+      </ScrollBody>
+      {acknowledging && (
+        <ReasonSheet
+          title="Acknowledge the change"
+          message={ACKNOWLEDGING}
+          submitLabel="Acknowledge"
+          onSubmit={acknowledgeChange}
+          onClose={() => setAcknowledging(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default Record;

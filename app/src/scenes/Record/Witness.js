@@ -1,0 +1,8 @@
+import { useWitnessing } from '../../recoil/record';
+
+const Witness = () => {
+  useWitnessing();
+  return null;
+};
+
+export default Witness;

@@ -38,7 +38,8 @@ const catchUpSequences = async (table) => {
   }
 };
 
-const replay = async ({ name, entity }, orgId, advance) => {
+/** Fills a table with an organization's rows, as its events fold. The table's triggers must be off. */
+export const replay = async ({ name, entity }, orgId, advance) => {
   const columns = await columnsOf(name);
   for await (const { after, last, count } of spansOf(orgId, entity)) {
     await rows(sql`INSERT INTO ${raw(name)} (${columnList(columns)})
@@ -51,7 +52,10 @@ const replay = async ({ name, entity }, orgId, advance) => {
 const filesIn = (folder) => (fs.existsSync(folder) ? fs.readdirSync(folder).map((name) => path.join(folder, name)) : []);
 
 export const loadDatabase = async (folder, onProgress) => {
-  const counter = (stage, total, done = 0) => (count) => onProgress({ stage, done: (done += count), total });
+  const counter =
+    (stage, total, done = 0) =>
+    (count) =>
+      onProgress({ stage, done: (done += count), total });
   const tables = ['audit_events', ...RECORDED_TABLES.map(({ name }) => name), ...SIDE_TABLES];
   for (const table of tables) await rows(raw(`ALTER TABLE ${table} DISABLE TRIGGER USER`));
 

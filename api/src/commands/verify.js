@@ -59,7 +59,11 @@ export const task = async ({ key, checkpoint }, say) => {
   if (saved) {
     const { matchesSaved, size } = resultOf(saved.orgId);
     const why = size < saved.size ? `the log holds only ${size}` : 'the log has been rewritten since';
-    judge(matchesSaved, `The log still begins with the ${saved.size} events of your checkpoint.`, `Your checkpoint covers ${saved.size} events, but ${why}.`);
+    judge(
+      matchesSaved,
+      `The log still begins with the ${saved.size} events of your checkpoint.`,
+      `Your checkpoint covers ${saved.size} events, but ${why}.`
+    );
   }
   say(faults === 0 ? 'The record verifies.' : `The record does NOT verify: ${countOf(faults, 'fault')}. docs/record.md says what to do next.`);
   return faults === 0;
@@ -67,10 +71,13 @@ export const task = async ({ key, checkpoint }, say) => {
 
 export const register = (program) =>
   program
-    .command('verify')
-    .description('check that nothing in the record was altered')
+    .command('verify [bundle]')
+    .description('check that nothing in the record was altered, or check an exported case bundle by itself')
     .option('--key <key>', "the organization's verifier key, or a file that holds it")
     .option('--checkpoint <file>', 'a checkpoint saved earlier, which the record must still begin with')
-    .action(async (options) => {
-      if (!(await runOnInstall('verify', readOptions(options)))) process.exitCode = 1;
+    .action(async (bundle, options) => {
+      const given = readOptions(options);
+      const verified =
+        bundle === undefined ? runOnInstall('verify', given) : (await import('../bundle/verify.js')).verifyBundle(bundle, given, console.log);
+      if (!(await verified)) process.exitCode = 1;
     });

@@ -1,6 +1,7 @@
 // A draft can be edited on two devices. These rules bring the two together without losing what was typed on either.
 import { draftInput } from './cases/content.js';
-import { isAnswered, isSame, own, withoutEmpty } from './forms/values.js';
+import { isAnswered, isMap, isSame, own, withoutEmpty } from './forms/values.js';
+import { fold } from './text.js';
 
 const KEYS = Object.keys(draftInput.shape);
 const PLAIN_KEYS = KEYS.filter((key) => !['answers', 'media'].includes(key));
@@ -43,3 +44,13 @@ export const mergeDrafts = (base, mine, theirs) => {
   }
   return { content, clashes };
 };
+
+const isWithin = (part, whole) => {
+  if (!isAnswered(part)) return true;
+  if (typeof part === 'string') return typeof whole === 'string' && fold(whole).includes(fold(part));
+  if (Array.isArray(part)) return Array.isArray(whole) && part.every((item) => whole.some((other) => isWithin(item, other)));
+  return isMap(part) ? Object.keys(part).every((key) => isWithin(part[key], own(whole, key))) : part === whole;
+};
+
+/** Whether an incident says everything that was typed into a draft, and perhaps more. */
+export const saysAllOf = (incident, { title, location, answers, persons }) => isWithin({ title, location, answers, persons }, incident);

@@ -12,10 +12,10 @@ const NO_ANSWER = { value: null, label: 'No answer' };
 
 const optionsOf = (field) => (field.options ?? []).map((value) => ({ value, label: optionLabel(field, value) }));
 
-/** One of a field's options: big buttons for a few, a list that can be searched for many. */
+/** One of a field's options: big buttons for a few, a list that can be searched for many. A double tap never undoes a required answer. */
 export const OneOption = ({ field, ...input }) => {
   const options = optionsOf(field);
-  if (options.length <= MOST_BUTTONS) return <ChoiceField clearable options={options} {...input} />;
+  if (options.length <= MOST_BUTTONS) return <ChoiceField clearable={!input.required} options={options} {...input} />;
   const offered = input.value === undefined || input.required ? options : [NO_ANSWER, ...options];
   return <SelectField options={offered} {...input} onChange={(chosen) => input.onChange(chosen ?? undefined)} />;
 };

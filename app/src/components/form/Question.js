@@ -23,7 +23,7 @@ const INPUTS = {
   number: (field, input) => <NumberField signed={!(field.min >= 0)} {...input} />,
   choice: (field, input) => <OneOption field={field} {...input} />,
   multi: (field, input) => <ManyOptions field={field} {...input} />,
-  yesno: (_, input) => <ChoiceField clearable options={YES_NO} {...input} />,
+  yesno: (_, input) => <ChoiceField clearable={!input.required} options={YES_NO} {...input} />,
   date: (field, input) => <DateField clearable min={field.min} max={field.max} {...input} />,
   person: (_, { value, onChange, ...input }, path) => (
     <Field {...input}>

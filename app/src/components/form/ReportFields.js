@@ -74,7 +74,7 @@ const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity
         />
       </Stack>
       <Section title="Where and when" gap={16}>
-        <Part as={TextField} label="Location" help={site && `Where at ${site.name}: building, floor or door.`} {...part('location')} />
+        <Part as={TextField} label="Location" help={site && `Building, floor or door at ${site.name}.`} {...part('location')} />
         <Part as={DateTimeField} label="Occurred at" zone={site?.timeZone ?? deviceZone()} {...part('occurredAt')} />
       </Section>
       <Section title="Persons involved">

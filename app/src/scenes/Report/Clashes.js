@@ -1,6 +1,7 @@
-import { withPart } from '#rules/drafts';
+import { valueAt, withPart } from '#rules/drafts';
 import { compileForm, fieldAt } from '#rules/forms/compile';
 import { formatAnswer } from '#rules/forms/format';
+import { isAnswered } from '#rules/forms/values';
 import { check, time } from '#rules/input';
 import { capitalize } from '#rules/text';
 import { formatDateTime } from '#rules/time/clock';
@@ -24,20 +25,24 @@ const describe = ({ path, value }, { type, sites, siteId }) => {
 };
 
 /** What another device typed into fields that were also changed here, each with the choice of which to keep. */
-const Clashes = ({ draft, type }) => {
+const Clashes = ({ draft, type, error }) => {
   const sites = useSites();
   const { content, clashes } = draft;
   const settle = (clash, chosen) => saveDraft(draft, { content: chosen, clashes: clashes.filter((other) => other !== clash) });
   return (
-    <Notice tone="warning" title="Also edited on another device" message="The form shows what you typed here. The other device has:">
+    <Notice tone={error ? 'danger' : 'warning'} title={error ?? 'Also edited on another device'}>
       {clashes.map((clash) => {
-        const [label, text] = describe(clash, { type, sites, siteId: content.siteId });
+        const setting = { type, sites, siteId: content.siteId };
+        const [label, theirs] = describe(clash, setting);
+        const here = valueAt(content, clash.path);
+        const mine = isAnswered(here) ? describe({ ...clash, value: here }, setting)[1] : 'Nothing';
         return (
           <Stack key={clash.path} role="group" aria-label={`${label} on the other device`} style={{ marginTop: 8 }}>
-            <LabelledValue label={label} value={text} />
+            <LabelledValue label={`${label}, here`} value={mine} />
+            <LabelledValue label={`${label}, on the other device`} value={theirs} />
             <Stack row wrap>
-              <Button grow kind="secondary" label="Use this" onPress={() => settle(clash, withPart(content, clash.path, clash.value))} />
-              <Button grow kind="secondary" label="Keep mine" onPress={() => settle(clash, content)} />
+              <Button grow label="Keep mine" onPress={() => settle(clash, content)} />
+              <Button grow label="Use the other" onPress={() => settle(clash, withPart(content, clash.path, clash.value))} />
             </Stack>
           </Stack>
         );

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { countOf } from '#rules/text';
+import { capitalize, countOf } from '#rules/text';
 import { formatAge } from '#rules/time/clock';
 import Card from '../../components/Card';
 import DateBlock from '../../components/DateBlock';
@@ -32,7 +32,11 @@ const DraftRow = ({ draft, now, onOpen, onDelete }) => {
   const zone = useSite(siteId)?.timeZone ?? deviceZone();
   const state = stateOf(draft, useSaveProblem(draft.id));
   const title = draft.content.title?.trim() || type?.name || 'Untitled';
-  const facts = [type?.name, `edited ${formatAge(draft.editedAt, now)}`, media.length > 0 && countOf(media.length, 'attachment')];
+  const facts = [
+    title !== type?.name && type?.name,
+    `edited ${formatAge(draft.editedAt, now)}`,
+    media.length > 0 && countOf(media.length, 'attachment'),
+  ];
   return (
     <Card row gap={0} style={{ padding: 0, paddingRight: 4 }} testID="draft-row">
       <Touchable onPress={onOpen} style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 }}>
@@ -42,7 +46,7 @@ const DraftRow = ({ draft, now, onOpen, onDelete }) => {
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {facts.filter(Boolean).join(' · ')}
+            {capitalize(facts.filter(Boolean).join(' · '))}
           </Text>
           <Tag {...state} />
         </Stack>

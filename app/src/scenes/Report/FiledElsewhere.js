@@ -22,7 +22,7 @@ const FiledElsewhere = ({ draft, type, onDone }) => {
       <Notice
         tone={problem ? 'danger' : 'warning'}
         title={`Already submitted as #${draft.filedAs}`}
-        message={problem || 'It went in without your last changes here. Add them, or delete this draft.'}
+        message={problem || 'It went in without some of what is here. Add this to it, or delete this draft.'}
       />
       <Button label={`Add to #${draft.filedAs} as a note`} busy={form.busy} disabled={!file} onPress={form.submit} />
     </Stack>

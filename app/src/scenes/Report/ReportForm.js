@@ -25,13 +25,14 @@ const withSuggestion = (type, before, next) =>
 const savedState = (draft, isKept, saveProblem) => {
   if (saveProblem) return 'Not saved';
   if (!isKept) return 'Saves as you go';
+  if (draft.clashes?.length) return 'Saved. Also edited on another device';
   return isAhead(draft) ? 'Saved on this device' : 'Saved on this device and synced';
 };
 
 const ReportForm = ({ draft, type, isKept, refused }) => {
   const navigation = useNavigation();
   const { id, content } = draft;
-  const { errors, remaining, found, general, report } = useProblems(content, type, refused);
+  const { errors, remaining, found, general, report, dismiss } = useProblems(draft, type, refused);
   const saveProblem = useSaveProblem(id);
   const [submitting, setSubmitting] = useState(false);
   const [attaching, setAttaching] = useState(false);
@@ -52,10 +53,16 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
     navigation.goBack();
   };
 
+  const retrySave = () => {
+    dismiss();
+    saveDraft(draft);
+  };
+
   const submit = async () => {
     if (ended.current) return;
     ended.current = true;
     Keyboard.dismiss();
+    dismiss();
     setSubmitting(true);
     try {
       await submitDraft(draft, type);
@@ -75,21 +82,22 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
       wrong={Object.keys(errors).length}
       refusal={general}
       onSave={save}
-      onRetrySave={() => saveDraft(draft)}
+      onRetrySave={retrySave}
       onSubmit={submit}
     />
   );
-  const canDelete = isKept && !refused && !submitting;
+  // It is there from the start, so that the header does not move the form at the first tap.
+  const deletion = { icon: 'trash-can-outline', label: 'Delete draft', disabled: !isKept || submitting, onPress: () => setDeleting(true) };
 
   return (
-    <Screen
-      title={type.name}
-      subtitle={savedState(draft, isKept, saveProblem)}
-      actions={[canDelete && { icon: 'trash-can-outline', label: 'Delete draft', onPress: () => setDeleting(true) }]}
-      footer={footer}>
+    <Screen title={type.name} subtitle={savedState(draft, isKept, saveProblem)} actions={[!refused && deletion]} footer={footer}>
       <FormBody problems={found}>
         {Boolean(refused) && <Notice tone="warning" title="Not sent" message="The server refused this report. Put it right, then submit it again." />}
-        {draft.clashes?.length > 0 && <Clashes draft={draft} type={type} />}
+        {draft.clashes?.length > 0 && (
+          <Anchor path="clashes">
+            <Clashes draft={draft} type={type} error={errors.clashes} />
+          </Anchor>
+        )}
         <ReportFields type={type} content={content} onChange={change} errors={errors}>
           <Anchor path="media">
             <AttachmentsField

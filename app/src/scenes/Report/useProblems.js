@@ -1,34 +1,30 @@
 import { useState } from 'react';
-import { checkReport } from '#rules/cases/content';
 import { valueAt } from '#rules/drafts';
 import { compileForm, fieldAt } from '#rules/forms/compile';
 import { isSame, own } from '#rules/forms/values';
-import { toIso } from '#rules/time/clock';
-import { now } from '../../services/clock';
+import { checkDraft } from '../../recoil/drafts';
 
-const ON_SCREEN = ['title', 'siteId', 'severity', 'location', 'occurredAt', 'persons', 'media'];
-
-const judge = (content, type) => checkReport(content, { type, now: toIso(now()) });
+const ON_SCREEN = ['clashes', 'title', 'siteId', 'severity', 'location', 'occurredAt', 'persons', 'media'];
 
 const hasField = (type, path) =>
   path.startsWith('answers.') ? Boolean(fieldAt(compileForm(type.fields), path.slice('answers.'.length))) : ON_SCREEN.includes(path.split('.')[0]);
 
-const attemptOf = ({ message, fields = {} }, content, type) => {
+const attemptOf = ({ message, fields = {} }, draft, type) => {
   const placeless = Object.keys(fields).filter((path) => !hasField(type, path));
   const general = Object.keys(fields).length === 0 ? message : placeless.map((path) => fields[path]).join(' ');
-  return { fields: { ...fields }, general, content, foreseen: judge(content, type).fields };
+  return { fields: { ...fields }, general, content: draft.content, foreseen: checkDraft(draft, type).fields };
 };
 
 /**
  * What is wrong with a report. Nothing is marked until Submit has been pressed, or the server has refused it; from then on each
  * mark goes as soon as its field is put right. `found` is new after every failed attempt, and `general` is what no field can show.
  */
-const useProblems = (content, type, refused) => {
-  const [attempt, setAttempt] = useState(() => refused && attemptOf(refused.problem, refused.body, type));
-  const { fields: present, remaining } = judge(content, type);
+const useProblems = (draft, type, refused) => {
+  const [attempt, setAttempt] = useState(() => refused && attemptOf(refused.problem, { content: refused.body }, type));
+  const { fields: present, remaining } = checkDraft(draft, type);
 
   // Only the server can judge what the rules here did not foresee, so that stands until the field is changed.
-  const stillStands = (path) => !own(attempt.foreseen, path) && isSame(valueAt(content, path), valueAt(attempt.content, path));
+  const stillStands = (path) => !own(attempt.foreseen, path) && isSame(valueAt(draft.content, path), valueAt(attempt.content, path));
   const marks = Object.entries(attempt?.fields ?? {}).map(([path, message]) => [path, own(present, path) ?? (stillStands(path) && message)]);
 
   return {
@@ -36,7 +32,8 @@ const useProblems = (content, type, refused) => {
     remaining,
     found: attempt?.fields,
     general: attempt?.general,
-    report: (problem) => setAttempt(attemptOf(problem, content, type)),
+    dismiss: () => setAttempt(attempt && { ...attempt, general: '' }),
+    report: (problem) => setAttempt(attemptOf(problem, draft, type)),
   };
 };
 

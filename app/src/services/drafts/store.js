@@ -3,6 +3,7 @@
 // A draft is `{ id, content, editedAt }`, and may have:
 //   base         the content that the server was last known to hold
 //   sent         content that was sent to it, with no answer yet
+//   typedHere    it was edited on this device, and not only fetched
 //   clashes      what another device typed into the same fields, until the author chooses
 //   handingOver  Submit was pressed, so it may already be in the outbox or beyond
 //   filedAs      the number under which another device submitted it

@@ -1,5 +1,5 @@
 // Keeps drafts the same here and on the server. It stays out of the outbox: only the newest content matters, and no report waits for it.
-import { contentOf, mergeDrafts } from '#rules/drafts';
+import { contentOf, mergeDrafts, saysAllOf } from '#rules/drafts';
 import { isSame } from '#rules/forms/values';
 import { MAX_PAGE } from '#rules/input';
 import { api } from '../api';
@@ -53,6 +53,12 @@ const send = async (account, id) => {
 const hasFilesHere = async ({ storage }, id) =>
   (await Promise.all((findDraft(id)?.content?.media ?? []).map((item) => findFile(storage.scope, item)))).some(Boolean);
 
+// A draft that was submitted or deleted on another device goes from this one too, unless this one holds something that the other never saw.
+const isSpent = (draft, incident, hasFiles) => {
+  if (!incident) return !isAhead(draft) && !hasFiles;
+  return draft.handingOver || (!hasFiles && (!draft.typedHere || saysAllOf(incident, draft.content)));
+};
+
 /** `remote` is the server's draft, the incident that it became, or undefined. */
 const reconcile = async (account, id, remote) => {
   const hasFiles = !remote?.draft && (await hasFilesHere(account, id));
@@ -65,8 +71,7 @@ const reconcile = async (account, id, remote) => {
     return findDraft(id)?.gone && putDraft(id, undefined);
   }
   if (remote?.draft) await takeIn(account, draft, remote);
-  // It was submitted or deleted. It goes from here too, unless that was on another device and this one holds more.
-  else if (remote ? draft.handingOver || !(isAhead(draft) || hasFiles) : !isAhead(draft) && !hasFiles) return putDraft(id, undefined);
+  else if (isSpent(draft, remote, hasFiles)) return putDraft(id, undefined);
   else if (remote) return amendDraft(id, { filedAs: remote.number });
   else if (draft.base) await amendDraft(id, { base: undefined });
   return send(requireAccount(account), id);

@@ -1,0 +1,200 @@
+// Drafts beneath the screens, on a phone that can be killed and started again.
+import { contentOf } from '#rules/drafts';
+import { createOrganization, PASSWORD, plugIn } from './support/network';
+import { keptFiles, mediaBytes, phone, resetPhone, writeTemporary } from './support/phone';
+import { createStandIn } from './support/standIn/server';
+
+const { mockPhone } = global;
+const kill = () => mockPhone.run++;
+
+let standIn, org, officer, app, id;
+
+const start = async () => {
+  kill();
+  jest.resetModules();
+  const load = (...names) => Object.assign({}, ...names.map((name) => require(`../src/services/${name}`)));
+  app = load('http', 'signIn', 'outbox', 'media/intake', 'media/queue', 'storage', 'drafts/store', 'drafts/sync', 'drafts/actions');
+  plugIn(app.http);
+  await app.startSession();
+  await app.openDrafts();
+};
+
+const signIn = async ({ email }) => {
+  await app.setServerUrl(standIn.url);
+  await app.enter('/auth/sign-in', { email, password: PASSWORD });
+  await app.openDrafts();
+};
+
+const edit = (changes) => app.saveDraft({ id }, { content: { ...(app.findDraft(id)?.content ?? contentOf(org.report())), ...changes } });
+const editElsewhere = (changes) => officer.put(`/incidents/${id}`, { ...contentOf(standIn.drafts.get(id)), ...changes });
+const takePhoto = () => app.takeIn({ kind: 'photo', file: writeTemporary(mediaBytes('photo'), 'jpg') });
+const draftsOnDisk = () => [...mockPhone.disk].filter(([key]) => key.includes('/draft/')).map(([, json]) => JSON.parse(json));
+
+const synced = async (changes) => {
+  await edit(changes);
+  await app.syncDrafts();
+};
+
+const loseNextReplyTo = (method) => {
+  phone.network = async (request) => {
+    const reply = await standIn.handle(request);
+    if (request.method !== method) return reply;
+    phone.network = standIn.handle;
+    throw new Error('The network connection was lost.');
+  };
+};
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['Date', 'performance', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+  mockPhone.disk.clear();
+  resetPhone();
+  standIn = Object.assign(createStandIn(), { url: 'https://sims.example' });
+  phone.network = standIn.handle;
+  org = await createOrganization({ url: standIn.url, handle: standIn.answer });
+  officer = await org.invite('officer');
+  id = crypto.randomUUID();
+  await start();
+  await signIn(officer);
+});
+
+afterEach(() => {
+  kill();
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+test('C2: after a kill mid-form, with no signal, every answer and photo is there', async () => {
+  standIn.offline = true;
+  const media = [await takePhoto()];
+  await Promise.all(['G', 'Ga', 'Gate'].map((location) => edit({ location, media, answers: { details: { typed: '1,2,' } } })));
+  await start();
+  expect(app.findDraft(id).content).toMatchObject({ location: 'Gate', media, answers: { details: { typed: '1,2,' } } });
+  expect(keptFiles()).toHaveLength(1);
+});
+
+test.each([1, 2, 3, 4, 5, 6])('C2: a kill at write %d of Submit leaves the draft or the report, and in the end one incident', async (fatal) => {
+  await synced({ media: [await takePhoto()] });
+  let writes = 0;
+  const killed = new Promise((resolve) => {
+    for (const method of ['set', 'delete']) {
+      jest.spyOn(mockPhone.disk, method).mockImplementation((key, value) => {
+        if (/\/(draft|outbox|uploads)\//.test(key) && ++writes === fatal) return resolve(kill());
+        return Map.prototype[method].call(mockPhone.disk, key, value);
+      });
+    }
+  });
+  await Promise.race([killed, app.submitDraft(app.findDraft(id), org.type)]);
+  jest.restoreAllMocks();
+
+  await start();
+  app.watchDrafts();
+  await app.sendQueued();
+  await app.syncDrafts();
+  expect([standIn.incidents.has(id), Boolean(app.findDraft(id)?.content)].sort()).toEqual([false, true]);
+  if (!standIn.incidents.has(id)) await app.submitDraft(app.findDraft(id), org.type);
+  await app.syncDrafts();
+  expect([standIn.counter, standIn.drafts.size, draftsOnDisk()]).toEqual([1, 0, []]);
+  expect(await app.memberStorage().entries('uploads/')).toHaveLength(1);
+  expect(keptFiles()).toHaveLength(1);
+});
+
+test('a draft goes to the server once the typing pauses, in one request', async () => {
+  for (const location of ['G', 'Ga', 'Gate']) await edit({ location });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(standIn.drafts.get(id).location).toBe('Gate');
+  expect(standIn.requests.filter((request) => request.includes(id))).toEqual([`PUT /incidents/${id}`]);
+});
+
+test('a draft that was submitted is never saved to the server again', async () => {
+  await synced();
+  standIn.offline = true;
+  await edit({ location: 'Roof' });
+  await app.submitDraft(app.findDraft(id), org.type);
+  Object.assign(standIn, { offline: false, requests: [] });
+  await app.syncDrafts();
+  await app.sendQueued();
+  await app.syncDrafts();
+  expect(standIn.requests.filter((request) => /^(PUT|DELETE)/.test(request))).toEqual([]);
+  expect([standIn.incidents.get(id).location, standIn.drafts.size, draftsOnDisk()]).toEqual(['Roof', 0, []]);
+});
+
+test('R6: a draft deleted offline leaves no words or files, is deleted on the server after a restart, and stays gone', async () => {
+  await synced({ media: [await takePhoto()] });
+  standIn.offline = true;
+  await app.deleteDraft(app.findDraft(id));
+  expect([draftsOnDisk(), keptFiles()]).toEqual([[{ id, gone: true }], []]);
+  await start();
+  standIn.offline = false;
+  await app.syncDrafts();
+  await app.syncDrafts();
+  expect([standIn.drafts.size, draftsOnDisk()]).toEqual([0, []]);
+});
+
+test('a draft deleted while its first save is on the way does not come back', async () => {
+  await edit();
+  phone.network = async (request) => {
+    if (request.method === 'PUT') await app.deleteDraft(app.findDraft(id));
+    return standIn.handle(request);
+  };
+  await app.syncDrafts();
+  await app.syncDrafts();
+  expect([standIn.drafts.size, draftsOnDisk()]).toEqual([0, []]);
+});
+
+test("a save whose reply was lost is not mistaken for another device's edit", async () => {
+  await synced();
+  loseNextReplyTo('PUT');
+  await synced({ location: 'Roo' });
+  await synced({ location: 'Roof' });
+  expect([standIn.drafts.get(id).location, app.findDraft(id).clashes]).toEqual(['Roof', []]);
+});
+
+test('edits on two devices are merged, and where they clash each side keeps its words until the author chooses', async () => {
+  await synced();
+  await editElsewhere({ title: 'Forced door', answers: { details: 'Crowbar' } });
+  await synced({ location: 'Roof', answers: { details: 'Chisel' } });
+  expect(app.findDraft(id).content).toMatchObject({ title: 'Forced door', location: 'Roof', answers: { details: 'Chisel' } });
+  expect(app.findDraft(id).clashes).toEqual([{ path: 'answers.details', value: 'Crowbar' }]);
+  expect(standIn.drafts.get(id).answers).toEqual({ details: 'Crowbar' });
+});
+
+test('a draft deleted on another device goes from this one, unless more was typed here', async () => {
+  await synced();
+  await officer.delete(`/incidents/${id}`);
+  await synced({ location: 'Roof' });
+  expect(standIn.drafts.get(id).location).toBe('Roof');
+  await officer.delete(`/incidents/${id}`);
+  await app.syncDrafts();
+  expect(draftsOnDisk()).toEqual([]);
+});
+
+test.each([
+  ['with all that was typed here goes from this one', 'A white van, parked', undefined],
+  ['that had not seen what was typed here stays on this one', 'A lorry', 1],
+])('a draft submitted from another device %s', async (_, details, filedAs) => {
+  await synced({ answers: { details: 'white van' } });
+  await officer.post(`/incidents/${id}/submit`, org.report({ answers: { details } }));
+  await app.syncDrafts();
+  expect(draftsOnDisk().map((draft) => draft.filedAs)).toEqual(filedAs ? [filedAs] : []);
+});
+
+test('a draft that the server will not take stays here and holds up no other', async () => {
+  await edit({ location: 'x'.repeat(10_001) });
+  const refused = id;
+  id = crypto.randomUUID();
+  await synced();
+  expect([[...standIn.drafts.keys()], app.findDraft(refused).content.location.length]).toEqual([[id], 10_001]);
+});
+
+test("C5: the next member on the phone neither sees nor sends a colleague's draft, which waits for its author", async () => {
+  await edit();
+  await app.signOut();
+  await signIn(await org.invite('officer'));
+  await jest.advanceTimersByTimeAsync(2000);
+  await app.syncDrafts();
+  expect([app.draftsStore.get().size, standIn.drafts.size]).toEqual([0, 0]);
+  await app.signOut();
+  await signIn(officer);
+  await app.syncDrafts();
+  expect(standIn.drafts.get(id).reporterId).toBe(officer.id);
+});

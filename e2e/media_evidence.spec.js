@@ -30,8 +30,9 @@ test('Acceptance 7: a report with a photo, submitted offline, is pending sync; b
   const page = await device(officer, CAMERA);
 
   await test.step('in airplane mode, submit a report with a photo from the camera', async () => {
-    await page.context().setOffline(true);
     await startReport(page, 'General');
+    await expect(page.getByText(/^CES?T$/)).toBeVisible();
+    await page.context().setOffline(true);
     await fillReport(page, { type: { Title: 'Fence cut' } });
     await press(page, 'Take photo');
     await press(page, 'Take the photo');

@@ -68,7 +68,7 @@ test('closing the camera in the middle of a recording keeps it, with or without 
   await press('Record video');
   expect(await screen.findByText(/This video will be silent/)).toBeTruthy();
   await press('Start recording');
-  await press('Close');
+  await press('Close the camera');
   await waitFor(() => expect(attached).toMatchObject([{ kind: 'video' }]));
 });
 

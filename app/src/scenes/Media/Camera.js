@@ -35,22 +35,17 @@ const Obstacle = ({ status, onRetry }) => {
     const retry = { label: 'Try again', onPress: onRetry };
     return <EmptyState icon="camera-off-outline" title="The camera did not start" message="Another app may be using it." action={retry} />;
   }
-  const allow = async () => {
-    await ACCESS_HELP.open();
-    onRetry();
-  };
   return (
     <EmptyState
       icon="camera-off-outline"
       title="Camera access is off"
       message={`SIMS uses the camera only for the photos and videos that you attach to a report. ${ACCESS_HELP.advice}`}
-      action={{ label: ACCESS_HELP.label, onPress: allow }}
+      action={{ label: ACCESS_HELP.label, onPress: () => ACCESS_HELP.open(onRetry) }}
     />
   );
 };
 
-const Viewfinder = ({ firstKind, kinds, room, onCapture, onRetry, onClose }) => {
-  const [kind, setKind] = useState(firstKind);
+const Viewfinder = ({ kind, setKind, kinds, room, onCapture, onRetry, onClose }) => {
   const [facing, setFacing] = useState('back');
   const [light, setLight] = useState(false);
   const [doing, setDoing] = useState(null);
@@ -87,7 +82,7 @@ const Viewfinder = ({ firstKind, kinds, room, onCapture, onRetry, onClose }) => 
   const shutterLabel = kind === 'photo' ? 'Take the photo' : recording ? 'Stop recording' : 'Start recording';
 
   return (
-    <Stage title="Camera" heading={recording ? <Stopwatch /> : undefined} actions={torch} onClose={leave}>
+    <Stage title="Camera" heading={recording ? <Stopwatch /> : undefined} actions={torch} closeLabel="Close the camera" onClose={leave}>
       <Middle>
         {camera.preview}
         {camera.status !== 'ready' && <Obstacle status={camera.status} onRetry={onRetry} />}
@@ -95,7 +90,12 @@ const Viewfinder = ({ firstKind, kinds, room, onCapture, onRetry, onClose }) => 
       <Controls>
         {Boolean(error) && <Notice tone="danger" message={error} />}
         {kind === 'video' && camera.status === 'ready' && !camera.hasSound && (
-          <Notice tone="warning" icon="microphone-off" message={`This video will be silent, as microphone access is off. ${ACCESS_HELP.advice}`} />
+          <Notice
+            tone="warning"
+            icon="microphone-off"
+            message="This video will be silent, as microphone access is off."
+            action={!doing && { label: ACCESS_HELP.label, onPress: () => ACCESS_HELP.open(onRetry) }}
+          />
         )}
         {kinds.length > 1 && (
           <Modes $hidden={Boolean(doing)}>
@@ -137,9 +137,10 @@ const Viewfinder = ({ firstKind, kinds, room, onCapture, onRetry, onClose }) => 
 };
 
 /** The full-screen camera. `onCapture` keeps each shot or throws; `room` is how many more may be taken. */
-const Camera = (props) => {
+const Camera = ({ firstKind, ...props }) => {
+  const [kind, setKind] = useState(firstKind);
   const [tries, setTries] = useState(0);
-  return <Viewfinder key={tries} onRetry={() => setTries(tries + 1)} {...props} />;
+  return <Viewfinder key={tries} kind={kind} setKind={setKind} onRetry={() => setTries(tries + 1)} {...props} />;
 };
 
 const Modes = styled.View`

@@ -24,7 +24,11 @@ const Gallery = ({ items, details }) => {
             aria-label={[nameOf(item, index), tag?.label].filter(Boolean).join(', ')}
             onPress={() => setOpenId(item.id)}>
             <Thumbnail item={item} />
-            {tag && <Tag {...tag} />}
+            {tag && (
+              <Corner>
+                <Tag {...tag} />
+              </Corner>
+            )}
           </Tile>
         );
       })}
@@ -41,9 +45,15 @@ const Grid = styled.View`
 
 const Tile = styled(Touchable)`
   width: ${({ $columns }) => Math.floor(10000 / $columns) / 100}%;
-  align-items: flex-start;
-  gap: 4px;
   padding: 4px;
+`;
+
+const Corner = styled.View`
+  position: absolute;
+  left: 7px;
+  right: 5px;
+  top: 7px;
+  align-items: flex-start;
 `;
 
 export default Gallery;

@@ -20,19 +20,24 @@ const MediaDetails = ({ file, item, name }) => {
   const nameOf = useMemberName();
   const [sealing, setSealing] = useState(false);
   const download = useForm({ onSubmit: () => downloadMedia(item, `Incident ${file.incident.number} ${name}`) });
-  const byline = (memberId, time) => `${nameOf(memberId)}, ${formatDateTime(time, file.site.timeZone)}`;
+  const timeOf = (time) => time && formatDateTime(time, file.site.timeZone);
   const tag = !item.sealedAt && tagOf(item);
-  const measures = [item.durationSeconds && formatLength(item.durationSeconds), formatSize(item.sizeBytes)].filter(Boolean).join(' · ');
+  const facts = [timeOf(item.createdAt), item.durationSeconds && formatLength(item.durationSeconds), formatSize(item.sizeBytes)];
   const canSeal = permissionsFor(file, member).seal && Boolean(item.createdAt) && !item.sealedAt;
 
   return (
     <Stack>
-      <Stack gap={2} align="flex-start">
-        {tag && <Tag {...tag} />}
-        <Text>{item.createdAt ? `Added by ${byline(item.memberId, item.createdAt)}` : 'Saved on this device'}</Text>
-        {Boolean(item.sealedAt) && <Text numberOfLines={4}>{`Sealed by ${byline(item.sealedBy, item.sealedAt)}: ${item.sealReason}`}</Text>}
+      <Stack gap={2}>
+        <Stack row wrap justify="space-between" gap={2}>
+          <Text bold>{item.createdAt ? `Added by ${nameOf(item.memberId)}` : 'Saved on this device'}</Text>
+          {tag && <Tag {...tag} />}
+        </Stack>
+        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        {Boolean(item.sealedAt) && (
+          <Text variant="caption" numberOfLines={4}>{`Sealed by ${nameOf(item.sealedBy)}, ${timeOf(item.sealedAt)}: ${item.sealReason}`}</Text>
+        )}
         <Text variant="caption" tone="muted" selectable>
-          {`${measures} · SHA-256\n${item.sha256}`}
+          {`SHA-256 ${item.sha256}`}
         </Text>
       </Stack>
       {Boolean(download.error) && <Notice tone="danger" message={download.error} />}

@@ -4,6 +4,7 @@ import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
 import { countOf } from '#rules/text';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import Field from '../../components/Field';
 import LoadState from '../../components/LoadState';
 import ScrollBody from '../../components/ScrollBody';
 import Stack from '../../components/Stack';
@@ -51,13 +52,17 @@ const MediaTab = ({ file }) => {
       {failed.map(({ upload }) => (
         <UploadRow key={upload.id} upload={upload} />
       ))}
-      {items.length > 0 && <Gallery items={items} details={(item, name) => <MediaDetails file={file} item={item} name={name} />} />}
+      {room + staged.length > 0 ? <AddMedia incidentId={file.incident.id} staged={staged} max={room} /> : <Text tone="muted">{TOO_MUCH_MEDIA}</Text>}
+      {items.length > 0 && (
+        <Field label={`On this case (${items.length})`}>
+          <Gallery items={items} details={(item, name) => <MediaDetails file={file} item={item} name={name} />} />
+        </Field>
+      )}
       {error || (loading && items.length === 0) ? (
         <LoadState source={{ error, refresh }} compact />
       ) : (
         items.length + staged.length === 0 && <EmptyState icon="image-multiple-outline" title="No photos or videos yet" />
       )}
-      {room + staged.length > 0 ? <AddMedia incidentId={file.incident.id} staged={staged} max={room} /> : <Text tone="muted">{TOO_MUCH_MEDIA}</Text>}
     </ScrollBody>
   );
 };

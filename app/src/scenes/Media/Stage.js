@@ -8,14 +8,14 @@ import Text from '../../components/Text';
 import { themes } from '../../utils/theme';
 
 /** The dark full screen of the camera and the viewer. `heading` takes the title's place. */
-const Stage = ({ title, heading, actions, onClose, children }) => {
+const Stage = ({ title, heading, actions, closeLabel, onClose, children }) => {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={title}>
       <ThemeProvider theme={themes.dark}>
         <Ground style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}>
           <Bar row>
-            <IconButton icon="close" label="Close" tone="text" onPress={onClose} />
+            <IconButton icon="close" label={closeLabel} tone="text" onPress={onClose} />
             <Stack grow row>
               {heading ?? <Text variant="heading">{title}</Text>}
             </Stack>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { formatLength, formatSize } from '#rules/media';
@@ -12,6 +12,8 @@ const Thumbnail = ({ item, small }) => {
   const isShown = item.kind === 'photo' && !item.sealedAt && !item.absent;
   const { source } = useMediaSource(isShown ? item : null, 'thumbnail');
   const [broken, setBroken] = useState(null);
+  // In a browser, a new handler would load the picture again.
+  const fail = useCallback(() => setBroken(source), [source]);
   const icon = item.sealedAt ? 'lock-outline' : item.kind === 'video' ? 'play-circle-outline' : 'image-outline';
   const caption = item.sealedAt ? item.sha256.slice(0, 8) : item.durationSeconds ? formatLength(item.durationSeconds) : formatSize(item.sizeBytes);
   return (
@@ -22,7 +24,7 @@ const Thumbnail = ({ item, small }) => {
           {caption}
         </Text>
       )}
-      {source && source !== broken && <Image source={source} style={StyleSheet.absoluteFill} resizeMode="cover" onError={() => setBroken(source)} />}
+      {source && source !== broken && <Image source={source} style={StyleSheet.absoluteFill} resizeMode="cover" onError={fail} />}
     </Square>
   );
 };

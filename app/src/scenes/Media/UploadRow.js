@@ -45,8 +45,12 @@ const UploadRow = ({ upload, onOpenCase }) => {
           )}
         </Stack>
       </Stack>
-      {isStaged(upload) && <Button kind="secondary" label="Open the case" onPress={onOpenCase} />}
-      {failed && <Button kind="secondary" icon="refresh" label="Retry" onPress={() => retryUpload(upload.id)} />}
+      {(failed || isStaged(upload)) && (
+        <Stack row wrap>
+          {failed && <Button grow kind="secondary" icon="refresh" label="Retry" onPress={() => retryUpload(upload.id)} />}
+          {onOpenCase && <Button grow kind="secondary" label="Open the case" onPress={onOpenCase} />}
+        </Stack>
+      )}
       {!sending && (upload.failure?.final || upload.unclaimed) && (
         <RemoveButton kind="quiet" item={upload} onRemove={() => discardAttachments([upload])} />
       )}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import Video from 'react-native-video';
 import { canOpenMedia } from '#rules/media';
@@ -23,6 +23,7 @@ const whyAbsent = ({ uploadState }) => {
 const Content = ({ item, name }) => {
   const { source, loading, progress, error, refresh } = useMediaSource(item, 'full');
   const [unplayable, setUnplayable] = useState(false);
+  const fail = useCallback(() => setUnplayable(true), []);
   if (error) return <LoadState source={{ error, refresh }} />;
   if (loading) {
     return (
@@ -40,7 +41,6 @@ const Content = ({ item, name }) => {
         : 'It is saved, and is uploaded unchanged.';
     return <EmptyState icon="file-question-outline" title={`This device cannot show this ${item.kind}`} message={message} />;
   }
-  const fail = () => setUnplayable(true);
   if (item.kind === 'photo') return <ZoomablePhoto source={source} label={name} onError={fail} />;
   return <Video testID="video" source={source} style={FILL} controls resizeMode="contain" ignoreSilentSwitch="ignore" onError={fail} />;
 };
@@ -52,7 +52,7 @@ const Sealed = ({ item, children }) => {
   if (opened) return children;
   return (
     <Stack align="center" gap={0}>
-      <EmptyState icon="lock-outline" title={`This ${item.kind} is sealed`} message="It stays stored, and only directors can open it." />
+      <EmptyState icon="lock-outline" title={`This ${item.kind} is sealed`} message="Only directors can open it." />
       {canOpenMedia(item, member) && <Button kind="secondary" label="Open it" onPress={() => setOpened(true)} />}
     </Stack>
   );
@@ -73,7 +73,7 @@ const Viewer = ({ items, index, details, onOpen }) => {
   );
   const content = <Content item={item} name={name} />;
   return (
-    <Stage title={`${name} of ${items.length}`} actions={steps} onClose={() => onOpen(null)}>
+    <Stage title={`${name} of ${items.length}`} actions={steps} closeLabel="Close the viewer" onClose={() => onOpen(null)}>
       <Middle key={item.id}>{item.sealedAt ? <Sealed item={item}>{content}</Sealed> : content}</Middle>
       <Controls key={`details ${item.id}`}>{details(item, name)}</Controls>
     </Stage>

@@ -4,7 +4,11 @@ import { encodePicture } from './pictures';
 import { VIDEO_BIT_RATE } from './quality';
 
 // A page cannot open the browser's settings, so its button asks again.
-export const ACCESS_HELP = { advice: 'Allow it from the icon beside this page’s address, then try again.', label: 'Try again', open: () => {} };
+export const ACCESS_HELP = {
+  advice: 'Allow it from the icon beside this page’s address, then try again.',
+  label: 'Try again',
+  open: (retry) => retry(),
+};
 
 const STATUS_OF_ERROR = { NotAllowedError: 'denied', NotFoundError: 'absent' };
 const RECORDING_TYPES = ['video/webm;codecs=vp8,opus', 'video/mp4'];

@@ -98,7 +98,7 @@ test('a director builds a type and its workflow by taps, and a later version lea
   const before = await investigator.get(`/incidents/${id}`);
 
   await test.step('version 2 rewords an option and drops a question', async () => {
-    await showTab(page, 'Questions');
+    await showTab(page, 'Form');
     await pressRow(page, 'Vehicle');
     await boxOf(page, 'Option 2').fill('Lorry');
     await press(page, 'Done');

@@ -11,7 +11,7 @@ router.get(
   async ({ actor: { orgId }, params: { id } }) => {
     if (!(await Type.findOne({ where: { id, orgId }, attributes: ['id'] }))) throw new Problem('not_found');
     const found = await rows(
-      sql`SELECT DISTINCT jsonb_path_query(after, 'strict $.fields.** ? (exists (@.kind) && exists (@.key)).key') AS key
+      sql`SELECT DISTINCT jsonb_path_query(after, 'strict $.fields.** ? (@.options.type() == "array").key') AS key
           FROM audit_events WHERE "entityId" = ${id} AND entity = 'type' AND "orgId" = ${orgId} ORDER BY 1`
     );
     return found.map(({ key }) => key);

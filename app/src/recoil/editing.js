@@ -10,17 +10,19 @@ import { useTypes, useWorkflows } from './organization';
 import { send } from './server';
 
 const PREFIX = 'editing/';
+const MOST_UNDONE = 50;
+const TYPING_PAUSE = 700;
 const CONTENT = { type: typeContent, workflow: workflowContent };
 
 // Not an atom: recoil applies a change a moment later, which throws the caret of a text input to its end.
-const store = createStore({ storage: null, ready: false, copies: {} });
+const store = createStore({ storage: null, ready: false, copies: {}, history: {} });
 const update = (changes) => store.set({ ...store.get(), ...changes });
 
 const reportFailure = (message) => () => showMessage({ message, type: 'danger' });
 
 const load = async (storage) => {
   if (!storage || store.get().storage === storage) return;
-  store.set({ storage, ready: false, copies: {} });
+  store.set({ storage, ready: false, copies: {}, history: {} });
   const stored = (await storage.entries(PREFIX).catch(reportFailure('Your unpublished edits could not be read from this device.'))) ?? [];
   if (store.get().storage === storage) update({ ready: true, copies: Object.fromEntries(stored.map(([, copy]) => [copy.id, copy])) });
 };
@@ -48,17 +50,35 @@ export const beginCopy = (kind, value, notes) => {
   return id;
 };
 
-/** Passes an entry's value through `edit`. */
-export const editEntry = ({ kind, id, published }, edit) => {
-  const copy = store.get().copies[id] ?? { kind, id, base: published, value: CONTENT[kind](published) };
+const copyOf = ({ kind, id, published }) => store.get().copies[id] ?? { kind, id, base: published, value: CONTENT[kind](published) };
+
+// Earlier values make sense only on the base that they were edits of.
+const historyKey = ({ id, base }) => `${id} ${base?.version}`;
+const setHistory = (copy, steps) => update({ history: { ...store.get().history, [historyKey(copy)]: steps } });
+
+let lastEditAt = -Infinity;
+
+/** Passes an entry's value through `edit`. A run of keystrokes is undone as one. */
+export const editEntry = (entry, edit) => {
+  const copy = copyOf(entry);
+  const steps = store.get().history[historyKey(copy)] ?? [];
+  if (steps.length === 0 || performance.now() - lastEditAt > TYPING_PAUSE) setHistory(copy, [...steps, copy.value].slice(-MOST_UNDONE));
+  lastEditAt = performance.now();
   keepCopy({ ...copy, value: edit(copy.value) });
+};
+
+export const undoEdit = (entry) => {
+  const copy = copyOf(entry);
+  const steps = store.get().history[historyKey(copy)];
+  setHistory(copy, steps.slice(0, -1));
+  keepCopy({ ...copy, value: steps[steps.length - 1] });
 };
 
 /** Publishes `value` as the version after `base`. After a 409, the entry's `published` is the other director's version. */
 export const publishVersion = ({ kind, id, base, value }) =>
   base ? send('put', `/${kind}s/${id}`, { ...value, version: base.version }) : send('post', `/${kind}s`, { ...value, id });
 
-const entriesOf = (kind, listed, { copies }) => {
+const entriesOf = (kind, listed, { copies, history }) => {
   const newest = new Map(listed.map((definition) => [definition.id, definition]));
   const ids = new Set([...newest.keys(), ...Object.keys(copies).filter((id) => copies[id].kind === kind)]);
   return [...ids]
@@ -67,7 +87,18 @@ const entriesOf = (kind, listed, { copies }) => {
       const published = newest.get(id) ?? copy?.base;
       const base = copy ? copy.base : published;
       const isStale = (published?.version ?? 0) > (base?.version ?? 0);
-      return { kind, id, published, base, value: copy?.value ?? CONTENT[kind](published), notes: copy?.notes, isEdited: Boolean(copy), isStale };
+      const canUndo = history[historyKey({ id, base })]?.length > 0;
+      return {
+        kind,
+        id,
+        published,
+        base,
+        value: copy?.value ?? CONTENT[kind](published),
+        notes: copy?.notes,
+        isEdited: Boolean(copy),
+        isStale,
+        canUndo,
+      };
     })
     .sort((a, b) => a.value.name.localeCompare(b.value.name));
 };

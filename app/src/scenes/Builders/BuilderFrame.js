@@ -4,11 +4,12 @@ import Button from '../../components/Button';
 import HeaderTabs from '../../components/HeaderTabs';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
+import { undoEdit } from '../../recoil/editing';
 import MoreSheet from './MoreSheet';
 
 const stateOf = ({ published, base, isEdited, isStale }) => {
-  if (isStale) return `Version ${published.version} was published while you were editing`;
-  if (!published) return 'Not published. Your edits are kept on this device';
+  if (isStale) return `Version ${published.version} was published meanwhile`;
+  if (!published) return 'Not published yet';
   return isEdited ? `Unpublished edits to version ${base.version}` : `Version ${published.version} is ${published.archived ? 'archived' : 'in use'}`;
 };
 
@@ -34,7 +35,10 @@ const BuilderFrame = ({ builder, tabs, tab, add, children }) => {
     <Screen
       title={builder.value.name || 'No name'}
       subtitle={stateOf(builder)}
-      actions={[{ icon: 'dots-vertical', label: 'More', onPress: () => setMenuOpen(true) }]}
+      actions={[
+        builder.canUndo && { icon: 'undo', label: 'Undo', onPress: () => undoEdit(builder) },
+        { icon: 'dots-vertical', label: 'More', onPress: () => setMenuOpen(true) },
+      ]}
       header={<HeaderTabs tabs={tabs} value={tab} onChange={(next) => navigation.setParams({ tab: next })} />}
       footer={footer}>
       {children}

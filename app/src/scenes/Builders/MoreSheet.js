@@ -44,6 +44,7 @@ const MoreSheet = ({ builder, onClose }) => {
   }
   if (step === 'discard') {
     const discard = () => {
+      if (builder.base) return builder.edit(() => builder.contentOf(builder.base));
       if (!published) navigation.goBack();
       discardCopy(id);
     };

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import Missing from './Missing';
 import useBuilder from './useBuilder';
 
@@ -6,7 +7,14 @@ const withBuilder = (Component, find = () => true) => {
   const BuilderScreen = ({ route, navigation }) => {
     const { ready, builder } = useBuilder(route.params.id);
     const part = builder && find(builder.value, route.params);
-    return part ? <Component builder={builder} part={part} params={route.params} navigation={navigation} /> : <Missing ready={ready} />;
+
+    // A screen that slides away keeps its last look, though what it showed may just have been removed.
+    const leaving = useRef(false);
+    const shown = useRef(null);
+    useEffect(() => navigation.addListener('beforeRemove', () => (leaving.current = true)), [navigation]);
+    if (leaving.current) return shown.current;
+    shown.current = part ? <Component builder={builder} part={part} params={route.params} navigation={navigation} /> : <Missing ready={ready} />;
+    return shown.current;
   };
   return BuilderScreen;
 };

@@ -58,7 +58,7 @@ const QuestionsTab = ({ builder, onAddInside }) => {
         </Notice>
       )}
       {Boolean(builder.problems.fields) && <Notice tone="danger" message={builder.problems.fields} />}
-      {nodes.length > 0 && <ListHeading title="The form" count={nodes.length} reordering={reordering} onReorder={setReordering} />}
+      {nodes.length > 0 && <ListHeading title="Questions" count={nodes.length} reordering={reordering} onReorder={setReordering} />}
     </Stack>
   );
   const empty = (

@@ -13,7 +13,7 @@ const RemovalSheet = ({ builder, node: { field, at }, option, ...sheet }) => {
   return (
     <ConfirmSheet
       danger
-      title={`Remove ${quote(option === undefined ? field.label : optionLabel(field, option))}?`}
+      title={`Remove ${quote(option === undefined ? field.label : optionLabel(field, option))}`}
       message={`${inside}Reports that are already filed keep their answers.`}
       submitLabel={dependents.length > 0 ? 'Remove anyway' : 'Remove'}
       {...sheet}>

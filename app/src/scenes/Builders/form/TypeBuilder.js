@@ -12,13 +12,13 @@ import SettingsTab from './SettingsTab';
 import usePublishedKeys from './usePublishedKeys';
 
 const TABS = [
-  { value: 'questions', label: 'Questions' },
+  { value: 'form', label: 'Form' },
   { value: 'preview', label: 'Preview' },
   { value: 'automations', label: 'Automations' },
   { value: 'settings', label: 'Settings' },
 ];
 
-const TypeBuilder = ({ builder, params: { tab = 'questions' }, navigation }) => {
+const TypeBuilder = ({ builder, params: { tab = 'form' }, navigation }) => {
   const { id, value: type } = builder;
   const keys = usePublishedKeys(builder);
   const [adding, setAdding] = useState(null);
@@ -29,13 +29,13 @@ const TypeBuilder = ({ builder, params: { tab = 'questions' }, navigation }) => 
     navigation.push('AutomationEditor', { id, index: String(type.automations.length) });
   };
   const add = {
-    questions: { label: 'Add question', onPress: () => setAdding({ inside: null }) },
+    form: { label: 'Add question', onPress: () => setAdding({ inside: null }) },
     automations: { label: 'Add automation', onPress: () => setAdding({ automation: true }) },
   }[tab];
 
   return (
     <BuilderFrame builder={builder} tabs={TABS} tab={tab} add={add}>
-      {tab === 'questions' && <QuestionsTab builder={builder} onAddInside={(inside) => setAdding({ inside })} />}
+      {tab === 'form' && <QuestionsTab builder={builder} onAddInside={(inside) => setAdding({ inside })} />}
       {tab === 'preview' && (
         <ScrollBody>
           <Preview type={type} />

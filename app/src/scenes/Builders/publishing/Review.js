@@ -21,12 +21,6 @@ const SAFETY = {
   workflow: 'Open cases keep the version they have. You can move them to this one afterwards.',
 };
 
-const publish = async (builder) => {
-  const saved = await publishVersion(builder);
-  discardCopy(builder.id);
-  return saved;
-};
-
 // The workflow's screen makes the same offer, so a failed look-up costs nothing.
 const hasCasesToMove = (workflowId) =>
   fetchData(`/workflows/${workflowId}/moves`).then(
@@ -46,7 +40,8 @@ const Review = ({ builder, navigation }) => {
   const form = useForm({
     onSubmit: async () => {
       try {
-        for (const part of [...parts].reverse()) await publish(part);
+        if (parts.length > 1) await publishVersion(workflow).then(() => discardCopy(workflow.id));
+        await publishVersion(builder);
       } catch (problem) {
         // The other director's version has made the builder stale, and that is shown in full.
         if (problem.current) return showMessage({ message: problem.message, type: 'warning' });
@@ -57,6 +52,7 @@ const Review = ({ builder, navigation }) => {
       showMessage({ message: `Version ${next} of ${value.name} is published.`, type: 'success' });
       if (offerMove) navigation.replace('MoveCases', { id: workflowId });
       else navigation.goBack();
+      discardCopy(id);
     },
   });
 

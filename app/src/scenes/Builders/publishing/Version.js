@@ -5,7 +5,7 @@ import LoadState from '../../../components/LoadState';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import Text from '../../../components/Text';
-import { keepCopy } from '../../../recoil/editing';
+import { discardCopy } from '../../../recoil/editing';
 import { useServerData } from '../../../recoil/server';
 import Bullets from '../Bullets';
 import ConfirmSheet from '../ConfirmSheet';
@@ -24,7 +24,8 @@ const Version = ({ builder, params, navigation }) => {
   const changes = !waiting && builder.describeChanges(version > 1 ? previous.data : null, shown.data);
 
   const restore = () => {
-    keepCopy({ kind, id, base: published, value: builder.contentOf({ ...shown.data, archived: published.archived }) });
+    if (builder.isStale) discardCopy(id);
+    builder.edit(() => builder.contentOf({ ...shown.data, archived: published.archived }));
     navigation.popTo(builder.screen, { id });
     navigation.push('Review', { id });
   };

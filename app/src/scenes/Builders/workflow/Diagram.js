@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { layOutWorkflow } from '#rules/editing/diagram';
 import { listOf } from '#rules/text';
 import Touchable from '../../../components/Touchable';
@@ -9,16 +9,18 @@ import Touchable from '../../../components/Touchable';
 const RADIUS = 12;
 const BEND = 5;
 const HEAD = 7;
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({ web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 const INKS = { title: 'text', label: 'text', note: 'muted' };
 
 const towards = ([x, y], [toX, toY], distance) => [x + Math.sign(toX - x) * distance, y + Math.sign(toY - y) * distance];
 
-const lineOf = (points) =>
-  points
-    .map((point, index) => {
-      if (index === 0) return `M${point}`;
-      if (index === points.length - 1) return `L${towards(point, points[index - 1], HEAD)}`;
+// Drawn from the tip backwards, so that the dashes of lines that share a lane fall on each other.
+const lineOf = (forwards) =>
+  [...forwards]
+    .reverse()
+    .map((point, index, points) => {
+      if (index === 0) return `M${towards(point, points[1], HEAD)}`;
+      if (index === points.length - 1) return `L${point}`;
       return `L${towards(point, points[index - 1], BEND)} Q${point} ${towards(point, points[index + 1], BEND)}`;
     })
     .join(' ');
@@ -98,9 +100,9 @@ const Diagram = ({ workflow, role }) => {
               })}
           </Svg>
           {boxes.map((box) => (
-            <Target
+            <Touchable
               key={box.status}
-              $box={box}
+              style={placeOf(box)}
               aria-label={spoken(box.status, arrows)}
               onPress={() => setChosen(box.status === chosen ? null : box.status)}
             />
@@ -111,8 +113,6 @@ const Diagram = ({ workflow, role }) => {
   );
 };
 
-const Target = styled(Touchable).attrs(({ $box: { x, y, width, height } }) => ({ style: { left: x, top: y, width, height } }))`
-  position: absolute;
-`;
+const placeOf = ({ x, y, width, height }) => ({ position: 'absolute', left: x, top: y, width, height });
 
 export default Diagram;

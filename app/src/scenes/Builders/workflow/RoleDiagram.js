@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { countOf } from '#rules/text';
+import { capitalize, countOf } from '#rules/text';
+import { ROLES } from '#rules/vocabulary';
 import ChoiceField from '../../../components/ChoiceField';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import { ROLE_CHOICES } from '../choices';
 import Diagram from './Diagram';
 
-const VIEWS = [{ value: '', label: 'Everyone' }, ...ROLE_CHOICES];
+const VIEWS = [{ value: '', label: 'All' }, ...ROLES.map((value) => ({ value, label: capitalize(value) }))];
 
 const summaryOf = ({ transitions }, role) => {
   if (!role) return 'Solid lines go on, and dashed ones go back. Tap a status to pick out its lines.';

@@ -34,7 +34,7 @@ const StatusSheet = ({ builder, status, onClose }) => {
       .map(capitalize);
     const remove = () => builder.edit((current) => removeStatus(current, status));
     return (
-      <ConfirmSheet danger title={`Remove ${quote(status)}?`} message={CASES_STAY} submitLabel="Remove" onConfirm={remove} onClose={onClose}>
+      <ConfirmSheet danger title={`Remove ${quote(status)}`} message={CASES_STAY} submitLabel="Remove" onConfirm={remove} onClose={onClose}>
         {lost.length > 0 && (
           <Notice tone="warning" title="These go with it">
             <Bullets items={lost} />

@@ -59,7 +59,7 @@ const StatusesTab = ({ builder, onEditStatus }) => {
       {[problems.statuses, problems.closedStatuses, problems.transitions].filter(Boolean).map((message) => (
         <Notice key={message} tone="danger" message={message} />
       ))}
-      <ListHeading title="Statuses and transitions" count={statuses.length} reordering={reordering} onReorder={setReordering} />
+      <ListHeading title="Steps of a case" count={statuses.length} reordering={reordering} onReorder={setReordering} />
       {statuses.map((status, index) => (
         <Stack key={status} gap={6} role="group" aria-label={status}>
           <Status

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { STARTER_WORKFLOW } from '../starters/workflow.js';
+import { checkWorkflow, closedStatusesOf } from '../workflows/definition.js';
+import { newWorkflow, workflowContent } from './content.js';
+import { layOutWorkflow } from './diagram.js';
+import { successorOf } from './moves.js';
+import { addStatus, addTransition, editStatus, findRenames, removeStatus, renameStatuses, statusSettings } from './workflow.js';
+
+const standard = workflowContent(STARTER_WORKFLOW);
+const rename = (workflow, old, name) => editStatus(workflow, old, { ...statusSettings(workflow, old), name });
+
+test('a new workflow can be published as it is', () => {
+  assert.deepEqual(checkWorkflow(newWorkflow('Fleet')), {});
+});
+
+test('F9: a renamed status keeps its transitions and due hours', () => {
+  const renamed = rename(standard, 'Investigating', 'constructor');
+  assert.deepEqual(checkWorkflow(renamed), {});
+  assert.deepEqual(renamed.dueHours, { Open: 24, constructor: 168, 'In review': 72 });
+  assert.deepEqual(rename(renamed, 'constructor', 'Investigating'), standard);
+});
+
+test('F9: a status that closed cases only by being named Closed still does after a renaming', () => {
+  assert.deepEqual(closedStatusesOf(rename({ ...standard, closedStatuses: null }, 'Closed', 'Done')), ['Done']);
+});
+
+test('an open status is added before the closing ones, and a closing one is never due', () => {
+  const grown = addStatus(addStatus(newWorkflow('Fleet'), { name: 'Void', closes: true, dueHours: 2 }), { name: 'Repair', dueHours: 48 });
+  assert.deepEqual(
+    [grown.statuses, grown.closedStatuses, grown.dueHours],
+    [['Open', 'Repair', 'Closed', 'Void'], ['Closed', 'Void'], { Repair: 48 }]
+  );
+});
+
+test('a removed status takes its transitions and due hours with it', () => {
+  const smaller = removeStatus(standard, 'In review');
+  assert.deepEqual(checkWorkflow(smaller), {});
+  assert.equal(JSON.stringify(smaller).includes('In review'), false);
+});
+
+test('renamings are recognized, even of every status at once, and a mere replacement is not', () => {
+  const names = new Map(standard.statuses.map((status) => [status, `${status} (new)`]));
+  assert.deepEqual([...findRenames(standard, renameStatuses(standard, names))].sort(), [...names].sort());
+  const replaced = addTransition(addStatus(removeStatus(standard, 'In review'), { name: 'Insurance' }), 'Open', 'Insurance');
+  assert.equal(findRenames(standard, replaced).size, 0);
+});
+
+test('cases are offered the status that theirs became, and never a closing one', () => {
+  const newer = editStatus(rename(removeStatus(standard, 'On hold'), 'Open', 'New'), 'In review', { name: 'In review', closes: true });
+  const successors = ['Open', 'Investigating', 'On hold', 'In review'].map((status) => successorOf(status, standard, newer));
+  assert.deepEqual(successors, ['New', 'Investigating', null, null]);
+});
+
+test("a role's diagram has every status, and only that role's transitions", () => {
+  const { boxes, arrows } = layOutWorkflow(standard, { width: 328, role: 'officer' });
+  assert.deepEqual(
+    boxes.map(({ status }) => status),
+    standard.statuses
+  );
+  assert.deepEqual(
+    arrows.map(({ from, to, way }) => [from, to, way]),
+    [['On hold', 'Investigating', 'back']]
+  );
+});
+
+test('in any diagram of 12 statuses, each line joins its two boxes, crosses none, and shares a lane only with lines to the same status', () => {
+  const statuses = Array.from({ length: 12 }, (_, index) => `${index} ${'Awaiting supervisor '.repeat(index % 4)}`.trim());
+  const status = fc.constantFrom(...statuses);
+  const transitions = fc.array(fc.record({ from: status, to: status, label: fc.string({ maxLength: 100 }) }), { maxLength: 30, size: 'max' });
+  const property = fc.property(transitions, (links) => {
+    const { width, height, boxes, arrows } = layOutWorkflow(workflowContent({ statuses, transitions: links }), { width: 328 });
+    const isOn = ([x, y], name) => {
+      const box = boxes[statuses.indexOf(name)];
+      return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height + 0.001;
+    };
+    assert.equal(arrows.length, links.length);
+    if (links.length <= 16) assert.ok(width < 328.001);
+    for (const { from, to, points } of arrows) {
+      assert.ok(isOn(points[0], from) && isOn(points.at(-1), to));
+      assert.ok(points.every(([x, y]) => x > 0 && x < width && y > 0 && y < height));
+    }
+    const runs = arrows
+      .filter(({ way }) => way !== 'down')
+      .map(({ to, points: [, [x, start], [, end]] }) => ({ to, x, top: Math.min(start, end), bottom: Math.max(start, end) }));
+    for (const run of runs) {
+      assert.ok(run.x < boxes[0].x || run.x > boxes[0].x + boxes[0].width);
+      assert.ok(runs.every((other) => other.to === run.to || other.x !== run.x || other.bottom < run.top || other.top > run.bottom));
+    }
+  });
+  fc.assert(property, { seed: 3, numRuns: 100 });
+});

@@ -54,6 +54,10 @@ export const reason = requiredText(2000);
 /** A write that consists of its reason. */
 export const reasonInput = z.object({ id: id.optional(), reason });
 
+/** A whole number within bounds, also when its digits are given as text. */
+export const wholeNumber = (min, max, message) =>
+  tidy((digits) => (/^\s*\d+\s*$/.test(digits) ? Number(digits) : digits), z.int(orRequired(message)).min(min, message).max(max, message));
+
 /** A whole number given in a query string, such as a version or a cursor. */
 export const numberInQuery = z.coerce
   .number('Give a number.')

@@ -1,6 +1,7 @@
 // The one read path: every list, search, count, export and file is limited by these conditions on `incidents i`.
+import { seesAllShifts } from '#rules/resources/shifts';
 import { CASE_ROLES } from '#rules/vocabulary';
-import { join, sql } from '../db/query.js';
+import { empty, join, sql } from '../db/query.js';
 
 /** What a member may see, as conditions that do not overlap. A list reads each from its own index. */
 export const scopesOf = ({ id, orgId, role }) =>
@@ -10,3 +11,6 @@ export const scopesOf = ({ id, orgId, role }) =>
 
 /** The same as one condition. */
 export const visibleTo = (actor) => join(scopesOf(actor), ') OR (', '((', '))');
+
+/** The shifts that a member may see, as a condition on `shifts s`. */
+export const shiftsVisibleTo = (actor) => sql`s."orgId" = ${actor.orgId} ${seesAllShifts(actor) ? empty : sql`AND s."memberId" = ${actor.id}`}`;

@@ -1,0 +1,70 @@
+import { reasonInput } from '#rules/input';
+import { invalid, Problem } from '#rules/problem';
+import { canVoid, expenseInput, timeEntryInput } from '#rules/resources/costs';
+import { ROLES } from '#rules/vocabulary';
+import { raw, row, sql } from '../db/query.js';
+import { createRouter } from '../middleware/router.js';
+import { created, updated } from '../record/changes.js';
+import { announce, findMedia } from '../services/attachments.js';
+import { incidentToAddTo, readIncident } from '../services/cases.js';
+import { entriesQuery, listEntries } from '../services/entries.js';
+
+const router = createRouter();
+
+const bookTime = async ({ actor, body: { minutes, category, startedAt = null }, now }) => {
+  const madeAt = actor.device?.madeAt < now ? actor.device.madeAt : now;
+  return { columns: { minutes, category, startedAt, workedAt: startedAt ?? madeAt }, more: [] };
+};
+
+const bookExpense = async ({ actor, params, body: { amount, currency, category, date, receipt, receiptMediaId = null }, now }) => {
+  if (!receipt && receiptMediaId && (await findMedia(receiptMediaId))?.incidentId !== params.id) {
+    throw invalid({ receiptMediaId: 'This case has no such photo. Upload it first, or announce it as "receipt".' });
+  }
+  const more = await announce(actor, params.id, receipt ? [receipt] : [], now, 'receipt');
+  return { columns: { amount, currency, category, date, receiptMediaId: receipt?.id ?? receiptMediaId }, more };
+};
+
+const KINDS = [
+  { entity: 'time', table: 'time_entries', path: '/incidents/:id/time', noun: 'a time entry', input: timeEntryInput, book: bookTime },
+  { entity: 'expense', table: 'expenses', path: '/incidents/:id/expenses', noun: 'an expense', input: expenseInput, book: bookExpense },
+];
+
+for (const { entity, table, path, noun, input, book } of KINDS) {
+  const find = (incidentId, id) => row(sql`SELECT * FROM ${raw(table)} WHERE id = ${id} AND "incidentId" = ${incidentId}`);
+
+  router.get(
+    path,
+    { summary: `List a case's ${table.replace('_', ' ')}, voided ones included`, roles: ROLES, query: entriesQuery },
+    listEntries(entity, table)
+  );
+
+  router.post(path, { summary: `Add ${noun} to a case`, roles: ROLES, body: input, records: entity }, async (request) => {
+    const { actor, params, body, now, writeId, write } = request;
+    const decide = async () => {
+      await incidentToAddTo(actor, params.id);
+      const { columns, more } = await book(request);
+      const common = { id: writeId, orgId: actor.orgId, incidentId: params.id, memberId: actor.id, createdAt: now };
+      return [created(entity, { ...common, ...columns, voidedAt: null, voidedBy: null, voidReason: null }), ...more];
+    };
+    await write(decide, { locked: Boolean(body.receipt) });
+    return find(params.id, writeId);
+  });
+
+  router.post(
+    `${path}/:entryId/void`,
+    { summary: `Void ${noun}: it stays visible and leaves the totals`, roles: ROLES, body: reasonInput, records: entity },
+    async ({ actor, params, body: { reason }, now, write }) => {
+      await write(async () => {
+        const entry = await find(params.id, params.entryId);
+        await (entry?.memberId === actor.id ? incidentToAddTo : readIncident)(actor, params.id);
+        if (!entry) throw new Problem('not_found');
+        if (!canVoid(entry, actor)) throw new Problem('refused', 'Only its author, an investigator or a director can void this.');
+        if (entry.voidedAt) throw new Problem('conflict', 'This was voided already.', { current: entry });
+        return [updated(entity, entry, { voidedAt: now, voidedBy: actor.id, voidReason: reason }, { action: 'void', reason })];
+      });
+      return find(params.id, params.entryId);
+    }
+  );
+}
+
+export default router;

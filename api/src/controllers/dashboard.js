@@ -1,0 +1,48 @@
+import { invalid } from '#rules/problem';
+import { FIRST_WIDGETS, layoutInput, spanInput } from '#rules/resources/dashboard';
+import { ROLES } from '#rules/vocabulary';
+import { row, sql } from '../db/query.js';
+import { createRouter } from '../middleware/router.js';
+import { Site } from '../models/site.js';
+import { Type } from '../models/type.js';
+import { created, updated } from '../record/changes.js';
+import { withFigures } from '../services/figures.js';
+
+const router = createRouter();
+
+const readLayout = async ({ orgId }) =>
+  (await row(sql`SELECT * FROM dashboards WHERE "orgId" = ${orgId}`)) ?? { id: null, orgId, widgets: FIRST_WIDGETS };
+
+const assertOwnFilters = async ({ orgId }, widgets) => {
+  for (const [key, Model] of Object.entries({ siteId: Site, typeId: Type })) {
+    const own = new Set((await Model.findAll({ where: { orgId }, attributes: ['id'] })).map(({ id }) => id));
+    const foreign = widgets.find(({ filter }) => filter[key] && !own.has(filter[key]));
+    if (foreign) throw invalid({ [`widgets.${foreign.position}.filter.${key}`]: "Choose one of your organization's own." });
+  }
+};
+
+router.get('/dashboard', { summary: "Read the dashboard's layout", roles: ROLES }, ({ actor }) => readLayout(actor));
+
+router.put(
+  '/dashboard',
+  { summary: 'Arrange the dashboard', roles: ['director'], body: layoutInput, records: 'dashboard' },
+  async ({ actor, body, writeId, write }) => {
+    const decide = async () => {
+      await assertOwnFilters(actor, body.widgets);
+      const layout = await readLayout(actor);
+      return [layout.id ? updated('dashboard', layout, body) : created('dashboard', { ...body, id: writeId, orgId: actor.orgId })];
+    };
+    await write(decide, { locked: true });
+    return readLayout(actor);
+  }
+);
+
+router.get(
+  '/dashboard/data',
+  { summary: "Read each widget's figures for a span", roles: ROLES, query: spanInput },
+  async ({ actor, query, now }) => ({
+    widgets: await withFigures(actor, (await readLayout(actor)).widgets, query, now),
+  })
+);
+
+export default router;

@@ -1,0 +1,115 @@
+// The dashboard's figures. Each site counts its own days, so a span is a different stretch of time at each.
+import { spanAt } from '#rules/resources/dashboard';
+import { seesAllShifts } from '#rules/resources/shifts';
+import { SEVERITIES } from '#rules/vocabulary';
+import { rows, sql } from '../db/query.js';
+import { Site } from '../models/site.js';
+import { filtersOf } from './listing.js';
+import { shiftsVisibleTo, visibleTo } from './visibility.js';
+
+const HIGH_RISK_SHOWN = 20;
+
+const spanAtSites = (sites, asked, now) => {
+  const spans = sites.map((site) => spanAt(asked, site.timeZone, now));
+  const bound = (key, type) => {
+    const values = spans.map((span) => span[key]);
+    const sorted = values.toSorted((a, b) => (a < b ? -1 : 1));
+    const at = (siteId) => sql`(${values}::${type}[])[array_position(${sites.map(({ id }) => id)}::uuid[], ${siteId})]`;
+    return { least: sorted[0], most: sorted.at(-1), at };
+  };
+  const [time, day] = [sql`timestamptz`, sql`date`];
+  return { start: bound('start', time), end: bound('end', time), firstDay: bound('firstDay', day), lastDay: bound('lastDay', day) };
+};
+
+// The outer bounds choose the stretch of an index. Only rows near an edge need their own site's bound.
+const within = (time, { start, end }) =>
+  sql`${time} >= ${start.least} AND ${time} < ${end.most}
+      AND (${time} >= ${start.most} OR ${time} >= ${start.at(sql`i."siteId"`)}) AND (${time} < ${end.least} OR ${time} < ${end.at(sql`i."siteId"`)})`;
+
+const countIncidents = ({ cases, span }) =>
+  rows(
+    sql`SELECT "typeId", severity, "closedAt" IS NULL AS open, count(*) FROM incidents i WHERE ${cases} AND ${within(sql`"occurredAt"`, span)} GROUP BY 1, 2, 3`
+  );
+
+const tally = async (context, name, keyOf, keys = []) => {
+  const counts = new Map(keys.map((key) => [key, 0]));
+  const groups = await context.counts();
+  for (const group of groups) counts.set(keyOf(group), (counts.get(keyOf(group)) ?? 0) + group.count);
+  return groups.length > 0 ? [...counts].map(([key, count]) => ({ [name]: key, count })) : [];
+};
+
+// Ranges are merged first, so shifts that were entered overlapping do not count an hour twice.
+const shiftMinutes = ({ actor, filter, span: { start, end }, now }) =>
+  rows(
+    sql`SELECT "memberId", round(extract(epoch FROM sum(upper(part) - lower(part))) / 60)::integer AS minutes
+        FROM (SELECT "memberId", unnest(range_agg(
+                tstzrange(start, greatest(start, coalesce("end", ${now}))) * tstzrange(${start.at(sql`"siteId"`)}, greatest(${start.at(sql`"siteId"`)}, ${end.at(sql`"siteId"`)})))) AS part
+              FROM shifts s WHERE ${shiftsVisibleTo(actor)} AND ("end" IS NULL OR "end" > ${start.least}) AND start < ${end.most}
+                AND "siteId" = coalesce(${filter.siteId ?? null}, "siteId") GROUP BY 1) parts GROUP BY 1`
+  );
+
+const caseMinutes = ({ actor, cases, span }) =>
+  rows(
+    sql`SELECT "memberId", sum(minutes) AS minutes FROM time_entries t JOIN incidents i ON i.id = t."incidentId"
+        WHERE t."orgId" = ${actor.orgId} AND "voidedAt" IS NULL AND ${cases} AND ${within(sql`"workedAt"`, span)} GROUP BY 1`
+  );
+
+const hoursByOfficer = async (context) => {
+  const [onShift, onCases] = (await Promise.all([shiftMinutes(context), caseMinutes(context)])).map(
+    (sums) => new Map(sums.map(({ memberId, minutes }) => [memberId, minutes]))
+  );
+  const unknownOrNone = (memberId) => (seesAllShifts(context.actor) || memberId === context.actor.id ? 0 : null);
+  return [...new Set([...onShift.keys(), ...onCases.keys()])]
+    .map((memberId) => ({ memberId, shiftMinutes: onShift.get(memberId) ?? unknownOrNone(memberId), caseMinutes: onCases.get(memberId) ?? 0 }))
+    .sort((a, b) => b.shiftMinutes - a.shiftMinutes || b.caseMinutes - a.caseMinutes);
+};
+
+const expensesByMonth = ({ actor, cases, span: { firstDay, lastDay } }) =>
+  rows(
+    sql`SELECT currency, to_char(date, 'YYYY-MM') AS month, sum(amount) AS amount FROM expenses e JOIN incidents i ON i.id = e."incidentId"
+        WHERE e."orgId" = ${actor.orgId} AND "voidedAt" IS NULL AND ${cases} AND date BETWEEN ${firstDay.least} AND ${lastDay.most}
+          AND date BETWEEN ${firstDay.at(sql`i."siteId"`)} AND ${lastDay.at(sql`i."siteId"`)} GROUP BY 1, 2 ORDER BY 1, 2`
+  );
+
+// A case that is still open matters however long ago it began, so only the span's end applies.
+const highRiskOpenCases = async ({ actor, cases, span }) => {
+  const found = await rows(
+    sql`SELECT i.id, number, title, status, score, level, count(*) OVER () AS total FROM risk_assessments r JOIN incidents i ON i.id = r."incidentId"
+        WHERE r."orgId" = ${actor.orgId} AND level IN ('high', 'extreme') AND ${cases} AND "closedAt" IS NULL AND "occurredAt" < ${span.end.at(sql`i."siteId"`)}
+          AND NOT EXISTS (SELECT FROM risk_assessments later WHERE later."incidentId" = r."incidentId" AND later.ordinal = r.ordinal + 1)
+        ORDER BY score DESC, number DESC LIMIT ${HIGH_RISK_SHOWN}`
+  );
+  return { rows: found.map(({ total: _total, ...incident }) => incident), total: found[0]?.total ?? 0 };
+};
+
+const asRows = (figures) => async (context) => ({ rows: await figures(context) });
+
+const FIGURES = {
+  incidents_by_type: asRows(async (context) => (await tally(context, 'typeId', ({ typeId }) => typeId)).sort((a, b) => b.count - a.count)),
+  incidents_by_severity: asRows((context) => tally(context, 'severity', ({ severity }) => severity, SEVERITIES)),
+  open_vs_closed: asRows((context) => tally(context, 'state', ({ open }) => (open ? 'open' : 'closed'), ['open', 'closed'])),
+  hours_by_officer: asRows(hoursByOfficer),
+  expenses_by_month: asRows(expensesByMonth),
+  high_risk_open_cases: highRiskOpenCases,
+};
+
+/** Each widget with its `rows`, over what the member may see. Widgets with the same filter share one count of incidents. */
+export const withFigures = async (actor, widgets, asked, now) => {
+  const span = spanAtSites(await Site.findAll({ where: { orgId: actor.orgId } }), asked, now);
+  const contexts = new Map();
+  const contextFor = (filter) => {
+    const key = JSON.stringify([filter.siteId, filter.typeId, filter.severity]);
+    let counted;
+    const context = {
+      actor,
+      filter,
+      span,
+      now,
+      cases: sql`${visibleTo(actor)} ${filtersOf(actor, filter)}`,
+      counts: () => (counted ??= countIncidents(context)),
+    };
+    if (!contexts.has(key)) contexts.set(key, context);
+    return contexts.get(key);
+  };
+  return Promise.all(widgets.map(async (widget) => ({ ...widget, ...(await FIGURES[widget.kind](contextFor(widget.filter))) })));
+};

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { date, id, oneOf, time } from '../input.js';
+import { addDays, dateInZone, startOfDay } from '../time/clock.js';
+import { SEVERITIES } from '../vocabulary.js';
+
+export const WIDGET_TITLES = {
+  incidents_by_type: 'Incidents by type',
+  incidents_by_severity: 'Incidents by severity',
+  open_vs_closed: 'Open vs closed',
+  hours_by_officer: 'Hours by officer',
+  expenses_by_month: 'Expenses by month',
+  high_risk_open_cases: 'High-risk open cases',
+};
+
+export const MAX_WIDGETS = 24;
+export const USUAL_DAYS = 30;
+
+/** The layout until a director arranges one. */
+export const FIRST_WIDGETS = Object.keys(WIDGET_TITLES).map((kind, position) => ({ kind, position, filter: {} }));
+
+const filterInput = z.strictObject({ siteId: id.optional(), typeId: id.optional(), severity: oneOf(SEVERITIES).optional() });
+
+const widgetInput = z.object({
+  kind: oneOf(Object.keys(WIDGET_TITLES)),
+  position: z.number('Give a number.').optional(),
+  filter: filterInput.nullish(),
+});
+
+/** A layout. Widgets are ordered by `position`, or else as listed, and then numbered from 0. */
+export const layoutInput = z.object({
+  widgets: z
+    .array(widgetInput, 'Give a list of widgets.')
+    .max(MAX_WIDGETS, `A dashboard holds at most ${MAX_WIDGETS} widgets.`)
+    .transform((widgets) =>
+      widgets
+        .map((widget, index) => ({ ...widget, position: widget.position ?? index }))
+        .sort((a, b) => a.position - b.position)
+        .map(({ kind, filter }, position) => ({ kind, position, filter: filter ?? {} }))
+    ),
+});
+
+const isDay = (bound) => bound.length === 10;
+const bound = z.union([date, time], 'Give a date as YYYY-MM-DD, or a time with its zone.').optional();
+
+/** A span with both ends included. A date is that whole day at each site. */
+export const spanInput = z
+  .object({ from: bound, to: bound })
+  .refine(({ from, to }) => !from || !to || from.slice(0, to.length) <= to, { path: ['to'], error: 'The end is before the start.' });
+
+/** A span at one site: its `firstDay` and `lastDay`, and the times from `start` up to but not including `end`. By default, the last 30 days. */
+export const spanAt = ({ from, to }, zone, now) => {
+  const dayOf = (given) => (isDay(given) ? given : dateInZone(given, zone));
+  const lastDay = dayOf(to ?? now);
+  const firstDay = from ? dayOf(from) : addDays(lastDay, 1 - USUAL_DAYS);
+  const start = from && !isDay(from) ? from : startOfDay(firstDay, zone);
+  const end = to && !isDay(to) ? Date.parse(to) + 1 : startOfDay(addDays(lastDay < '9999' ? lastDay : '9998-12-31', 1), zone);
+  return { firstDay, lastDay, start: new Date(start), end: new Date(end) };
+};

@@ -6,6 +6,7 @@ import media from '../src/scenes/Media/feature';
 import MediaTab from '../src/scenes/Media/MediaTab';
 import UploadRows from '../src/scenes/Media/UploadRows';
 import { takeIn } from '../src/services/media/intake';
+import { queueWrite } from '../src/services/outbox';
 import { signOut } from '../src/services/signIn';
 import { syncNow } from '../src/services/triggers';
 import { plugIn } from './support/network';
@@ -75,6 +76,26 @@ test('nothing is uploaded for a report that has not been submitted', async () =>
   await act(() => queueUploads(id, [photo]));
   expect(await screen.findByText('It goes once its report or expense has arrived.')).toBeTruthy();
   expect(started).toEqual([]);
+});
+
+test('a receipt waits for its expense, and cannot be removed from under it', async () => {
+  const org = await signInToStandIn();
+  const { id } = await org.file(org.member);
+  const started = onUpload(org);
+  show();
+  const receipt = await capture();
+  await act(() => queueUploads(id, [receipt]));
+  await screen.findByRole('button', { name: 'Remove' });
+
+  let answer;
+  org.standIn.routes['POST /incidents/:id/expenses'] = () => new Promise((resolve) => (answer = resolve));
+  await act(() => queueWrite({ id: crypto.randomUUID(), kind: 'expense', lanes: [id], path: `/incidents/${id}/expenses`, body: { receipt } }));
+  await waitFor(() => expect(answer).toBeDefined());
+  expect([screen.queryByRole('button', { name: 'Remove' }), started]).toEqual([null, []]);
+  org.standIn.media.push({ ...receipt, incidentId: id, uploadState: 'pending' });
+  await act(async () => answer({}));
+  await untilAllSent();
+  expect(states(org)).toEqual(['uploaded']);
 });
 
 test('C4: neither a critical report nor its photo waits for a video that is uploading', async () => {

@@ -90,6 +90,8 @@ jest.mock('react-native-image-picker', () => {
   return { launchImageLibrary };
 });
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: () => {} }));
+
 jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
 
 jest.mock('react-native-vision-camera', () => {

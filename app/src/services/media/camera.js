@@ -1,3 +1,4 @@
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, Linking, StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, useCameraPermission, useMicrophonePermission, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
@@ -43,6 +44,9 @@ export const useCamera = ({ kind, facing, light }) => {
   const videoOutput = useVideoOutput({ enableAudio: hasSound, fileType: 'mp4', targetBitRate: VIDEO_BIT_RATE });
   const recorder = useRef(null);
   const [running, setRunning] = useState('starting');
+
+  // The screen's own timeout would cut a recording short.
+  useKeepAwake();
 
   const takePhoto = async (keep) => {
     const photo = await photoOutput.capturePhoto({}, {});

@@ -2,7 +2,8 @@
 import { Problem } from '#rules/problem';
 import { api } from '../api';
 import { readReply } from '../http';
-import { isQueued, onDelivered } from '../outbox';
+import { onDelivered } from '../outbox';
+import { outboxStore } from '../queue';
 import { memberStorage } from '../storage';
 import { exclusively } from '../tabs';
 import { onChanceToSync } from '../triggers';
@@ -14,6 +15,9 @@ const STALL_MS = 90_000;
 const FIRST_REST_MS = 2000;
 const LONGEST_REST_MS = 300_000;
 const PASSING = ['offline', 'signed_out', 'too_fast', 'failed', 'unavailable'];
+
+// Its report, or the expense whose receipt it is, is still on this device.
+const isHeld = ({ id, incidentId }) => outboxStore.get().some((write) => write.id === incidentId || write.body?.receipt?.id === id);
 
 // A question of a few bytes comes before each upload. It finds out that the network is down, that the announcement
 // has not arrived, or that an earlier try got through, without sending a video to learn it.
@@ -67,7 +71,7 @@ export const startUploader = (onUploaded) => {
   const deliver = async (upload, control) => {
     const known = !stopped && (await askServer(upload));
     if (stopped || !findUpload(upload.id)) return;
-    if (!known && upload.joins === JOINS.announced) return noteUpload(upload.id, { unclaimed: true });
+    if (!known && upload.joins === JOINS.announced) return noteUpload(upload.id, { unclaimed: !isHeld(upload) });
     noteUpload(upload.id, { unclaimed: false });
     const item = known?.uploadState === 'uploaded' ? known : await transmit(storage, upload, control);
     if (item.sha256 !== upload.sha256) throw new Problem('conflict', 'The server’s copy differs from the file on this device, so the file is kept.');
@@ -93,7 +97,7 @@ export const startUploader = (onUploaded) => {
     sendNext();
   };
 
-  const isDue = ({ incidentId, joins, failure, resting }) => joins !== JOINS.staged && !failure?.final && !resting && !isQueued(incidentId);
+  const isDue = (upload) => upload.joins !== JOINS.staged && !upload.failure?.final && !upload.resting && !isHeld(upload);
 
   const sendNext = () => {
     if (stopped) return;
@@ -107,7 +111,12 @@ export const startUploader = (onUploaded) => {
     uploadsStore.set(uploadsStore.get().map((upload) => ({ ...upload, resting: false })));
   };
 
-  const subscriptions = [uploadsStore.subscribe(sendNext), onChanceToSync(wakeAll), onDelivered(wakeAll)];
+  const followOutbox = () => {
+    for (const upload of uploadsStore.get()) if (upload.unclaimed && isHeld(upload)) noteUpload(upload.id, { unclaimed: false });
+    sendNext();
+  };
+
+  const subscriptions = [uploadsStore.subscribe(sendNext), outboxStore.subscribe(followOutbox), onChanceToSync(wakeAll), onDelivered(wakeAll)];
   loadUploads(storage).then(sendNext);
   return () => {
     stopped = true;

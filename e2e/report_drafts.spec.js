@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openCase } from './support/cases.js';
 import { expect, test } from './support/fixtures.js';
 import { boxOf, fillReport, press, startReport, submitReport } from './support/report.js';
@@ -79,4 +80,21 @@ test('a draft begun on one device is finished on another, and a clash between th
   await expect(boxOf(desk, 'Location')).toHaveValue('Gate 3');
   expect(await submitReport(desk)).toBe(1);
   expect(await officer.get('/drafts')).toEqual([]);
+});
+
+test('a draft that another program began opens by its address and asks for what it lacks', async ({ org, device }) => {
+  const page = await device(org.director);
+  const id = randomUUID();
+  await page.goto(`/app/incidents/report/${id}`);
+  await expect(page.getByText('This draft is gone')).toBeVisible();
+
+  await org.director.put(`/incidents/${id}`, { title: 'Tamper alarm' });
+  await page.reload();
+  await press(page, 'General');
+  await expect(page.getByText('2 required answers left')).toBeVisible();
+  await press(page, 'Site: Choose');
+  await page.getByRole('radio', { name: org.site.name }).click();
+  await press(page, '10 minutes ago');
+  await submitReport(page);
+  expect(await org.director.get(`/incidents/${id}`)).toMatchObject({ number: 1, title: 'Tamper alarm', siteId: org.site.id });
 });

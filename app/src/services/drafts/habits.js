@@ -9,5 +9,5 @@ export const readHabits = async (storage = memberStorage()) => (await storage.ge
 
 export const noteHabits = async (storage, { typeId, siteId }) => {
   const { typeIds } = await readHabits(storage);
-  await storage.set(KEY, { typeIds: [...new Set([typeId, ...typeIds])].slice(0, RECENT_TYPES), siteId });
+  await storage.set(KEY, { typeIds: [...new Set([typeId, ...typeIds])].filter(Boolean).slice(0, RECENT_TYPES), siteId });
 };

@@ -2,6 +2,17 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import App from '../src/App';
 import { signInToStandIn } from './support/standIn';
 
+// A toast's timer, and a screen's slide, would outlive the test that set them off.
+jest.mock('../src/components/Toasts', () => ({ __esModule: true, default: () => null }));
+jest.mock('@react-navigation/stack', () => {
+  const stack = jest.requireActual('@react-navigation/stack');
+  const createStackNavigator = () => {
+    const { Navigator, Screen } = stack.createStackNavigator();
+    return { Screen, Navigator: (props) => <Navigator {...props} screenOptions={{ ...props.screenOptions, animation: 'none' }} /> };
+  };
+  return { ...stack, createStackNavigator };
+});
+
 // Each step also waits for what it set off, which the stand-in answers within one turn of the event loop.
 const settling = (step) =>
   act(async () => {
@@ -137,4 +148,19 @@ test('a note that cannot be saved says so and stays in its box', async () => {
   await press('Add note');
   await screen.findByText(/Its storage may be full/);
   expect(screen.getByLabelText('New note')).toHaveDisplayValue('Spoke to Ana');
+});
+
+test('C11: a case raised to critical while offline says that directors have not been alerted', async () => {
+  const org = await signInToStandIn('officer');
+  await org.file(org.member);
+  await openCase();
+  await org.setOffline(true);
+  await press('Correct');
+  await press('Critical', 'radio');
+  await press('Review 1 change');
+  await write('Reason', 'Smoke behind the door');
+  await press('Save correction');
+  expect(await screen.findByText('This is still on this device. Call or radio them now.')).toBeOnTheScreen();
+  await org.setOffline(false);
+  await waitFor(() => expect(screen.queryByText(/Call or radio/)).toBeNull());
 });

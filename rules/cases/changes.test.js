@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { changesBetween, clashingPaths, contentOf, withChanges } from './changes.js';
 import { decideCorrection } from './correct.js';
-import { filed, INJURED, investigator, then } from './fixtures.js';
+import { filed, INJURED, decided, investigator } from './fixtures.js';
 import { threadsOf } from './threads.js';
 
 const file = filed({ content: { answers: { ...INJURED, cause: 'Wet floor' } } });
@@ -18,7 +18,7 @@ test('content that was only retyped, or answered where the form hides it, is no 
 test('a correction holds only what differs, with null for an answer that was cleared or hidden', () => {
   const changes = changesBetween(type, incident, edited({ location: 'Gate 4', answers: { treated: false, cause: '', loss: 0 } }));
   assert.deepEqual(changes, { location: 'Gate 4', answers: { treated: false, hospital: null, cause: null, loss: 0 } });
-  const corrected = then(file, decideCorrection, investigator, { baseVersion: 1, changes, reason: 'Checked the log' });
+  const corrected = decided(file, decideCorrection, investigator, { baseVersion: 1, changes, reason: 'Checked the log' });
   assert.deepEqual(contentOf(corrected.incident), { ...contentOf(incident), location: 'Gate 4', answers: { injury: true, treated: false, loss: 0 } });
 });
 

@@ -8,7 +8,7 @@ import Tag from './Tag';
 const CaseTags = ({ incident, now, children, ...props }) => (
   <Stack row wrap gap={6} {...props}>
     <LevelTag level={incident.severity} />
-    {Boolean(incident.number) && <Tag label={incident.status} {...(incident.closedAt ? { icon: 'check' } : { tone: 'primary' })} />}
+    <Tag label={incident.status} {...(incident.closedAt ? { icon: 'check' } : { tone: 'primary' })} />
     {isOverdue(incident, now) && <Tag label="Overdue" tone="warning" icon="clock-alert-outline" />}
     {(incident.pending || incident.refused) && <PendingTag refused={incident.refused} />}
     {children}

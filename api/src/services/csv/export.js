@@ -10,7 +10,7 @@ import { answerColumns } from './answers.js';
 import { BYTE_ORDER_MARK, cell, END_OF_ROW } from './cells.js';
 
 // Small enough that no statement keeps the embedded database's one connection for long.
-const PAGE = 500;
+const PAGE = 200;
 const SURVEY_STRIDE = 10_000;
 
 const inUtc = (column) => `to_char("${column}" AT TIME ZONE 'UTC', 'YYYY-MM-DD HH24:MI:SS') AS "${column}"`;

@@ -1,7 +1,7 @@
-import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { permissionsFor } from '#rules/cases/access';
 import CaseTags from '../../components/CaseTags';
+import HeaderStrip from '../../components/HeaderStrip';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -39,17 +39,15 @@ const CaseHeader = ({ file, onAction, onAssign }) => {
         <Assignee file={file} onAssign={onAssign} />
       </Standing>
       {incident.actions.length > 0 && (
-        <Strip horizontal showsHorizontalScrollIndicator={false}>
-          <Steps row gap={6} role="toolbar" aria-label="Actions">
-            {incident.actions.map((action) => (
-              <Step key={action.to} onPress={() => onAction(action)}>
-                <Text variant="label" tone="onHeader" numberOfLines={1}>
-                  {action.label}
-                </Text>
-              </Step>
-            ))}
-          </Steps>
-        </Strip>
+        <Steps role="toolbar" aria-label="Actions">
+          {incident.actions.map((action) => (
+            <Step key={action.to} onPress={() => onAction(action)}>
+              <Text variant="label" tone="onHeader" numberOfLines={1}>
+                {action.label}
+              </Text>
+            </Step>
+          ))}
+        </Steps>
       )}
     </>
   );
@@ -57,7 +55,7 @@ const CaseHeader = ({ file, onAction, onAssign }) => {
 
 const Standing = styled(Stack)`
   min-height: ${TOUCH_SIZE}px;
-  padding: 2px 0;
+  padding: 8px 0;
   margin-top: -4px;
 `;
 
@@ -67,17 +65,11 @@ const Holder = styled.View`
   gap: 4px;
   max-width: 48%;
   min-height: ${TOUCH_SIZE}px;
-  margin: -2px 0;
+  margin: -8px 0;
 `;
 
-const Strip = styled(ScrollView).attrs({ contentContainerStyle: { flexGrow: 1 } })`
-  flex-grow: 0;
-  margin: 0 -16px 4px;
-`;
-
-const Steps = styled(Stack)`
-  flex-grow: 1;
-  padding: 0 16px;
+const Steps = styled(HeaderStrip)`
+  margin-bottom: 4px;
 `;
 
 // Outlined, so that a step is not taken for the chosen tab beneath it.

@@ -11,7 +11,8 @@ import ReportDetails from './ReportDetails';
 
 const SyncNotice = ({ incident }) => {
   const navigation = useNavigation();
-  const refused = useQueued({ lane: incident.id }).find(({ problem }) => problem);
+  const queued = useQueued({ lane: incident.id });
+  const refused = queued.find(({ problem }) => problem);
   if (refused) {
     const action =
       refused.kind === 'submit'
@@ -19,12 +20,11 @@ const SyncNotice = ({ incident }) => {
         : { label: 'Open Sync', onPress: () => navigation.navigate('Sync') };
     return <Notice tone="danger" title={`Not sent: ${refused.summary}`} message={refused.problem.message} action={action} />;
   }
+  if (queued.some(({ urgent }) => urgent)) {
+    return <Notice tone="danger" title="Directors have not been alerted yet" message="This is still on this device. Call or radio them now." />;
+  }
   if (incident.number) return null;
-  return incident.severity === 'critical' ? (
-    <Notice tone="danger" title="Directors have not been alerted yet" message="This report is still on this device. Call or radio them now." />
-  ) : (
-    <Notice tone="warning" icon="cloud-upload-outline" message="Saved on this device. It gets its number once it reaches the server." />
-  );
+  return <Notice tone="warning" icon="cloud-upload-outline" message="Saved on this device. It gets its number once it reaches the server." />;
 };
 
 const DetailsTab = ({ source }) => {

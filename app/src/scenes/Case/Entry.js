@@ -7,6 +7,7 @@ import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { color, TOUCH_SIZE } from '../../utils/theme';
+import Revised from './Revised';
 import useEntryWords from './useEntryWords';
 
 /** One entry of a report. A corrected one is marked, and a tap shows what it replaced. Children stand in for the plain value. */
@@ -18,7 +19,7 @@ const Entry = ({ file, path, children }) => {
   const value = children ? <Stack>{children}</Stack> : <LabelledValue label={label} value={text} />;
   if (!revision?.corrected) return value;
   return (
-    <Marked>
+    <Revised>
       {value}
       <Toggle aria-label={`${label} was corrected. ${open ? 'Hide' : 'Show'} the original`} aria-expanded={open} onPress={() => setOpen(!open)}>
         <Tag label="Corrected" tone="info" icon="pencil-outline" />
@@ -34,15 +35,9 @@ const Entry = ({ file, path, children }) => {
           <Text selectable>{wordsFor(path, revision.original).text}</Text>
         </Original>
       )}
-    </Marked>
+    </Revised>
   );
 };
-
-const Marked = styled.View`
-  padding-left: 10px;
-  border-left-width: 3px;
-  border-color: ${color('info')};
-`;
 
 const Toggle = styled(Touchable)`
   flex-direction: row;

@@ -7,7 +7,7 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useMemberName } from '../../recoil/organization';
-import { color } from '../../utils/theme';
+import Revised from './Revised';
 
 const Note = ({ note, zone, mark }) => {
   const nameOf = useMemberName();
@@ -33,19 +33,13 @@ const NoteThread = ({ thread, zone, onAmend }) => (
   <Card gap={12} testID="note">
     <Note note={thread} zone={zone} mark={thread.amendments.length > 0 && 'Amended below'} />
     {thread.amendments.map((amendment) => (
-      <Amendment key={amendment.id}>
+      <Revised key={amendment.id}>
         <Note note={amendment} zone={zone} mark="Amendment" />
-      </Amendment>
+      </Revised>
     ))}
     {!thread.refused && <Amend kind="quiet" label="Amend" onPress={onAmend} />}
   </Card>
 );
-
-const Amendment = styled.View`
-  padding-left: 10px;
-  border-left-width: 3px;
-  border-color: ${color('info')};
-`;
 
 const Amend = styled(Button)`
   align-self: flex-end;

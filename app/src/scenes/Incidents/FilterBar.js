@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
 import { capitalize } from '#rules/text';
 import { SEVERITIES } from '#rules/vocabulary';
 import ChoiceField from '../../components/ChoiceField';
 import HeaderPill from '../../components/HeaderPill';
+import HeaderStrip from '../../components/HeaderStrip';
 import Sheet from '../../components/Sheet';
 import { useSites, useTypes } from '../../recoil/organization';
 import { useServerData } from '../../recoil/server';
@@ -39,34 +38,32 @@ const FilterBar = ({ value, onChange }) => {
   };
   return (
     <>
-      <Strip horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Pills>
-          {menus.map(({ name, label, options }) => {
-            const chosen = options.find((option) => option.value === value[name])?.label;
-            return (
-              <HeaderPill
-                key={name}
-                label={chosen ?? label}
-                aria-label={`${label}: ${chosen ?? 'Any'}`}
-                iconAfter="chevron-down"
-                selected={Boolean(chosen)}
-                onPress={() => setOpenName(name)}
-              />
-            );
-          })}
-          {SWITCHES.map(({ name, label, on }) => (
+      <HeaderStrip>
+        {menus.map(({ name, label, options }) => {
+          const chosen = options.find((option) => option.value === value[name])?.label;
+          return (
             <HeaderPill
               key={name}
-              role="checkbox"
-              label={label}
-              aria-checked={Boolean(value[name])}
-              icon={value[name] && 'check'}
-              selected={Boolean(value[name])}
-              onPress={() => set(name, value[name] ? '' : on)}
+              label={chosen ?? label}
+              aria-label={`${label}: ${chosen ?? 'Any'}`}
+              iconAfter="chevron-down"
+              selected={Boolean(chosen)}
+              onPress={() => setOpenName(name)}
             />
-          ))}
-        </Pills>
-      </Strip>
+          );
+        })}
+        {SWITCHES.map(({ name, label, on }) => (
+          <HeaderPill
+            key={name}
+            role="checkbox"
+            label={label}
+            aria-checked={Boolean(value[name])}
+            icon={value[name] && 'check'}
+            selected={Boolean(value[name])}
+            onPress={() => set(name, value[name] ? '' : on)}
+          />
+        ))}
+      </HeaderStrip>
       {open && (
         <Sheet title={open.label} onClose={() => setOpenName(null)}>
           <ChoiceField
@@ -79,16 +76,5 @@ const FilterBar = ({ value, onChange }) => {
     </>
   );
 };
-
-const Strip = styled(ScrollView)`
-  flex-grow: 0;
-  margin: 0 -16px -4px;
-`;
-
-const Pills = styled.View`
-  flex-direction: row;
-  gap: 6px;
-  padding: 0 16px;
-`;
 
 export default FilterBar;

@@ -52,7 +52,7 @@ const IncidentList = () => {
     </>
   );
   const drafts = draftCount > 0 && !filtered && (
-    <LinkRow icon="file-edit-outline" label={countOf(draftCount, 'draft')} detail="Not submitted. Only you can see them." onPress={openDrafts} />
+    <LinkRow icon="file-edit-outline" label={countOf(draftCount, 'draft')} detail="Private to you until submitted" onPress={openDrafts} />
   );
   const empty = filtered ? (
     <EmptyState

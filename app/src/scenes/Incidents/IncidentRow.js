@@ -8,11 +8,11 @@ import Text from '../../components/Text';
 import { useMemberName, useSite, useTypes } from '../../recoil/organization';
 
 const IncidentRow = ({ incident, now, onPress }) => {
-  const { number, title, typeId, siteId, assigneeId, closedAt, occurredAt, filedAt, submittedAt } = incident;
+  const { number, title, typeId, siteId, assigneeId, closedAt, occurredAt, submittedAt } = incident;
   const nameOf = useMemberName();
   const site = useSite(siteId);
   const type = useTypes().find(({ id }) => id === typeId);
-  const facts = [number && `#${number}`, type?.name, formatAge(filedAt ?? submittedAt, now)];
+  const facts = [number && `#${number}`, type?.name, formatAge(submittedAt, now)];
   return (
     <Card row onPress={onPress} testID="incident-row">
       <DateBlock time={occurredAt} zone={site?.timeZone ?? 'UTC'} />

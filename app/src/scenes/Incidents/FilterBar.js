@@ -1,10 +1,7 @@
-import { useState } from 'react';
 import { capitalize } from '#rules/text';
 import { SEVERITIES } from '#rules/vocabulary';
-import ChoiceField from '../../components/ChoiceField';
+import FilterPills from '../../components/FilterPills';
 import HeaderPill from '../../components/HeaderPill';
-import HeaderStrip from '../../components/HeaderStrip';
-import Sheet from '../../components/Sheet';
 import { useSites, useTypes } from '../../recoil/organization';
 import { useServerData } from '../../recoil/server';
 
@@ -28,53 +25,20 @@ const useMenus = () => {
 };
 
 /** `value` holds the filters under the names that `GET /incidents` takes. */
-const FilterBar = ({ value, onChange }) => {
-  const menus = useMenus();
-  const [openName, setOpenName] = useState(null);
-  const open = menus.find(({ name }) => name === openName);
-  const set = (name, choice) => {
-    setOpenName(null);
-    onChange({ ...value, [name]: choice });
-  };
-  return (
-    <>
-      <HeaderStrip>
-        {menus.map(({ name, label, options }) => {
-          const chosen = options.find((option) => option.value === value[name])?.label;
-          return (
-            <HeaderPill
-              key={name}
-              label={chosen ?? label}
-              aria-label={`${label}: ${chosen ?? 'Any'}`}
-              iconAfter="chevron-down"
-              selected={Boolean(chosen)}
-              onPress={() => setOpenName(name)}
-            />
-          );
-        })}
-        {SWITCHES.map(({ name, label, on }) => (
-          <HeaderPill
-            key={name}
-            role="checkbox"
-            label={label}
-            aria-checked={Boolean(value[name])}
-            icon={value[name] && 'check'}
-            selected={Boolean(value[name])}
-            onPress={() => set(name, value[name] ? '' : on)}
-          />
-        ))}
-      </HeaderStrip>
-      {open && (
-        <Sheet title={open.label} onClose={() => setOpenName(null)}>
-          <ChoiceField
-            options={[{ value: '', label: 'Any' }, ...open.options]}
-            value={value[open.name] ?? ''}
-            onChange={(choice) => set(open.name, choice)}
-          />
-        </Sheet>
-      )}
-    </>
-  );
-};
+const FilterBar = ({ value, onChange }) => (
+  <FilterPills menus={useMenus()} value={value} onChange={onChange}>
+    {SWITCHES.map(({ name, label, on }) => (
+      <HeaderPill
+        key={name}
+        role="checkbox"
+        label={label}
+        aria-checked={Boolean(value[name])}
+        icon={value[name] && 'check'}
+        selected={Boolean(value[name])}
+        onPress={() => onChange({ ...value, [name]: value[name] ? '' : on })}
+      />
+    ))}
+  </FilterPills>
+);
 
 export default FilterBar;

@@ -5,6 +5,10 @@ import { expect, test } from './support/fixtures.js';
 import { press } from './support/report.js';
 
 const entriesOf = (page) => page.getByTestId('history-entry').filter({ visible: true });
+const matching = (patterns) => patterns.map((pattern) => expect.stringMatching(pattern));
+// The list reuses its rows, so their order on the screen is not that of the document.
+const timelineOf = (page) =>
+  entriesOf(page).evaluateAll((rows) => rows.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((row) => row.textContent));
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 const choose = async (page, filter, option) => {
@@ -29,13 +33,17 @@ test('history tells who changed what and why, and any entry opens the case as it
 
   await test.step('R1, R2: it reads as sentences, newest first, with the device and both clocks', async () => {
     await openCase(page, 'Door forced', 'History');
-    await expect(entriesOf(page)).toHaveText([
-      /Photo sealed: Belongs to another case.*Dana Director/,
-      /Location corrected from Gate 3 to Gate 4: checked the log.*Ivo Investigator · .* CES?T/,
-      /Note added<img src=x> O’Brien 田中 Иван 👍/,
-      /Photo attached/,
-      /Report submitted as case #1.*Pixel 8, Android 15.*Made on the device.*2 h fast/,
-    ]);
+    await expect
+      .poll(() => timelineOf(page))
+      .toEqual(
+        matching([
+          /Photo sealed: Belongs to another case.*Dana Director/,
+          /Location corrected from Gate 3 to Gate 4: checked the log.*Ivo Investigator · .* CES?T/,
+          /Note added<img src=x> O’Brien 田中 Иван 👍/,
+          /Photo attached/,
+          /Report submitted as case #1.*Pixel 8, Android 15.*Made on the device.*2 h fast/,
+        ])
+      );
   });
 
   await test.step('before the correction the location is the first one, and a photo sealed since shows only its hash', async () => {
@@ -68,9 +76,9 @@ test('a note written offline is in history as pending, and then as recorded', as
   await page.getByRole('textbox', { name: 'New note' }).fill('Lock replaced');
   await press(page, 'Add note');
   await page.getByRole('tab', { name: 'History' }).click();
-  await expect(entriesOf(page)).toHaveText([/Note on #1.*pending sync/, /Report submitted/]);
+  await expect.poll(() => timelineOf(page)).toEqual(matching([/Note on #1.*pending sync/, /Report submitted/]));
   await page.context().setOffline(false);
-  await expect(entriesOf(page)).toHaveText([/Note addedLock replaced.*Browser, Chrome on/, /Report submitted/]);
+  await expect.poll(() => timelineOf(page)).toEqual(matching([/Note addedLock replaced.*Browser, Chrome on/, /Report submitted/]));
 });
 
 test('an exported bundle verifies, and the export is in the history', async ({ server, org, device }, { outputDir }) => {
@@ -83,7 +91,7 @@ test('an exported bundle verifies, and the export is in the history', async ({ s
   await download.saveAs(`${outputDir}/case-1.zip`);
   const { key } = await org.director.get('/record/key');
   expect(await server.run(['verify', `${outputDir}/case-1.zip`, '--key', key])).toMatchObject({ code: 0 });
-  await expect(entriesOf(page).first()).toContainText('Case bundle exported');
+  await expect.poll(() => timelineOf(page)).toEqual(matching([/Case bundle exported/, /Report submitted/]));
 });
 
 test('R4: a director filters the audit trail by what, who and when', async ({ org, device }) => {
@@ -100,13 +108,11 @@ test('R4: a director filters the audit trail by what, who and when', async ({ or
   await press(page, 'Dismiss');
 
   await choose(page, 'What', 'Members');
-  await expect(entriesOf(page)).toHaveText([
-    /Role of Olu Officer changed from officer to investigator/,
-    /Olu Officer joined/,
-    /Dana Director joined/,
-  ]);
+  await expect
+    .poll(() => timelineOf(page))
+    .toEqual(matching([/Role of Olu Officer changed from officer to investigator/, /Olu Officer joined/, /Dana Director joined/]));
   await choose(page, 'Who', 'Olu Officer');
-  await expect(entriesOf(page)).toHaveText([/Olu Officer joined as officer/]);
+  await expect.poll(() => timelineOf(page)).toEqual(matching([/Olu Officer joined as officer/]));
 
   await press(page, 'Dates: Any');
   await page.getByLabel('To', { exact: true }).fill('2020-01-01');

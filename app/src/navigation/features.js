@@ -5,7 +5,6 @@ import activity from '../scenes/Activity/feature';
 import alerts from '../scenes/Alerts/feature';
 import builders from '../scenes/Builders/feature';
 import caseFile from '../scenes/Case/feature';
-import costs from '../scenes/Costs/feature';
 import dashboard from '../scenes/Dashboard/feature';
 import events from '../scenes/Events/feature';
 import history from '../scenes/History/feature';
@@ -13,27 +12,9 @@ import incidents from '../scenes/Incidents/feature';
 import media from '../scenes/Media/feature';
 import record from '../scenes/Record/feature';
 import report from '../scenes/Report/feature';
-import risk from '../scenes/Risk/feature';
 import settings from '../scenes/Settings/feature';
 import sync from '../scenes/Sync/feature';
 
-export const features = [
-  account,
-  activity,
-  alerts,
-  builders,
-  caseFile,
-  costs,
-  dashboard,
-  events,
-  history,
-  incidents,
-  media,
-  record,
-  report,
-  risk,
-  settings,
-  sync,
-];
+export const features = [account, activity, alerts, builders, caseFile, dashboard, events, history, incidents, media, record, report, settings, sync];
 
 export const screens = features.flatMap((feature) => feature.screens);

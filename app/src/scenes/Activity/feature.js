@@ -1,1 +1,3 @@
-export default { screens: [] };
+import ActivityDay from './ActivityDay';
+
+export default { screens: [{ name: 'ActivityDay', path: 'day', component: ActivityDay }] };

@@ -1,5 +1,72 @@
+import { useState } from 'react';
+import { spanInput, USUAL_DAYS } from '#rules/resources/dashboard';
+import { date } from '#rules/input';
+import { addDays, dateInZone, formatDate } from '#rules/time/clock';
+import DateField from '../../components/DateField';
+import EmptyState from '../../components/EmptyState';
+import FormSheet from '../../components/FormSheet';
+import HeaderTabs from '../../components/HeaderTabs';
+import LoadState from '../../components/LoadState';
 import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import { useSites } from '../../recoil/organization';
+import { useServerData } from '../../recoil/server';
+import { useMember } from '../../recoil/session';
+import useForm from '../../utils/useForm';
+import useNow from '../../utils/useNow';
+import Widget from './Widget';
 
-const DashboardHome = () => <Screen title="Dashboard" />;
+const CUSTOM = 'custom';
+const RANGES = [
+  ...[7, USUAL_DAYS, 365].map((days) => ({ value: days, label: days === 365 ? 'Year' : `${days} days` })),
+  { value: CUSTOM, label: 'Dates' },
+];
+
+const DatesSheet = ({ span, onChoose, onClose }) => {
+  const form = useForm({ schema: spanInput.safeExtend({ from: date, to: date }), initial: span, onSubmit: onChoose });
+  return (
+    <FormSheet title="Date range" form={{ ...form, dirty: false }} submitLabel="Show" onClose={onClose}>
+      <DateField label="From" {...form.field('from')} />
+      <DateField label="To" {...form.field('to')} />
+    </FormSheet>
+  );
+};
+
+const DashboardHome = ({ navigation }) => {
+  const isDirector = useMember()?.role === 'director';
+  const time = useNow();
+  const [range, setRange] = useState({ days: USUAL_DAYS });
+  const [choosing, setChoosing] = useState(false);
+  // The site that is furthest east, so that no site's today is left out.
+  const today =
+    useSites()
+      .map(({ timeZone }) => dateInZone(time, timeZone))
+      .sort()
+      .at(-1) ?? dateInZone(time, 'UTC');
+  const span = range.days ? { from: addDays(today, 1 - range.days), to: today } : range;
+  const source = useServerData('/dashboard/data', { params: span });
+  const arrange = { icon: 'tune-variant', label: 'Arrange widgets', onPress: () => navigation.navigate('ArrangeWidgets') };
+
+  return (
+    <Screen
+      title="Dashboard"
+      subtitle={`${formatDate(span.from)} to ${formatDate(span.to)}`}
+      actions={[isDirector && arrange]}
+      header={
+        <HeaderTabs tabs={RANGES} value={range.days ?? CUSTOM} onChange={(days) => (days === CUSTOM ? setChoosing(true) : setRange({ days }))} />
+      }>
+      <ScrollBody gap={12} onRefresh={source.refresh}>
+        {(!source.data || source.error) && <LoadState source={source} compact={Boolean(source.data)} />}
+        {source.data?.widgets.map((widget) => (
+          <Widget key={widget.position} widget={widget} />
+        ))}
+        {source.data?.widgets.length === 0 && (
+          <EmptyState icon="chart-bar" title="No widgets" message="A director chooses what the dashboard shows." action={isDirector && arrange} />
+        )}
+      </ScrollBody>
+      {choosing && <DatesSheet span={span} onChoose={setRange} onClose={() => setChoosing(false)} />}
+    </Screen>
+  );
+};
 
 export default DashboardHome;

@@ -1,1 +1,3 @@
-export default { screens: [] };
+import ArrangeWidgets from './ArrangeWidgets';
+
+export default { screens: [{ name: 'ArrangeWidgets', path: 'arrange', component: ArrangeWidgets, roles: ['director'] }] };

@@ -1,0 +1,59 @@
+// Time, expenses and risk on a case. Every write goes through the outbox.
+import { formatMoney } from '#rules/resources/money';
+import { rateRisk } from '#rules/resources/risk';
+import { formatDate, formatDuration, toIso } from '#rules/time/clock';
+import { now } from '../services/clock';
+import { newId } from '../services/ids';
+import { sessionStore } from '../services/session';
+import { queueAndWait, useEntries, useQueued } from './outbox';
+import { queueUploads } from './uploads';
+
+const pathOf = (file, list) => `/incidents/${file.incident.id}/${list}`;
+const myId = () => sessionStore.get().member.id;
+
+const queueOn = (file, list, kind, entry, { summary, text = summary, shown }) => {
+  const body = { ...entry, id: newId() };
+  const preview = shown && { ...body, ...shown, memberId: myId(), createdAt: toIso(now()) };
+  const words = { summary: `${summary} on "${file.incident.title}"`, text, zone: file.site?.timeZone };
+  return queueAndWait({ id: body.id, kind, lanes: [file.incident.id], path: pathOf(file, list), body, preview, ...words });
+};
+
+/** A case's 'time', 'expenses' or 'risk' as a source, newest first, with this member's queued entries and voids. */
+export const useCaseEntries = (file, list) => {
+  const source = useEntries(pathOf(file, list));
+  const voids = useQueued({ kind: 'void', lane: file.incident.id }).filter(({ problem }) => !problem);
+  const items = source.items.map((entry) => {
+    const write = voids.find(({ path }) => path.includes(entry.id));
+    return write ? { ...entry, voidedAt: write.stamp.madeAt, voidedBy: myId(), voidReason: write.body.reason, pending: true } : entry;
+  });
+  return { ...source, items: items.reverse() };
+};
+
+export const bookTime = (file, entry) =>
+  queueOn(file, 'time', 'time', entry, { summary: `${formatDuration(entry.minutes)} (${entry.category})`, shown: {} });
+
+export const bookExpense = async (file, expense) => {
+  const summary = `${formatMoney(expense)} (${expense.category})`;
+  await queueUploads(file.incident.id, expense.receipt ? [expense.receipt] : []);
+  const details = { summary, text: `${summary}, ${formatDate(expense.date)}`, shown: { receiptMediaId: expense.receipt?.id } };
+  return queueOn(file, 'expenses', 'expense', expense, details);
+};
+
+export const voidEntry = (file, list, entry, { reason }) =>
+  queueOn(
+    file,
+    `${list}/${entry.id}/void`,
+    'void',
+    { reason },
+    { summary: `Void an entry (${entry.category})`, text: `Void an entry (${entry.category}): ${reason}` }
+  );
+
+export const assessRisk = (file, assessment) => {
+  const { likelihood, impact, mitigation } = assessment;
+  const text = `Likelihood ${likelihood}, impact ${impact}\n${mitigation}`;
+  return queueOn(file, 'risk', 'risk', assessment, {
+    summary: 'Risk assessment',
+    text,
+    shown: { ...rateRisk(assessment), assessedBy: myId(), assessedAt: toIso(now()) },
+  });
+};

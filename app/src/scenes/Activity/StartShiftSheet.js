@@ -1,0 +1,29 @@
+import { shiftInput } from '#rules/resources/shifts';
+import { time } from '#rules/input';
+import { MINUTE, toIso } from '#rules/time/clock';
+import DateTimeField from '../../components/DateTimeField';
+import FormSheet from '../../components/FormSheet';
+import SelectField from '../../components/SelectField';
+import { useSites } from '../../recoil/organization';
+import { startShift } from '../../recoil/shifts';
+import { now } from '../../services/clock';
+import useForm from '../../utils/useForm';
+
+const StartShiftSheet = ({ shifts, onClose }) => {
+  const sites = useSites();
+  const siteOf = (siteId) => sites.find(({ id }) => id === siteId);
+  const form = useForm({
+    schema: shiftInput.extend({ start: time }),
+    // On the minute, so that an entry typed with the same clock time is not seconds too early.
+    initial: { siteId: shifts.items[0]?.siteId ?? sites[0]?.id, start: toIso(Math.floor(now() / MINUTE) * MINUTE) },
+    onSubmit: ({ siteId, start }) => startShift(shifts.open, siteOf(siteId), start),
+  });
+  return (
+    <FormSheet title="Start shift" form={form} submitLabel="Start" onClose={onClose}>
+      <SelectField label="Site" options={sites.map(({ id, name }) => ({ value: id, label: name }))} {...form.field('siteId')} />
+      <DateTimeField label="Start" zone={siteOf(form.values.siteId)?.timeZone ?? 'UTC'} {...form.field('start')} />
+    </FormSheet>
+  );
+};
+
+export default StartShiftSheet;

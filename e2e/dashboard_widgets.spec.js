@@ -1,0 +1,44 @@
+import { expect, test } from './support/fixtures.js';
+import { press } from './support/report.js';
+
+const openDashboard = (page) => page.getByRole('tab', { name: 'Dashboard' }).click();
+
+test('Acceptance 1: a new organization has no incidents, and every widget shows its empty state', async ({ org, device }) => {
+  const page = await device(org.director);
+  await expect(page.getByText('No incidents yet')).toBeVisible();
+  await openDashboard(page);
+  await expect(page.getByTestId('widget')).toHaveText([
+    'Incidents by typeNo incidents in this period.',
+    'Incidents by severityNo incidents in this period.',
+    'Open vs closedNo incidents in this period.',
+    'Hours by officerNo shifts or booked time in this period.',
+    'Expenses by monthNo expenses in this period.',
+    'High-risk open casesNo open case is rated high or extreme.',
+  ]);
+});
+
+test('a director reorders, filters and removes widgets, and changes the date range', async ({ org, device }) => {
+  await org.file(org.director, { severity: 'high' });
+  await org.file(org.director, { severity: 'high', occurredAt: new Date(Date.now() - 10 * 86_400_000).toISOString() });
+  await org.file(org.director);
+  const page = await device(org.director);
+  await openDashboard(page);
+  await press(page, 'Arrange widgets');
+  await press(page, 'Move Incidents by type down');
+  await press(page, 'Remove Incidents by severity');
+  await press(page, 'Filter Incidents by type');
+  await press(page, 'Severity: All');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await press(page, 'Save');
+  await press(page, 'Back');
+
+  const widgets = page.getByTestId('widget');
+  await expect(widgets).toHaveCount(5);
+  await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral2');
+  await page.getByRole('tab', { name: '7 days' }).click();
+  await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral1');
+  await page.getByRole('tab', { name: 'Dates' }).click();
+  await page.getByLabel('From', { exact: true }).fill('2020-01-01');
+  await press(page, 'Show');
+  await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral2');
+});

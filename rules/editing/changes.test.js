@@ -114,6 +114,13 @@ test('a question added to a section that the other director removed is not lost'
   assert.deepEqual(keysOf(mergeTypes(type, mine, removeField(type, 'fields.1')).merged), ['cause', 'ladder', 'notes']);
 });
 
+test('two different questions that got the same key are both kept, each with its own rules', () => {
+  const theirs = addField(type, { label: 'Weather', kind: 'text' });
+  const mine = editField(addField(type, { label: 'Weather?', kind: 'yesno' }), 'fields.2', { showIf: is('weather') });
+  const { fields } = mergeTypes(type, mine, theirs).merged;
+  assert.deepEqual(fields.slice(2), [{ ...type.fields[2], showIf: is('weather2') }, ask('weather2', 'Weather?', 'yesno'), theirs.fields[3]]);
+});
+
 test('a transition follows a status that the other director renamed, and keeps one that they removed', () => {
   const mine = addTransition(editTransition(standard, 0, { label: 'Begin' }), 'On hold', 'Closed');
   const { merged, clashes } = mergeWorkflows(standard, mine, rename(standard, 'Investigating', 'Inquiry'));

@@ -97,28 +97,29 @@ export const moveField = (type, at, inside) => {
   return { type: moved, at: compileForm(moved.fields).nodes.find((node) => node.field === field).at };
 };
 
+/** A type with some unpublished fields under fresh keys, in its rules too. `nodes` are compiled fields, and `taken` the keys to avoid. */
+export const withFreshKeys = (type, nodes, taken) => {
+  const fresh = new Map();
+  for (const { key, field } of nodes) fresh.set(key, keyFor(field.label, [...taken, ...fresh.values()]));
+  const keyOf = (key) => fresh.get(key) ?? key;
+  const inRule = (condition) => mapTests(condition, (test) => ({ ...test, fieldKey: keyOf(test.fieldKey) }));
+  const inField = (field) => {
+    const changes = { key: keyOf(field.key), showIf: inRule(field.showIf), requiredIf: inRule(field.requiredIf) };
+    return patch(field, field.fields ? { ...changes, fields: field.fields.map(inField) } : changes, ALWAYS_WRITTEN);
+  };
+  return {
+    ...type,
+    fields: type.fields.map(inField),
+    automations: type.automations.map((automation) => ({ ...automation, when: inRule(automation.when) })),
+  };
+};
+
 /** Puts a copy after a field. All in the copy gets a new key, and its rules look at the copy's own questions. Gives `{ type, at }`. */
 export const duplicateField = (type, at, { publishedKeys = [] } = {}) => {
-  const original = nodeAt(type, at);
-  const taken = takenKeys(type, publishedKeys);
-  const newKeys = new Map();
-  for (const node of compileForm(type.fields).nodes.filter((other) => isWithin(other, original))) {
-    newKeys.set(node.key, keyFor(node.field.label, taken));
-    taken.add(newKeys.get(node.key));
-  }
-  const rekey = (condition) => mapTests(condition, (test) => ({ ...test, fieldKey: newKeys.get(test.fieldKey) ?? test.fieldKey }));
-  const copy = (field) =>
-    patch(
-      field,
-      {
-        key: newKeys.get(field.key),
-        showIf: rekey(field.showIf),
-        requiredIf: rekey(field.requiredIf),
-        ...(field.fields && { fields: field.fields.map(copy) }),
-      },
-      ALWAYS_WRITTEN
-    );
-  const twin = { ...copy(original.field), label: `${shorten(original.field.label, 490)} (copy)` };
+  const { field } = nodeAt(type, at);
+  const alone = { fields: [field], automations: [] };
+  const [copy] = withFreshKeys(alone, compileForm(alone.fields).nodes, takenKeys(type, publishedKeys)).fields;
+  const twin = { ...copy, label: `${shorten(field.label, 490)} (copy)` };
   return {
     type: changeAt(type, at, (list, index) => replaceAt(list, index, list[index], twin)),
     at: at.replace(/\d+$/, (index) => Number(index) + 1),

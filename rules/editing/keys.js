@@ -11,7 +11,7 @@ const KEY_LENGTH = 40;
 export const keyFor = (label, taken) => {
   const plain = label
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/([a-z])[\u0300-\u036f]+|['’]/gi, '$1')
     .normalize('NFC')
     .toLowerCase();
   const words = plain.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);

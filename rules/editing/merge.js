@@ -1,9 +1,11 @@
 // Combines two directors' edits of one version. Only where both changed the same setting is there a clash, and then a person chooses.
+import { compileForm } from '../forms/compile.js';
 import { own, quote } from '../forms/values.js';
 import { capitalize } from '../text.js';
 import { closedStatusesOf } from '../workflows/definition.js';
 import { typeContent, workflowContent } from './content.js';
-import { holdsFields } from './fields.js';
+import { holdsFields, withFreshKeys } from './fields.js';
+import { takenKeys } from './keys.js';
 import { differs, isReordered } from './lists.js';
 import { automationsOf, outlinesOf, transitionsOf } from './outline.js';
 import { nounFor } from './words.js';
@@ -70,6 +72,15 @@ const mergeFields = (types, clashOn) => {
   return childrenOf(null);
 };
 
+// Two new questions may have been given the same key. Theirs is published and keeps it, so mine takes another.
+const withDistinctKeys = ([base, mine, theirs]) => {
+  const [old, published] = [base, theirs].map(({ fields }) => compileForm(fields).questions);
+  const isNamesake = ({ key, field }) =>
+    !old.has(key) && published.has(key) && ['kind', 'label'].some((part) => published.get(key).field[part] !== field[part]);
+  const namesakes = compileForm(mine.fields).nodes.filter(isNamesake);
+  return [base, withFreshKeys(mine, namesakes, takenKeys(mine, [...old.keys(), ...published.keys()])), theirs];
+};
+
 const collectClashes = (keepTheirs, merge) => {
   const clashes = new Map();
   const merged = merge((id, subject) => {
@@ -89,7 +100,7 @@ const mergeSetting = (sides, key, clashOn) =>
 /** Both sets of edits to a type, as `{ merged, clashes }`. A clash is `{ id, subject }`, and goes my way unless its id is in `keepTheirs`. */
 export const mergeTypes = (base, mine, theirs, keepTheirs = []) =>
   collectClashes(keepTheirs, (clashOn) => {
-    const sides = [base, mine, theirs].map(typeContent);
+    const sides = withDistinctKeys([base, mine, theirs].map(typeContent));
     const automationClash = (identity, { name }) => clashOn(`automations.${identity}`, `The automation ${quote(name)}`);
     return {
       ...Object.fromEntries(Object.keys(SETTING_NAMES).map((key) => [key, mergeSetting(sides, key, clashOn)])),

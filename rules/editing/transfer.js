@@ -46,7 +46,13 @@ const parseJson = (text) => {
   if (text.length > MAX_IMPORT_LENGTH) refuse(`This is too long. A file can have at most ${MAX_IMPORT_LENGTH / 1_000_000} million characters.`);
   if (text.includes('\0')) refuse('This file is not UTF-8 text. Save it again as UTF-8.');
   try {
-    return JSON.parse(text.trim());
+    // Chat and e-mail wrap pasted text in backticks, and indent it with no-break spaces.
+    return JSON.parse(
+      text
+        .replace(/^\s+/gm, '')
+        .trim()
+        .replace(/^```\w*|```$/g, '')
+    );
   } catch (error) {
     const hint = /[{,]\s*[“”„]/.test(text) ? 'Its quotation marks were changed to curly ones. Use the exported file itself.' : error.message;
     return refuse(`This is not valid JSON. ${hint}`);

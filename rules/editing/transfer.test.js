@@ -67,6 +67,11 @@ test('a byte order mark, Windows line ends and blank lines change nothing', () =
   assert.deepEqual(importType(`\ufeff\r\n${file.replaceAll('\n', '\r\n')}\r\n`, home), { type, workflow, notes: [] });
 });
 
+test('text pasted from a chat or an e-mail is read like the file', () => {
+  const indented = file.replace(/^ +/gm, (spaces) => '\u00a0'.repeat(spaces.length));
+  assert.deepEqual(importType(['```json', indented, '```'].join('\n'), home), { type, workflow, notes: [] });
+});
+
 test('a type by itself, as the API gives it, is imported without a workflow', () => {
   assert.deepEqual(importType(JSON.stringify({ ...type, id: randomUUID(), version: 7 }), home), { type, workflow: null, notes: [] });
 });

@@ -6,7 +6,7 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import Diagram from './Diagram';
 
-const VIEWS = [{ value: '', label: 'All' }, ...ROLES.map((value) => ({ value, label: capitalize(value) }))];
+const VIEWS = ROLES.map((value) => ({ value, label: capitalize(value) }));
 
 const summaryOf = ({ transitions }, role) => {
   if (!role) return 'Solid lines go on, and dashed ones go back. Tap a status to pick out its lines.';
@@ -16,14 +16,14 @@ const summaryOf = ({ transitions }, role) => {
 
 /** A workflow's diagram, whole or as one role would meet it. */
 const RoleDiagram = ({ workflow }) => {
-  const [role, setRole] = useState('');
+  const [role, setRole] = useState();
   return (
     <Stack gap={12}>
-      <ChoiceField label="See it as" options={VIEWS} value={role} onChange={setRole} />
+      <ChoiceField label="See it as" help="Tap a role again for the whole workflow." clearable options={VIEWS} value={role} onChange={setRole} />
       <Text variant="caption" tone="muted" role="status">
         {summaryOf(workflow, role)}
       </Text>
-      <Diagram workflow={workflow} role={role} />
+      <Diagram key={role} workflow={workflow} role={role} />
     </Stack>
   );
 };

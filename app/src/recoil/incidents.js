@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { isOverdue } from '#rules/cases/due';
+import { MAX_PAGE } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { fold } from '#rules/text';
 import { toIso } from '#rules/time/clock';
@@ -28,7 +29,7 @@ const keepCase = (incident, isNew) => {
   if (!incident.version) return forget(key);
   remember(key, incident);
   const replace = (items) => items.map((row) => (row.id === incident.id ? incident : row));
-  const isMissing = (items) => isNew && !items.some(({ id }) => id === incident.id);
+  const isMissing = (items) => isNew && items.length < MAX_PAGE && !items.some(({ id }) => id === incident.id);
   return amend(WHOLE_LIST, ({ items, next }) => ({ items: isMissing(items) ? [incident, ...items] : replace(items), next }));
 };
 

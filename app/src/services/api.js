@@ -41,7 +41,7 @@ const renew = async (account, refusedToken) => {
   const { data } = await exchange({ baseURL: account.serverUrl, method: 'post', url: '/auth/refresh', data: { refreshToken } }).catch((problem) =>
     problem.status === 401 ? giveUp(account) : Promise.reject(problem.status < 429 ? new Problem('offline') : problem)
   );
-  await saveSession(account.serverUrl, data);
+  await saveSession(requireAccount(account).serverUrl, data);
   requireAccount(account).accessToken = data.accessToken;
   showSession(account, { member: data.member, organization: data.organization });
   return Date.now();

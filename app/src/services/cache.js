@@ -1,7 +1,7 @@
 // What the server last said, for use offline. The organization's settings stay. Of everything else, the most recently used groups
 // stay: a group is one case with its tabs, or one list.
 import { now } from './clock';
-import { currentAccount, sessionStore } from './session';
+import { currentAccount, onSessionEnd } from './session';
 import { createStore } from './store';
 
 export const MAX_RECENT = 100;
@@ -12,7 +12,7 @@ const CASE = /^\/incidents\/[0-9a-f-]{36}/;
 /** A Map from key to data, for the present member. */
 export const cacheStore = createStore(new Map());
 
-sessionStore.subscribe(({ member }) => member || cacheStore.set(new Map()));
+onSessionEnd(() => cacheStore.set(new Map()));
 
 /** The key of a GET: its path, and those parameters that have a value. */
 export const keyOf = (path, params) => {

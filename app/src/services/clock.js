@@ -12,30 +12,36 @@ const SLACK = 5000;
 const THIS_RUN = Math.random();
 
 let offset = 0;
-// The server's time when it was last heard. `tick` is missing if that was before this start of the app.
-let heard = null;
+// A `time` that has certainly come, and the `tick` at which it had. `isExact` if the server said so during this run of the app, and
+// `isSetBack` if the clock has since been seen to jump back.
+let known = null;
 let saved = null;
 
-const earliestNow = () => (heard ? heard.time + (heard.tick === undefined ? 0 : performance.now() - heard.tick) : 0);
+const earliestNow = () => (known ? known.time + performance.now() - known.tick : 0);
 
 const save = () => {
-  saved = { offset, time: heard.time };
+  saved = { offset, time: known.time, isSetBack: known.isSetBack };
   deviceStorage.set('clock', saved).catch(() => {});
 };
 
 export const restoreClock = async () => {
-  saved = await deviceStorage.get('clock');
-  if (saved && !heard) [offset, heard] = [saved.offset, { time: saved.time }];
+  const found = await deviceStorage.get('clock');
+  if (found && !known) [saved, offset, known] = [found, found.offset, { ...found, tick: performance.now() }];
 };
 
-/** Takes the time from a reply to a request that left at `sentTick`. The server read its clock at some moment in between. */
-export const learnTime = (serverTime, sentTick) => {
-  const tick = performance.now();
-  const believed = Date.now() + offset;
-  const fits = believed >= serverTime && believed <= serverTime + (tick - sentTick) && believed - serverTime < MINUTE;
-  if (!fits) offset = serverTime - Date.now();
-  heard = { time: Date.now() + offset, tick };
-  if (!saved || Math.abs(offset - saved.offset) > 1000 || heard.time - saved.time > MINUTE) save();
+/** Call as a request leaves, and give the result the server's time from its reply. The server read its clock in between. */
+export const timeExchange = () => {
+  const [sentClock, sentTick] = [Date.now(), performance.now()];
+  return (serverTime) => {
+    const tick = performance.now();
+    const trip = Math.max(tick - sentTick, Date.now() - sentClock);
+    // The app was frozen with the reply unread, so its time is stale.
+    if (trip > MINUTE) return;
+    const ahead = Date.now() + offset - serverTime;
+    if (ahead < 0 || ahead > trip) offset = serverTime - Date.now();
+    known = { time: Date.now() + offset, tick, isExact: true };
+    if (!saved || saved.isSetBack || Math.abs(offset - saved.offset) > 1000 || known.time - saved.time > MINUTE) save();
+  };
 };
 
 /** The time in milliseconds, corrected to the server's. */
@@ -43,35 +49,34 @@ export const now = () => {
   const setBackBy = Math.round(earliestNow() - (Date.now() + offset));
   if (setBackBy > SLACK) {
     offset += setBackBy;
-    heard = { time: Date.now() + offset };
+    known = { time: Date.now() + offset, tick: performance.now(), isSetBack: true };
     save();
   }
   return Date.now() + offset;
 };
 
 /** Whether the clock is known not to have been changed since the server was last heard. */
-export const isClockSure = () => heard?.tick !== undefined && Math.abs(now() - earliestNow()) < SLACK;
+export const isClockSure = () => now() - earliestNow() < SLACK && Boolean(known?.isExact);
 
 /** This moment by both clocks, with what `inHindsight` needs to judge it later. */
 export const stamp = () => ({
   madeAt: toIso(now()),
   clock: toIso(Date.now()),
-  doubt: isClockSure() ? undefined : { notBefore: earliestNow(), run: THIS_RUN, tick: performance.now() },
+  doubt: isClockSure() ? undefined : { notBefore: earliestNow(), isSetBack: known?.isSetBack, run: THIS_RUN, tick: performance.now() },
 });
 
 /**
- * When a stamp was really made, in milliseconds, asked once the server has been heard again. A clock set forward looks like sleep
- * until then. It was changed either after the stamp or before it, and the time that is known to have passed tells which.
+ * When a doubtful stamp was really made, in milliseconds, asked once the server has been heard again. A clock set forward looks like
+ * sleep until then. It was changed either after the stamp or before it, and the time that is known to have passed tells which.
  */
 export const inHindsight = ({ madeAt, clock, doubt }) => {
   const believed = Date.parse(madeAt);
-  if (!doubt) return believed;
   const corrected = Date.parse(clock) + offset;
   const notAfter = now() - (doubt.run === THIS_RUN ? performance.now() - doubt.tick : 0);
-  const isPossible = (time) => time > doubt.notBefore - SLACK && time < notAfter + SLACK;
-  const needsNoSleep = Math.abs(corrected - doubt.notBefore) < SLACK;
-  if (isPossible(believed) && !needsNoSleep && doubt.notBefore > 0) return believed;
-  return isPossible(corrected) ? corrected : Math.round(Math.min(Math.max(believed, doubt.notBefore), notAfter));
+  const changedBefore = doubt.isSetBack || Math.abs(corrected - doubt.notBefore) < SLACK;
+  const candidates = changedBefore ? [corrected, believed] : [believed, corrected];
+  const possible = candidates.find((time) => time > doubt.notBefore - SLACK && time < notAfter + SLACK);
+  return possible ?? Math.round(Math.min(Math.max(believed, doubt.notBefore), notAfter));
 };
 
 export const deviceZone = () => findZone(dayjs.tz.guess() ?? 'UTC') ?? 'UTC';

@@ -1,4 +1,5 @@
 // Carries one member's queue to the server, a write at a time. In a browser, one tab does so at a time.
+import { Problem } from '#rules/problem';
 import { api, deviceHeader } from './api';
 import { isClockSure, now } from './clock';
 import { reachableStore } from './http';
@@ -30,12 +31,13 @@ export const createCourier = (account) => {
     const form = waiting.get(item.id);
     const note = problem.status === 409 && (!form || form.keep) && asConflictNote(item, problem, account.memberId);
     const { code, message, fields } = problem;
-    form?.hold();
     // The note replaces the write under the same key, so a kill leaves exactly one of them.
-    if (form && !form.keep) await removeItem(account, item.id);
-    else await saveItem(account, note || { ...item, failing: undefined, problem: { code, message, fields } });
-    if (note) form?.settle();
-    else form?.settle(problem);
+    const settled =
+      form && !form.keep
+        ? removeItem(account, item.id)
+        : saveItem(account, note || { ...item, failing: undefined, problem: { code, message, fields } });
+    form?.answer(settled.then(() => (note ? { sent: false } : { problem })));
+    await settled;
     if (account === currentAccount()) setbacks.emit(item, problem, { noted: Boolean(note), shown: Boolean(form) && !note });
   };
 
@@ -51,6 +53,7 @@ export const createCourier = (account) => {
     if (failing || !reachableStore.get() || (stamp.doubt && !isClockSure())) await api.get('/healthz');
     let item = await readItem(account, id);
     if (!item || item.problem) return reloadItem(account, id);
+    if (item.stamp.doubt && !isClockSure()) throw new Problem('offline');
     if (item.stamp.doubt) await saveItem(account, (item = withTrueTime(item)));
     requireAccount(account);
     const outcome = await api.post(item.path, item.body, deviceHeader(item.stamp)).then(
@@ -66,14 +69,14 @@ export const createCourier = (account) => {
   const pause = () => {
     if (misses > 0) return backoff(misses);
     const rests = outboxStore.get().filter((item) => restUntil.has(item.id) && !item.problem);
-    return Math.min(...rests.map(({ id }) => Math.max(restUntil.get(id) - performance.now(), 250)));
+    return Math.min(...rests.map(({ id }) => Math.max(restUntil.get(id) - performance.now(), 1000)));
   };
 
   const carry = async () => {
     do {
       wanted = false;
       try {
-        await exclusively('outbox', async () => {
+        await exclusively(`outbox ${account.storage.scope}`, async () => {
           for (let item = next(); item; item = next()) await deliver(item);
         });
         misses = 0;

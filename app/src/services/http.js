@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { Problem, problemForStatus } from '#rules/problem';
-import { learnTime } from './clock';
+import { timeExchange } from './clock';
 import { createStore } from './store';
 
 export const http = axios.create({ timeout: 30_000, validateStatus: null, headers: { 'Content-Type': 'application/json' } });
@@ -20,11 +20,11 @@ export const readReply = ({ status, body }) => {
 
 /** One request, as axios takes it. Resolves to `{ data, next }`. */
 export const exchange = async ({ data, ...request }) => {
-  const sentTick = performance.now();
+  const learnTime = timeExchange();
   // Given an object, axios would drop keys such as `constructor`, which a form may use.
   const { status, headers, data: body } = await http.request({ ...request, data: JSON.stringify(data) }).catch(() => ({}));
   const serverTime = isOurs(status, body) && Date.parse(headers['sims-time']);
-  if (serverTime) learnTime(serverTime, sentTick);
+  if (serverTime) learnTime(serverTime);
   reachableStore.set(Boolean(serverTime));
   if (!serverTime) throw new Problem('offline');
   return { data: readReply({ status, body }), next: body.next ?? null };

@@ -10,9 +10,9 @@ const FRESH_FOR = 5000;
 
 export const versionKey = (list, id, version) => keyOf(`${list}/${id}`, { version });
 
-const loadList = async (path) => {
+/** Keeps one of the lists for the present member. */
+export const keepList = async (path, rows) => {
   const account = requireAccount();
-  const rows = await api.get(path);
   // A draft or a case keeps its version after a director saves the next, so each version is kept as soon as it is seen.
   const versions = ['/types', '/workflows'].includes(path) ? rows : [];
   await Promise.all([
@@ -24,6 +24,8 @@ const loadList = async (path) => {
   ]);
 };
 
+const loadList = async (path) => keepList(path, await api.get(path));
+
 const loadMember = async () => {
   const account = requireAccount();
   const { member, organization } = await api.get('/me');
@@ -31,7 +33,7 @@ const loadMember = async () => {
   if (JSON.stringify([member, organization]) === JSON.stringify([known.member, known.organization])) return;
   await exclusively(SESSION_LOCK, async () => {
     const saved = await readSavedSession();
-    if (saved?.member.id === member.id) await saveSession(account.serverUrl, { ...saved, member, organization });
+    if (saved?.member.id === member.id) await saveSession(requireAccount(account).serverUrl, { ...saved, member, organization });
     showSession(requireAccount(account), { member, organization });
   });
 };

@@ -6,7 +6,7 @@ import { createCourier } from './courier';
 import { reachableStore } from './http';
 import { heldIds, isStuck } from './lanes';
 import { deliveries, outboxStore, readItem, readQueue, removeItem, saveItem } from './queue';
-import { currentAccount, requireAccount, sessionStore } from './session';
+import { currentAccount, onSessionEnd, requireAccount } from './session';
 import { onTabs } from './tabs';
 import { onChanceToSync } from './triggers';
 
@@ -24,7 +24,7 @@ export const openOutbox = async (account) => {
 export const sendQueued = async () => currentAccount() && courier.hurry();
 
 onChanceToSync(sendQueued);
-sessionStore.subscribe(({ member }) => member || courier?.stop());
+onSessionEnd(() => courier.stop());
 // The tab that queued a write may be closed before it can send it.
 onTabs('outbox', async ({ id }) => {
   const account = currentAccount();
@@ -57,19 +57,15 @@ export const queueAndWait = async (write, { keep = false } = {}) => {
   const { waiting } = requireAccount() && courier;
   let settle;
   let timer;
-  let answered = false;
   const outcome = new Promise((resolve) => (settle = resolve));
-  const giveUp = () => answered || settle({ sent: false });
-  const form = { keep, hold: () => (answered = true), settle: (problem) => settle(problem ? { problem } : { sent: false }) };
-  waiting.set(write.id, form);
+  const giveUp = () => settle({ sent: false });
+  // If the refusal cannot be saved, the write is still queued.
+  waiting.set(write.id, { keep, answer: (result) => settle(result.catch(() => ({ sent: false }))) });
   const stops = [onDelivered(({ id }, data) => id === write.id && settle({ sent: true, data }))];
   try {
     await queueWrite(write);
     if (!reachableStore.get() || heldIds(outboxStore.get()).has(write.id)) giveUp();
-    stops.push(
-      reachableStore.subscribe(giveUp),
-      sessionStore.subscribe(({ member }) => member || giveUp())
-    );
+    stops.push(reachableStore.subscribe(giveUp), onSessionEnd(giveUp));
     timer = setTimeout(giveUp, PATIENCE);
     const result = await outcome;
     if (result.problem) throw result.problem;

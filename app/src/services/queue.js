@@ -1,5 +1,5 @@
 // The queued writes of the present member: one AsyncStorage key each, mirrored in memory and in other tabs.
-import { currentAccount, sessionStore } from './session';
+import { currentAccount, onSessionEnd } from './session';
 import { createSignal, createStore } from './store';
 import { onTabs, tellTabs } from './tabs';
 
@@ -11,7 +11,7 @@ export const outboxStore = createStore([]);
 /** Emits `(write, data)` just after a write has left the queue for the server. */
 export const deliveries = createSignal();
 
-sessionStore.subscribe(({ member }) => member || outboxStore.set([]));
+onSessionEnd(() => outboxStore.set([]));
 
 const inOrder = (items) => items.sort((a, b) => a.order - b.order);
 

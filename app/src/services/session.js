@@ -5,7 +5,7 @@ import { Problem } from '#rules/problem';
 import { FIXED_SERVER } from './device';
 import { deviceStorage, storageUnder } from './disk';
 import { forgetRefreshToken, saveRefreshToken } from './keychain';
-import { createStore } from './store';
+import { createSignal, createStore } from './store';
 import { tellTabs } from './tabs';
 
 export const sessionStore = createStore({ ready: false, member: null, organization: null, serverUrl: FIXED_SERVER, endedBecause: null });
@@ -14,6 +14,10 @@ export const sessionStore = createStore({ ready: false, member: null, organizati
 export const SESSION_LOCK = 'session';
 
 let current = null;
+const endings = createSignal();
+
+/** Calls the listener as a member stops being signed in, before anyone else can be. */
+export const onSessionEnd = endings.subscribe;
 
 export const storageOf = (serverUrl, memberId) => {
   const server = bytesToHex(sha256(Uint8Array.from(encodeURI(serverUrl), (letter) => letter.charCodeAt(0)))).slice(0, 16);
@@ -32,7 +36,9 @@ export const requireAccount = (account = current) => {
 export const isAccountOf = (account, saved) => account?.serverUrl === saved?.serverUrl && account?.memberId === saved?.member.id;
 
 export const showSession = (account, changes) => {
+  const before = current;
   current = account;
+  if (before && !account) endings.emit();
   const next = { ...sessionStore.get(), ready: true, member: null, organization: null, endedBecause: null, ...changes };
   if (JSON.stringify(next) !== JSON.stringify(sessionStore.get())) sessionStore.set(next);
 };
@@ -51,7 +57,8 @@ export const saveSession = async (serverUrl, { accessToken, refreshToken, member
 /** Goes back to Sign in. Drafts and queued work stay; copies of cases do not. Call it under SESSION_LOCK. */
 export const endSession = async (account, endedBecause = null) => {
   if (account === current) showSession(null, { endedBecause });
-  if (isAccountOf(account, await readSavedSession())) {
+  const saved = await readSavedSession();
+  if (!saved || isAccountOf(account, saved)) {
     await deviceStorage.remove('session');
     await forgetRefreshToken();
     tellTabs('session', endedBecause);

@@ -7,7 +7,7 @@ import { deviceStorage } from './disk';
 import { exchange } from './http';
 import { readRefreshToken } from './keychain';
 import { leaverStore, showLeaversWork } from './leaver';
-import { loadOrganization, ORGANIZATION_LISTS } from './organization';
+import { keepList, loadOrganization, ORGANIZATION_LISTS } from './organization';
 import { openOutbox, sendQueued } from './outbox';
 import {
   currentAccount,
@@ -38,18 +38,15 @@ const adopt = async (saved) => {
   showSession(account, { serverUrl, member, organization });
 };
 
-const catchUp = async () => {
-  sendQueued();
-  if (currentAccount()) await loadOrganization();
-};
-
 const followSaved = async (endedBecause = null) => {
   const before = currentAccount();
   await exclusively(SESSION_LOCK, async () => {
     const saved = await readSavedSession();
     return saved ? adopt(saved) : showSession(null, { endedBecause });
   });
-  if (currentAccount() !== before) catchUp();
+  if (!currentAccount() || currentAccount() === before) return;
+  sendQueued();
+  loadOrganization();
 };
 
 let starting;
@@ -62,7 +59,13 @@ export const startSession = () =>
     onTabs('session', followSaved);
     onChanceToSync(() => currentAccount() && loadOrganization());
     await followSaved();
-  })());
+  })().catch(() => showSession(null, { endedBecause: 'What is saved on this device could not be read. Close the app and open it again.' })));
+
+// Fetched before the first screen shows, so that a member who sees it can file a report even if the signal goes at once.
+const fetchLists = async ({ serverUrl: baseURL, accessToken }) => {
+  const fetchOne = async (url) => [url, (await exchange({ baseURL, url, headers: { Authorization: `Bearer ${accessToken}` } })).data];
+  return (await Promise.allSettled(ORGANIZATION_LISTS.map(fetchOne))).map(({ value }) => value).filter(Boolean);
+};
 
 /** Posts to a route that answers with tokens, and carries on as the member that it names. */
 export const enter = async (path, body) => {
@@ -73,14 +76,17 @@ export const enter = async (path, body) => {
   const attempt = (bearer) =>
     exclusively(SESSION_LOCK, async () => {
       const { data } = await exchange({ baseURL: serverUrl, method: 'post', url: path, data: body, headers: { ...deviceHeader(), ...bearer } });
-      await adopt(await saveSession(serverUrl, data));
+      const saved = await saveSession(serverUrl, data);
+      const lists = await fetchLists(saved);
+      await adopt(saved);
+      await Promise.all(lists.map(([list, rows]) => keepList(list, rows)));
       return data;
     });
   const data = await (currentAccount() ? withToken(attempt) : attempt()).catch(async (problem) => {
     if (problem.current?.memberId) await showLeaversWork(serverUrl, problem.current.memberId);
     throw problem;
   });
-  await catchUp();
+  sendQueued();
   return data;
 };
 
@@ -88,6 +94,8 @@ export const enter = async (path, body) => {
 export const signOut = async () => {
   const account = requireAccount();
   showSession(null);
+  // A refresh may hold the lock for a while, and a kill meanwhile must not bring this member back.
+  await deviceStorage.remove('session');
   await exclusively(SESSION_LOCK, async () => {
     const refreshToken = await readRefreshToken(account.storage.scope).catch(() => null);
     await endSession(account);

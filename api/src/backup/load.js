@@ -38,8 +38,7 @@ const catchUpSequences = async (table) => {
   }
 };
 
-/** Fills a table with an organization's rows, as its events fold. The table's triggers must be off. */
-export const replay = async ({ name, entity }, orgId, advance) => {
+const replay = async ({ name, entity }, orgId, advance) => {
   const columns = await columnsOf(name);
   for await (const { after, last, count } of spansOf(orgId, entity)) {
     await rows(sql`INSERT INTO ${raw(name)} (${columnList(columns)})

@@ -3,7 +3,7 @@ import canonicalize from 'canonicalize';
 import { raw } from '../db/query.js';
 import { keyedHash } from '../services/secrets.js';
 
-const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
+export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
 
 /** The columns of audit_events that make an AuditEvent, and so a leaf. */
 export const EVENT_COLUMNS = raw(FIELDS.map((field) => `"${field}"`).join(', '));

@@ -27,11 +27,20 @@ export const logSize = async (orgId) =>
 export const eventsBetween = (orgId, start, end) =>
   rows(sql`SELECT ${EVENT_COLUMNS}, tag, fingerprint FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
 
+/** As `eventsBetween`, with only what a leaf needs and in the forms that are quickest to read. */
+export const leavesBetween = async (orgId, start, end) => {
+  const events = await rows(sql`
+    SELECT id, NULL AS "orgId", seq, entity, "entityId", "incidentId", "actorId", action, before, after, reason, device, date_part('epoch', at) AS at
+    FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
+  for (const event of events) Object.assign(event, { orgId, at: new Date(Math.round(event.at * 1000)).toJSON() });
+  return events;
+};
+
 /** Yields `{ start, end, events }` for `[from, to)`. A stretch with none is one page. */
-export async function* pagesOf(orgId, from, to) {
+export async function* pagesOf(orgId, from, to, read = eventsBetween) {
   for (let start = from; start < to;) {
     let end = Math.min(start + PAGE, to);
-    const events = await eventsBetween(orgId, start, end);
+    const events = await read(orgId, start, end);
     if (events.length === 0) {
       const next = await row(sql`SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${end} ORDER BY seq LIMIT 1`);
       end = Math.min(next?.seq ?? to, to);

@@ -1,7 +1,9 @@
 // A recorded row is the fold of its events' `after`. The fold runs in SQL, where it takes each column's own type, and where one
 // statement sees a row and its events as of the same moment however busy the server is.
 import { raw, row, sql } from '../db/query.js';
-import { PAGE } from './log.js';
+
+// Large enough that planning a statement costs little beside running it.
+const SPAN = 2000;
 
 const fieldsOf = (alias) => raw(`CASE WHEN jsonb_typeof(${alias}.after) = 'object' THEN ${alias}.after ELSE '{}' END`);
 
@@ -22,13 +24,13 @@ export const openedIn = (after, last) => sql`opening.seq > ${after} AND opening.
 
 /** Yields spans `{ after, last, count }` of `seq` that each hold a page of one entity's events. */
 export async function* spansOf(orgId, entity) {
-  for (let after = -1; ; ) {
+  for (let after = -1; ;) {
     const { last, count } = await row(sql`
       SELECT max(seq) AS last, count(*) FROM (
-        SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND entity = ${entity} AND seq > ${after} ORDER BY seq LIMIT ${PAGE}) page`);
+        SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND entity = ${entity} AND seq > ${after} ORDER BY seq LIMIT ${SPAN}) page`);
     if (!Number.isSafeInteger(last)) return;
     yield { after, last, count };
-    if (count < PAGE) return;
+    if (count < SPAN) return;
     after = last;
   }
 }

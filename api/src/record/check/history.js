@@ -4,10 +4,11 @@ import { rows, sql } from '../../db/query.js';
 import { admissionFaults, isGenuine, numberBefore } from '../admission.js';
 import { treeFault } from '../alarm.js';
 import { opensIncident } from '../event.js';
-import { faultOf, hashOfEvent, logSize, missing, PAGE, pagesOf } from '../log.js';
+import { eventsBetween, faultOf, hashOfEvent, leavesBetween, logSize, missing, PAGE, pagesOf } from '../log.js';
 import { signedSoFar } from '../signer.js';
 import { Frontier, storedHashes } from '../tree.js';
 import { Findings } from './findings.js';
+import { quickHashOfEvent } from './leaf.js';
 
 const complaintAbout = async (event, signedHash) => {
   if (!isGenuine(event)) return 'was changed or forged: it is not the event that was signed.';
@@ -19,14 +20,15 @@ const complaintAbout = async (event, signedHash) => {
   return 'is out of place: another event was signed here.';
 };
 
-const nameFaults = async (orgId, { start, end, events }, hashes, findings) => {
+const nameFaults = async (orgId, { start, end }, findings) => {
+  const events = await eventsBetween(orgId, start, end);
   const stored = storedHashes(orgId, start, Math.min(end, start + PAGE));
   let expected = start;
-  for (const [index, event] of events.entries()) {
+  for (const event of events) {
     if (event.seq > expected) findings.add(missing(expected, event.seq));
     const signedHash = stored.leaf(event.seq);
     if (event.seq < expected) findings.add(faultOf(event, 'shares its place with another event.'));
-    else if (!signedHash.equals(hashes[index])) findings.add(faultOf(event, await complaintAbout(event, signedHash)));
+    else if (!signedHash.equals(hashOfEvent(event))) findings.add(faultOf(event, await complaintAbout(event, signedHash)));
     expected = event.seq + 1;
   }
   if (expected < end) findings.add(missing(expected, end));
@@ -56,13 +58,13 @@ export const checkHistory = async (orgId, findings, { saved, advance }) => {
 
   let from = 0;
   for (const stop of [...new Set([signed, Math.min(saved?.size ?? 0, end), end])].sort((a, b) => a - b)) {
-    for await (const page of pagesOf(orgId, from, stop)) {
-      const hashes = page.events.map(hashOfEvent);
+    for await (const page of pagesOf(orgId, from, stop, from < signed ? leavesBetween : eventsBetween)) {
+      const hashes = page.events.map(quickHashOfEvent);
       const added = frontier.add(hashes);
       if (page.start >= signed) inTail.addAll(await admissionFaults(orgId, page));
       else if (hashes.length !== page.end - page.start || !added.equals(storedHashes(orgId, page.start, page.end).bytes)) {
         hashesDiffer = true;
-        await nameFaults(orgId, page, hashes, inSigned);
+        await nameFaults(orgId, page, inSigned);
       }
       await advance(page.events.length);
     }

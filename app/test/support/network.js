@@ -25,11 +25,18 @@ export const reportNetwork = (isConnected) => {
 };
 
 /** Someone at another device, with the methods of the app's `api`. */
-const clientOf = (server, accessToken) => {
-  const request = (method, path, more) =>
-    server
-      .handle({ method, url: server.url + path, headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {}, ...more })
-      .then(({ status, body }) => ({ status, body: JSON.parse(body) }));
+const clientOf = (server, session) => {
+  const attempt = async (method, path, more) => {
+    const headers = session ? { Authorization: `Bearer ${session.accessToken}` } : {};
+    const { status, body } = await server.handle({ method, url: server.url + path, headers, ...more });
+    return { status, body: JSON.parse(body) };
+  };
+  const request = async (...asked) => {
+    const reply = await attempt(...asked);
+    if (reply.status !== 401 || !session) return reply;
+    session = readReply(await attempt('POST', '/auth/refresh', { body: { refreshToken: session.refreshToken } }));
+    return attempt(...asked);
+  };
   const writer = (method) => async (path, body) => readReply(await request(method, path, { body: body && JSON.parse(JSON.stringify(body)) }));
   const page = async (path, params) => {
     const reply = await request('GET', `${path}?${new URLSearchParams(params)}`);
@@ -49,7 +56,7 @@ let joined = 0;
 export const createOrganization = async (server, { timeZone = 'Europe/Berlin' } = {}) => {
   const anonymous = clientOf(server);
   const newEmail = (role) => `${role}-${++joined}@example.com`;
-  const signedIn = ({ member, accessToken }) => ({ ...member, ...clientOf(server, accessToken) });
+  const signedIn = (session) => ({ ...session.member, ...clientOf(server, session) });
   const founder = { displayName: NAMES.director, email: newEmail('director'), password: PASSWORD };
   const director = signedIn(await anonymous.post('/orgs', { name: 'Harbour Works', timeZone, ...founder }));
   const [[site], [workflow]] = await Promise.all([director.get('/sites'), director.get('/workflows')]);

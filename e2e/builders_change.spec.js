@@ -1,10 +1,9 @@
 import fs from 'node:fs';
 import { createOrganization } from '../api/test/support/organization.js';
+import { ask } from '../rules/starters/parts.js';
 import { addQuestion, openBuilder, pickCondition, pressRow, select, sheetOf, showTab, shown } from './support/builders.js';
 import { expect, test } from './support/fixtures.js';
 import { boxOf, fillReport, press, startReport } from './support/report.js';
-
-const ask = (key, label, kind, more) => ({ key, label, kind, options: [], required: false, showIf: null, ...more });
 
 const createSpill = (org, more) =>
   org.director.post('/types', {

@@ -42,11 +42,15 @@ test('a bundle holds the case in words, its original media and nothing of anothe
   const note = await officer.post(`/incidents/${id}/notes`, { text: 'Seen at 10:15' });
   await officer.post(`/incidents/${id}/notes`, { text: 'It was 10:45', amendsId: note.id });
   await investigator.post(`/incidents/${id}/corrections`, { baseVersion: 1, changes: { location: 'Gate 4' }, reason: 'checked the log' });
+  await investigator.post(`/incidents/${id}/time`, { minutes: 95, category: 'Interviews' });
+  await investigator.post(`/incidents/${id}/expenses`, { amount: '1250.5', currency: 'EUR', category: 'Repairs', date: '2025-03-02' });
+  await investigator.post(`/incidents/${id}/risk`, { likelihood: 4, impact: 5, mitigation: 'Fit bollards' });
   await org.director.put(`/types/${org.type.id}`, { ...org.type, fields: [{ ...org.type.fields[0], label: 'Zebra question' }] });
 
   const { zip, files, text } = await exportCase(officer, id);
   assertSays(text, 'Case #2', 'Occurred at 1 Mar 2025, 10:00 JST', 'Details Rear door', 'Originally Gate 3 Now Gate 4');
   assertSays(text, 'Amendment to the note above It was 10:45', 'Location corrected from Gate 3 to Gate 4: checked the log');
+  assertSays(text, 'Total 1 h 35 min', '2 Mar 2025 Ivo Investigator Repairs 1,250.50 EUR', 'Extreme risk', 'Risk assessed as extreme');
   assertSays(text, 'This file had not reached the server', 'This format cannot be shown here', ...originals.map(sha256));
   assert.equal(picturesIn(files.get('case.pdf')), 1);
   assert.deepEqual(
@@ -154,4 +158,22 @@ test("a bundle is made from the log, so an edit to the case's own row does not r
   const { text } = await exportCase(org.director, id);
   assertSays(text, 'Door forced');
   assert.doesNotMatch(text, /Nothing happened/);
+});
+
+test('after the operator resumes a broken record, a bundle verifies again and tells of the break and of the lost file', async () => {
+  const org = await createOrganization(server);
+  const { id } = await org.file(org.director);
+  const { data: item } = await upload(org.director, id, await makePhoto());
+  const note = await org.director.post(`/incidents/${id}/notes`, { text: 'The guard was asleep' });
+  await org.file(org.director);
+  await org.director.get('/record/checkpoint');
+  fs.rmSync(path.join(server.dataDir, 'media', item.storageKey));
+  await tamper('DELETE FROM audit_events WHERE id = $1', [note.id]);
+  assert.equal((await server.run(['resume', '--reason', 'The database was broken into'])).code, 0);
+
+  const { zip, text } = await exportCase(org.director, id);
+  assertSays(text, 'was resumed after a break in its history', 'Note taken as found in the database', 'found missing on the server');
+  const { code, output } = await verify(zip);
+  assert.equal(code, 0);
+  assertSays(output, 'Take note', `${item.sha256} is recorded as lost`);
 });

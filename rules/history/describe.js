@@ -8,8 +8,9 @@ import { describeClocks, describeDevice } from './device.js';
 import evidence from './evidence.js';
 import { describeAnyEvent } from './generic.js';
 import record from './record.js';
+import resources from './resources.js';
 
-const TOPICS = { ...cases, ...evidence, ...accounts, ...definitions, ...record };
+const TOPICS = { ...cases, ...evidence, ...resources, ...accounts, ...definitions, ...record };
 
 /** The entities that the trail can be filtered by, each `{ value, label }`. */
 export const ENTITY_CHOICES = Object.entries(TOPICS).map(([value, { label }]) => ({ value, label }));

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
 import ChoiceField from './ChoiceField';
 import HeaderPill from './HeaderPill';
+import HeaderStrip from './HeaderStrip';
 import Sheet from './Sheet';
 
 /** A header's strip of filters. Each of `menus`, `{ name, label, options }`, sets its name in `value`. Children are further pills. */
@@ -15,24 +14,22 @@ const FilterPills = ({ menus, value, onChange, children }) => {
   };
   return (
     <>
-      <Strip horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Pills>
-          {menus.map(({ name, label, options }) => {
-            const chosen = options.find((option) => option.value === value[name])?.label;
-            return (
-              <HeaderPill
-                key={name}
-                label={chosen ?? label}
-                aria-label={`${label}: ${chosen ?? 'Any'}`}
-                iconAfter="chevron-down"
-                selected={Boolean(chosen)}
-                onPress={() => setOpenName(name)}
-              />
-            );
-          })}
-          {children}
-        </Pills>
-      </Strip>
+      <HeaderStrip>
+        {menus.map(({ name, label, options }) => {
+          const chosen = options.find((option) => option.value === value[name])?.label;
+          return (
+            <HeaderPill
+              key={name}
+              label={chosen ?? label}
+              aria-label={`${label}: ${chosen ?? 'Any'}`}
+              iconAfter="chevron-down"
+              selected={Boolean(chosen)}
+              onPress={() => setOpenName(name)}
+            />
+          );
+        })}
+        {children}
+      </HeaderStrip>
       {open && (
         <Sheet title={open.label} onClose={() => setOpenName(null)}>
           <ChoiceField options={[{ value: '', label: 'Any' }, ...open.options]} value={value[open.name] ?? ''} onChange={choose} />
@@ -41,16 +38,5 @@ const FilterPills = ({ menus, value, onChange, children }) => {
     </>
   );
 };
-
-const Strip = styled(ScrollView)`
-  flex-grow: 0;
-  margin: 0 -16px -4px;
-`;
-
-const Pills = styled.View`
-  flex-direction: row;
-  gap: 6px;
-  padding: 0 16px;
-`;
 
 export default FilterPills;

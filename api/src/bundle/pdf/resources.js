@@ -1,3 +1,5 @@
+import { standing } from '#rules/resources/costs';
+import { formatMoney, totalsByCurrency } from '#rules/resources/money';
 import { capitalize } from '#rules/text';
 import { formatDate, formatDuration } from '#rules/time/clock';
 import { foldRows } from '../format.js';
@@ -10,19 +12,8 @@ const COLUMNS = [
   ['For', 0.3],
 ];
 
-const standing = (entries) => entries.filter(({ voidedAt }) => !voidedAt);
-
 const voidMark = ({ voidedAt, voidedBy, voidReason }, { nameOf, when }) =>
   voidedAt ? [warning('Voided, and not counted'), small(`${nameOf(voidedBy)}, ${when(voidedAt)}: ${voidReason}`)] : [];
-
-// Amounts are decimal strings, and are added as whole numbers so that no cent is lost.
-const sumOf = (amounts) => {
-  const parts = amounts.map((amount) => String(amount).split('.'));
-  const places = Math.max(...parts.map(([, fraction = '']) => fraction.length));
-  const total = parts.reduce((sum, [whole, fraction = '']) => sum + BigInt(whole + fraction.padEnd(places, '0')), 0n);
-  const digits = String(total).padStart(places + 1, '0');
-  return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
-};
 
 export const time = (file) => {
   const entries = foldRows(file.history, 'time');
@@ -44,12 +35,9 @@ export const expenses = (file) => {
     formatDate(expense.date),
     file.nameOf(expense.memberId),
     [capitalize(expense.category), expense.receiptMediaId && small(`Receipt: ${names.get(expense.receiptMediaId)}`), ...voidMark(expense, file)],
-    `${expense.amount} ${expense.currency}`,
+    formatMoney(expense),
   ]);
-  for (const currency of new Set(standing(entries).map((expense) => expense.currency))) {
-    const amounts = standing(entries).flatMap((expense) => (expense.currency === currency ? [expense.amount] : []));
-    rows.push([strong(`Total in ${currency}`), '', '', strong(`${sumOf(amounts)} ${currency}`)]);
-  }
+  for (const total of totalsByCurrency(standing(entries))) rows.push([strong(`Total in ${total.currency}`), '', '', strong(formatMoney(total))]);
   return section('Expenses', table([...COLUMNS, ['Amount', 0.18, 'right']], rows), 'No expense was recorded.');
 };
 

@@ -3,7 +3,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
 
-const BRIEF_DETAILS = 3;
+const BRIEF_DETAILS = 4;
 
 const Aside = ({ icon, tone, children }) => (
   <Stack row gap={4} align="flex-start">

@@ -38,7 +38,7 @@ const HistoryTab = ({ file: { incident, site } }) => {
   };
   const hint = source.items.length > 0 && (
     <Text variant="caption" tone="muted">
-      Newest first. Open an entry to see the case as it stood then.
+      Open an entry to see the case as it stood then.
     </Text>
   );
   return <List source={{ ...source, items }} header={hint} renderItem={renderItem} />;

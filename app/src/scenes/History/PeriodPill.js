@@ -14,9 +14,14 @@ const nameOf = ({ from, to }) => {
 const PeriodSheet = ({ value, zone, onChange, onClose }) => {
   const form = useForm({ schema: periodInput, initial: value, onSubmit: onChange });
   return (
-    <FormSheet title="Dates" form={{ ...form, dirty: false }} submitLabel="Show" onClose={onClose}>
+    <FormSheet
+      title="Dates"
+      message={`Whole days, in ${zone.replace(/_/g, ' ')}. Either may be empty.`}
+      form={{ ...form, dirty: false }}
+      submitLabel="Show"
+      onClose={onClose}>
       <DateField label="From" clearable {...form.field('from')} />
-      <DateField label="To" help={`Whole days, in ${zone}. Leave either empty for no limit.`} clearable {...form.field('to')} />
+      <DateField label="To" clearable {...form.field('to')} />
     </FormSheet>
   );
 };

@@ -1,5 +1,6 @@
 // Opens a zip that nobody vouches for. Nothing is written to disk, and a zip that two programs could read differently is refused.
 import { createHash } from 'node:crypto';
+import fs from 'node:fs';
 import { promisify } from 'node:util';
 import yauzl from 'yauzl';
 import { ProofError } from '#rules/proof/note';
@@ -89,6 +90,8 @@ const filesOf = (zip, entries) => {
 
 /** Gives `use` a zip's `files`, a Map from name to `{ size, read }`, and the zip's own `size`. Throws a ProofError for a bad zip. */
 export const withArchive = async (path, use) => {
+  if (!fs.statSync(path, { throwIfNoEntry: false })?.isFile())
+    throw new ProofError(`There is no file ${path}. Give the bundle's zip, not its folder.`);
   const zip = await reading('The zip', () => promisify(yauzl.open)(path, { lazyEntries: true, autoClose: false }));
   try {
     if (zip.entryCount > LIMITS.entries) throw new ProofError(`The zip has ${zip.entryCount} entries. A bundle has at most ${LIMITS.entries}.`);

@@ -19,6 +19,9 @@ export const FILES = {
 
 export const LIMITS = { entries: 10 * MAX_MEDIA, manifestBytes: 4 * MB, fileBytes: 400 * MB, unpackedBytes: 64 * MB, ratio: 100 };
 
+/** What can have happened to a log that whoever relies on it should know. */
+export const BREAKS = { resume: 'was resumed after a break in its history', restore: 'was restored from a backup' };
+
 export const sha256Of = (bytes) => hash('sha256', bytes, 'hex');
 
 /** The text that is signed. Its first line is no log's name, so it cannot pass for a checkpoint. */
@@ -30,7 +33,7 @@ export const manifestShape = z.object({
   organization: z.object({ id: z.guid(), name: z.string() }),
   incident: z.object({ id: z.guid(), number: z.int() }),
   exportedAt: z.iso.datetime(),
-  breaks: z.array(z.object({ seq: z.int(), at: z.iso.datetime() })),
+  breaks: z.array(z.object({ seq: z.int(), at: z.iso.datetime(), action: z.enum(Object.keys(BREAKS)) })),
   files: z
     .array(z.object({ path: z.string(), size: z.int().min(0).max(LIMITS.fileBytes), sha256: z.string().regex(/^[0-9a-f]{64}$/) }))
     .max(LIMITS.entries),
@@ -57,7 +60,9 @@ export const mediaOf = (events) => {
 };
 
 /** The first version of a case that some events pass over, or undefined. Each step of a case raises its version by one. */
-export const skippedVersion = (events) => {
+export const skippedVersion = (events, breaks) => {
+  // A log that was resumed may have lost steps, and says so.
+  if (breaks.some(({ action }) => action === 'resume')) return undefined;
   const steps = events.filter(({ entity }) => entity === 'incident');
   const index = steps.findIndex(({ after }, place) => after.version !== place + 1);
   return index < 0 ? undefined : index + 1;

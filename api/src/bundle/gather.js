@@ -56,7 +56,7 @@ export const proveCase = async (orgId, id) => {
   const proofs = own.map(prove);
   const resumptions = await eventsWhere(orgId, size, sql`entity = 'record' AND action IN ('resume', 'restore')`);
   const breaks = resumptions.map(({ seq, at, action }) => ({ seq, at, action }));
-  if (!own.some(({ entity }) => entity === 'incident') || (breaks.length === 0 && skippedVersion(own))) throw unproven();
+  if (!own.some(({ entity }) => entity === 'incident') || skippedVersion(own, breaks)) throw unproven();
 
   const definitions = await definitionsOf(orgId, size, own);
   const bySeq = (a, b) => a.seq - b.seq;
@@ -87,6 +87,7 @@ export const gatherCase = async (exported) => {
   const [incident] = foldRows(own, 'incident');
   const { members, sites } = await directoryOf(orgId);
   const published = (id, version) => proven.events.find(({ entityId, after }) => entityId === id && after.version === version).after;
+  const type = published(incident.typeId, incident.typeVersion);
   const mentioned = new Set(JSON.stringify(own).match(/[0-9a-f]{8}-[0-9a-f-]{27}/g));
   return {
     ...proven,
@@ -94,12 +95,12 @@ export const gatherCase = async (exported) => {
     incident,
     key: verifierKey(orgId),
     organization: await row(sql`SELECT id, name FROM organizations WHERE id = ${orgId}`),
-    type: published(incident.typeId, incident.typeVersion),
+    type,
     workflow: published(incident.workflowId, incident.workflowVersion),
     members: members.filter(({ id }) => mentioned.has(id)),
     sites: sites.filter(({ id }) => mentioned.has(id)),
     zone: sites.find(({ id }) => id === incident.siteId).timeZone,
-    history: await withWords(orgId, own),
+    history: await withWords(orgId, own, new Map([[incidentId, { ...incident, type }]])),
     media: await storedMedia(own),
   };
 };

@@ -5,7 +5,7 @@ import { merkle, sameBytes } from '#rules/proof/merkle';
 import { fingerprintOf, ProofError } from '#rules/proof/note';
 import { countOf } from '#rules/text';
 import { printable, withArchive } from './archive.js';
-import { FILES, foldRows, mediaOf, skippedVersion } from './format.js';
+import { BREAKS, FILES, foldRows, mediaOf, skippedVersion } from './format.js';
 import { about, checkSignedFiles } from './signed-files.js';
 
 const WITHHELD = { sealed: 'is sealed', absent: 'had not reached the server', lost: 'is recorded as lost' };
@@ -35,7 +35,7 @@ const disagreements = (manifest, events, media) => {
   const listed = new Map(manifest.files.map(({ path, sha256 }) => [path, sha256]));
   const enclosed = media.filter(({ path }) => path);
   const expected = new Set([...Object.values(FILES), ...enclosed.map(({ path }) => path)]);
-  const skipped = manifest.breaks.length === 0 && skippedVersion(events);
+  const skipped = skippedVersion(events, manifest.breaks);
   return [
     incident?.number !== manifest.incident.number && `The events are not those of case #${manifest.incident.number}.`,
     skipped && `The event that made version ${skipped} of the case is missing.`,
@@ -77,7 +77,7 @@ const faultsOf = async (archive, given, say) => {
   for (const { withheld, sha256 } of media) {
     if (withheld) say(`The file with the SHA-256 ${printable(String(sha256))} ${WITHHELD[withheld]}, so only its hash is here.`);
   }
-  for (const { seq, at } of breaks) say(`Take note: the log was restored from a backup, or resumed after a break, at ${at} (event ${seq}).`);
+  for (const { seq, at, action } of breaks) say(`Take note: the log ${BREAKS[action]} at ${at} (event ${seq}).`);
   return [
     ...about(FILES.events, () => disagreements(manifest, events, media)),
     ...(given.checkpoint ? savedCheckpointFaults(given.checkpoint, key, checkpoint, say) : []),

@@ -59,11 +59,14 @@ const wordsOf = (event, context) => {
   }
 };
 
-/** The events, each with its `words`. Times are in the zone of the event's case or site, or else of the organization's first site. */
-export const withWords = async (orgId, events) => {
+/**
+ * The events, each with its `words`. Times are in the zone of the event's case or site, or else of the organization's first site.
+ * A caller who has the events' cases already gives them as `known`, by id, each with its `type`.
+ */
+export const withWords = async (orgId, events, known) => {
   const directory = await directoryOf(orgId);
   const subjects = await subjectsOf(orgId, events);
-  const cases = await casesOf(orgId, events);
+  const cases = known ?? (await casesOf(orgId, events));
   return events.map((event) => {
     const incident = cases.get(event.incidentId);
     const subject = subjects.get(event.seq) ?? event.after;

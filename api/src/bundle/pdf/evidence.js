@@ -27,9 +27,8 @@ const previewOf = (file) =>
       () => null
     );
 
-/** "Photo 2": how the PDF refers to each of a case's media, by id. */
-export const mediaNames = (media) =>
-  new Map(media.map((item) => [item.id, `${capitalize(item.kind)} ${media.filter(({ kind }) => kind === item.kind).indexOf(item) + 1}`]));
+/** "Photo 2": what each of a case's media is called, by id. The app numbers them the same way. */
+export const mediaNames = (media) => new Map(media.map(({ id, kind }, index) => [id, `${capitalize(kind)} ${index + 1}`]));
 
 export const photosAndVideos = async ({ media, nameOf, when }) => {
   const names = mediaNames(media);

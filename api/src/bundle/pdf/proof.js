@@ -1,9 +1,7 @@
 import { fingerprintOf } from '#rules/proof/note';
 import { hashOfEvent } from '../../record/log.js';
-import { FILES } from '../format.js';
+import { BREAKS, FILES } from '../format.js';
 import { entry, fact, paragraph, remark, section, small, strong, warning } from './blocks.js';
-
-const BREAKS = { resume: 'was resumed after a break in its history', restore: 'was restored from a backup' };
 
 export const history = (file) =>
   section(

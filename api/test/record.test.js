@@ -30,6 +30,21 @@ test('R2: a checkpoint covers every acknowledged write, and each line of the log
   assert.deepEqual(await leavesOf(director, '?from=3'), leaves.slice(3));
 });
 
+test('R3: text that cannot be hashed exactly is refused with a 422, and awkward text and numbers that can be still verify', async () => {
+  for (const title of ['nul \0 here', 'half \ud83d emoji']) {
+    const { status, error } = await officer.send('post', `/incidents/${randomUUID()}/submit`, org.report({ title }));
+    assert.deepEqual([status, Object.keys(error.fields)], [422, ['title']]);
+  }
+  const numbers = [0.1, 1e-7, 5e-324, 123456789012.345, -0];
+  const fields = numbers.map((_, index) => ({ key: `n${index}`, label: `Number ${index}`, kind: 'number' }));
+  const type = await director.post('/types', { name: 'Readings', defaultSeverity: 'low', workflowId: org.workflow.id, fields });
+  const answers = Object.fromEntries(numbers.map((number, index) => [`n${index}`, number]));
+  await org.file(officer, { typeId: type.id, answers, location: 'e\u0301 \\u0000 "\u2028" \uffff \x7f' });
+  assert.equal((await checkpointOf(officer)).stopped, false);
+  const { code, output } = await server.run(['verify']);
+  assert.equal(code, 0, output);
+});
+
 test('new events are signed without anyone asking', async () => {
   const { size } = await checkpointOf(officer);
   await org.file(officer);

@@ -88,7 +88,7 @@ const afterDivergence = async (witness, served, holds, { memberId, now }) => {
     actorId,
     reason,
     keyChanged,
-    unchangedAt: unchanged?.at ?? null,
+    unchanged,
     overreach: overreach || Boolean(witness.failure?.overreach),
     read: isOwn,
   };

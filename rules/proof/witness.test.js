@@ -96,8 +96,8 @@ test('a restore is followed only once a director has acknowledged it, and then n
   assert.ok((await check()).failure);
   server.acknowledge();
   const { failure, changes } = await check();
-  const [{ read, reason, lost, unchangedAt }] = changes;
-  assert.deepEqual([failure, read, reason, lost.size, unchangedAt], [null, false, 'Disk failed', 12, 'day 1']);
+  const [{ read, reason, lost, unchanged }] = changes;
+  assert.deepEqual([failure, read, reason, lost.size, unchanged.at], [null, false, 'Disk failed', 12, 'day 1']);
 });
 
 test('an acknowledgement excuses one change, and none that comes after it', async () => {

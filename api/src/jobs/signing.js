@@ -1,4 +1,5 @@
 // Signs each organization's new events within a second of their commit.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { rows, sql } from '../db/query.js';
 import { logError } from '../errors.js';
 import { alarmOf } from '../record/alarm.js';
@@ -11,9 +12,12 @@ import { repeat } from '../utils/repeat.js';
 
 const SIGN_MS = 250;
 const SWEEP_MS = 2000;
+// Organizations take turns, but none waits long behind another's backlog.
+const PATIENCE_MS = 50;
 
 export const start = async () => {
   const due = new Set();
+  const underWay = new Map();
   const swept = new Map();
   const markDue = (orgId) => due.add(orgId);
 
@@ -28,7 +32,12 @@ export const start = async () => {
   };
 
   const signDue = async () => {
-    for (const orgId of [...due]) if (due.delete(orgId)) await signOne(orgId);
+    for (const orgId of [...due].filter((id) => !underWay.has(id))) {
+      due.delete(orgId);
+      const run = signOne(orgId).then(() => underWay.delete(orgId));
+      underWay.set(orgId, run);
+      await Promise.race([run, sleep(PATIENCE_MS)]);
+    }
   };
 
   // Finds what this process was not told of: events of one that crashed, and logs that grew or shrank by hand.
@@ -48,6 +57,6 @@ export const start = async () => {
   const stoppers = [repeat('signing', SIGN_MS, signDue), repeat('signing', SWEEP_MS, sweep)];
   return async () => {
     await Promise.all(stoppers.map((stop) => stop()));
-    await signDue();
+    await Promise.all([...underWay.values(), ...[...due].map(signOne)]);
   };
 };

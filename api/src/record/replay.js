@@ -12,9 +12,10 @@ const SAME_ROW = raw(`other."entityId" = opening."entityId" AND (other."orgId" =
 
 /** SQL for the `id`, first `seq` and `folded` fields of each row whose first event, `opening`, meets a condition. */
 export const foldedRows = (orgId, entity, condition) => sql`
-  SELECT opening."entityId" AS id, opening.seq, ${fieldsOf('opening')} || coalesce((
-    SELECT jsonb_object_agg(field.key, field.value ORDER BY other.seq) FROM audit_events other, jsonb_each(${fieldsOf('other')}) field
-    WHERE ${SAME_ROW} AND other.seq > opening.seq), '{}') AS folded
+  SELECT opening."entityId" AS id, opening.seq, coalesce((
+    SELECT ${fieldsOf('opening')} || jsonb_object_agg(field.key, field.value ORDER BY other.seq)
+    FROM audit_events other, jsonb_each(${fieldsOf('other')}) field
+    WHERE ${SAME_ROW} AND other.seq > opening.seq), ${fieldsOf('opening')}) AS folded
   FROM audit_events opening
   WHERE opening."orgId" = ${orgId} AND opening.entity = ${entity} AND ${condition}
     AND (SELECT 1 FROM audit_events other WHERE ${SAME_ROW} AND other.seq < opening.seq LIMIT 1) IS NULL`;

@@ -72,7 +72,7 @@ const signStep = async (orgId, target) => {
   }
   if (hashes.length > 0) {
     await storeLeaves(recordPath(orgId, 'hashes'), frontier, hashes);
-    storeCheckpoint(orgId, frontier);
+    await storeCheckpoint(orgId, frontier);
   }
   if (!fault) return frontier.size < target;
   raiseAlarm(orgId, lookedAt, [fault]);

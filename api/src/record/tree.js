@@ -1,14 +1,16 @@
 // An organization's Merkle tree, in DATA_DIR and out of the database's reach: the last `checkpoint`, and a file of `hashes`
 // that holds each leaf's hash followed by those of the subtrees it completes. Any node is then one read away.
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { checkpointText, encodeProof, originOf, readCheckpoint } from '#rules/proof/checkpoint';
 import { consistencyNodes, createMerkle, HASH_BYTES, inclusionNodes, subtreesOf } from '#rules/proof/merkle';
 import { ProofError, splitNote } from '#rules/proof/note';
 import { dataPath } from '../config.js';
-import { makeFolder, replaceFile } from '../utils/files.js';
+import { makeFolder } from '../utils/files.js';
 import { signFor } from './keys.js';
+
+const THIS_PROCESS = randomUUID();
 
 export const merkle = createMerkle((bytes) => hash('sha256', bytes, 'buffer'));
 
@@ -103,9 +105,14 @@ export const storeLeaves = async (file, frontier, leafHashes) => {
   }
 };
 
-/** Signs a tree whose hashes are on disk, and keeps that as the last checkpoint. */
-export const storeCheckpoint = (orgId, { size, root }) =>
-  replaceFile(recordPath(orgId, 'checkpoint'), signFor(orgId, checkpointText({ origin: originOf(orgId), size, root })));
+/** Signs a tree whose hashes are on disk, and keeps that as the last checkpoint. Requests go on while the disk syncs. */
+export const storeCheckpoint = async (orgId, { size, root }) => {
+  const scratch = recordPath(orgId, `checkpoint.${THIS_PROCESS}.tmp`);
+  await fs.promises.writeFile(scratch, signFor(orgId, checkpointText({ origin: originOf(orgId), size, root })), { mode: 0o600, flush: true });
+  await fs.promises.rename(scratch, recordPath(orgId, 'checkpoint'));
+  const folder = await fs.promises.open(recordPath(orgId));
+  await folder.sync().finally(() => folder.close());
+};
 
 /** The last checkpoint, `{ origin, size, root, note }`, or null before the first. Throws a ProofError if it is not this server's. */
 export const lastCheckpoint = (orgId) => {

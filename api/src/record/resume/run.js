@@ -34,7 +34,7 @@ const rebuildTree = async (orgId, size) => {
   fs.rmSync(scratch, { force: true });
   for await (const { events } of pagesOf(orgId, 0, size)) await storeLeaves(scratch, frontier, events.map(hashOfEvent));
   fs.renameSync(scratch, recordPath(orgId, 'hashes'));
-  storeCheckpoint(orgId, frontier);
+  await storeCheckpoint(orgId, frontier);
 };
 
 /**

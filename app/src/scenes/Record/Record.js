@@ -23,6 +23,8 @@ import { when } from './wording';
 const ACKNOWLEDGING =
   'Do this only if you know why the history changed. Your name and reason go on the record for good. Other phones then stop warning, and show your reason.';
 
+const inTwoLines = (fingerprint) => fingerprint.replace(/^(.{19}) /, '$1\n');
+
 const Record = () => {
   const isDirector = useMember()?.role === 'director';
   const witness = useWitness();
@@ -55,7 +57,7 @@ const Record = () => {
             <Card gap={12}>
               <LabelledValue label="Last verified" value={when(witness.verifiedAt)} />
               <LabelledValue label="Entries" value={last.size.toLocaleString()} />
-              <LabelledValue label="Key fingerprint" value={fingerprintOf(witness.key)} />
+              <LabelledValue label="Key fingerprint" value={inTwoLines(fingerprintOf(witness.key))} />
             </Card>
           )}
         </Section>

@@ -18,12 +18,12 @@ export const warningOf = (witness, alarm, isDirector) => {
 };
 
 /** A change that this device has followed, in sentences. */
-export const describeChange = ({ passed, actorId, reason, keyChanged, unchangedAt, overreach }, nameOf) => {
+export const describeChange = ({ passed, actorId, reason, keyChanged, lost, unchanged, overreach }, nameOf) => {
   if (passed) return [`From ${when(passed.since)} the check failed: ${passed.message}`, 'It now passes again.'];
   return [
     `According to the server, ${nameOf(actorId)} acknowledged it: “${reason}”`,
-    unchangedAt
-      ? `Everything that this device saw up to ${when(unchangedAt)} is proved unchanged.`
+    unchanged
+      ? `Of the ${lost.size} entries that this device had seen, the first ${unchanged.size} are proved unchanged.`
       : 'This device cannot tell how far back the change goes.',
     overreach && 'More changed than the restore explains.',
     keyChanged && 'The signing key was replaced.',

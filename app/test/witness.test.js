@@ -1,0 +1,65 @@
+import { generateKeyPairSync, sign } from 'node:crypto';
+import { act, screen } from '@testing-library/react-native';
+import { Problem } from '#rules/problem';
+import { checkpointText, originOf } from '#rules/proof/checkpoint';
+import { fingerprintOf, signNote, verifierKeyOf } from '#rules/proof/note';
+import { DAY } from '#rules/time/clock';
+import Record from '../src/scenes/Record/Record';
+import RecordBanner from '../src/scenes/Record/RecordBanner';
+import { signOut } from '../src/services/signIn';
+import { checkRecord } from '../src/services/witness';
+import { renderInApp } from './support/render';
+import { signInToStandIn } from './support/standIn';
+
+// An officer whose phone has seen a log of nine entries. `log.size` is what the server signs from then on.
+const witnessed = async () => {
+  const org = await signInToStandIn('officer');
+  const origin = originOf(org.id);
+  const { publicKey, privateKey } = generateKeyPairSync('ed25519');
+  const key = verifierKeyOf(origin, Buffer.from(publicKey.export({ format: 'jwk' }).x, 'base64url'));
+  const log = { size: 9 };
+  Object.assign(org.standIn.routes, {
+    'GET /record/key': () => ({ key }),
+    'GET /record/breaks': () => [],
+    'GET /record/checkpoint': () => ({
+      checkpoint: signNote(checkpointText({ origin, size: log.size, root: new Uint8Array(32) }), key, (bytes) => sign(null, bytes, privateKey)),
+    }),
+  });
+  await act(checkRecord);
+  return { ...org, key, log };
+};
+
+const tryCheck = () => act(() => checkRecord().catch(() => {}));
+
+test('offline, the screen still shows the pinned key and says that it could not check, without a warning', async () => {
+  const { key, setOffline } = await witnessed();
+  await setOffline(true);
+  renderInApp(<Record />);
+  expect(await screen.findByText('Not checked just now')).toBeTruthy();
+  expect(screen.getByText(fingerprintOf(key))).toBeTruthy();
+  expect(screen.getByText('Record verified')).toBeTruthy();
+});
+
+test('the last checkpoint outlasts a sign-out, so a restore that signs everyone out is still noticed', async () => {
+  const { member, signIn, log } = await witnessed();
+  await act(signOut);
+  log.size = 5;
+  await signIn(member);
+  await tryCheck();
+  renderInApp(<RecordBanner />);
+  expect(await screen.findByText('The record may have been altered')).toBeTruthy();
+});
+
+test('a server that answers but withholds its proof is reported after a day', async () => {
+  const { standIn, log } = await witnessed();
+  log.size = 20;
+  standIn.routes['GET /record/consistency'] = () => {
+    throw new Problem('failed');
+  };
+  renderInApp(<RecordBanner />);
+  await tryCheck();
+  expect(screen.queryByText('The server is not proving its record')).toBeNull();
+  standIn.skew = 2 * DAY;
+  await tryCheck();
+  expect(screen.getByText('The server is not proving its record')).toBeTruthy();
+});

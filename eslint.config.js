@@ -12,7 +12,7 @@ const noLayer = (...layers) => ({ regex: `^(\\.\\./)+(${layers.join('|')})/`, me
 const noHttp = { regex: '^axios$|/services/api$', message: 'A screen reads and writes through recoil/.' };
 
 export default [
-  { ignores: ['**/dist', 'app/android', 'app/ios', 'bench/.work', 'data', 'demo-data', 'test-results'] },
+  { ignores: ['**/dist', 'app/android', 'app/ios', 'bench/.work', 'data', 'test-results'] },
   js.configs.recommended,
   {
     rules: {

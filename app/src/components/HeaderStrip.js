@@ -2,8 +2,8 @@ import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 
 /** A row of controls in a screen's header, which scrolls from edge to edge when they do not fit. */
-const HeaderStrip = ({ style, ...props }) => (
-  <Strip horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL} style={style}>
+const HeaderStrip = ({ ref, style, ...props }) => (
+  <Strip ref={ref} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL} style={style}>
     <Row {...props} />
   </Strip>
 );

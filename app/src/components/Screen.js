@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,7 @@ export const Banners = createContext(null);
 const Screen = ({ title, subtitle, actions = [], header, footer, onBack, children, testID }) => {
   const navigation = useNavigation();
   const { key } = useRoute();
+  const isCovered = !useIsFocused();
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
   const banners = useContext(Banners);
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -28,7 +29,7 @@ const Screen = ({ title, subtitle, actions = [], header, footer, onBack, childre
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <Frame behavior="padding" testID={testID}>
+    <Frame behavior="padding" inert={isCovered} testID={testID}>
       <Header style={[sides, { paddingTop: top + 8 }]}>
         <Column>
           <TitleRow $hasBack={!isFirst}>

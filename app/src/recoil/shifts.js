@@ -2,8 +2,10 @@ import { ACTIVITY_LABELS, checkActivity, checkShiftEnd, checkShiftStart, shiftAl
 import { formatDateTime, toIso } from '#rules/time/clock';
 import { amend } from '../services/cache';
 import { now } from '../services/clock';
+import { noteHabits } from '../services/drafts/habits';
 import { newId } from '../services/ids';
 import { onDelivered } from '../services/outbox';
+import { memberStorage } from '../services/storage';
 import { queueAndWait, useEntries, useQueued } from './outbox';
 import { listKey, send, useServerList } from './server';
 import { useMember } from './session';
@@ -44,6 +46,7 @@ const clockAt = (site) => ({ now: toIso(now()), zone: site.timeZone });
 export const startShift = async (open, site, start) => {
   if (open) throw shiftAlreadyOpen();
   checkShiftStart(start, toIso(now()));
+  await noteHabits(memberStorage(), { siteId: site.id });
   const body = { id: newId(), siteId: site.id, start };
   const words = { summary: `Start of shift at ${site.name}`, text: `Shift at ${site.name} from ${formatDateTime(start, site.timeZone)}` };
   return queueAndWait({ id: body.id, kind: 'shift', lanes: [body.id], path: '/shifts', body, zone: site.timeZone, ...words });

@@ -14,8 +14,10 @@ import Receipt from './Receipt';
 import Timer from './Timer';
 import TimeSheet from './TimeSheet';
 
+const AT_RIGHT = { textAlign: 'right' };
+
 const Ledger = ({ title, total, source, none, controls, row }) => (
-  <Section title={title} aside={Boolean(total) && <Text bold>{`Total ${total}`}</Text>}>
+  <Section title={title} aside={Boolean(total) && <Text bold style={AT_RIGHT}>{`Total ${total}`}</Text>}>
     {controls}
     {source.items.map(row)}
     {source.error || source.loading ? <LoadState source={source} compact /> : source.items.length === 0 && <Text tone="muted">{none}</Text>}
@@ -52,7 +54,7 @@ const CostsTab = ({ file }) => {
       />
       <Ledger
         title="Expenses"
-        total={totalsByCurrency(counted(expenses)).map(formatMoney).join(' and ')}
+        total={totalsByCurrency(counted(expenses)).map(formatMoney).join('\nand ')}
         source={expenses}
         none="No expenses yet."
         controls={<Button kind="secondary" icon="plus" label="Add expense" onPress={() => setAdding('expense')} />}

@@ -47,7 +47,7 @@ const ArrangeWidgets = () => {
         {widgets.map(({ kind, filter }, index) => {
           const title = WIDGET_TITLES[kind];
           return (
-            <Card key={index} gap={0}>
+            <Card key={`${kind} ${widgets.slice(0, index).filter((other) => other.kind === kind).length}`} gap={0}>
               <Text bold>{title}</Text>
               <Stack row gap={0}>
                 <Stack grow>

@@ -19,7 +19,8 @@
       android:roundIcon="@mipmap/ic_launcher_round"
       android:allowBackup="false"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="${usesCleartextTraffic}"
+      android:dataExtractionRules="@xml/no_backup"
+      android:networkSecurityConfig="@xml/network_security"
       android:supportsRtl="true">
       <activity
         android:name=".MainActivity"

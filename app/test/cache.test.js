@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { transitionCase, submitReport, useCase, useIncidentList } from '../src/recoil/incidents';
+import { reloadShown } from '../src/recoil/server';
+import IncidentList from '../src/scenes/Incidents/IncidentList';
+import { cacheStore, MAX_RECENT, recall, remember } from '../src/services/cache';
+import { loadOrganization, loadVersion } from '../src/services/organization';
+import { signOut } from '../src/services/signIn';
+import { renderInApp } from './support/render';
+import { signInToStandIn } from './support/standIn';
+
+const onDisk = (words) => [...global.mockPhone.disk].filter((entry) => entry.join().includes(words)).length;
+const emptyMemory = () =>
+  act(() => cacheStore.set(new Map([...cacheStore.get()].filter(([key]) => /^\/(types|workflows|sites|members)$/.test(key)))));
+
+/** Mounts a hook as a screen. `seen` has every value that it has given, and `now()` the last. */
+const watch = (useValue) => {
+  const seen = [];
+  const Probe = () => void seen.push(useValue());
+  const { unmount } = renderInApp(<Probe />);
+  return { seen, unmount, now: () => seen.at(-1) };
+};
+
+const openCase = async (id) => {
+  const opened = watch(() => useCase(id));
+  await waitFor(() => expect(opened.now().file).toBeDefined());
+  return opened;
+};
+
+test('a case that was opened can be read and worked offline, with queued steps applied', async () => {
+  const org = await signInToStandIn('investigator');
+  const { id } = await org.file(org.director);
+  (await openCase(id)).unmount();
+  await org.setOffline(true);
+  await emptyMemory();
+  const opened = await openCase(id);
+  await act(() => transitionCase(opened.now().file, { to: 'Closed' }));
+  expect(opened.now().file.incident).toMatchObject({ status: 'Closed', pending: true, actions: [{ to: 'Open' }] });
+
+  const since = opened.seen.length;
+  await org.setOffline(false);
+  await waitFor(() => expect(opened.now().file.incident.pending).toBe(false));
+  expect(new Set(opened.seen.slice(since).map(({ file }) => file.incident.status))).toEqual(new Set(['Closed']));
+});
+
+test('a case that is no longer theirs to see leaves the screen and the phone', async () => {
+  const org = await signInToStandIn('officer');
+  const { id } = await org.file(org.director, { title: 'Payroll theft' });
+  await org.director.post(`/incidents/${id}/assignments`, { assigneeId: org.member.id });
+  const opened = await openCase(id);
+  expect(onDisk('Payroll theft')).toBe(1);
+  await org.director.post(`/incidents/${id}/assignments`, { assigneeId: null });
+  await act(async () => reloadShown());
+  await waitFor(() => expect(opened.now()).toMatchObject({ file: undefined, error: { code: 'not_found' } }));
+  expect(onDisk(id)).toBe(0);
+});
+
+test('only the most recently opened cases are kept, each with its tabs, and none after sign-out', async () => {
+  await signInToStandIn();
+  const keys = Array.from({ length: MAX_RECENT + 1 }, () => `/incidents/${randomUUID()}`);
+  for (const key of [...keys.slice(0, -1), keys[0], keys.at(-1)]) {
+    await remember(key, { title: 'A kept case' });
+    await remember(`${key}/notes`, ['A kept note']);
+  }
+  expect([onDisk('A kept case'), onDisk('A kept note'), await recall(keys[1]), await recall(keys[0])]).toEqual([
+    MAX_RECENT,
+    MAX_RECENT,
+    undefined,
+    { title: 'A kept case' },
+  ]);
+  await signOut();
+  expect(onDisk('A kept')).toBe(0);
+});
+
+test('F7: the version that a draft began with is still there offline after a director has published the next', async () => {
+  const org = await signInToStandIn();
+  await org.director.put(`/types/${org.type.id}`, { ...org.type, name: 'Renamed' });
+  await loadOrganization();
+  await org.setOffline(true);
+  await emptyMemory();
+  expect(await loadVersion('/types', org.type.id, 1)).toMatchObject({ name: 'General' });
+});
+
+test('a queued report stays in the list at every moment of its delivery', async () => {
+  const org = await signInToStandIn();
+  const list = watch(() => useIncidentList({}));
+  await waitFor(() => expect(list.now().loading).toBe(false));
+  await org.setOffline(true);
+  await act(() => submitReport(randomUUID(), org.report(), org.type));
+  const since = list.seen.length - 1;
+  await org.setOffline(false);
+  await waitFor(() => expect(list.now().items).toMatchObject([{ number: 1 }]));
+  expect(new Set(list.seen.slice(since).map(({ items }) => items.length))).toEqual(new Set([1]));
+});
+
+test('offline, a filter searches the rows that are kept and those that are queued', async () => {
+  const org = await signInToStandIn();
+  for (const title of ['Fence cut', 'Door forced']) await org.file(org.member, { title });
+  const whole = watch(() => useIncidentList({}));
+  await waitFor(() => expect(whole.now().items).toHaveLength(2));
+  await org.setOffline(true);
+  for (const title of ['Fence climbed', 'Light out']) await act(() => submitReport(randomUUID(), org.report({ title }), org.type));
+  const found = watch(() => useIncidentList({ q: ' FENCE ' }));
+  await waitFor(() => expect(found.now().items.map(({ title }) => title)).toEqual(['Fence climbed', 'Fence cut']));
+});
+
+test('with 500 reports queued, each has a key of its own and the list draws only a screenful', async () => {
+  const org = await signInToStandIn();
+  await org.setOffline(true);
+  for (let count = 1; count <= 500; count++) await submitReport(randomUUID(), org.report({ title: `Report ${count}` }), org.type);
+  renderInApp(<IncidentList />);
+  await screen.findByText(/Report 500/);
+  expect(onDisk('/outbox/')).toBe(500);
+  expect(screen.getAllByText('pending sync').length).toBeLessThan(30);
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, oneOf, text } from './input.js';
+import { capitalize } from './text.js';
 
 const MB = 1024 * 1024;
 
@@ -72,6 +73,9 @@ export const announcedMedia = z
     const message = sizeProblem(kind, sizeBytes);
     if (message) context.addIssue({ code: 'custom', path: ['sizeBytes'], message });
   });
+
+/** "Photo 2": what people call an item, by its place in the list. */
+export const mediaTitle = (item, index) => `${capitalize(item.kind)} ${index + 1}`;
 
 /** The name under which a stored item is saved or exported. */
 export const mediaFileName = (item) => `${item.id}.${MEDIA_FORMATS.get(item.mimeType).extension}`;

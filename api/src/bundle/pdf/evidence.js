@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import { threadsOf } from '#rules/cases/threads';
-import { formatLength, formatSize } from '#rules/media';
-import { capitalize } from '#rules/text';
+import { formatLength, formatSize, mediaTitle } from '#rules/media';
 import { foldRows } from '../format.js';
 import { entry, label, picture, remark, section, small, strong, warning } from './blocks.js';
 
@@ -27,8 +26,8 @@ const previewOf = (file) =>
       () => null
     );
 
-/** "Photo 2": what each of a case's media is called, by id. The app numbers them the same way. */
-export const mediaNames = (media) => new Map(media.map(({ id, kind }, index) => [id, `${capitalize(kind)} ${index + 1}`]));
+/** "Photo 2": what each of a case's media is called, by id. */
+export const mediaNames = (media) => new Map(media.map((item, index) => [item.id, mediaTitle(item, index)]));
 
 export const photosAndVideos = async ({ media, nameOf, when }) => {
   const names = mediaNames(media);

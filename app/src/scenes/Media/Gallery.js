@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { mediaTitle } from '#rules/media';
 import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
 import { COLUMN_WIDTH } from '../../utils/theme';
-import { nameOf, tagOf } from './state';
+import { tagOf } from './state';
 import Thumbnail from './Thumbnail';
 import Viewer from './Viewer';
 
@@ -21,7 +22,7 @@ const Gallery = ({ items, details }) => {
           <Tile
             key={item.id}
             $columns={columns}
-            aria-label={[nameOf(item, index), tag?.label].filter(Boolean).join(', ')}
+            aria-label={[mediaTitle(item, index), tag?.label].filter(Boolean).join(', ')}
             onPress={() => setOpenId(item.id)}>
             <Thumbnail item={item} />
             {tag && (

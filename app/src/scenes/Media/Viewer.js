@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import Video from 'react-native-video';
-import { canOpenMedia } from '#rules/media';
+import { canOpenMedia, mediaTitle } from '#rules/media';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -11,7 +11,6 @@ import Text from '../../components/Text';
 import { useMediaSource } from '../../recoil/media';
 import { useMember } from '../../recoil/session';
 import Stage, { Controls, Middle } from './Stage';
-import { nameOf } from './state';
 import ZoomablePhoto from './ZoomablePhoto';
 
 const whyAbsent = ({ uploadState }) => {
@@ -61,7 +60,7 @@ const Sealed = ({ item, children }) => {
 /** One of `items`, full screen. `onOpen` gets the id to show next, or null to close. */
 const Viewer = ({ items, index, details, onOpen }) => {
   const item = items[index];
-  const name = nameOf(item, index);
+  const name = mediaTitle(item, index);
   const step = (by, icon, label) => (
     <IconButton icon={icon} label={label} tone="text" disabled={!items[index + by]} onPress={() => onOpen(items[index + by].id)} />
   );

@@ -1,8 +1,3 @@
-import { capitalize } from '#rules/text';
-
-/** "Photo 2": how an attachment is named, by its place in the list. */
-export const nameOf = (item, index) => `${capitalize(item.kind)} ${index + 1}`;
-
 /** A Tag's props for an attachment that is not simply there. `upload` is its entry in this device's queue. */
 export const tagOf = ({ upload, uploadState, sealedAt, absent }) => {
   if (absent) return { label: 'elsewhere', tone: 'warning' };

@@ -14,12 +14,25 @@ const DUPLICATE = '23505';
 /** Emits 'appended' with an organization's id, after this process has committed events to its log. */
 export const recordNews = new EventEmitter();
 
+/** The AuditEvents of an actor's changes, as yet without `seq`. The first takes `id`. */
+export const eventsOf = (actor, changes, at, id = randomUUID()) =>
+  changes.map(({ entity, entityId, incidentId = null, action, before, after, reason = null }, index) => ({
+    id: index === 0 ? id : randomUUID(),
+    orgId: actor.orgId,
+    actorId: actor.id ?? null,
+    device: actor.device ?? null,
+    entity,
+    entityId,
+    incidentId,
+    action,
+    before,
+    after,
+    reason,
+    at,
+  }));
+
 const append = async (actor, changes, id, fingerprint) => {
-  const at = new Date().toISOString();
-  const events = changes.map(({ entity, entityId, incidentId = null, action, before, after, reason = null }, index) => {
-    const who = { orgId: actor.orgId, actorId: actor.id ?? null, device: actor.device ?? null };
-    return { id: index === 0 ? id : randomUUID(), ...who, entity, entityId, incidentId, action, before, after, reason, at };
-  });
+  const events = eventsOf(actor, changes, new Date().toISOString(), id);
   const stored = events.map((event, index) => ({ ...event, tag: tagOf(event), fingerprint: index === 0 ? fingerprint : null }));
   const assigned = await rows(
     sql`INSERT INTO audit_events SELECT * FROM jsonb_populate_recordset(NULL::audit_events, ${JSON.stringify(stored)})

@@ -86,6 +86,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const first = await investigator.page('/incidents', { severity: 'high', limit: 1 });
     const second = await investigator.page('/incidents', { severity: 'high', limit: 1, cursor: first.next });
     expect([first.data[0].id, second.data[0].id, second.next]).toEqual([newer.id, older.id, null]);
+    expect(await investigator.get('/incidents', { overdue: true })).toEqual([]);
     expect([await officer.get('/incidents', { severity: 'high' }), await statusOf(officer.get(`/incidents/${newer.id}`))]).toEqual([[], 404]);
   });
 

@@ -1,15 +1,16 @@
 import { useEffect, useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
+import { api } from '../services/api';
 import { amend } from '../services/cache';
 import { setbacks } from '../services/courier';
 import { reachableStore } from '../services/http';
 import { leaverStore } from '../services/leaver';
-import { onDelivered } from '../services/outbox';
+import { onDelivered, sendQueued } from '../services/outbox';
 import { outboxStore } from '../services/queue';
+import { syncNow } from '../services/triggers';
 import { atomOfStore } from './mirror';
 import { listKey, useServerList } from './server';
 
-export { syncNow } from '../services/triggers';
 export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/outbox';
 
 export const outboxState = atomOfStore('outbox', outboxStore);
@@ -18,6 +19,13 @@ const reachableState = atomOfStore('reachable', reachableStore);
 const leaverState = atomOfStore('leaver', leaverStore);
 
 export const useReachable = () => useRecoilValue(reachableState);
+
+/** Tries everything that waits, and resolves to whether the server could be reached. */
+export const syncAndWait = async () => {
+  syncNow();
+  await Promise.all([sendQueued(), api.get('/healthz').catch(() => {})]);
+  return reachableStore.get();
+};
 
 /** `{ pieces, files }` that a leaver has on this device, from when they give their password until `hideLeaversWork`. */
 export const useLeaversWork = () => useRecoilValue(leaverState);

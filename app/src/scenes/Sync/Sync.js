@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { showMessage } from 'react-native-flash-message';
 import styled from 'styled-components/native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -7,7 +8,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { syncNow, useQueued, useReachable } from '../../recoil/outbox';
+import { syncAndWait, useQueued, useReachable } from '../../recoil/outbox';
 import { useUploads } from '../../recoil/uploads';
 import { heldIds } from '../../services/lanes';
 import UploadRows from '../Media/UploadRows';
@@ -27,6 +28,7 @@ const Sync = ({ navigation }) => {
   const reachable = useReachable();
   const { isSending, ...status } = useSyncStatus() ?? {};
   const [open, setOpen] = useState({});
+  const [busy, setBusy] = useState(false);
   const held = heldIds(writes);
   const items = [
     ...under('Needs your attention', writes.filter(needsAttention)),
@@ -37,6 +39,11 @@ const Sync = ({ navigation }) => {
     ...under('Photos and videos', uploads.length > 0 ? [{ id: 'uploads' }] : []),
   ];
 
+  const sync = async () => {
+    setBusy(true);
+    if (!(await syncAndWait())) showMessage({ message: 'The server still cannot be reached. Your work is safe on this device.', type: 'warning' });
+    setBusy(false);
+  };
   const show = (sheet, { id, kind }) => (sheet === 'edit' && kind === 'submit' ? navigation.navigate('Report', { id }) : setOpen({ sheet, id }));
   const shown = writes.find(({ id }) => id === open.id);
   const OpenSheet = shown && SHEETS[open.sheet];
@@ -55,9 +62,9 @@ const Sync = ({ navigation }) => {
     : 'You are offline. Carry on working: what you enter is saved on this device and sent later.';
 
   return (
-    <Screen title="Sync" footer={items.length > 0 && <Button icon="sync" label="Sync now" onPress={syncNow} />}>
+    <Screen title="Sync" footer={items.length > 0 && <Button icon="sync" label="Sync now" busy={busy} onPress={sync} />}>
       <List
-        source={{ items, refresh: syncNow }}
+        source={{ items, refresh: sync }}
         header={status.title && <Notice {...status} />}
         renderItem={renderItem}
         getItemType={({ heading, kind }) => (heading ? 'heading' : kind ? 'write' : 'uploads')}

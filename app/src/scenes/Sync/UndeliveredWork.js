@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import { hideLeaversWork, useLeaversWork } from '../../recoil/outbox';
 import ShareButton from './ShareButton';
 
-const MESSAGE = 'Your account was deactivated, so this cannot be sent. It stays on this device, and only your password opens it.';
+const MESSAGE = 'Your account was deactivated, so this cannot be sent. It stays on this device, and is shown only when you give your password.';
 
 /** What a leaver still has on this device. It opens over Sign in when they give their password. */
 const UndeliveredWork = () => {

@@ -1,9 +1,9 @@
 import { showMessage } from 'react-native-flash-message';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import LevelTag from '../../components/LevelTag';
 import PendingTag from '../../components/PendingTag';
 import Stack from '../../components/Stack';
-import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
@@ -34,7 +34,7 @@ const WriteRow = ({ write, isHeld, onShow }) => {
             </Text>
             <Stack row wrap>
               <PendingTag refused={troubled} />
-              {Boolean(write.urgent) && <Tag label="critical" tone="accent" />}
+              {Boolean(write.urgent) && <LevelTag level="critical" />}
               <Text variant="caption" tone="muted">
                 {timeOfWrite(write)}
               </Text>

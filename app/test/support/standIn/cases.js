@@ -123,7 +123,7 @@ export const caseRoutes = (db) => {
           (row) => canRead(row, actor) && wanted.every(([key, value]) => row[key] === value) && fold(`#${row.number} ${row.title}`).includes(fold(q))
         )
         .map((row) => ({ ...row, draft: false, overdue: isOverdue(row, now) }));
-      return pageOf(rows.reverse(), query);
+      return pageOf(rows.filter(({ overdue }) => overdue || query.overdue !== 'true').reverse(), query);
     },
     'GET /incidents/:id': (request) => draftFor(request) ?? (incidentFor(request) && view(request)),
     'POST /incidents/:id/transitions': work(transitionInput, decideTransition),

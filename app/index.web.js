@@ -1,6 +1,8 @@
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import App from './src/App';
+import { startAlerts } from './src/services/alerts/receiver';
 
+startAlerts();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

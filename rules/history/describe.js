@@ -2,6 +2,7 @@
 // `actions[action](event, context)` gives a sentence, or `{ sentence, details?, who?, reason?, device? }`.
 import { own } from '../forms/values.js';
 import accounts from './accounts.js';
+import alerts from './alerts.js';
 import cases from './cases.js';
 import definitions from './definitions.js';
 import { describeClocks, describeDevice } from './device.js';
@@ -10,7 +11,7 @@ import { describeAnyEvent } from './generic.js';
 import record from './record.js';
 import resources from './resources.js';
 
-const TOPICS = { ...cases, ...evidence, ...resources, ...accounts, ...definitions, ...record };
+const TOPICS = { ...cases, ...evidence, ...alerts, ...resources, ...accounts, ...definitions, ...record };
 
 /** The entities that the trail can be filtered by, each `{ value, label }`. */
 export const ENTITY_CHOICES = Object.entries(TOPICS).map(([value, { label }]) => ({ value, label }));

@@ -5,7 +5,7 @@ import { Problem } from '#rules/problem';
 import { actionsFor } from '#rules/workflows/actions';
 import { row, rows, sql } from '../db/query.js';
 import { Member } from '../models/member.js';
-import { raiseAlerts } from './alerts.js';
+import { raiseAlerts } from './alerts/raise.js';
 import { definitionVersion } from './definitions.js';
 
 /** An incident of the member's organization, whoever may see it, or undefined. */

@@ -43,6 +43,10 @@ export const memberOfSession = async ({ sid, sub }) => {
   return fitsSeal(member, seal) ? member : undefined;
 };
 
+/** The same for an access token that does not come in a request's header. */
+export const memberOfToken = (token) =>
+  new Promise((resolve) => jwt.verify(token, keyFor('access'), { algorithms: ['HS256'] }, (error, claims) => resolve(error ? undefined : memberOfSession(claims))));
+
 const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
 
 /** Signs a member out on every device. */

@@ -2,7 +2,10 @@ import { EventEmitter, once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. `url` is for SMTP_URL, and `next(address)` waits for that address's next unread message. */
+/**
+ * A real SMTP server on loopback. `url` is for SMTP_URL, and `next(address)` waits for that address's next unread message.
+ * Set `refusing` to have it answer 451.
+ */
 export const startMailbox = async () => {
   const unread = [];
   const arrivals = new EventEmitter();
@@ -11,6 +14,7 @@ export const startMailbox = async () => {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onRcptTo: (_address, _session, done) => done(mailbox.refusing && Object.assign(new Error('Try again later'), { responseCode: 451 })),
     onData: async (stream, { envelope }, done) => {
       unread.push({ to: envelope.rcptTo.map(({ address }) => address), raw: (await text(stream)).replaceAll('=\r\n', '') });
       arrivals.emit('message');
@@ -27,5 +31,6 @@ export const startMailbox = async () => {
     await once(arrivals, 'message');
     return next(address);
   };
-  return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, unread, next, close: () => new Promise((resolve) => smtp.close(resolve)) };
+  const mailbox = { url: `smtp://127.0.0.1:${smtp.server.address().port}`, unread, next, close: () => new Promise((resolve) => smtp.close(resolve)) };
+  return mailbox;
 };

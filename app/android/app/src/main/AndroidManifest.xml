@@ -8,6 +8,9 @@
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <!-- To show directors a critical incident at once. -->
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <!-- To keep a director connected to that server while the app is closed. -->
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SPECIAL_USE" />
     <!-- A library asks for these two. The system's photo picker needs neither: it hands over only what was chosen. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
@@ -34,5 +37,15 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+      <!-- Notifee's own type, shortService, is stopped after three minutes, and dataSync after six hours a day. -->
+      <service
+        android:name="app.notifee.core.ForegroundService"
+        android:foregroundServiceType="specialUse"
+        tools:replace="android:foregroundServiceType"
+        tools:ignore="MissingClass">
+        <property
+          android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
+          android:value="Holds a connection to the organization's own server, to alert security directors to critical incidents" />
+      </service>
     </application>
 </manifest>

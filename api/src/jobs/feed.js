@@ -1,0 +1,76 @@
+// Delivers alerts over a WebSocket. The token comes in the first message, since a URL ends up in logs and a browser cannot set headers.
+import { WebSocket, WebSocketServer } from 'ws';
+import { BEAT_MS, FEED_PATH, feedGreeting, SIGNED_OUT_CODE } from '#rules/alerts';
+import { check } from '#rules/input';
+import { listen } from '../db/listen.js';
+import { logError } from '../errors.js';
+import { CHANNEL } from '../services/alerts/raise.js';
+import { seqOfAlert } from '../services/alerts/read.js';
+import { createSwitchboard, hangUpAfter, tell } from '../services/alerts/switchboard.js';
+import { canMail } from '../services/mail.js';
+import { memberOfToken } from '../services/sessions.js';
+import { repeat } from '../utils/repeat.js';
+
+const GREETING_MS = 10_000;
+const MAX_GREETING_BYTES = 4096;
+const DEVICES_A_MEMBER = 50;
+const UNREADABLE = 4400;
+const TOO_MANY = 4429;
+
+const jsonOf = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};
+
+const admit = async (switchboard, socket, message) => {
+  const { data: greeting } = check(feedGreeting, jsonOf(message));
+  if (!greeting) return socket.close(UNREADABLE, 'Send { "token": "…" } as JSON.');
+  const member = await memberOfToken(greeting.token);
+  if (!member) return socket.close(SIGNED_OUT_CODE);
+  const seq = await seqOfAlert(member.id, greeting.after);
+  if (switchboard.countOf(member) >= DEVICES_A_MEMBER) return socket.close(TOO_MANY, `A member may connect ${DEVICES_A_MEMBER} devices.`);
+  if (socket.readyState !== WebSocket.OPEN) return;
+  tell(socket, { type: 'ready', byEmail: canMail });
+  switchboard.add({ socket, orgId: member.orgId, memberId: member.id, sessionId: member.sessionId, seq });
+};
+
+export const start = async (server) => {
+  const switchboard = createSwitchboard();
+  const stopListening = await listen(CHANNEL, {
+    onNews: (payload) => switchboard.hear(jsonOf(payload) ?? {}),
+    onResume: () => switchboard.review().catch((error) => logError('alerts', error)),
+  });
+
+  const feed = new WebSocketServer({ server, path: FEED_PATH, maxPayload: MAX_GREETING_BYTES });
+  const silent = new WeakSet();
+  feed.on('connection', (socket) => {
+    const deadline = setTimeout(() => socket.terminate(), GREETING_MS).unref();
+    // After an error, such as a message that is too long, ws closes the socket itself.
+    socket.on('error', () => {});
+    socket.on('pong', () => silent.delete(socket));
+    socket.once('message', (message) => {
+      clearTimeout(deadline);
+      admit(switchboard, socket, message).catch((error) => hangUpAfter(error, [socket]));
+    });
+  });
+
+  // The ping finds a dead device. An app cannot see pings, so it finds a dead server by the beat.
+  const stopBeating = repeat('alerts', BEAT_MS, () => {
+    for (const socket of feed.clients) {
+      if (silent.has(socket)) socket.terminate();
+      silent.add(socket);
+      socket.ping();
+      tell(socket, { type: 'beat' });
+    }
+    return switchboard.review();
+  });
+
+  server.once('stopping', () => {
+    feed.close();
+    for (const socket of feed.clients) socket.terminate();
+  });
+  return () => Promise.all([stopBeating(), stopListening?.()]);
+};

@@ -1,0 +1,95 @@
+// How alerts reach this device. A push vendor would replace `registerDevice` and `onAlert`, and nothing else.
+import { BEAT_MS, FEED_PATH, SIGNED_OUT_CODE } from '#rules/alerts';
+import { Problem } from '#rules/problem';
+import { withToken } from '../api';
+import { reachableStore } from '../http';
+import { newId } from '../ids';
+import { createSignal, createStore } from '../store';
+import { onChanceToSync } from '../triggers';
+
+const FIRST_PAUSE = 500;
+const LONGEST_PAUSE = 15_000;
+const ANSWER_MS = 10_000;
+const SILENCE_MS = 2.5 * BEAT_MS;
+
+const arrivals = createSignal();
+const acknowledgements = createSignal();
+
+/** `state` is 'connecting', 'connected' or 'offline'. `byEmail` says whether the server also e-mails alerts, once it has said. */
+export const feedStore = createStore({ state: 'connecting' });
+
+/** Calls the listener with each list of alerts that arrives, oldest first. */
+export const onAlert = arrivals.subscribe;
+
+/** Calls the listener with an alert's id, when this member acknowledges it anywhere or a colleague does so for a report of theirs. */
+export const onAcknowledged = acknowledgements.subscribe;
+
+/** The local version of the feed: a test alert that needs no server. */
+export const emitTestAlert = () => arrivals.emit([{ id: newId(), cause: 'test', local: true }]);
+
+// One connection. It rejects when it ends: with a 401 if its token was refused, and so is worth a refresh.
+const converse = (serverUrl, greeting, signal, onReady) =>
+  new Promise((_resolve, reject) => {
+    const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + FEED_PATH);
+    let silence;
+    let admitted = false;
+    const end = ({ code } = {}) => {
+      clearTimeout(silence);
+      signal.removeEventListener('abort', end);
+      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.close();
+      reject(new Problem(code === SIGNED_OUT_CODE && !admitted ? 'signed_out' : 'offline'));
+    };
+    silence = setTimeout(end, ANSWER_MS);
+    signal.addEventListener('abort', end);
+    socket.onclose = end;
+    socket.onopen = () => socket.send(JSON.stringify(greeting));
+    socket.onmessage = ({ data }) => {
+      clearTimeout(silence);
+      silence = setTimeout(end, SILENCE_MS);
+      const { type, alerts, alertId, byEmail } = JSON.parse(data);
+      admitted ||= type === 'ready';
+      if (type === 'ready') onReady(byEmail);
+      if (type === 'alerts') arrivals.emit(alerts);
+      if (type === 'acknowledged') acknowledgements.emit(alertId);
+    };
+  });
+
+/** Keeps the signed-in member connected, resuming after the alert that `lastAlertId()` resolves to. Returns the way to stop. */
+export const registerDevice = (lastAlertId) => {
+  let attempt, timer;
+  let pause = FIRST_PAUSE;
+
+  const ready = (byEmail) => {
+    pause = FIRST_PAUSE;
+    feedStore.set({ state: 'connected', byEmail });
+  };
+
+  const hangUp = () => {
+    clearTimeout(timer);
+    attempt?.abort();
+  };
+
+  const connect = async () => {
+    hangUp();
+    const { signal } = (attempt = new AbortController());
+    await withToken(async (_bearer, { serverUrl, accessToken: token }) => {
+      const after = await lastAlertId();
+      if (!signal.aborted) await converse(serverUrl, { token, after }, signal, ready);
+    }).catch(() => {});
+    if (signal.aborted) return;
+    feedStore.set((feed) => ({ ...feed, state: 'offline' }));
+    // Spread out, so that a server that restarts is not met by every device at once.
+    timer = setTimeout(connect, pause * (0.5 + Math.random() / 2));
+    pause = Math.min(pause * 2, LONGEST_PAUSE);
+  };
+
+  feedStore.set({ state: 'connecting' });
+  connect();
+  // A socket that slept or changed network may look open and be dead, so it is replaced. Nothing is lost by that.
+  const stops = [onChanceToSync(connect), reachableStore.subscribe((reachable) => reachable || connect())];
+  return () => {
+    stops.forEach((stop) => stop());
+    hangUp();
+  };
+};

@@ -1,0 +1,57 @@
+// The whole app against the real server, for the tests of alerts. Importing this file starts both.
+import { act, render } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { WebSocket } from 'ws';
+import App from '../../src/App';
+import { startAlerts } from '../../src/services/alerts/receiver';
+import { http } from '../../src/services/http';
+import { enter, setServerUrl } from '../../src/services/signIn';
+import { createOrganization, PASSWORD, plugIn, reportNetwork } from './network';
+import { phone } from './phone';
+import { startRealServer } from './realServer';
+import './standIn';
+
+export const tray = global.mockTray;
+
+let server;
+let offline = false;
+
+beforeAll(async () => {
+  server = await startRealServer();
+  global.WebSocket = class extends WebSocket {
+    constructor(url) {
+      // Checking the scratch server's certificate makes the connection fail, as having no network does.
+      super(url, { rejectUnauthorized: offline });
+      this.on('error', () => {});
+    }
+  };
+  AppState.currentState = 'active';
+  startAlerts();
+});
+
+afterAll(() => server.stop());
+
+beforeEach(() => {
+  offline = false;
+  Object.assign(tray, { history: [], authorizationStatus: 1, serviceStops: 0 });
+});
+
+/** A new organization, whose director's phone this is once `signIn` is called. No screen shows until `openApp`. */
+export const joinServer = async () => {
+  phone.network = (request) => (offline ? Promise.reject(new Error('No network.')) : server.handle(request));
+  plugIn(http);
+  await setServerUrl(server.url);
+  const org = await createOrganization(server);
+  const signIn = ({ email } = org.director) => act(() => enter('/auth/sign-in', { email, password: PASSWORD }));
+  return { ...org, signIn, fileCritical: (content) => org.file(org.director, { severity: 'critical', ...content }) };
+};
+
+export const openApp = () => render(<App />);
+
+export const setOffline = (value) => act(async () => reportNetwork(!(offline = value)));
+
+/** The titles of all that was ever shown, the foreground service's own notification aside. */
+export const titlesShown = () => tray.history.filter(({ id }) => id !== 'connection').map(({ title }) => title);
+
+/** Taps a notification while the app is open. */
+export const tap = (notification) => act(() => DeviceEventEmitter.emit('app.notifee.notification-event', { type: 1, detail: { notification } }));

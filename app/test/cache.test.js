@@ -110,6 +110,7 @@ test('with 500 reports queued, each has a key of its own and the list draws only
   for (let count = 1; count <= 500; count++) await submitReport(randomUUID(), org.report({ title: `Report ${count}` }), org.type);
   renderInApp(<IncidentList />);
   await screen.findByText(/Report 500/);
+  await act(() => new Promise(setTimeout));
   expect(onDisk('/outbox/')).toBe(500);
   expect(screen.getAllByText('pending sync').length).toBeLessThan(30);
 });

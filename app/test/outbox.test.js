@@ -175,6 +175,16 @@ test('F10: a conflict that comes back at once goes to the open form, and leaves 
   expect([field.standIn.notes, field.queued()]).toEqual([[], []]);
 });
 
+test('a report that another device has submitted meanwhile stays one incident, with these words as a note', async () => {
+  const field = await startField();
+  await field.setOffline(true);
+  const { id } = await field.submit({ answers: { details: 'Typed on the phone' } });
+  await field.member.post(`/incidents/${id}/submit`, field.report());
+  await field.setOffline(false);
+  expect(field.standIn.counter).toBe(1);
+  expect(field.standIn.notes).toMatchObject([{ incidentId: id, text: expect.stringMatching(/another device.*Details: Typed on the phone/s) }]);
+});
+
 test('a write that may already be on the server can be neither changed nor discarded', async () => {
   const field = await startField();
   field.intercept(/submit/, loseReply);

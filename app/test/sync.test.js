@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { showMessage } from 'react-native-flash-message';
 import { invalid, Problem } from '#rules/problem';
 import App from '../src/App';
 import { submitReport } from '../src/recoil/incidents';
 import { queueWrite } from '../src/recoil/outbox';
 import { chooseFromLibrary, keptFiles } from './support/phone';
 import { PASSWORD, signInToStandIn } from './support/standIn';
+
+// A toast's timer would outlive the test that set it off.
+jest.mock('react-native-flash-message', () => ({ __esModule: true, default: () => null, showMessage: jest.fn() }));
 
 let org;
 
@@ -61,6 +65,8 @@ test('C11: while a critical report is queued, the home screen and Sync say that 
   await submit({ severity: 'critical' });
   await press('Directors have not been alerted yet');
   await screen.findByText(/Call or radio them/);
+  await press('Sync now');
+  expect(showMessage.mock.lastCall[0].message).toContain('still cannot be reached');
   await org.setOffline(false);
   await screen.findByText('Everything is sent');
   expect(screen.queryByText('Directors have not been alerted yet')).toBeNull();
@@ -89,6 +95,7 @@ test('a refused note is edited in place, and then goes ahead of those that waite
 test('work that may not be sent can be shared as text, and is discarded only after a question', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await refusedNote(new Problem('refused', 'This case is sealed.'));
+  expect(showMessage.mock.lastCall).toMatchObject([{ message: 'Not sent: Note on #1', description: 'This case is sealed. It is kept under Sync.' }]);
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   await press(/^Note on #1/);
   await press('Share as text');

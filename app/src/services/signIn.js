@@ -103,7 +103,7 @@ export const signOut = async () => {
   });
 };
 
-const ADDRESS = /^(?:https:\/\/)?([\p{L}\d](?:[\p{L}\d._-]*[\p{L}\d])?|\[[\da-f:]+\])(?::(\d{1,5}))?(?:[/?#]\S*)?$/u;
+const ADDRESS = /^(?:https:\/\/)?([\w\u00c0-\uffff][\w\u00c0-\uffff.-]*|\[[\da-f:]+\])(?::(\d{1,5}))?(?:[/?#]\S*)?$/;
 
 /** Remembers a server by its address as typed or pasted, with or without https:// and a page after it. */
 export const setServerUrl = async (text) => {

@@ -5,7 +5,7 @@ import { inHindsight } from './clock';
 import { newId } from './ids';
 import { timeOfWrite } from './wording';
 
-export const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const JUST_NOW = 15 * MINUTE;
 
 /**
@@ -33,7 +33,8 @@ export const caseOf = (write) => write.path.match(/^\/incidents\/([^/]+)\//)?.[1
 /** The note that takes the place of a change which lost to a colleague's, or null if there is no case to add it to. */
 export const asConflictNote = (item, problem, authorId) => {
   const incidentId = caseOf(item);
-  const text = `My change of ${timeOfWrite(item)} was not applied. ${problem.message}\n\n${item.text || item.summary}`;
+  const cause = item.kind === 'submit' ? 'This report had already been submitted from another device.' : problem.message;
+  const text = `My change of ${timeOfWrite(item)} was not applied. ${cause}\n\n${item.text || item.summary}`;
   if (!incidentId || item.lostConflict || text.length > MAX_NOTE) return null;
   const body = { id: newId(), text };
   return {

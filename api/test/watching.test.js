@@ -101,3 +101,16 @@ test('only a director can run the check, read its outcome or acknowledge a break
   const { error } = await org.director.send('post', '/record/acknowledgements', { reason: 'Why not', checkpoint: 'not one' });
   assert.deepEqual(error.fields, { checkpoint: 'This is not a signed note.' });
 });
+
+test('with the keys lost, resume asks before it signs with new ones', async (t) => {
+  const install = await startServer();
+  t.after(() => install.remove());
+  const org = await createFiledOrganization(install);
+  await install.stop();
+  for (const folder of ['keys', 'record']) fs.rmSync(path.join(install.dataDir, folder), { recursive: true });
+  const refused = await install.run(['resume']);
+  assert.deepEqual([refused.code, /not those of this database/.test(refused.output)], [1, true], refused.output);
+  assert.equal((await install.run(['resume', '--new-keys'])).code, 0);
+  assert.equal((await install.run(['verify'])).code, 0);
+  assert.match((await install.run(['verify', '--key', org.checkpoint.key])).output, /WRONG: No record here is signed with the key you gave/);
+});

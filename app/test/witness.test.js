@@ -6,6 +6,7 @@ import { fingerprintOf, signNote, verifierKeyOf } from '#rules/proof/note';
 import { DAY } from '#rules/time/clock';
 import Record from '../src/scenes/Record/Record';
 import RecordBanner from '../src/scenes/Record/RecordBanner';
+import { sessionStore } from '../src/services/session';
 import { signOut } from '../src/services/signIn';
 import { checkRecord } from '../src/services/witness';
 import { renderInApp } from './support/render';
@@ -14,7 +15,7 @@ import { signInToStandIn } from './support/standIn';
 // An officer whose phone has seen a log of nine entries. `log.size` is what the server signs from then on.
 const witnessed = async () => {
   const org = await signInToStandIn('officer');
-  const origin = originOf(org.id);
+  const origin = originOf(sessionStore.get().organization.id);
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const key = verifierKeyOf(origin, Buffer.from(publicKey.export({ format: 'jwk' }).x, 'base64url'));
   const log = { size: 9 };

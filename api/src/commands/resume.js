@@ -2,7 +2,7 @@ import { check, reason as reasonText } from '#rules/input';
 import { OperatorError } from '../errors.js';
 import { runOnInstall } from '../record/install.js';
 
-export const task = async ({ reason }, say) => {
+export const task = async ({ reason, newKeys }, say) => {
   const [{ checkRecord }, { progressLines, reportOn, titleOf }, { resumeRecords }, { signNewEvents }] = await Promise.all(
     ['check/run', 'check/report', 'resume/run', 'signer'].map((name) => import(`../record/${name}.js`))
   );
@@ -13,7 +13,13 @@ export const task = async ({ reason }, say) => {
   await reportOn({ database, organizations }, say);
 
   if ([...database, ...organizations.flatMap(({ findings }) => findings.faults)].some(({ kind }) => kind === 'table')) {
-    throw new OperatorError('A table or a column is gone, which resume cannot put back. "sims backup" and "sims restore" rebuild the tables from the log.');
+    throw new OperatorError(
+      'A table or a column is gone, which resume cannot put back. "sims backup" and "sims restore" rebuild the tables from the log.'
+    );
+  }
+  // Resuming with the wrong folder would put events that are not genuine into a sound log.
+  if (!newKeys && organizations.some(({ findings, checkpoint, size }) => !checkpoint && findings.firstWrong === 0 && findings.count >= size)) {
+    throw new OperatorError('The keys in DATA_DIR are not those of this database. Check DATA_DIR. If its keys are lost for good, add --new-keys.');
   }
   const failed = organizations
     .filter(({ findings }) => findings.count + database.length > 0)
@@ -33,8 +39,9 @@ export const register = (program) =>
     .command('resume')
     .description('put a failed check on the record for good, and start signing again')
     .option('--reason <text>', 'what happened, for the record')
+    .option('--new-keys', 'go on with the keys in DATA_DIR, after those that signed the record were lost')
     .action(async (options) => {
       const { data: reason, fields } = check(reasonText.optional(), options.reason);
       if (fields) throw new OperatorError(`--reason: ${fields.body}`);
-      await runOnInstall('resume', { reason });
+      await runOnInstall('resume', { reason, newKeys: options.newKeys });
     });

@@ -5,7 +5,7 @@ import { createOrganization } from './support/network';
 import { keptFiles } from './support/phone';
 import { startRealServer } from './support/realServer';
 
-const count = Number(process.env.FAULT_REPORTS ?? 30);
+const count = Number(process.env.FAULT_REPORTS ?? 150);
 const seed = process.env.FAULT_SEED ?? '1';
 
 let server;

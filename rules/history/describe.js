@@ -6,12 +6,13 @@ import alerts from './alerts.js';
 import cases from './cases.js';
 import definitions from './definitions.js';
 import { describeClocks, describeDevice } from './device.js';
+import events from './events.js';
 import evidence from './evidence.js';
 import { describeAnyEvent } from './generic.js';
 import record from './record.js';
 import resources from './resources.js';
 
-const TOPICS = { ...cases, ...evidence, ...alerts, ...resources, ...accounts, ...definitions, ...record };
+const TOPICS = { ...cases, ...evidence, ...alerts, ...resources, ...accounts, ...definitions, ...events, ...record };
 
 /** The entities that the trail can be filtered by, each `{ value, label }`. */
 export const ENTITY_CHOICES = Object.entries(TOPICS).map(([value, { label }]) => ({ value, label }));

@@ -6,7 +6,8 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
 import { findIncident } from '../services/cases.js';
-import { draftView, listDrafts, removeDraft, saveDraft } from '../services/drafts.js';
+import { draftView, findDraft, listDrafts, removeDraft, saveDraft } from '../services/drafts.js';
+import { eventOfDraft, returned } from '../services/events.js';
 import { sweepDraftMedia } from '../services/evidence.js';
 
 const router = createRouter();
@@ -38,9 +39,15 @@ router.put(
 router.delete(
   '/incidents/:id',
   { summary: 'Delete a draft; a submitted incident answers 403', roles: ROLES, unrecorded },
-  async ({ actor, params }) => {
-    await refuseIfSubmitted(actor, params.id, 'A submitted incident cannot be deleted.');
-    if (!(await removeDraft(actor, params.id))) throw new Problem('not_found');
+  async ({ actor, params, write }) => {
+    await write(async () => {
+      await refuseIfSubmitted(actor, params.id, 'A submitted incident cannot be deleted.');
+      const draft = await findDraft(actor, params.id);
+      if (!draft) throw new Problem('not_found');
+      // The log gets nothing of the draft, only that the event it was begun from is back in the inbox.
+      const event = await eventOfDraft(draft);
+      return { changes: [event && returned(event, 'its draft was deleted')], alongside: () => removeDraft(actor, params.id) };
+    });
     await sweepDraftMedia();
   }
 );

@@ -12,6 +12,7 @@ import { findGrant, revokeGrants, withCode } from '../services/codes.js';
 import { assertStillDirects, readMember } from '../services/members.js';
 import { moveSeal } from '../services/credentials.js';
 import { issueReset } from '../services/resets.js';
+import { eventsHeldBy, returned, untieDrafts } from '../services/events.js';
 import { roster, rosterQuery } from '../services/roster.js';
 import { endSessionsOf } from '../services/sessions.js';
 
@@ -39,12 +40,18 @@ router.patch(
       assertKeepsDirector(member, body, await Member.findAll({ where: { orgId: actor.orgId, role: 'director' } }));
       await assertStillDirects(actor);
       const after = { ...member, ...body };
+      const stranded = after.active ? [] : await eventsHeldBy(member);
       const alongside = async () => {
+        await untieDrafts(stranded);
         await moveSeal(member, after);
         if (!after.active) await endSessionsOf(member.id);
       };
       return {
-        changes: [updated('member', member, body), ...(await lapsedGrants(after))],
+        changes: [
+          updated('member', member, body),
+          ...(await lapsedGrants(after)),
+          ...stranded.map((event) => returned(event, 'the author of its draft left')),
+        ],
         alongside,
       };
     };

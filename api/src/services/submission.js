@@ -5,6 +5,7 @@ import { draftMediaOf, mediaAtSubmit, takeDraftMedia } from './attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion } from './definitions.js';
 import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
+import { eventOfDraft, filed } from './events.js';
 
 // All that a submit must read, in one round trip.
 const readSetting = ({ orgId }, id, { typeId = null, siteId = null }) =>
@@ -30,13 +31,14 @@ export const prepareSubmit = async (actor, id, content, now) => {
   const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
   const createdAt = draft && new Date(draft.createdAt).toISOString();
   const uploaded = draft ? await draftMediaOf(id) : [];
+  const event = draft && (await eventOfDraft(draft));
   const decision = decideSubmit(
     file,
     actor,
-    { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: draft?.sourceEventId },
+    { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: event?.id },
     now
   );
-  const { changes, alongside: alert } = decisionChanges(decision, mediaAtSubmit(actor, id, content.media, uploaded, now));
+  const { changes, alongside: alert } = decisionChanges(decision, [...mediaAtSubmit(actor, id, content.media, uploaded, now), event && filed(event)]);
   const alertAndClear = async () => {
     await alert?.();
     await takeDraftMedia(id, uploaded, await removeDraft(actor, id));

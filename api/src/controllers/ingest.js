@@ -1,0 +1,82 @@
+import { unescape } from 'node:querystring';
+import express from 'express';
+import { createAllowance, EVENTS_A_SECOND } from '#rules/events/allowance';
+import { countEvents, readDelivery } from '#rules/events/delivery';
+import { plainEvent } from '#rules/events/inputs';
+import { keptPayload, MAX_DELIVERY_KB, parsePayload, sampleOf, secretsIn } from '#rules/events/payload';
+import { Problem } from '#rules/problem';
+import { createRouter, PUBLIC } from '../middleware/router.js';
+import { receiveEvents, sitesOf } from '../services/events.js';
+import { findSender, isSecretOf, noteDelivery } from '../services/sources.js';
+
+const MOST_SECRETS_TRIED = 10;
+
+const router = createRouter();
+const readText = express.text({ limit: `${MAX_DELIVERY_KB}kb`, type: () => true });
+const allowances = new Map();
+
+// A failure is held back until the sender is known, so that it can be shown as that source's last refusal.
+const readBody = (req, res) =>
+  new Promise((resolve) => {
+    readText(req, res, (error) => {
+      if (!error) resolve({ text: req.body ?? '' });
+      else if (error.status === 413) resolve({ text: '', problem: new Problem('too_large', `The request is larger than ${MAX_DELIVERY_KB} KB.`) });
+      else resolve({ text: '', problem: new Problem('unreadable', 'The request could not be read. Send JSON in UTF-8.') });
+    });
+  });
+
+const basicTokenOf = (req) => req.get('Authorization')?.match(/^Basic +([\w+/-]{16,})/i)?.[1];
+
+// Senders differ in what they let one set, so the secret counts wherever it stands.
+const secretsOffered = (req, text) => {
+  const places = [Buffer.from(basicTokenOf(req) ?? '', 'base64'), ...Object.values(req.headers), unescape(req.originalUrl), text];
+  return [...new Set(secretsIn(places.join('\n')))].slice(0, MOST_SECRETS_TRIED);
+};
+
+const wrongSecret = (res, offered) => {
+  // Some senders give their Basic credentials only once challenged.
+  res.set('WWW-Authenticate', 'Basic realm="ingest"');
+  return new Problem('signed_out', offered.length > 0 ? 'The secret is wrong, or has been replaced.' : 'The request holds no whole secret.');
+};
+
+const allowanceOf = (source, res, now) => {
+  if (!allowances.has(source.id)) allowances.set(source.id, createAllowance());
+  const allowance = allowances.get(source.id);
+  const seconds = allowance.wait(Date.parse(now));
+  if (seconds === 0) return allowance;
+  res.set('Retry-After', String(seconds));
+  throw new Problem('too_fast', `This source sent more than ${EVENTS_A_SECOND} events in a second.`);
+};
+
+const summary = "Deliver events from another platform. The source's secret goes in a bearer token, Basic auth, any header, the query or the body";
+
+router.post('/ingest/:sourceId', { summary, roles: PUBLIC, reads: plainEvent, records: 'event' }, async ({ req, res, params, now }) => {
+  const { text, problem: unread } = await readBody(req, res);
+  const offered = secretsOffered(req, text);
+  const source = await findSender(params.sourceId);
+  if (!source) throw wrongSecret(res, offered);
+
+  let sample;
+  try {
+    if (!offered.some((secret) => isSecretOf(source, secret))) throw wrongSecret(res, offered);
+    if (!source.active) throw new Problem('refused', 'This source is switched off.');
+    const allowance = allowanceOf(source, res, now);
+    allowance.spend(1);
+    if (unread) throw unread;
+    const body = parsePayload(text);
+    allowance.spend(Math.max(0, countEvents(body, source.mapping) - 1));
+
+    const hidden = [basicTokenOf(req)].filter(Boolean);
+    sample = sampleOf(keptPayload(body, hidden));
+    const { found, problem } = readDelivery(body, { mapping: source.mapping, sites: await sitesOf(source.orgId), now, hidden });
+    const received = await receiveEvents(source, found, now);
+    if (problem) throw problem;
+    await noteDelivery(source.id, { at: now, sample });
+    return received;
+  } catch (problem) {
+    if (problem instanceof Problem) await noteDelivery(source.id, { at: now, problem, sample });
+    throw problem;
+  }
+});
+
+export default router;

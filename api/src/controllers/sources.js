@@ -1,0 +1,55 @@
+import { sourceChangeInput, sourceInput, stepInput } from '#rules/events/inputs';
+import { createRouter } from '../middleware/router.js';
+import { created, updated } from '../record/changes.js';
+import { roster, rosterQuery } from '../services/roster.js';
+import { newSecret, readSource, storeSecret, withDeliveries } from '../services/sources.js';
+
+const router = createRouter();
+const roles = ['director'];
+
+// `decide` gives the change and the source as it leaves it. A resend cannot repeat the secret, since only its hash is kept.
+const issueSecret = async ({ actor, write }, id, decide) => {
+  const secret = newSecret();
+  const { resent } = await write(async () => {
+    const { change, source } = await decide();
+    return { changes: [change], alongside: () => storeSecret(source, secret) };
+  });
+  return { ...(await readSource(actor, id)), ...(!resent && { secret }) };
+};
+
+router.get('/sources', { summary: 'List the sources, each with its last refusal', roles, query: rosterQuery }, async ({ actor, query }) => {
+  const page = await roster('sources', actor.orgId, query);
+  return Object.assign(page, { data: await withDeliveries(page.data) });
+});
+
+router.get('/sources/:id', { summary: 'Read a source, with a sample of its last payload', roles }, ({ actor, params }) =>
+  readSource(actor, params.id)
+);
+
+router.post('/sources', { summary: 'Add a source, and see its secret this once', roles, body: sourceInput, records: 'source' }, (request) => {
+  const { actor, body, now, writeId } = request;
+  const source = { id: writeId, orgId: actor.orgId, name: body.name, mapping: body.mapping ?? {}, active: true, rotations: 0, createdAt: now };
+  return issueSecret(request, writeId, () => ({ source, change: created('source', source) }));
+});
+
+router.patch(
+  '/sources/:id',
+  { summary: 'Rename a source, replace its mapping, or switch it off or on', roles, body: sourceChangeInput, records: 'source' },
+  async ({ actor, params, body, write }) => {
+    await write(async () => [updated('source', await readSource(actor, params.id), body)]);
+    return readSource(actor, params.id);
+  }
+);
+
+router.post(
+  '/sources/:id/rotate',
+  { summary: "Replace a source's secret, and see the new one this once", roles, body: stepInput, records: 'source' },
+  (request) =>
+    issueSecret(request, request.params.id, async () => {
+      const source = await readSource(request.actor, request.params.id);
+      const rotations = source.rotations + 1;
+      return { source: { ...source, rotations }, change: updated('source', source, { rotations }, { action: 'rotate' }) };
+    })
+);
+
+export default router;

@@ -1,0 +1,75 @@
+// A delivery is one request from another platform. It carries one event, or a list of them.
+import { own, quote, shorten } from '../forms/values.js';
+import { invalid, Problem } from '../problem.js';
+import { findAt, pathsOf } from './paths.js';
+import { keptPayload, keptText } from './payload.js';
+import { matchSite, sharedZone } from './sites.js';
+import { readEventTime } from './times.js';
+
+export const MAX_EVENTS = 1000;
+
+const MAX_WORD = 500;
+
+const isWord = (value) => typeof value === 'number' || (typeof value === 'string' && value.trim() !== '');
+
+const listIn = (body, mapping) => {
+  const list = mapping.events ? (findAt(body, mapping.events) ?? (own(body, 'externalId') === undefined ? undefined : body)) : body;
+  return typeof list === 'object' && list !== null ? [list].flat() : undefined;
+};
+
+const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
+  const kept = (value) => (isWord(value) ? shorten(keptText(String(value), hidden).trim(), MAX_WORD) : '');
+  const mappedId = mapping.externalId && findAt(entry, mapping.externalId);
+  const sentId = mappedId ?? own(entry, 'externalId');
+  if (!isWord(sentId)) return { externalId: `No id, as text or a number, was found at ${quote(mapping.externalId ?? 'externalId')}.` };
+  // Bytes that were not text all arrive as U+FFFD, so such an id might pass for another event's.
+  if (String(sentId).includes('\ufffd')) return { externalId: 'The id is not UTF-8 text. Name its charset in the Content-Type header.' };
+
+  // What a list's events share, such as their site, may stand once beside the list. Their id may not, or they would be taken for one.
+  const find = (part) => (mapping[part] && (findAt(entry, mapping[part]) ?? findAt(body, mapping[part]))) ?? own(entry, part);
+  const siteName = kept(find('siteName'));
+  const site = matchSite(sites, siteName);
+  const sentTime = find('occurredAt') ?? '';
+  const time = ['string', 'number'].includes(typeof sentTime) && readEventTime(kept(sentTime), site?.timeZone ?? sharedZone(sites), now);
+  if (!time) {
+    const what = `${isWord(sentTime) ? quote(kept(sentTime)) : 'The value'} at ${quote(mapping.occurredAt ?? 'occurredAt')}`;
+    return { occurredAt: `${what} is not a time. Send ISO 8601, or seconds or milliseconds since 1970.` };
+  }
+
+  const payload = keptPayload((mappedId == null ? own(entry, 'payload') : null) ?? entry, hidden);
+  const event = { externalId: kept(sentId), eventType: kept(find('eventType')) || 'event', ...time, siteName, siteId: site?.id ?? null, payload };
+  return { identity: JSON.stringify(String(sentId)), event };
+};
+
+/** How many events a delivery holds, readable or not. */
+export const countEvents = (body, mapping) => Math.min(listIn(body, mapping)?.length ?? 0, MAX_EVENTS);
+
+/**
+ * Reads a delivery through a `mapping`: `{ found, problem }`. Each of `found` is an `{ event, identity }`, and two events are the
+ * same only if their identities are. One unreadable event does not cost the others; `problem` then says what was wrong with the first.
+ */
+export const readDelivery = (body, setting) => {
+  const { events: listPath } = setting.mapping;
+  const list = listIn(body, setting.mapping);
+  const refuse = (problem) => ({ found: [], problem });
+  if (!list)
+    return refuse(invalid({ events: listPath ? `No list of events was found at ${quote(listPath)}.` : 'Send a JSON object, or a list of them.' }));
+  if (list.length > MAX_EVENTS) return refuse(new Problem('too_large', `Send at most ${MAX_EVENTS} events in one request.`));
+
+  const read = list.map((entry) => readEntry(entry, body, setting));
+  const found = read.filter(({ event }) => event);
+  const failed = read.findIndex(({ event }) => !event);
+  if (failed < 0) return { found };
+  const [[part, message]] = Object.entries(read[failed]);
+  const inList = `Event ${failed + 1} of ${list.length}: ${message} ${found.length} of them could be read and kept.`;
+  return { found, problem: invalid({ [part]: list.length > 1 ? inList : message }) };
+};
+
+/** The paths in a sample that could serve for a part of a mapping, each `{ path, value }`. */
+export const pathChoices = (sample, mapping, part) => {
+  if (part === 'events') return pathsOf(sample).filter(({ value }) => Array.isArray(value) && typeof value[0] === 'object');
+  const list = mapping.events && listIn(sample, mapping);
+  const besideList = list && part !== 'externalId' ? pathsOf(sample).filter(({ path }) => !path.startsWith(`${mapping.events}.`)) : [];
+  const within = pathsOf((list || listIn(sample, {}))?.[0]);
+  return [...within, ...besideList.filter(({ path }) => !within.some((other) => other.path === path))].filter(({ value }) => isWord(value));
+};

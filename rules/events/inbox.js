@@ -1,0 +1,31 @@
+import { MAX_TITLE } from '../cases/content.js';
+import { shorten } from '../forms/values.js';
+import { capitalize } from '../text.js';
+import { matchSite } from './sites.js';
+
+/** An event's type in words: `door_forced`, `DOOR_FORCED`, `doorForced` and `door.forced` as "Door forced". A phrase stays as it is. */
+export const titleOf = ({ eventType }) => {
+  if (!/^[a-z][a-z._-]*$/i.test(eventType) || /^[A-Z]+$/.test(eventType)) return eventType;
+  const spaced = eventType.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/[._-]+/g, ' ');
+  return capitalize(spaced.trim().toLowerCase());
+};
+
+/** The content of the report that an event begins. A place that is no known site becomes its location. */
+export const reportFrom = (event, type, sites) => {
+  const site = sites.find(({ id }) => id === event.siteId) ?? matchSite(sites, event.siteName);
+  return {
+    typeId: type.id,
+    title: shorten(titleOf(event), MAX_TITLE),
+    siteId: (site ?? (sites.length === 1 ? sites[0] : undefined))?.id,
+    severity: type.defaultSeverity,
+    location: site ? '' : event.siteName,
+    occurredAt: event.occurredAt,
+    answers: {},
+    persons: [],
+    media: [],
+  };
+};
+
+/** Whether a member may put an event back in the inbox: a dismissed one, or one still in a draft if it is theirs or they direct. */
+export const canReturn = (event, member) =>
+  event.state === 'dismissed' || (Boolean(event.draftId) && (event.handledBy === member.id || member.role === 'director'));

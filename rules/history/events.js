@@ -1,0 +1,56 @@
+import { titleOf } from '../events/inbox.js';
+import { quote } from '../forms/values.js';
+import { formatDateTime } from '../time/clock.js';
+
+const PARTS = { events: 'List of events', externalId: 'Id', eventType: 'Type', occurredAt: 'Time', siteName: 'Site' };
+
+const place = (path) => (path ? quote(path) : 'not mapped');
+
+const mappingChanges = (before, after) =>
+  Object.entries(PARTS).map(([part, label]) => before[part] !== after[part] && `${label}: ${place(after[part])}, before ${place(before[part])}`);
+
+const sourceCreate = ({ after: { name, mapping } }) => ({
+  sentence: `Source ${quote(name)} added`,
+  details: Object.entries(PARTS).map(([part, label]) => mapping[part] && `${label}: ${place(mapping[part])}`),
+});
+
+const sourceUpdate = ({ before, after }, { subject: { name } }) => {
+  const [sentence, ...details] = [
+    'name' in after && `Source ${quote(before.name)} renamed to ${quote(name)}`,
+    'active' in after && `Source ${quote(name)} switched ${after.active ? 'on' : 'off'}`,
+    ...('mapping' in after ? [`Mapping of ${quote(name)} changed`, ...mappingChanges(before.mapping, after.mapping)] : []),
+  ].filter(Boolean);
+  return { sentence, details };
+};
+
+const aboutEvent =
+  (happened) =>
+  (_event, { subject }) =>
+    `Event ${quote(titleOf(subject))} from ${subject.sourceName} ${happened}`;
+
+const receive = ({ after }, { zone }) => ({
+  sentence: `Event ${quote(titleOf(after))} received`,
+  details: [[formatDateTime(after.occurredAt, zone), after.siteName].filter(Boolean).join(' at '), `The sender's id: ${after.externalId}`],
+  who: after.sourceName,
+});
+
+export default {
+  source: {
+    label: 'Integrations',
+    noun: 'Source',
+    icon: 'power-plug-outline',
+    actions: { create: sourceCreate, update: sourceUpdate, rotate: (_event, { subject }) => `Secret of ${quote(subject.name)} replaced` },
+  },
+  event: {
+    label: 'External events',
+    noun: 'Event',
+    icon: 'inbox-arrow-down-outline',
+    actions: {
+      receive,
+      convert: aboutEvent('taken into a draft'),
+      file: aboutEvent('became an incident'),
+      dismiss: aboutEvent('dismissed'),
+      return: aboutEvent('returned to the inbox'),
+    },
+  },
+};

@@ -18,7 +18,19 @@ const listIn = (body, mapping) => {
 };
 
 const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
-  const kept = (value) => (isWord(value) ? shorten(keptText(String(value), hidden).trim(), MAX_WORD) : '');
+  // The first cut bounds the work, and lies so far past the second that no secret is kept in part.
+  const kept = (value) =>
+    isWord(value)
+      ? shorten(
+          keptText(
+            String(value)
+              .trim()
+              .slice(0, 8 * MAX_WORD),
+            hidden
+          ),
+          MAX_WORD
+        )
+      : '';
   const mappedId = mapping.externalId && findAt(entry, mapping.externalId);
   const sentId = mappedId ?? own(entry, 'externalId');
   if (!isWord(sentId)) return { externalId: `No id, as text or a number, was found at ${quote(mapping.externalId ?? 'externalId')}.` };

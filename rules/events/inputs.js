@@ -4,6 +4,9 @@ import { MAX_PATH, tidyPath } from './paths.js';
 
 export const EVENT_STATES = ['new', 'converted', 'dismissed'];
 
+/** The parts of a mapping, each with its label. */
+export const MAPPED_PARTS = { events: 'List of events', externalId: 'Id', eventType: 'Type', occurredAt: 'Time', siteName: 'Site' };
+
 const path = (meaning) => text(MAX_PATH).transform(tidyPath).nullish().describe(meaning);
 
 /** Where a sender's payload holds each part of an event. A part that is left out is looked for under its own name. */

@@ -1,17 +1,18 @@
 import { titleOf } from '../events/inbox.js';
+import { MAPPED_PARTS } from '../events/inputs.js';
 import { quote } from '../forms/values.js';
 import { formatDateTime } from '../time/clock.js';
-
-const PARTS = { events: 'List of events', externalId: 'Id', eventType: 'Type', occurredAt: 'Time', siteName: 'Site' };
 
 const place = (path) => (path ? quote(path) : 'not mapped');
 
 const mappingChanges = (before, after) =>
-  Object.entries(PARTS).map(([part, label]) => before[part] !== after[part] && `${label}: ${place(after[part])}, before ${place(before[part])}`);
+  Object.entries(MAPPED_PARTS).map(
+    ([part, label]) => before[part] !== after[part] && `${label}: ${place(after[part])}, before ${place(before[part])}`
+  );
 
 const sourceCreate = ({ after: { name, mapping } }) => ({
   sentence: `Source ${quote(name)} added`,
-  details: Object.entries(PARTS).map(([part, label]) => mapping[part] && `${label}: ${place(mapping[part])}`),
+  details: Object.entries(MAPPED_PARTS).map(([part, label]) => mapping[part] && `${label}: ${place(mapping[part])}`),
 });
 
 const sourceUpdate = ({ before, after }, { subject: { name } }) => {

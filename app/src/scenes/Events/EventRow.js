@@ -1,0 +1,37 @@
+import { titleOf } from '#rules/events/inbox';
+import { formatTime } from '#rules/time/clock';
+import Card from '../../components/Card';
+import DateBlock from '../../components/DateBlock';
+import Stack from '../../components/Stack';
+import Tag from '../../components/Tag';
+import Text from '../../components/Text';
+import { useEventPlace } from '../../recoil/events';
+import { useMemberName } from '../../recoil/organization';
+
+const EventRow = ({ event, onPress }) => {
+  const { occurredAt, sourceName, draftId, incidentNumber, dismissReason, handledBy } = event;
+  const { place, zone } = useEventPlace(event);
+  const nameOf = useMemberName();
+  return (
+    <Card row onPress={onPress} testID="event-row">
+      <DateBlock time={occurredAt} zone={zone} />
+      <Stack grow gap={4} align="flex-start">
+        <Text bold numberOfLines={2}>
+          {titleOf(event)}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {[formatTime(occurredAt, zone), place, sourceName].filter(Boolean).join(' · ')}
+        </Text>
+        {Boolean(draftId) && <Tag tone="warning" icon="pencil-outline" label={`Draft by ${nameOf(handledBy)}`} />}
+        {Boolean(incidentNumber) && <Tag tone="primary" label={`Incident #${incidentNumber}`} />}
+        {Boolean(dismissReason) && (
+          <Text variant="caption" numberOfLines={2}>
+            {dismissReason}
+          </Text>
+        )}
+      </Stack>
+    </Card>
+  );
+};
+
+export default EventRow;

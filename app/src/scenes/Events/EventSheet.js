@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { showMessage } from 'react-native-flash-message';
+import { convertInput } from '#rules/events/inputs';
+import ChoiceField from '../../components/ChoiceField';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import FormSheet from '../../components/FormSheet';
+import ReasonSheet from '../../components/ReasonSheet';
+import { useTypes } from '../../recoil/organization';
+import { send } from '../../recoil/server';
+import { newId } from '../../services/ids';
+import useForm from '../../utils/useForm';
+
+const Convert = ({ post, onClose }) => {
+  const navigation = useNavigation();
+  const types = useTypes().filter(({ archived }) => !archived);
+  const options = types.map(({ id, name }) => ({ value: id, label: name })).sort((a, b) => a.label.localeCompare(b.label));
+  const form = useForm({ schema: convertInput, onSubmit: async (values) => navigation.navigate('Report', { id: (await post(values)).id }) });
+  return (
+    <FormSheet title="Convert to an incident" submitLabel="Start the report" form={{ ...form, dirty: false }} onClose={onClose}>
+      <ChoiceField label="Incident type" options={options} {...form.field('typeId')} />
+    </FormSheet>
+  );
+};
+
+const Dismiss = ({ post, onClose }) => {
+  const navigation = useNavigation();
+  const dismiss = async (values) => {
+    await post(values);
+    showMessage({ message: 'Event dismissed', type: 'success' });
+    navigation.goBack();
+  };
+  const message = 'It stays on the record, with your name and the reason.';
+  return <ReasonSheet title="Dismiss this event?" message={message} submitLabel="Dismiss event" onSubmit={dismiss} onClose={onClose} />;
+};
+
+const Return = ({ event, post, onClose }) => {
+  const message = event.draftId
+    ? 'Someone else can then take it up. The draft stays with its author, but is no longer tied to this event.'
+    : 'It counts as new again. The dismissal stays in the audit trail.';
+  return <ConfirmSheet title="Return it to the inbox?" message={message} submitLabel="Return" onConfirm={() => post()} onClose={onClose} />;
+};
+
+const SHEETS = { convert: Convert, dismiss: Dismiss, return: Return };
+
+/** Takes one `step` with an event. The write keeps its id for as long as the sheet is open, so trying again is safe. */
+const EventSheet = ({ step, event, onClose }) => {
+  const [id] = useState(newId);
+  const Step = SHEETS[step];
+  return <Step event={event} post={(values) => send('post', `/events/${event.id}/${step}`, { ...values, id })} onClose={onClose} />;
+};
+
+export default EventSheet;

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { sourceInput } from '#rules/events/inputs';
+import FormSheet from '../../components/FormSheet';
+import TextField from '../../components/TextField';
+import { send } from '../../recoil/server';
+import { newId } from '../../services/ids';
+import useForm from '../../utils/useForm';
+
+/** Renames `source`, or without one adds a source and hands it to `onAdded`. */
+const NameSheet = ({ source, onAdded, onClose }) => {
+  const [id] = useState(newId);
+  const form = useForm({
+    schema: sourceInput,
+    initial: { name: source?.name },
+    onSubmit: ({ name }) => (source ? send('patch', `/sources/${source.id}`, { name }) : send('post', '/sources', { id, name }).then(onAdded)),
+  });
+  return (
+    <FormSheet title={source ? 'Rename source' : 'New source'} submitLabel={source ? 'Save' : 'Create'} form={form} onClose={onClose}>
+      <TextField label="Name" help="The platform that will send events, as your team calls it." {...form.field('name')} />
+    </FormSheet>
+  );
+};
+
+export default NameSheet;

@@ -63,8 +63,8 @@ export const start = async (server) => {
       if (silent.has(socket)) socket.terminate();
       silent.add(socket);
       socket.ping();
-      tell(socket, { type: 'beat' });
     }
+    switchboard.beat();
     return switchboard.review();
   });
 

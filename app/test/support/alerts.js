@@ -25,6 +25,8 @@ beforeAll(async () => {
       this.on('error', () => {});
     }
   };
+  // A real server's messages arrive when they will, outside any act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
   startAlerts();
 });

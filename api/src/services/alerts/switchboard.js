@@ -68,12 +68,16 @@ export const createSwitchboard = () => {
       for (const { socket, memberId } of devices) if (memberIds.includes(memberId)) tell(socket, { type: 'acknowledged', alertId });
     },
 
+    beat: () => allDevices().forEach(({ socket }) => tell(socket, { type: 'beat' })),
+
     /** Makes up for any news that was missed. */
     async review() {
       const devices = allDevices();
       if (devices.length === 0) return;
       catchUp(devices);
-      const found = await rows(sql`SELECT id FROM sessions WHERE id = ANY(${devices.map(({ sessionId }) => sessionId)}::uuid[]) AND "expiresAt" > now()`);
+      const found = await rows(
+        sql`SELECT id FROM sessions WHERE id = ANY(${devices.map(({ sessionId }) => sessionId)}::uuid[]) AND "expiresAt" > now()`
+      );
       const live = new Set(found.map(({ id }) => id));
       dismiss(devices.filter(({ sessionId }) => !live.has(sessionId)));
     },

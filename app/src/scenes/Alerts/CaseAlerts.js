@@ -2,6 +2,7 @@ import { ALERT_NAMES } from '#rules/alerts';
 import { countOf } from '#rules/text';
 import { formatDateTime } from '#rules/time/clock';
 import Notice from '../../components/Notice';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useAlertRounds } from '../../recoil/alerts';
 import { useMemberName } from '../../recoil/organization';
@@ -18,14 +19,18 @@ const Round = ({ round: { cause, createdAt, recipients, acknowledgements, openAl
       tone={isHeard ? 'primary' : 'warning'}
       icon={isHeard ? 'bell-check-outline' : 'bell-ring-outline'}
       title={`${ALERT_NAMES[cause]} ${isHeard ? 'acknowledged' : 'not acknowledged yet'}`}
-      testID="case-alert"
-    >
+      testID="case-alert">
       {acknowledgements.slice(0, NAMED).map(({ memberId, at }) => (
-        <Text key={memberId}>{`${nameOf(memberId)}, ${formatDateTime(at, zone)}`}</Text>
+        <Stack key={memberId} gap={0}>
+          <Text>{nameOf(memberId)}</Text>
+          <Text variant="caption">{formatDateTime(at, zone)}</Text>
+        </Stack>
       ))}
       {unnamed > 0 && <Text>And {countOf(unnamed, 'other')}</Text>}
       <Text variant="caption" tone="muted">{`Sent to ${countOf(recipients, 'person', 'people')} on ${formatDateTime(createdAt, zone)}`}</Text>
-      {Boolean(openAlertId) && <AcknowledgeButton alertId={openAlertId} style={{ alignSelf: 'flex-start', marginTop: 4 }} />}
+      {Boolean(openAlertId) && (
+        <AcknowledgeButton alertId={openAlertId} {...(isHeard && { label: 'Acknowledge too' })} style={{ alignSelf: 'flex-start', marginTop: 4 }} />
+      )}
     </Notice>
   );
 };

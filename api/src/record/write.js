@@ -6,6 +6,7 @@ import { Problem } from '#rules/problem';
 import { inTransaction, row, rows, sql } from '../db/query.js';
 import { codeOf } from '../errors.js';
 import { keyedHash } from '../services/secrets.js';
+import { appendEvents } from './append.js';
 import { tagOf } from './event.js';
 
 const STALE = '40001';
@@ -34,11 +35,7 @@ export const eventsOf = (actor, changes, at, id = randomUUID()) =>
 const append = async (actor, changes, id, fingerprint) => {
   const events = eventsOf(actor, changes, new Date().toISOString(), id);
   const stored = events.map((event, index) => ({ ...event, tag: tagOf(event), fingerprint: index === 0 ? fingerprint : null }));
-  const assigned = await rows(
-    sql`INSERT INTO audit_events SELECT * FROM jsonb_populate_recordset(NULL::audit_events, ${JSON.stringify(stored)})
-        RETURNING seq, CASE WHEN entity = 'incident' THEN after -> 'number' END AS number`,
-    'append'
-  );
+  const assigned = await appendEvents(actor.orgId, stored);
   return events.map((event, index) => {
     const { seq, number } = assigned[index];
     return { ...event, seq, after: number ? { ...event.after, number } : event.after };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { Problem } from '#rules/problem';
 import { config } from '../config.js';
+import { rowFinder } from '../db/batches.js';
 import { row, rows, sql } from '../db/query.js';
 import { fitsSeal } from './credentials.js';
 import { keyedHash, keyFor, sameHash } from './secrets.js';
@@ -31,13 +32,16 @@ export const startSession = async (member, passwordHash) => {
   return { member, ...tokensOf(session) };
 };
 
+const findMember = rowFinder(
+  'member of session',
+  ['sid', 'sub'],
+  sql`SELECT m.*, s.id AS "sessionId", c.seal FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
+      WHERE s.id = asked.sid AND m.id = asked.sub AND m.active`
+);
+
 /** The active member behind an access token's claims, with `sessionId`. Asked on every request, so a leaver is out at once. */
-export const memberOfSession = async ({ sid, sub }) => {
-  const found = await row(
-    sql`SELECT m.*, s.id AS "sessionId", c.seal FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
-        WHERE s.id = ${sid} AND m.id = ${sub} AND m.active`,
-    'member of session'
-  );
+export const memberOfSession = async (claims) => {
+  const found = await findMember(claims);
   if (!found) return undefined;
   const { seal, ...member } = found;
   return fitsSeal(member, seal) ? member : undefined;
@@ -45,7 +49,9 @@ export const memberOfSession = async ({ sid, sub }) => {
 
 /** The same for an access token that does not come in a request's header. */
 export const memberOfToken = (token) =>
-  new Promise((resolve) => jwt.verify(token, keyFor('access'), { algorithms: ['HS256'] }, (error, claims) => resolve(error ? undefined : memberOfSession(claims))));
+  new Promise((resolve) =>
+    jwt.verify(token, keyFor('access'), { algorithms: ['HS256'] }, (error, claims) => resolve(error ? undefined : memberOfSession(claims)))
+  );
 
 const endSession = (id) => rows(sql`DELETE FROM sessions WHERE id = ${id}`);
 

@@ -1,6 +1,7 @@
 import { decideSubmit } from '#rules/cases/submit';
 import { invalid, Problem } from '#rules/problem';
-import { row, sql } from '../db/query.js';
+import { rowFinder } from '../db/batches.js';
+import { sql } from '../db/query.js';
 import { draftMediaOf, mediaAtSubmit, takeDraftMedia } from './attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion } from './definitions.js';
@@ -8,18 +9,18 @@ import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
 import { eventOfDraft, filed } from './events.js';
 
 // All that a submit must read, in one round trip.
-const readSetting = ({ orgId }, id, { typeId = null, siteId = null }) =>
-  row(
-    sql`SELECT t.version AS "typeVersion", w.id AS "workflowId", w.version AS "workflowVersion",
-          EXISTS (SELECT FROM sites WHERE id = ${siteId} AND "orgId" = t."orgId") AS "hasSite",
-          (SELECT to_jsonb(d) FROM drafts d WHERE id = ${id}) AS draft
-        FROM types t JOIN workflows w ON w.id = t."workflowId" WHERE t.id = ${typeId} AND t."orgId" = ${orgId}`,
-    'submit setting'
-  );
+const findSetting = rowFinder(
+  'submit setting',
+  ['id', 'orgId', 'typeId', 'siteId'],
+  sql`SELECT t.version AS "typeVersion", w.id AS "workflowId", w.version AS "workflowVersion",
+        (SELECT true FROM sites WHERE id = asked."siteId" AND "orgId" = t."orgId") AS "hasSite",
+        (SELECT to_jsonb(d) FROM drafts d WHERE id = asked.id) AS draft
+      FROM types t JOIN workflows w ON w.id = t."workflowId" WHERE t.id = asked."typeId" AND t."orgId" = asked."orgId"`
+);
 
 /** Decides a submit: `{ file, changes, alongside }`, where the file's incident still lacks its number. */
 export const prepareSubmit = async (actor, id, content, now) => {
-  const setting = await readSetting(actor, id, content);
+  const setting = await findSetting({ id, orgId: actor.orgId, typeId: content.typeId, siteId: content.siteId });
   if (!setting) throw unknownType();
   const { draft } = setting;
   if (draft && draft.reporterId !== actor.id) throw new Problem('not_found');

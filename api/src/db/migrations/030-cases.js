@@ -1,3 +1,7 @@
+const INCIDENT_FIELDS = `id, "orgId", number, version, "typeId", "typeVersion", "workflowId", "workflowVersion", "siteId", title, severity,
+  "reportedSeverity", status, answers, location, "occurredAt", persons, "reporterId", "assigneeId", "pastAssigneeIds", "createdAt", "filedAt",
+  "submittedAt", "closedAt", "dueAt", "sourceEventId", revisions`;
+
 export default `
 -- These two hold the newest version. Each publish logs the whole definition, so the log holds the older ones.
 CREATE TABLE workflows (
@@ -28,12 +32,20 @@ CREATE INDEX ON types ("orgId");
 SELECT record_table('type', 'types', '{version,name,defaultSeverity,workflowId,fields,automations,archived}');
 
 -- Words without letter case, accents or punctuation. Reports and searches both go through it.
-CREATE FUNCTION search_words(content text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN strip(to_tsvector('simple', regexp_replace(
-  regexp_replace(normalize(left(content, 50000), NFKD), '[\\u0300-\\u036f]', '', 'g'), '[!-/:-@[-\`{-~\\u2010-\\u2027\\u00ab\\u00bb]+', ' ', 'g')));
+-- These two are PL/pgSQL, which is compiled once, where an SQL function would be planned again for every report.
+CREATE FUNCTION search_words(content text) RETURNS tsvector LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  content := left(content, 50000);
+  IF octet_length(content) > length(content) THEN
+    content := regexp_replace(normalize(content, NFKD), '[\\u0300-\\u036f]', '', 'g');
+  END IF;
+  RETURN strip(to_tsvector('simple', regexp_replace(content, '[!-/:-@[-\`{-~\\u2010-\\u2027\\u00ab\\u00bb]+', ' ', 'g')));
+END $$;
 
-CREATE FUNCTION strings_of(content jsonb) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN regexp_replace(jsonb_path_query_array(content, 'strict $.** ? (@.type() == "string")')::text, '\\\\.', ' ', 'g');
+CREATE FUNCTION strings_of(content jsonb) RETURNS text LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  RETURN regexp_replace(jsonb_path_query_array(content, 'strict $.** ? (@.type() == "string")')::text, '\\\\.', ' ', 'g');
+END $$;
 
 CREATE FUNCTION search_query(typed text) RETURNS tsquery LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN (SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(tsvector_to_array(search_words(typed))) word);
@@ -79,6 +91,12 @@ CREATE INDEX ON incidents ("orgId", number, "dueAt") WHERE "dueAt" IS NOT NULL;
 CREATE INDEX ON incidents USING gin (search);
 SELECT record_table('incident', 'incidents',
   '{version,workflowId,workflowVersion,siteId,title,severity,status,answers,location,occurredAt,persons,assigneeId,pastAssigneeIds,closedAt,dueAt,revisions}');
+
+-- apply_event calls this for a new incident. Its statement is planned once, which matters while the organization is locked.
+CREATE FUNCTION store_incident(fields jsonb) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO incidents (${INCIDENT_FIELDS}) SELECT ${INCIDENT_FIELDS} FROM jsonb_populate_record(NULL::incidents, fields);
+END $$;
 
 CREATE TABLE notes (
   id uuid PRIMARY KEY,

@@ -48,6 +48,14 @@ test('Acceptance 10: the same event posted twice shows once, and converts to an 
     await expect(page.getByRole('heading', { name: 'Incident #1' })).toBeVisible();
   });
 
+  await test.step('the event and its incident lead to each other', async () => {
+    await page.goto('/');
+    await page.getByTestId('incident-row').click();
+    await press(page, 'See the event');
+    await press(page, 'Open incident #1');
+    await expect(page.getByRole('tab', { name: 'History' }).filter({ visible: true })).toBeVisible();
+  });
+
   const [event] = await org.director.get('/events');
   const incident = await org.director.get(`/incidents/${event.incidentId}`);
   expect(incident).toMatchObject({ number: 1, sourceEventId: event.id, siteId: org.site.id, occurredAt: '2026-03-02T01:00:00.000Z' });

@@ -12,6 +12,9 @@ const MAX_WORD = 500;
 
 const isWord = (value) => typeof value === 'number' || (typeof value === 'string' && value.trim() !== '');
 
+// Alarm panels pad a text to its field's width with U+0000.
+const unpadded = (value) => (typeof value === 'string' ? value.split('\0').filter(Boolean).join(' ') : value);
+
 const listIn = (body, mapping) => {
   const list = mapping.events ? (findAt(body, mapping.events) ?? (own(body, 'externalId') === undefined ? undefined : body)) : body;
   return typeof list === 'object' && list !== null ? [list].flat() : undefined;
@@ -38,7 +41,7 @@ const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
   if (String(sentId).includes('\ufffd')) return { externalId: 'The id is not UTF-8 text. Name its charset in the Content-Type header.' };
 
   // What a list's events share, such as their site, may stand once beside the list. Their id may not, or they would be taken for one.
-  const find = (part) => (mapping[part] && (findAt(entry, mapping[part]) ?? findAt(body, mapping[part]))) ?? own(entry, part);
+  const find = (part) => unpadded((mapping[part] && (findAt(entry, mapping[part]) ?? findAt(body, mapping[part]))) ?? own(entry, part));
   const siteName = kept(find('siteName'));
   const site = matchSite(sites, siteName);
   const sentTime = find('occurredAt') ?? '';

@@ -90,6 +90,16 @@ test('a site is matched whatever its case or spacing, but never by guessing betw
   assert.deepEqual([matchSite(alike, 'gate 12'), matchSite(alike, 'gate12'), matchSite(sites, '')], [alike[1], undefined, undefined]);
 });
 
+test('a site and a time that are padded with U+0000 are read without it', () => {
+  assert.deepEqual(factsOf('{"externalId":1,"siteName":"Tokyo Bay\\u0000\\u0000","occurredAt":"2027-01-01 09:00\\u0000"}'), [
+    ['1', 'event', NEW_YEAR, 'tokyo'],
+  ]);
+});
+
+test('text that is not JSON is refused with the place of the fault, and none of its content', () => {
+  assert.throws(() => parsePayload('{"secret":1,}'), { message: 'The request is not valid JSON, from character 13.' });
+});
+
 test('the editor is offered the lists in a sample, then the values inside and beside the chosen one', () => {
   const sample = { site: 'Tokyo Bay', tags: ['a'], alerts: [{ id: 1, at: { ms: 2 }, open: true }] };
   const offered = (mapping, part) => pathChoices(sample, mapping, part).map(({ path }) => path);

@@ -23,8 +23,11 @@ const isExact = (token) => token[0] === '"' || SHORT_NUMBER.test(token) || Strin
 export const parsePayload = (text) => {
   try {
     JSON.parse(text);
-  } catch {
-    throw new Problem('unreadable', text.trim() ? 'The request is not valid JSON.' : 'The request has no body. Send the event as JSON.');
+  } catch ({ message }) {
+    if (!text.trim()) throw new Problem('unreadable', 'The request has no body. Send the event as JSON.');
+    // The engine's own message quotes the text, which may hold the secret.
+    const position = message.match(/JSON at position (\d+)/)?.[1];
+    throw new Problem('unreadable', `The request is not valid JSON${position ? `, from character ${Number(position) + 1}` : ''}.`);
   }
   return JSON.parse(text.replace(STRING_OR_NUMBER, (token) => (isExact(token) ? token : `"${token}"`)));
 };

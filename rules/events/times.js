@@ -3,10 +3,18 @@ import { DAY, MINUTE, timesShowing, toIso } from '../time/clock.js';
 import { zoneStateAt } from '../time/zones.js';
 
 const COUNT = /^\d+(\.\d+)?(E\+?\d+)?$/;
-const DATE = /(\d{4})-?(\d\d)-?(\d\d)/;
+const DATE = /(\d{4})[-/]?(\d\d)[-/]?(\d\d)/;
 const CLOCK = /([01]\d|2[0-4])(?::?([0-5]\d)(?::?([0-5]\d|60))?)?(?:[.,](\d+))?/;
 const OFFSET = /(Z|UTC|GMT)? ?(?:([+\u2212-])([01]?\d)(?::?([0-5]\d)(?::00)?)?)?/;
 const ISO = new RegExp(`^${DATE.source}(?:[T ]${CLOCK.source} ?${OFFSET.source}(?:\\[[\\w/+-]+\\])?)?$`);
+
+const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
+const MAIL_DATE = /^(?:[A-Z]{3}, )?(\d\d?)[ -]([A-Z]{3})[ -](\d{4})/;
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+// "Fri, 1 Jan 2027", as mail and HTTP spell a date.
+const withIsoDate = (spelled) =>
+  spelled.replace(MAIL_DATE, (_, day, month, year) => `${year}-${twoDigits(MONTHS.indexOf(month) + 1)}-${twoDigits(day)}`);
 
 const [EARLIEST, LATEST] = [Date.UTC(2000, 0), Date.UTC(2200, 0)];
 const isPlausible = (time) => time >= EARLIEST && time < LATEST;
@@ -47,13 +55,13 @@ const readIso = (spelled, zone, now) => {
 };
 
 /**
- * A sender's time as `{ occurredAt, timeNote }`, or null if it cannot be read. It takes ISO 8601 and counts since 1970; a time with
+ * A sender's time as `{ occurredAt, timeNote }`, or null if it cannot be read. It takes ISO 8601, mail dates and counts since 1970; a time with
  * no offset is read in `zone`. Whatever had to be assumed is said in the note.
  */
 export const readEventTime = (sent, zone, now) => {
   if (sent === '') return { occurredAt: now, timeNote: 'No time was found in the event, so this is when it arrived.' };
   const spelled = sent.trim().toUpperCase();
   const counted = COUNT.test(spelled) && readCount(Number(spelled));
-  const read = counted ? { time: counted } : readIso(spelled, zone, Date.parse(now));
+  const read = counted ? { time: counted } : readIso(withIsoDate(spelled), zone, Date.parse(now));
   return read && { occurredAt: toIso(read.time), timeNote: read.note ?? null };
 };

@@ -11,7 +11,13 @@ test('every spelling of one moment gives that moment, with nothing assumed', () 
   const local = ['T09:00:00', ' 09:00', 'T09:00:00.000'];
   const others = ['20270101T000000Z', '2026-12-31T24:00:00Z', '2026-12-31T23:59:60Z', '2026-12-31T19:00\u221205:00', ' 2027-01-01T00:00Z\n'];
   const counts = ['1798761600', '1798761600.0', '1.7987616E9', '1798761600000', '1798761600000000', '1798761600000000000'];
-  for (const sent of [...[...utc, ...offset, ...local].map((rest) => `2027-01-01${rest}`), ...others, ...counts]) {
+  for (const sent of [
+    ...[...utc, ...offset, ...local].map((rest) => `2027-01-01${rest}`),
+    ...others,
+    ...counts,
+    '2027/01/01 09:00:00',
+    'Fri, 1 Jan 2027 00:00:00 GMT',
+  ]) {
     assert.deepEqual(read(sent), { occurredAt: '2027-01-01T00:00:00.000Z', timeNote: null }, sent);
   }
 });
@@ -31,7 +37,7 @@ test('what is ambiguous or no time is not read', () => {
     '2027-01-01 09:00 CST',
     '2027-01-01 09:00 PM',
   ];
-  for (const sent of [...wrong, '0', '41', '-5', '1e999', '0001-01-01T00:00:00Z']) assert.equal(read(sent), null, sent);
+  for (const sent of [...wrong, '1 Foo 2027', '0', '41', '-5', '1e999', '0001-01-01T00:00:00Z']) assert.equal(read(sent), null, sent);
 });
 
 test('whatever has to be assumed is said', () => {

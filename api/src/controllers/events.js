@@ -20,6 +20,8 @@ const ROW = raw(
    state, "handledBy", "dismissReason", "draftId", "incidentId", (SELECT number FROM incidents WHERE id = e."incidentId") AS "incidentNumber"`
 );
 
+const PLACE = raw('"receivedAt", "occurredAt", id');
+
 const readNewEvent = async (actor, id) => {
   const event = await readEvent(actor, id);
   if (event.state === 'new') return event;
@@ -35,8 +37,8 @@ router.get(
     const found = await rows(
       sql`SELECT ${ROW} ${payloads === 'false' ? empty : sql`, payload`} FROM external_events e
         WHERE "orgId" = ${actor.orgId} ${state ? sql`AND state = ${state}` : empty}
-        ${cursor ? sql`AND ("receivedAt", id) < (SELECT "receivedAt", id FROM external_events WHERE id = ${cursor} AND "orgId" = ${actor.orgId})` : empty}
-        ORDER BY "receivedAt" DESC, id DESC LIMIT ${limit + 1}`
+        ${cursor ? sql`AND (${PLACE}) < (SELECT ${PLACE} FROM external_events WHERE id = ${cursor} AND "orgId" = ${actor.orgId})` : empty}
+        ORDER BY "receivedAt" DESC, "occurredAt" DESC, id DESC LIMIT ${limit + 1}`
     );
     return new Page(found, limit, ({ id }) => id);
   }

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { sharedZone } from '#rules/events/sites';
 import { deviceZone } from '../services/clock';
 import { syncDrafts } from '../services/drafts/sync';
-import { useSite } from './organization';
+import { useSites } from './organization';
 import { reloadShown, useServerData, useServerList } from './server';
 
 // A draft deleted on this device frees its event only once the server has heard of it.
@@ -26,6 +27,7 @@ export const useEvent = (id) => {
 
 /** Where an event happened, and the zone to show its times in. */
 export const useEventPlace = ({ siteId, siteName }) => {
-  const site = useSite(siteId);
-  return { place: site?.name ?? siteName, zone: site?.timeZone ?? deviceZone() };
+  const sites = useSites();
+  const site = sites.find(({ id }) => id === siteId);
+  return { place: site?.name ?? siteName, zone: site?.timeZone ?? sharedZone(sites) ?? deviceZone() };
 };

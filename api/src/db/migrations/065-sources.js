@@ -31,8 +31,8 @@ CREATE TABLE external_events (
   "draftId" uuid,
   "incidentId" uuid
 );
-CREATE INDEX ON external_events ("orgId", "receivedAt", id);
-CREATE INDEX ON external_events ("orgId", state, "receivedAt", id);
+CREATE INDEX ON external_events ("orgId", "receivedAt", "occurredAt", id);
+CREATE INDEX ON external_events ("orgId", state, "receivedAt", "occurredAt", id);
 CREATE INDEX ON external_events ("handledBy") WHERE "draftId" IS NOT NULL;
 SELECT record_table('event', 'external_events', '{state,handledBy,dismissReason,draftId,incidentId}');
 

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { capitalize } from '#rules/text';
 import { formatDateTime, minutesBetween } from '#rules/time/clock';
+import { CASE_ROLES } from '#rules/vocabulary';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LabelledValue from '../../components/LabelledValue';
 import Section from '../../components/Section';
@@ -7,6 +10,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
 import { useMemberName } from '../../recoil/organization';
+import { useMember } from '../../recoil/session';
 import Entry from './Entry';
 import ReportAnswers from './ReportAnswers';
 
@@ -40,6 +44,8 @@ const Person = ({ person: { name, role, contact } }) => (
 
 const Handling = ({ file: { incident, type, site } }) => {
   const nameOf = useMemberName();
+  const navigation = useNavigation();
+  const canSeeEvent = CASE_ROLES.includes(useMember()?.role) && Boolean(incident.sourceEventId);
   const { number, filedAt, submittedAt, dueAt, closedAt } = incident;
   const late = Boolean(number) && minutesBetween(filedAt, submittedAt) >= LATE_MINUTES;
   const at = (time) => time && formatDateTime(time, site.timeZone);
@@ -57,6 +63,7 @@ const Handling = ({ file: { incident, type, site } }) => {
   return (
     <Section title="Handling">
       <Card gap={12}>{facts.map(([label, value]) => Boolean(value) && <LabelledValue key={label} label={label} value={value} />)}</Card>
+      {canSeeEvent && <Button kind="secondary" label="See the event" onPress={() => navigation.navigate('Event', { id: incident.sourceEventId })} />}
     </Section>
   );
 };

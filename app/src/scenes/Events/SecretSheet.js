@@ -13,10 +13,8 @@ const SecretSheet = ({ source, onClose }) => (
         <Notice tone="warning" message="Copy the secret now. It is not shown again." />
         <Address source={source} />
         <Shareable label="Secret" value={source.secret} testID="secret" />
-        <Text tone="muted">
-          Have the platform post its events to the address, with the secret as a bearer token or password. If it takes only an address, add ?secret=
-          and the secret to its end.
-        </Text>
+        <Text tone="muted">Give the platform the address, and the secret as its token or password. If it takes only an address, use this one.</Text>
+        <Address source={source} secret={source.secret} />
       </>
     ) : (
       <Notice tone="warning" message="The secret was lost on its way here. Choose Replace the secret to get another." />

@@ -22,9 +22,16 @@ import { isRefusing, statusOf } from './status';
 
 const at = (time) => formatDateTime(time, deviceZone());
 
-const Deliveries = ({ source, source: { lastAcceptedAt, lastRefusal } }) => (
+const Deliveries = ({ source, source: { lastAcceptedAt, lastRefusal }, onMap }) => (
   <>
-    {isRefusing(source) && <Notice tone="danger" title={`Refused on ${at(lastRefusal.at)}`} message={lastRefusal.message} />}
+    {isRefusing(source) && (
+      <Notice
+        tone="danger"
+        title={`Refused on ${at(lastRefusal.at)}`}
+        message={lastRefusal.message}
+        action={lastRefusal.status === 422 && { label: 'Say where to look', onPress: onMap }}
+      />
+    )}
     <Card gap={12}>
       <LabelledValue label="Last accepted" value={lastAcceptedAt ? at(lastAcceptedAt) : 'Nothing yet'} />
       {lastRefusal && !isRefusing(source) && <LabelledValue label="Last refused" value={`${at(lastRefusal.at)}: ${lastRefusal.message}`} />}
@@ -73,7 +80,7 @@ const SourceScreen = ({ route }) => {
     <Screen title={source.name} subtitle={statusOf(source).label} actions={actions}>
       <ScrollBody onRefresh={loaded.refresh}>
         {loaded.error && <LoadState source={loaded} compact />}
-        <Deliveries source={source} />
+        <Deliveries source={source} onMap={() => setSheet('mapping')} />
         <Mapping mapping={source.mapping} onEdit={() => setSheet('mapping')} />
         <Section title="Connection">
           <Address source={source} />

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { Problem } from '#rules/problem';
@@ -24,6 +25,7 @@ app.use(
 );
 
 app.get('/', (_req, res) => res.redirect('/app/'));
+app.use('/app', compression());
 app.use('/app/assets', express.static(`${WEB_APP}/assets`, { immutable: true, maxAge: '1y', fallthrough: false }));
 app.use('/app', express.static(WEB_APP));
 app.get('/app/*screen', (_req, res) => res.sendFile('index.html', { root: WEB_APP }));

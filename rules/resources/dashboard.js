@@ -47,12 +47,13 @@ export const spanInput = z
   .object({ from: bound, to: bound })
   .refine(({ from, to }) => !from || !to || from.slice(0, to.length) <= to, { path: ['to'], error: 'The end is before the start.' });
 
-/** A span at one site: its `firstDay` and `lastDay`, and the times from `start` up to but not including `end`. By default, the last 30 days. */
+/** A span at one site: the days from `firstDay` and the times from `start`, up to but not including `dayAfter` and `end`. By default, the last 30 days. */
 export const spanAt = ({ from, to }, zone, now) => {
   const dayOf = (given) => (isDay(given) ? given : dateInZone(given, zone));
   const lastDay = dayOf(to ?? now);
   const firstDay = from ? dayOf(from) : addDays(lastDay, 1 - USUAL_DAYS);
   const start = from && !isDay(from) ? from : startOfDay(firstDay, zone);
-  const end = to && !isDay(to) ? Date.parse(to) + 1 : startOfDay(addDays(lastDay < '9999' ? lastDay : '9998-12-31', 1), zone);
-  return { firstDay, lastDay, start: new Date(start), end: new Date(end) };
+  const dayAfter = addDays(lastDay < '9999' ? lastDay : '9998-12-31', 1);
+  const end = to && !isDay(to) ? Date.parse(to) + 1 : startOfDay(dayAfter, zone);
+  return { firstDay, dayAfter, start: new Date(start), end: new Date(end) };
 };

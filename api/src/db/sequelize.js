@@ -30,5 +30,8 @@ export const sequelize = new Sequelize(config.DATABASE_URL ?? 'postgres://postgr
   logging: false,
   query: { raw: true },
   define: { timestamps: false },
-  pool: isEmbedded ? { min: 1, max: 1, acquire: 300_000 } : { min: 1, max: 10, acquire: 30_000 },
+  pool: isEmbedded ? { min: 1, max: 1, acquire: 300_000 } : { min: 1, max: 10, acquire: 30_000, idle: 600_000 },
 });
+
+// Compiling a plan takes longer than any statement here runs.
+sequelize.addHook('afterConnect', (connection) => connection.query('SET jit = off'));

@@ -4,10 +4,8 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
-import { FilePathSource } from 'mediabunny';
 import { lengthProblem, MEDIA_FORMATS, NOT_MEDIA, sizeProblem } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
-import { measureVideo } from '#rules/video';
 import { dataPath } from '../config.js';
 import { row, rows, sql } from '../db/query.js';
 import { makeFolder, syncPath } from '../utils/files.js';
@@ -26,6 +24,12 @@ export const hashFile = async (file) => {
   return hash.digest('hex');
 };
 
+// The video library is heavy, so the first video loads it.
+const secondsOf = async (file) => {
+  const [{ FilePathSource }, { measureVideo }] = await Promise.all([import('mediabunny'), import('#rules/video')]);
+  return measureVideo(new FilePathSource(file));
+};
+
 /** What a received file is, by its bytes alone. It throws if the file breaks a limit. */
 export const inspect = async ({ path: file, size: sizeBytes }) => {
   const mimeType = (await fileTypeFromFile(file).catch(() => undefined))?.mime;
@@ -33,7 +37,7 @@ export const inspect = async ({ path: file, size: sizeBytes }) => {
   if (!kind) throw invalid({ file: sizeBytes === 0 ? sizeProblem(kind, 0) : NOT_MEDIA });
   const tooLarge = sizeProblem(kind, sizeBytes);
   if (tooLarge) throw new Problem('too_large', tooLarge, { fields: { file: tooLarge } });
-  const seconds = kind === 'video' ? await measureVideo(new FilePathSource(file)) : null;
+  const seconds = kind === 'video' ? await secondsOf(file) : null;
   if (lengthProblem(seconds)) throw invalid({ file: lengthProblem(seconds) });
   return { kind, mimeType, sizeBytes, durationSeconds: seconds && Math.max(1, Math.floor(seconds)) };
 };

@@ -2,10 +2,10 @@
 import { spanAt } from '#rules/resources/dashboard';
 import { seesAllShifts } from '#rules/resources/shifts';
 import { SEVERITIES } from '#rules/vocabulary';
-import { rows, sql } from '../db/query.js';
+import { empty, raw, rows, sql } from '../db/query.js';
 import { Site } from '../models/site.js';
 import { filtersOf } from './listing.js';
-import { shiftsVisibleTo, visibleTo } from './visibility.js';
+import { seesEveryCase, shiftsVisibleTo, visibleTo } from './visibility.js';
 
 const HIGH_RISK_SHOWN = 20;
 
@@ -18,13 +18,19 @@ const spanAtSites = (sites, asked, now) => {
     return { least: sorted[0], most: sorted.at(-1), at };
   };
   const [time, day] = [sql`timestamptz`, sql`date`];
-  return { start: bound('start', time), end: bound('end', time), firstDay: bound('firstDay', day), lastDay: bound('lastDay', day) };
+  return { start: bound('start', time), end: bound('end', time), firstDay: bound('firstDay', day), dayAfter: bound('dayAfter', day) };
 };
 
 // The outer bounds choose the stretch of an index. Only rows near an edge need their own site's bound.
-const within = (time, { start, end }) =>
+const within = (time, { start, end }, siteId = sql`i."siteId"`) =>
   sql`${time} >= ${start.least} AND ${time} < ${end.most}
-      AND (${time} >= ${start.most} OR ${time} >= ${start.at(sql`i."siteId"`)}) AND (${time} < ${end.least} OR ${time} < ${end.at(sql`i."siteId"`)})`;
+      AND (${time} >= ${start.most} OR ${time} >= ${start.at(siteId)}) AND (${time} < ${end.least} OR ${time} < ${end.at(siteId)})`;
+
+// Entries are summed from their own index. Their cases are read only for a row near an edge, or when not every case counts.
+const SITE_OF_ENTRY = sql`(SELECT "siteId" FROM incidents WHERE id = entry."incidentId")`;
+const standingEntries = (table, { actor, cases, isEveryCase }) =>
+  sql`${raw(table)} entry WHERE entry."orgId" = ${actor.orgId} AND "voidedAt" IS NULL
+      ${isEveryCase ? empty : sql`AND EXISTS (SELECT FROM incidents i WHERE i.id = entry."incidentId" AND ${cases})`}`;
 
 const countIncidents = ({ cases, span }) =>
   rows(
@@ -39,19 +45,23 @@ const tally = async (context, name, keyOf, keys = []) => {
 };
 
 // Ranges are merged first, so shifts that were entered overlapping do not count an hour twice.
-const shiftMinutes = ({ actor, filter, span: { start, end }, now }) =>
-  rows(
-    sql`SELECT "memberId", round(extract(epoch FROM sum(upper(part) - lower(part))) / 60)::integer AS minutes
-        FROM (SELECT "memberId", unnest(range_agg(
-                tstzrange(start, greatest(start, coalesce("end", ${now}))) * tstzrange(${start.at(sql`"siteId"`)}, greatest(${start.at(sql`"siteId"`)}, ${end.at(sql`"siteId"`)})))) AS part
+const shiftMinutes = ({ actor, filter, span: { start, end }, now }) => {
+  const [opens, closes] = [start.at(sql`"siteId"`), end.at(sql`"siteId"`)];
+  const whole = sql`tstzrange(start, greatest(start, coalesce("end", ${now})))`;
+  const counted = sql`CASE WHEN start >= ${start.most} AND "end" < ${end.least} THEN ${whole}
+                      ELSE ${whole} * tstzrange(${opens}, greatest(${opens}, ${closes})) END`;
+  return rows(
+    sql`SELECT "memberId", (SELECT round(extract(epoch FROM sum(upper(part) - lower(part))) / 60)::integer FROM unnest(parts) part) AS minutes
+        FROM (SELECT "memberId", range_agg(${counted}) AS parts
               FROM shifts s WHERE ${shiftsVisibleTo(actor)} AND ("end" IS NULL OR "end" > ${start.least}) AND start < ${end.most}
-                AND "siteId" = coalesce(${filter.siteId ?? null}, "siteId") GROUP BY 1) parts GROUP BY 1`
+                AND "siteId" = coalesce(${filter.siteId ?? null}, "siteId") GROUP BY 1) merged WHERE NOT isempty(parts)`
   );
+};
 
-const caseMinutes = ({ actor, cases, span }) =>
+const caseMinutes = (context) =>
   rows(
-    sql`SELECT "memberId", sum(minutes) AS minutes FROM time_entries t JOIN incidents i ON i.id = t."incidentId"
-        WHERE t."orgId" = ${actor.orgId} AND "voidedAt" IS NULL AND ${cases} AND ${within(sql`"workedAt"`, span)} GROUP BY 1`
+    sql`SELECT "memberId", sum(minutes) AS minutes FROM ${standingEntries('time_entries', context)}
+          AND ${within(sql`"workedAt"`, context.span, SITE_OF_ENTRY)} GROUP BY 1`
   );
 
 const hoursByOfficer = async (context) => {
@@ -64,20 +74,25 @@ const hoursByOfficer = async (context) => {
     .sort((a, b) => b.shiftMinutes - a.shiftMinutes || b.caseMinutes - a.caseMinutes);
 };
 
-const expensesByMonth = ({ actor, cases, span: { firstDay, lastDay } }) =>
-  rows(
-    sql`SELECT currency, to_char(date, 'YYYY-MM') AS month, sum(amount) AS amount FROM expenses e JOIN incidents i ON i.id = e."incidentId"
-        WHERE e."orgId" = ${actor.orgId} AND "voidedAt" IS NULL AND ${cases} AND date BETWEEN ${firstDay.least} AND ${lastDay.most}
-          AND date BETWEEN ${firstDay.at(sql`i."siteId"`)} AND ${lastDay.at(sql`i."siteId"`)} GROUP BY 1, 2 ORDER BY 1, 2`
+const expensesByMonth = (context) => {
+  const days = { start: context.span.firstDay, end: context.span.dayAfter };
+  return rows(
+    sql`SELECT currency, to_char(date, 'YYYY-MM') AS month, sum(amount) AS amount
+        FROM (SELECT currency, date, sum(amount) AS amount FROM ${standingEntries('expenses', context)}
+                AND ${within(sql`date`, days, SITE_OF_ENTRY)} GROUP BY 1, 2) daily GROUP BY 1, 2 ORDER BY 1, 2`
   );
+};
 
 // A case that is still open matters however long ago it began, so only the span's end applies.
-const highRiskOpenCases = async ({ actor, cases, span }) => {
+const highRiskOpenCases = async ({ actor, cases, span: { end } }) => {
   const found = await rows(
-    sql`SELECT i.id, number, title, status, score, level, count(*) OVER () AS total FROM risk_assessments r JOIN incidents i ON i.id = r."incidentId"
-        WHERE r."orgId" = ${actor.orgId} AND level IN ('high', 'extreme') AND ${cases} AND "closedAt" IS NULL AND "occurredAt" < ${span.end.at(sql`i."siteId"`)}
-          AND NOT EXISTS (SELECT FROM risk_assessments later WHERE later."incidentId" = r."incidentId" AND later.ordinal = r.ordinal + 1)
-        ORDER BY score DESC, number DESC LIMIT ${HIGH_RISK_SHOWN}`
+    sql`SELECT id, worst.number, title, status, score, level, total FROM incidents JOIN (
+          SELECT i.id, number, score, level, count(*) OVER () AS total FROM risk_assessments r JOIN incidents i ON i.id = r."incidentId"
+          WHERE r."orgId" = ${actor.orgId} AND level IN ('high', 'extreme') AND ${cases} AND "closedAt" IS NULL
+            AND ("occurredAt" < ${end.least} OR "occurredAt" < ${end.at(sql`i."siteId"`)})
+            AND NOT EXISTS (SELECT FROM risk_assessments later WHERE later."incidentId" = r."incidentId" AND later.ordinal = r.ordinal + 1)
+          ORDER BY score DESC, number DESC LIMIT ${HIGH_RISK_SHOWN}) worst USING (id)
+        ORDER BY score DESC, number DESC`
   );
   return { rows: found.map(({ total: _total, ...incident }) => incident), total: found[0]?.total ?? 0 };
 };
@@ -106,6 +121,7 @@ export const withFigures = async (actor, widgets, asked, now) => {
       span,
       now,
       cases: sql`${visibleTo(actor)} ${filtersOf(actor, filter)}`,
+      isEveryCase: seesEveryCase(actor) && !Object.values(filter).some(Boolean),
       counts: () => (counted ??= countIncidents(context)),
     };
     if (!contexts.has(key)) contexts.set(key, context);

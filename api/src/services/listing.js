@@ -15,6 +15,9 @@ export const filterInput = z.object({
   q: text(200).optional(),
 });
 
+// A search looks through this many of the newest cases for each row it wants, before it turns to the index of words.
+const SKIMMED = 40;
+
 // "#12" can only be a number. "12" may also be a word of the report, as in "Gate 12".
 const searchFor = (typed) => {
   const [, sign, digits] = typed.match(/^(#?)\s*(\d{1,9})$/) ?? [];
@@ -38,10 +41,21 @@ export const filtersOf = (actor, { status, typeId, siteId, severity, assignee, o
 };
 
 /** Up to `limit` matching incidents that the member may see, newest first, with numbers below `before`. `columns` must include the number. */
-export const findIncidents = (actor, filters, { columns, before, limit }) => {
-  const parts = scopesOf(actor).map(
-    (scope) =>
-      sql`(SELECT ${columns} FROM incidents i WHERE ${scope} AND i.number < ${before} ${filtersOf(actor, filters)} ORDER BY i.number DESC LIMIT ${limit})`
+export const findIncidents = async (actor, filters, { columns, before, limit }) => {
+  const matching = filtersOf(actor, filters);
+  const newest = (sourceOf) => {
+    const parts = scopesOf(actor).map((scope) => {
+      const source = sourceOf(sql`incidents i WHERE ${scope} AND i.number < ${before}`);
+      return sql`(SELECT ${columns} FROM ${source} ORDER BY i.number DESC LIMIT ${limit})`;
+    });
+    return rows(sql`SELECT * FROM (${join(parts, ' UNION ALL ')}) found ORDER BY number DESC LIMIT ${limit}`);
+  };
+  if (!filters.q) return newest((cases) => sql`${cases} ${matching}`);
+
+  // The planner cannot tell how common the start of a word is, and a wrong guess either way reads most of the table.
+  const floor = sql`(SELECT max(number) - ${SKIMMED * limit} FROM incidents WHERE "orgId" = ${actor.orgId} AND number < ${before})`;
+  const recent = await newest(
+    (cases) => sql`(SELECT * FROM ${cases} AND i.number > ${floor} ORDER BY i.number DESC OFFSET 0) i WHERE true ${matching}`
   );
-  return rows(sql`SELECT * FROM (${join(parts, ' UNION ALL ')}) found ORDER BY number DESC LIMIT ${limit}`);
+  return recent.length === limit ? recent : newest((cases) => sql`(SELECT * FROM ${cases} ${matching} OFFSET 0) i`);
 };

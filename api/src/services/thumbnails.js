@@ -1,8 +1,8 @@
 import fs from 'node:fs';
-import sharp from 'sharp';
 import { dataPath } from '../config.js';
 import { replaceFile } from '../utils/files.js';
 import { mediaPath } from './evidence.js';
+import { loadSharp } from './images.js';
 
 const SIDE = 400;
 // Above any camera's, and far below what a small file can claim in order to exhaust memory.
@@ -10,8 +10,8 @@ const MAX_PIXELS = 110_000_000;
 
 const cachePath = ({ storageKey }) => dataPath('cache', 'thumbnails', `${storageKey}.jpg`);
 
-const draw = (item) =>
-  sharp(mediaPath(item.storageKey), { limitInputPixels: MAX_PIXELS, failOn: 'none', autoOrient: true })
+const draw = async (item) =>
+  (await loadSharp())(mediaPath(item.storageKey), { limitInputPixels: MAX_PIXELS, failOn: 'none', autoOrient: true })
     .resize(SIDE, SIDE, { withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg()

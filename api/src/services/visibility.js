@@ -3,9 +3,11 @@ import { seesAllShifts } from '#rules/resources/shifts';
 import { CASE_ROLES } from '#rules/vocabulary';
 import { empty, join, sql } from '../db/query.js';
 
+export const seesEveryCase = ({ role }) => CASE_ROLES.includes(role);
+
 /** What a member may see, as conditions that do not overlap. A list reads each from its own index. */
 export const scopesOf = ({ id, orgId, role }) =>
-  CASE_ROLES.includes(role)
+  seesEveryCase({ role })
     ? [sql`i."orgId" = ${orgId}`]
     : [sql`i."orgId" = ${orgId} AND i."reporterId" = ${id}`, sql`i."orgId" = ${orgId} AND i."assigneeId" = ${id} AND i."reporterId" <> ${id}`];
 

@@ -1,6 +1,6 @@
-import sharp from 'sharp';
 import { threadsOf } from '#rules/cases/threads';
 import { formatLength, formatSize, mediaTitle } from '#rules/media';
+import { loadSharp } from '../../services/images.js';
 import { foldRows } from '../format.js';
 import { entry, label, picture, remark, section, small, strong, warning } from './blocks.js';
 
@@ -15,8 +15,8 @@ const WITHHELD = {
 };
 
 // Some formats that are stored, such as HEIC, cannot be decoded here. Their originals are in the bundle all the same.
-const previewOf = (file) =>
-  sharp(file, { autoOrient: true })
+const previewOf = async (file) =>
+  (await loadSharp())(file, { autoOrient: true })
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#ffffff' })
     .jpeg({ quality: 82 })

@@ -87,5 +87,5 @@ SELECT record_table('dashboard', 'dashboards', '{widgets}');
 
 -- The dashboard counts from these indexes alone.
 CREATE INDEX ON incidents ("orgId", "occurredAt") INCLUDE ("siteId", "typeId", severity, "closedAt", "reporterId", "assigneeId");
-CREATE INDEX ON incidents ("orgId", id) WHERE "closedAt" IS NULL;
+CREATE INDEX ON incidents ("orgId", id) INCLUDE (number, "occurredAt", "siteId") WHERE "closedAt" IS NULL;
 `;

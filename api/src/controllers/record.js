@@ -52,10 +52,12 @@ router.get(
 
 router.get(
   '/record/entries',
-  { summary: "Stream the log, one leaf's exact bytes a line", roles: ['director'], query: entriesQuery },
+  { summary: "Stream the log, one leaf's exact bytes a line", roles: ['director'], query: entriesQuery, media: 'application/x-ndjson' },
   async ({ actor, query, res }) => {
     res.type('application/x-ndjson');
-    await pipeline(leafLines(actor.orgId, query.from), res);
+    await pipeline(leafLines(actor.orgId, query.from), res).catch((error) => {
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
   }
 );
 

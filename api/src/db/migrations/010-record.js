@@ -62,6 +62,8 @@ BEGIN
     IF NEW.entity = 'incident' THEN
       NEW.after := NEW.after || jsonb_build_object('number',
         coalesce((SELECT number + 1 FROM incidents WHERE "orgId" = NEW."orgId" ORDER BY number DESC LIMIT 1), 1));
+      PERFORM store_incident(NEW.after);
+      RETURN NEW;
     END IF;
     EXECUTE format('INSERT INTO %1$I (%2$s) SELECT %2$s FROM jsonb_populate_record(NULL::%1$I, $1)', target.name, column_list(NEW.after))
       USING NEW.after;

@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import { config, dataPath } from '../config.js';
 import { codeOf, OperatorError } from '../errors.js';
 import { makeFolder } from '../utils/files.js';
-import { openEngine } from './embedded/engine.js';
 import { takeLock } from './embedded/lock.js';
 import { EmbeddedStream } from './embedded/stream.js';
+import { startEngine } from './embedded/thread.js';
 import { migrate } from './migrate.js';
 import { isEmbedded, sequelize } from './sequelize.js';
 
@@ -20,7 +20,7 @@ export const prepareDataDir = () => {
 
 const openEmbedded = async () => {
   const lock = await takeLock();
-  const engine = await openEngine(dataPath('database'));
+  const engine = await startEngine(dataPath('database'));
   sequelize.addHook('beforeConnect', (connection) => {
     connection.dialectOptions = { stream: () => new EmbeddedStream(engine) };
   });

@@ -25,7 +25,7 @@ const open = async (props) => {
   await signInToStandIn();
   renderInApp(<Form {...props} />);
 };
-const temporaryFiles = () => [...phone.files.keys()].filter((path) => path.includes('/tmp/'));
+const temporaryFiles = () => [...phone.files.keys()].filter((path) => /\/tmp\/|_temp_/.test(path));
 
 test('the camera stays open for a series, and each photo is kept in the app’s storage under its hash', async () => {
   await open();

@@ -50,6 +50,6 @@ test('on Android a file goes to Downloads, under a name that cannot leave its fo
 test('before Android 10, where Downloads needs a permission, another app is offered the file', async () => {
   onAndroid(28);
   await saveText('checkpoint.txt', 'signed', 'text/plain');
-  expect(BlobUtil.android.actionViewIntent).toHaveBeenCalledWith('/app-1/Caches/checkpoint.txt', 'text/plain', 'Open with');
+  expect(BlobUtil.android.actionViewIntent).toHaveBeenCalledWith('/app-1/Caches/checkpoint.txt', 'text/plain');
   expect(String(phone.files.get('/app-1/Caches/checkpoint.txt'))).toBe('signed');
 });

@@ -12,7 +12,8 @@ const handOver = async (name, mimeType) => {
   const path = scratchPath(name);
   if (Platform.OS === 'android' && Platform.Version < ANDROID_10) {
     // The chosen app reads the file later, so it stays until the system clears the cache.
-    await BlobUtil.android.actionViewIntent(path, mimeType, 'Open with');
+    // With a chooser's title, the library drops a flag without which Android 9 refuses to open anything.
+    await BlobUtil.android.actionViewIntent(path, mimeType);
     return;
   }
   try {

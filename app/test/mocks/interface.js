@@ -16,3 +16,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The stack navigator still reads InteractionManager, and React Native warns of that on every import.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default: () => {} }));
+
+// Modals wait for one another on an iPhone, which only overlay.test.js has the time for.
+jest.mock('../../src/components/SystemModal', () => jest.requireActual('../../src/components/SystemModal.js'));

@@ -12,6 +12,7 @@ jest.mock('react-native-blob-util', () => {
       return { DocumentDir: `${phone.home}/Documents`, CacheDir: `${phone.home}/Caches` };
     },
     exists: async (path) => phone.files.has(path),
+    ls: async (folder) => [...phone.files.keys()].filter((path) => path.startsWith(`${folder}/`)).map((path) => path.slice(folder.length + 1)),
     stat: async (path) => ({ path, type: 'file', size: read(path).length }),
     hash: async (path, algorithm) => createHash(algorithm).update(read(path)).digest('hex'),
     readFile: async (path, encoding) => read(path).toString(encoding),
@@ -82,8 +83,12 @@ jest.mock('react-native-nitro-image', () => {
 });
 
 jest.mock('react-native-image-picker', () => {
-  const { phone } = require('../support/phone');
+  const { phone, writeFile } = require('../support/phone');
   const launchImageLibrary = async (options) => {
+    // As on Android, where a spare copy of each video is left behind.
+    for (const [index, { duration }] of (phone.library.assets ?? []).entries()) {
+      if (duration) writeFile(`${phone.home}/Caches/rn_image_picker_lib_temp_${index}.mp4`, Buffer.alloc(1));
+    }
     phone.libraryOptions = options;
     return phone.library;
   };

@@ -1,3 +1,4 @@
+import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { SHRINK_STEPS } from '#rules/media';
 import { Problem } from '#rules/problem';
@@ -5,9 +6,21 @@ import { Problem } from '#rules/problem';
 // The picker compresses first, because it keeps a photo upright and nitro-image on Android does not.
 const { side, quality } = SHRINK_STEPS[1];
 
+const { fs } = BlobUtil;
+const pickersCopies = async () => (await fs.ls(fs.dirs.CacheDir)).filter((name) => name.startsWith('rn_image_picker_lib_temp_'));
+
+// On Android the picker copies each video twice, and hands over only the second copy.
+const launch = async (options) => {
+  const before = await pickersCopies();
+  const result = await launchImageLibrary(options);
+  const isSpare = (name) => !before.includes(name) && !result.assets?.some(({ uri }) => uri.endsWith(name));
+  await Promise.allSettled((await pickersCopies()).filter(isSpare).map((name) => fs.unlink(`${fs.dirs.CacheDir}/${name}`)));
+  return result;
+};
+
 /** Lets the member choose up to `limit` files, as `{ kind, file, seconds? }`. A 'refused' Problem means that access is denied. */
 export const pickFromLibrary = async ({ kinds, limit }) => {
-  const { assets = [], errorCode } = await launchImageLibrary({
+  const { assets = [], errorCode } = await launch({
     mediaType: kinds.length > 1 ? 'mixed' : kinds[0],
     selectionLimit: limit,
     maxWidth: side,

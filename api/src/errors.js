@@ -17,10 +17,8 @@ const DATABASE_AWAY = /^(ECONNRESET|ECONNREFUSED|EPIPE|08...|57P0.|53300)$/;
 
 const toProblem = (error) => {
   if (error instanceof Problem) return error;
-  if (error.type === 'entity.too.large') return new Problem('too_large', `The request is larger than ${error.limit / 1024} KB.`);
-  if (error.type === 'entity.parse.failed') return new Problem('unreadable', 'The request is not valid JSON.');
   if (error.status >= 400 && error.status < 500) return problemForStatus(error.status);
-  if (DISK_FULL.test(codeOf(error))) return new Problem('unavailable', "The server's disk is full. Nothing was saved; try again later.");
+  if (DISK_FULL.test(codeOf(error))) return new Problem('unavailable', "The server's disk is full. Tell its operator, and try again later.");
   const away =
     DATABASE_AWAY.test(codeOf(error)) || /^SequelizeConnection/.test(error.name) || /^Connection terminated|not queryable/.test(error.message);
   return new Problem(away ? 'unavailable' : 'failed');

@@ -4,12 +4,12 @@ import v8 from 'node:v8';
 import app from './app.js';
 import { config } from './config.js';
 import { openDatabase } from './db/open.js';
+import { prepareDrain } from './drain.js';
 import { OperatorError } from './errors.js';
 import { loadCertificate } from './services/certificate.js';
 import { acceptTasks } from './tasks.js';
 import { importFolder } from './utils/modules.js';
 
-const GRACE_MS = 20_000;
 // Node's default of five minutes would cut off a 200 MB video on a slow link.
 const REQUEST_MS = 3_600_000;
 const SILENCE_MS = 120_000;
@@ -29,15 +29,6 @@ const listen = async ({ cert, key }) => {
   }
 };
 
-const drain = async (server) => {
-  const closed = once(server.close(), 'close');
-  const sweep = setInterval(() => server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-  await closed;
-  clearInterval(sweep);
-  clearTimeout(deadline);
-};
-
 /**
  * Opens the database, listens, and starts each module of jobs/: its `start(server)` may return a function that stops it.
  * A job that holds sockets open closes them on the server's 'stopping' event. `stop` lets requests in flight finish.
@@ -47,11 +38,12 @@ export const startServer = async () => {
   const certificate = await loadCertificate();
   const jobs = await importFolder(new URL('./jobs/', import.meta.url));
   const server = await listen(certificate);
+  const drain = prepareDrain(server);
   const stoppers = await Promise.all(jobs.map(([, job]) => job.start(server)));
   if (database.lock) acceptTasks(database.lock);
   const stop = async () => {
     server.emit('stopping');
-    await drain(server);
+    await drain();
     await Promise.all(stoppers.map((stopJob) => stopJob?.()));
     await database.close();
   };

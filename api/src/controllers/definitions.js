@@ -33,7 +33,7 @@ const KINDS = [
 ];
 
 for (const { entity, path, Model, input, problemsOf } of KINDS) {
-  const publishing = { roles: ['director'], records: entity, bodyLimit: '4mb' };
+  const publishing = { roles: ['director'], records: entity, bodyKb: 4096 };
 
   const find = async ({ orgId }, wanted) => {
     const stored = await Model.findOne({ where: { id: wanted, orgId } });

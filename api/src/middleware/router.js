@@ -1,10 +1,10 @@
 // Every route is declared through here, so sign-in, roles, input checks, the reply's shape and safe resending are written once.
 import { randomUUID } from 'node:crypto';
-import express from 'express';
 import { assertStorable, check, id, parse } from '#rules/input';
 import { record } from '../record/write.js';
 import { authenticate } from './authenticate.js';
 import { deviceOf } from './device.js';
+import { readJson } from './json.js';
 
 export const PUBLIC = 'public';
 
@@ -21,8 +21,6 @@ export class Page {
     this.next = found.length > limit ? String(cursorOf(found[limit - 1])) : null;
   }
 }
-
-const readJson = (limit) => express.json({ limit, type: () => true });
 
 // Every path parameter is a UUID; anything else names no record.
 const matchIds = (req, _res, next) => {
@@ -53,16 +51,16 @@ const respond = (route, handler) => async (req, res) => {
 
 /**
  * A resource's routes: `router.post(path, route, handler)`. The route has a `summary`, `roles` (a list, or PUBLIC), zod schemas for
- * `query` and `body`, a `bodyLimit`, and middleware to `use` before the body is read. One that writes says which entity it `records`,
+ * `query` and `body`, a size limit `bodyKb`, and middleware to `use` before the body is read. One that writes says which entity it `records`,
  * or why it is `unrecorded`. The handler returns the data or a Page, throws a Problem, or streams to `res` itself.
  */
 export const createRouter = () => {
   const routes = [];
   const declare = (method) => (path, declaration, handler) => {
     const route = { method, path, ...declaration };
-    const { roles, use = [], body, bodyLimit = '1mb' } = route;
+    const { roles, use = [], body, bodyKb } = route;
     const gate = roles === PUBLIC ? [] : [authenticate(roles)];
-    routes.push({ ...route, steps: [matchIds, ...gate, ...use, ...(body ? [readJson(bodyLimit)] : []), respond(route, handler)] });
+    routes.push({ ...route, steps: [matchIds, ...gate, ...use, ...(body ? [readJson(bodyKb)] : []), respond(route, handler)] });
   };
   return { routes, get: declare('get'), post: declare('post'), put: declare('put'), patch: declare('patch'), delete: declare('delete') };
 };

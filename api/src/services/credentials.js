@@ -1,12 +1,15 @@
 import { randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import { row, rows, sql } from '../db/query.js';
 import { keyedHash, sameHash } from './secrets.js';
 
-// 16 MB a hash, so a shift that signs in together fits in a small server; the five passes make up the work.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// 32 MB a hash, the least that the allocator hands back afterwards; it would keep smaller blocks, one for each thread.
+const COST = { N: 2 ** 15, r: 8, p: 3, maxmem: 2 ** 26 };
 
-const stretch = promisify(scrypt);
+// Two at a time, so a shift that signs in together fits in a small server and leaves threads for its files.
+const inTurn = pLimit(2);
+const stretch = (...input) => inTurn(promisify(scrypt), ...input);
 const credentialsOf = (member) => row(sql`SELECT * FROM credentials WHERE "memberId" = ${member.id}`);
 
 /** A password's hash. It is keyed from DATA_DIR and names its member, so it cannot be made in the database or moved to another row. */

@@ -22,7 +22,7 @@ CREATE INDEX ON audit_events ("entityId", seq) INCLUDE (entity);
 CREATE INDEX ON audit_events ("incidentId", seq) WHERE "incidentId" IS NOT NULL;
 CREATE INDEX ON audit_events ("orgId", entity, seq);
 CREATE INDEX ON audit_events ("orgId", "actorId", seq);
-CREATE INDEX ON audit_events ("orgId", at);
+CREATE INDEX ON audit_events ("orgId", at) INCLUDE (seq);
 
 -- Which table shows each entity, and which of its columns a later event may change.
 CREATE TABLE recorded_tables (entity text PRIMARY KEY, name text NOT NULL, changeable text[] NOT NULL);

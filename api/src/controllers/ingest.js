@@ -18,9 +18,12 @@ const allowances = new Map();
 // A failure is held back until the sender is known, so that it can be shown as that source's last refusal.
 const readBody = (req, res) =>
   new Promise((resolve) => {
+    const tooLarge = () => resolve({ text: '', problem: new Problem('too_large', `The request is larger than ${MAX_DELIVERY_KB} KB.`) });
+    // The parser would read all of it before refusing.
+    if (Number(req.get('Content-Length')) > MAX_DELIVERY_KB * 1024) return tooLarge();
     readText(req, res, (error) => {
       if (!error) resolve({ text: req.body ?? '' });
-      else if (error.status === 413) resolve({ text: '', problem: new Problem('too_large', `The request is larger than ${MAX_DELIVERY_KB} KB.`) });
+      else if (error.status === 413) tooLarge();
       else resolve({ text: '', problem: new Problem('unreadable', 'The request could not be read. Send JSON in UTF-8.') });
     });
   });
@@ -49,8 +52,9 @@ const allowanceOf = (source, res, now) => {
 };
 
 const summary = "Deliver events from another platform. The source's secret goes in a bearer token, Basic auth, any header, the query or the body";
+const route = { summary, roles: PUBLIC, security: 'sourceSecret', reads: plainEvent, records: 'event' };
 
-router.post('/ingest/:sourceId', { summary, roles: PUBLIC, reads: plainEvent, records: 'event' }, async ({ req, res, params, now }) => {
+router.post('/ingest/:sourceId', route, async ({ req, res, params, now }) => {
   const { text, problem: unread } = await readBody(req, res);
   const offered = secretsOffered(req, text);
   const source = await findSender(params.sourceId);

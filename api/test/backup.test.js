@@ -134,7 +134,7 @@ test('a damaged, forged or foreign file is refused in a line, and the target is 
     [save(bytes.map((byte, index) => (index === 900 ? byte ^ 1 : byte))), /is damaged/],
     [saveSealed(Buffer.from(escaping, 'latin1')), /cannot be unpacked/],
     [saveSealed(await forge((_name, text) => text, ['tls/server.json'])), /holds an entry named "tls\/server.json"/],
-    [saveSealed(await forge((_name, text) => text.replace('sims-backup/1', 'sims-backup/2'))), /another version of sims/],
+    [saveSealed(await forge((_name, text) => text.replace('sims-backup/1', 'sims-backup/2'))), /newer version of sims/],
     [saveSealed(await forge((name, text) => (name.startsWith('log/') ? text.slice(0, -20) : text))), /content is not valid/],
     [rewritten, /WRONG: Event \d+ .*does not verify, so nothing was restored/s],
   ];

@@ -23,6 +23,7 @@ test(
       demo.on('close', () => reject(new Error(output)));
     });
 
+    assert.doesNotMatch(output, /Warning/);
     const [, port, folder] = output.match(/running at \S+:(\d+)\nData is kept in (.*)\./);
     const server = { url: `https://127.0.0.1:${port}`, authority: fs.readFileSync(path.join(folder, 'tls', 'authority.crt')) };
     for (const role of ['director', 'investigator', 'officer']) {

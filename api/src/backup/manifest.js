@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { time } from '#rules/input';
 import { OperatorError } from '../errors.js';
@@ -21,8 +20,8 @@ const parseManifest = (folder) => {
 /** The manifest of an unpacked backup, if this version of sims can restore it. */
 export const readManifest = (folder) => {
   const manifest = parseManifest(folder);
-  if (manifest.format !== FORMAT || !isDeepStrictEqual(manifest.migrations, MIGRATIONS)) {
-    throw new OperatorError('The backup was made by another version of sims. Restore it with that version, then upgrade.');
+  if (manifest.format !== FORMAT || manifest.migrations.some((name) => !MIGRATIONS.includes(name))) {
+    throw new OperatorError('The backup was made by a newer version of sims. Upgrade sims, then restore it.');
   }
   return manifest;
 };

@@ -1,22 +1,22 @@
 import { NEW_PASSWORD, newAddress } from '../api/test/support/accounts.js';
 import { PASSWORD } from '../api/test/support/organization.js';
-import { fill, openSettings, press } from './support/controls.js';
+import { fill, openSettings, press, pressRow } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
 
 const openMember = async (page, name) => {
   await openSettings(page);
-  await press(page, 'Members');
-  await press(page, name);
+  await pressRow(page, 'Members');
+  await pressRow(page, name);
 };
 
 test("a director's reset code signs the officer out, lets them back in, and is shown on each of their devices", async ({ org, device }) => {
   const officer = await org.invite('officer');
   const [desk, phone] = [await device(org.director), await device(officer)];
-  const banner = (page) => page.getByRole('status').filter({ hasText: 'Your password was reset with a code from Dana Director' });
+  const banner = (page) => page.getByRole('button').filter({ hasText: 'Your password was reset with a code from Dana Director' });
 
   await test.step('issuing the code signs the officer out', async () => {
     await openMember(desk, 'Olu Officer');
-    await press(desk, 'Issue a reset code');
+    await pressRow(desk, 'Issue a reset code');
     await press(desk, 'Issue code');
     await expect(desk.getByTestId('code')).toBeVisible();
     await phone.reload();
@@ -34,7 +34,7 @@ test("a director's reset code signs the officer out, lets them back in, and is s
   });
 
   await test.step('reviewing the notice clears it on this device only', async () => {
-    await banner(phone).getByRole('button', { name: 'Review' }).click();
+    await banner(phone).click();
     await expect(phone.getByText('Dana Director issued a reset code for you')).toBeVisible();
     await press(phone, 'Back');
     await expect(banner(phone)).toHaveCount(0);
@@ -51,19 +51,19 @@ test('a director promotes, deactivates and reactivates a member, and cannot leav
   await expect(desk.getByRole('button', { name: 'Deactivate' })).toHaveCount(0);
   await press(desk, 'Back');
 
-  await press(desk, 'Olu Officer');
-  await press(desk, 'Change role');
+  await pressRow(desk, 'Olu Officer');
+  await pressRow(desk, 'Change role');
   await desk.getByRole('radio', { name: 'Investigator' }).click();
   await press(desk, 'Save');
   await expect(desk.getByRole('button', { name: 'Change role' })).toContainText('Sees every incident');
 
-  await press(desk, /^Deactivate$/);
+  await press(desk, 'Deactivate');
   await press(desk, 'Deactivate account');
   await expect(desk.getByRole('button', { name: 'Reactivate' })).toBeVisible();
   await phone.reload();
   await fill(phone, 'E-mail', officer.email);
   await fill(phone, 'Password', PASSWORD);
-  await press(phone, /^Sign in$/);
+  await press(phone, 'Sign in');
   await expect(phone.getByRole('alert')).toContainText('deactivated');
 
   await press(desk, 'Reactivate');
@@ -76,17 +76,17 @@ test('a director revokes an invite, and adds a site by searching for its zone', 
   await org.director.post('/invites', { email: newAddress(), role: 'officer' });
   const desk = await device(org.director);
   await openSettings(desk);
-  await press(desk, 'Members');
+  await pressRow(desk, 'Members');
   await desk.getByRole('tab', { name: 'Pending invites' }).click();
-  await press(desk, 'Revoke the invite');
+  await pressRow(desk, 'Revoke the invite');
   await press(desk, 'Revoke invite');
   await expect(desk.getByText('No pending invites')).toBeVisible();
   await press(desk, 'Back');
 
-  await press(desk, 'Sites');
+  await pressRow(desk, 'Sites');
   await press(desk, 'New site');
   await fill(desk, 'Name', 'Shinagawa depot');
-  await press(desk, 'Time zone');
+  await pressRow(desk, 'Time zone');
   await fill(desk, 'Search', 'tokyo');
   await desk.getByRole('radio', { name: 'Asia/Tokyo' }).click();
   await press(desk, 'Save');
@@ -97,12 +97,12 @@ test('a member changes their name and password, and stays signed in', async ({ o
   const officer = await org.invite('officer');
   const phone = await device(officer);
   await openSettings(phone);
-  await press(phone, 'Account');
+  await pressRow(phone, 'Account');
   await press(phone, 'Change name');
   await fill(phone, 'Your name', 'Olu Adeyemi');
   await press(phone, 'Save');
 
-  await press(phone, 'Change password');
+  await pressRow(phone, 'Change password');
   await fill(phone, 'Current password', 'not my password');
   await fill(phone, 'New password', NEW_PASSWORD);
   await press(phone, 'Save');

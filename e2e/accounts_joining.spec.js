@@ -1,6 +1,6 @@
 import { newAddress } from '../api/test/support/accounts.js';
 import { PASSWORD } from '../api/test/support/organization.js';
-import { fill, openSettings, press } from './support/controls.js';
+import { fill, openSettings, press, pressRow } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
 import { fillReport, startReport, submitReport } from './support/report.js';
 
@@ -8,7 +8,7 @@ test('a director creates an organization and invites an officer, who joins and s
   const [director, officer, email] = [await device(), await device(), newAddress()];
 
   await test.step('a short password is refused on its field, and nothing typed is lost', async () => {
-    await press(director, 'New organization');
+    await pressRow(director, 'New organization');
     await fill(director, 'Organization name', 'Northgate Mill');
     await fill(director, 'Your name', 'Mia Okafor');
     await fill(director, 'E-mail', newAddress());
@@ -21,13 +21,13 @@ test('a director creates an organization and invites an officer, who joins and s
 
   await test.step("the first site is in the device's zone", async () => {
     await openSettings(director);
-    await press(director, 'Sites');
+    await pressRow(director, 'Sites');
     await expect(director.getByRole('button', { name: 'Main site' })).toContainText('America/Los Angeles');
     await press(director, 'Back');
   });
 
   const code = await test.step('the director invites an officer', async () => {
-    await press(director, 'Members');
+    await pressRow(director, 'Members');
     await press(director, 'Invite a member');
     await fill(director, 'E-mail', email);
     await press(director, 'Create invite');
@@ -35,13 +35,13 @@ test('a director creates an organization and invites an officer, who joins and s
   });
 
   await test.step('the officer types the code carelessly and joins', async () => {
-    await press(officer, 'Accept an invite');
+    await pressRow(officer, 'Accept an invite');
     await fill(officer, 'Invite code', code.toLowerCase().replaceAll('-', ' '));
     await press(officer, 'Continue');
     await expect(officer.getByText('Northgate Mill')).toBeVisible();
     await fill(officer, 'Your name', 'Noor Haddad');
     await fill(officer, 'Password', PASSWORD);
-    await press(officer, /^Join$/);
+    await press(officer, 'Join');
     await openSettings(officer);
     await expect(officer.getByRole('button', { name: 'Account: Noor Haddad' })).toBeVisible();
     await expect(officer.getByRole('button', { name: /Members|Sites|Incident types|Workflows|Integrations|Audit trail/ })).toHaveCount(0);

@@ -1,6 +1,6 @@
-import { openSettings } from './support/controls.js';
+import { openSettings, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { fillReport, press, startReport } from './support/report.js';
+import { fillReport, startReport } from './support/report.js';
 
 // Keeps each real Notification that the browser has shown, since the system's tray cannot be read.
 const watchNotifications = () => {

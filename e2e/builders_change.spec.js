@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import { createOrganization } from '../api/test/support/organization.js';
 import { ask } from '../rules/starters/parts.js';
-import { addQuestion, openBuilder, pickCondition, pressRow, select, sheetOf, showTab, shown } from './support/builders.js';
+import { addQuestion, openBuilder, pickCondition } from './support/builders.js';
+import { boxOf, press, pressRow, select, sheetOf, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, fillReport, press, startReport } from './support/report.js';
+import { fillReport, startReport } from './support/report.js';
 
 const createSpill = (org, more) =>
   org.director.post('/types', {

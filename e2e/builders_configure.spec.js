@@ -1,18 +1,8 @@
-import {
-  addQuestion,
-  addStatus,
-  addTransition,
-  createNamed,
-  openBuilder,
-  pickCondition,
-  pressRow,
-  sheetOf,
-  showTab,
-  shown,
-} from './support/builders.js';
+import { addQuestion, addStatus, addTransition, createNamed, openBuilder, pickCondition } from './support/builders.js';
 import { openCase, statusOf, takeAction } from './support/cases.js';
+import { boxOf, optionOf, press, pressRow, sheetOf, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, fileReport, optionOf, press } from './support/report.js';
+import { fileReport } from './support/report.js';
 
 const RULE = 'Show when Anyone hurt is Yes and (Vehicle is Truck or Forklift or Severity is Critical)';
 

@@ -1,7 +1,8 @@
 import { PASSWORD } from '../api/test/support/organization.js';
 import { openCase, rowOf, statusOf, takeAction } from './support/cases.js';
+import { boxOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, fileReport, press } from './support/report.js';
+import { fileReport } from './support/report.js';
 
 const choosePassword = async (page, submitLabel) => {
   await boxOf(page, 'Password').fill(PASSWORD);

@@ -1,7 +1,7 @@
 import { createOrganization } from '../api/test/support/organization.js';
 import { openCase, statusOf, takeAction } from './support/cases.js';
+import { boxOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, press } from './support/report.js';
 
 const notesOf = async (member, { id }) => (await member.get(`/incidents/${id}/notes`)).map(({ text }) => text);
 

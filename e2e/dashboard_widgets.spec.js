@@ -1,5 +1,5 @@
+import { press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { press } from './support/report.js';
 
 const openDashboard = (page) => page.getByRole('tab', { name: 'Dashboard' }).click();
 

@@ -1,7 +1,6 @@
 import { createSource, sampleEvent } from '../api/test/support/sources.js';
-import { openSettings } from './support/controls.js';
+import { boxOf, openSettings, optionOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, optionOf, press } from './support/report.js';
 
 const rowsOf = (page) => page.getByTestId('event-row').filter({ visible: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true }).click();

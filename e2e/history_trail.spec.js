@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { makePhoto, sha256, upload } from '../api/test/support/media.js';
 import { openCase } from './support/cases.js';
+import { press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { press } from './support/report.js';
 
 const entriesOf = (page) => page.getByTestId('history-entry').filter({ visible: true });
 const matching = (patterns) => patterns.map((pattern) => expect.stringMatching(pattern));

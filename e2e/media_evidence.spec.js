@@ -2,8 +2,9 @@ import fs from 'node:fs';
 import { MAX_BYTES } from '#rules/media';
 import { fetchFile, makeHeic, makePhoto, makeVideo, sha256, upload } from '../api/test/support/media.js';
 import { openCase, rowOf } from './support/cases.js';
+import { press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { fillReport, press, startReport, submitReport } from './support/report.js';
+import { fillReport, startReport, submitReport } from './support/report.js';
 
 const CAMERA = { permissions: ['camera', 'microphone'] };
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { openCase } from './support/cases.js';
+import { boxOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, fillReport, press, startReport, submitReport } from './support/report.js';
+import { fillReport, startReport, submitReport } from './support/report.js';
 
 const SYNCED = 'Saved on this device and synced';
 

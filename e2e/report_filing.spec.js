@@ -1,6 +1,7 @@
 import { openCase, rowOf } from './support/cases.js';
+import { boxOf, optionOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, fileReport, fillReport, optionOf, press, startReport, submitReport } from './support/report.js';
+import { fileReport, fillReport, startReport, submitReport } from './support/report.js';
 
 const newestOf = async ({ director }) => director.get(`/incidents/${(await director.get('/incidents'))[0].id}`);
 

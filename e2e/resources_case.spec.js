@@ -1,6 +1,6 @@
 import { openCase } from './support/cases.js';
+import { boxOf, optionOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, optionOf, press } from './support/report.js';
 
 test('Acceptance 5: likelihood 4 and impact 5 score 20, which is extreme', async ({ org, device }) => {
   const investigator = await org.invite('investigator');

@@ -1,7 +1,7 @@
 import { makePhoto, sha256 } from '../api/test/support/media.js';
 import { openCase } from './support/cases.js';
+import { boxOf, optionOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { boxOf, optionOf, press } from './support/report.js';
 
 const showTab = (page, name) => page.getByRole('tab', { name }).click();
 

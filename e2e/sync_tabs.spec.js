@@ -1,7 +1,8 @@
 import { createOrganization } from '../api/test/support/organization.js';
 import { startServer } from '../api/test/support/server.js';
+import { press } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
-import { fileReport, press } from './support/report.js';
+import { fileReport } from './support/report.js';
 
 const home = (page) => page.getByRole('heading', { name: 'Incidents', exact: true });
 

@@ -34,7 +34,7 @@ test('a screen that crashes offers to try again', () => {
   let broken = true;
   const Faulty = () => (broken ? null.missing : <Text>Recovered</Text>);
   renderInApp(
-    <CrashBoundary>
+    <CrashBoundary frame={(wayOut) => wayOut}>
       <Faulty />
     </CrashBoundary>
   );

@@ -13,4 +13,5 @@ export const PHONE = {
   locale: 'en-US',
   timezoneId: 'America/Los_Angeles',
   ignoreHTTPSErrors: true,
+  serviceWorkers: 'block',
 };

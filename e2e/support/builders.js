@@ -1,26 +1,9 @@
 import { expect } from '@playwright/test';
-import { press } from './report.js';
-
-/** The sheet on top. */
-export const sheetOf = (page) => page.getByRole('dialog').last();
-
-/** Presses the row or field whose name starts with some words. */
-export const pressRow = (scope, words) => scope.getByRole('button', { name: new RegExp(`^${words.replace(/[?()]/g, '\\$&')}`) }).click();
-
-export const showTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
-
-/** Opens a select and chooses one of its options. */
-export const select = async (page, label, option) => {
-  await pressRow(page, `${label}:`);
-  await sheetOf(page)
-    .getByRole('radio')
-    .filter({ has: page.getByText(option, { exact: true }) })
-    .click();
-};
+import { openSettings, press, pressRow, select, sheetOf } from './controls.js';
 
 /** From a home screen, opens 'Incident types' or 'Workflows', and then perhaps one of them. */
 export const openBuilder = async (page, list, name) => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   await pressRow(page, list);
   if (name) await pressRow(page, name);
 };
@@ -62,6 +45,3 @@ export const addTransition = async (page, from, to, label) => {
   await press(sheetOf(page), to);
   await page.getByRole('textbox', { name: 'Words on the button' }).fill(label);
 };
-
-/** Words on the screen in view. Screens beneath it stay in the page, hidden. */
-export const shown = (page, words) => page.getByText(words).filter({ visible: true });

@@ -1,13 +1,5 @@
 import { expect } from '@playwright/test';
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-/** A question's text box, by its label. */
-export const boxOf = (page, label) => page.getByRole('textbox', { name: label, exact: true });
-
-/** One of a question's big buttons. */
-export const optionOf = (page, label, option) =>
-  page.getByRole('radiogroup', { name: label, exact: true }).getByRole('radio', { name: option, exact: true });
+import { boxOf, optionOf, press } from './controls.js';
 
 /** From the list of incidents, opens a new report of a type. */
 export const startReport = async (page, typeName) => {

@@ -13,11 +13,12 @@ const KINDS = {
   onHeader: { ground: 'onHeader', ink: 'header' },
 };
 
-const Button = ({ label, kind = 'primary', icon, busy, disabled, grow, ...props }) => {
+/** `flush` lines the words of a quiet button up with the right edge of the content. */
+const Button = ({ label, kind = 'primary', icon, busy, disabled, grow, flush, ...props }) => {
   const { colors } = useTheme();
   const { ground, ink } = KINDS[kind];
   return (
-    <Shape $ground={colors[ground] ?? 'transparent'} $grow={grow} disabled={disabled || busy} aria-busy={busy} {...props}>
+    <Shape $ground={colors[ground] ?? 'transparent'} $grow={grow} $flush={flush} disabled={disabled || busy} aria-busy={busy} {...props}>
       {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : icon && <Icon name={icon} tone={ink} size={20} />}
       <Text tone={ink} bold center>
         {label}
@@ -34,7 +35,8 @@ const Shape = styled(Touchable)`
   gap: 8px;
   max-width: 100%;
   min-height: ${TOUCH_SIZE}px;
-  padding: 10px 18px;
+  margin-right: ${({ $flush }) => ($flush ? -12 : 0)}px;
+  padding: 10px ${({ $flush }) => ($flush ? 12 : 18)}px;
   border-radius: 16px;
   background-color: ${({ $ground }) => $ground};
 `;

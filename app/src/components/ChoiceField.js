@@ -22,6 +22,7 @@ const ChoiceField = ({ options, value, onChange, multiple, clearable, ...field }
             role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen(option)}
             $chosen={isChosen(option)}
+            $listed={multiple}
             $error={field.error}
             onPress={() => choose(option)}>
             {multiple && (
@@ -31,7 +32,7 @@ const ChoiceField = ({ options, value, onChange, multiple, clearable, ...field }
                 size={20}
               />
             )}
-            <Text variant="label" center tone={isChosen(option) ? 'onPrimary' : 'text'}>
+            <Text variant="label" center={!multiple} tone={isChosen(option) ? 'onPrimary' : 'text'}>
               {option.label}
             </Text>
           </Choice>
@@ -47,7 +48,7 @@ const Choice = styled(Touchable)`
   flex-direction: row;
   flex-grow: 1;
   align-items: center;
-  justify-content: center;
+  justify-content: ${({ $listed }) => ($listed ? 'flex-start' : 'center')};
   gap: 6px;
   min-width: 52px;
   max-width: 100%;

@@ -1,10 +1,9 @@
 import styled from 'styled-components/native';
-import { COLUMN_WIDTH } from '../utils/theme';
 
 /** Keeps content to a readable width, with the screen's side margins. */
 const Column = styled.View`
   width: 100%;
-  max-width: ${COLUMN_WIDTH}px;
+  max-width: ${({ theme }) => theme.columnWidth}px;
   align-self: center;
   padding: 0 16px;
 `;

@@ -1,8 +1,8 @@
 import { Component } from 'react';
 import EmptyState from './EmptyState';
-import Screen from './Screen';
+import ScrollBody from './ScrollBody';
 
-/** Keeps a fault in one screen from taking the app down. */
+/** Keeps a fault from leaving a blank page. `frame` puts the way out in its place. */
 class CrashBoundary extends Component {
   state = { crashed: false };
 
@@ -13,15 +13,15 @@ class CrashBoundary extends Component {
   render() {
     if (!this.state.crashed) return this.props.children;
     const retry = { label: 'Try again', onPress: () => this.setState({ crashed: false }) };
-    return (
-      <Screen title="Something went wrong">
+    return this.props.frame(
+      <ScrollBody>
         <EmptyState
           icon="alert-circle-outline"
           title="This screen stopped working"
           message="Your drafts and anything waiting to sync are safe on this device."
           action={retry}
         />
-      </Screen>
+      </ScrollBody>
     );
   }
 }

@@ -4,8 +4,8 @@ import HeaderPill from './HeaderPill';
 import HeaderStrip from './HeaderStrip';
 import Sheet from './Sheet';
 
-/** A header's strip of filters. Each of `menus`, `{ name, label, options }`, sets its name in `value`. Children are further pills. */
-const FilterPills = ({ menus, value, onChange, children }) => {
+/** A header's strip of filters. Each of `menus`, `{ name, label, options }`, sets its name in `value`. `first` and children are further pills. */
+const FilterPills = ({ menus, value, onChange, first, children }) => {
   const [openName, setOpenName] = useState(null);
   const open = menus.find(({ name }) => name === openName);
   const choose = (choice) => {
@@ -15,6 +15,7 @@ const FilterPills = ({ menus, value, onChange, children }) => {
   return (
     <>
       <HeaderStrip>
+        {first}
         {menus.map(({ name, label, options }) => {
           const chosen = options.find((option) => option.value === value[name])?.label;
           return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { countOf } from '#rules/text';
 import Button from './Button';
 import Notice from './Notice';
 import Sheet from './Sheet';
@@ -19,6 +20,10 @@ const FormSheet = ({ title, message, form, submitLabel = 'Save', danger, onClose
   ) : (
     <Stack>
       {Boolean(form.error) && <Notice tone="danger" message={form.error} />}
+      {/* The field at fault may be scrolled out of sight. */}
+      {form.wrongFields > 0 && (
+        <Text variant="caption" tone="danger" bold center>{`${countOf(form.wrongFields, 'entry', 'entries')} to put right`}</Text>
+      )}
       <Button kind={danger ? 'danger' : 'primary'} label={submitLabel} busy={form.busy} onPress={async () => (await form.submit()) && onClose()} />
     </Stack>
   );

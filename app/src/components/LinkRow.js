@@ -7,15 +7,17 @@ import Text from './Text';
 const LinkRow = ({ icon, label, detail, children, ...props }) => (
   <Card row {...props}>
     {icon && <Icon name={icon} tone="primary" size={24} />}
-    <Stack grow gap={2}>
-      <Text bold>{label}</Text>
-      {Boolean(detail) && (
-        <Text variant="caption" tone="muted">
-          {detail}
-        </Text>
-      )}
+    <Stack row wrap grow justify="space-between">
+      <Stack gap={2} style={{ maxWidth: '100%' }}>
+        <Text bold>{label}</Text>
+        {Boolean(detail) && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {children}
     </Stack>
-    {children}
     {props.onPress && <Icon name="chevron-right" />}
   </Card>
 );

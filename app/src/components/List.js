@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import styled from 'styled-components/native';
 import Column from './Column';
 import LoadState from './LoadState';
 import PullToRefresh from './PullToRefresh';
+import VirtualList from './VirtualList';
 
 const idOf = (item) => item.id;
 
@@ -10,7 +10,7 @@ const idOf = (item) => item.id;
 const List = ({ source, renderItem, header, empty, keyExtractor = idOf, ...props }) => {
   const { items, loading, error, refresh, loadMore } = source;
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={keyExtractor}
       renderItem={({ item, index }) => <Cell>{renderItem(item, index)}</Cell>}
@@ -22,8 +22,6 @@ const List = ({ source, renderItem, header, empty, keyExtractor = idOf, ...props
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
-      // Otherwise a new first row would arrive above the top of the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
       {...props}
     />
   );

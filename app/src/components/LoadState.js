@@ -9,6 +9,7 @@ const LoadState = ({ source: { error, refresh }, compact }) => {
   const offline = error.code === 'offline';
   const retry = refresh && { label: 'Try again', onPress: () => refresh() };
   if (compact) return <Notice tone="warning" message={offline ? 'You are offline. This is what was last loaded.' : error.message} action={retry} />;
+  if ([403, 404].includes(error.status)) return <EmptyState icon="file-question-outline" title="Not available" message={error.message} />;
   return (
     <EmptyState
       icon={offline ? 'cloud-off-outline' : 'alert-circle-outline'}

@@ -1,23 +1,27 @@
-import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import Icon from '../icons/Icon';
-import { color, COLUMN_WIDTH } from '../utils/theme';
+import { color } from '../utils/theme';
+import Column from './Column';
 import Touchable from './Touchable';
 
 const NewButton = ({ label, ...props }) => {
-  const { width } = useWindowDimensions();
   const shadow = { boxShadow: `0 3px 8px ${useTheme().colors.shadow}` };
   return (
-    <Disc style={shadow} aria-label={label} $right={Math.max(0, width - COLUMN_WIDTH) / 2 + 16} {...props}>
-      <Icon name="plus" tone="onAccent" size={30} />
-    </Disc>
+    <Corner pointerEvents="box-none">
+      <Disc style={shadow} aria-label={label} {...props}>
+        <Icon name="plus" tone="onAccent" size={30} />
+      </Disc>
+    </Corner>
   );
 };
 
-const Disc = styled(Touchable)`
+const Corner = styled(Column)`
   position: absolute;
-  right: ${({ $right }) => $right}px;
   bottom: 16px;
+  align-items: flex-end;
+`;
+
+const Disc = styled(Touchable)`
   width: 60px;
   height: 60px;
   align-items: center;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { MIN_PASSWORD } from '#rules/accounts/inputs';
-import { color, TOUCH_SIZE } from '../utils/theme';
+import { color, textSize, TOUCH_SIZE } from '../utils/theme';
 import Field from './Field';
 import IconButton from './IconButton';
 import Stack from './Stack';
@@ -39,7 +39,7 @@ const PasswordField = ({ label = 'Password', isNew, error, value, onChange, ...p
 const Input = styled.TextInput`
   ${inputOutline}
   padding: 12px ${TOUCH_SIZE + 4}px 12px 12px;
-  font-size: 16px;
+  font-size: ${textSize(16)}px;
   color: ${color('text')};
 `;
 

@@ -1,11 +1,14 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { textSize } from '../utils/theme';
 import Field from './Field';
 import { inputOutline } from './TextField';
 
 // A browser's select brings a border and a font of its own.
-const LOOK = Platform.select({ web: { minHeight: 50, paddingHorizontal: 8, borderWidth: 0, borderRadius: 12, fontSize: 16 } });
+const LOOK = Platform.select({
+  web: { minHeight: 50, marginRight: 10, paddingHorizontal: 8, borderWidth: 0, borderRadius: 12, fontSize: textSize(16) },
+});
 const WHEEL_HEIGHT = 132;
 
 /** One of some words, in the platform's own picker. It always has a value. */

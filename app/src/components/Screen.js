@@ -4,19 +4,25 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { color } from '../utils/theme';
+import useKeptFocus from '../utils/useKeptFocus';
 import Column from './Column';
+import HeaderAction from './HeaderAction';
 import IconButton from './IconButton';
 import Stack from './Stack';
-import Text from './Text';
+import Text, { MostEnlarged } from './Text';
+
+// What fits beside Back on a small phone, at the title's full size.
+const LETTERS_PER_LINE = 21;
+const LETTERS_PER_ACTION = 4;
 
 /** What every home screen shows above its content, such as work waiting to sync. */
 export const Banners = createContext(null);
 
 /**
- * The frame of every screen. `actions` are icon buttons, `{ icon, label, onPress }`. `header` sits in the green under the title,
+ * The frame of every screen. `actions` are HeaderActions' props. In the green, `crest` sits over the title and `header` under it,
  * and `footer` stays above the keyboard. The child is a ScrollBody or a List.
  */
-const Screen = ({ title, subtitle, actions = [], header, footer, onBack, children, testID }) => {
+const Screen = ({ title, subtitle, actions = [], crest, header, footer, onBack, children, testID }) => {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isCovered = !useIsFocused();
@@ -25,48 +31,60 @@ const Screen = ({ title, subtitle, actions = [], header, footer, onBack, childre
   const { top, bottom, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   const aboveTabBar = isFirst && banners !== null;
+  const shownActions = actions.filter(Boolean);
+  const isLong = title.length + shownActions.length * LETTERS_PER_ACTION > LETTERS_PER_LINE;
+  const keptFocus = useKeptFocus(!isCovered);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <Frame behavior="padding" inert={isCovered} testID={testID}>
-      <Header style={[sides, { paddingTop: top + 8 }]}>
-        <Column>
-          <TitleRow $hasBack={!isFirst}>
-            {!isFirst && <IconButton icon="arrow-left" label="Back" tone="onHeader" onPress={onBack ?? (() => navigation.goBack())} />}
-            <Stack grow gap={0}>
-              <Text variant="title" tone="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="caption" tone="onHeaderMuted" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              )}
-            </Stack>
-            {actions.filter(Boolean).map((action) => (
-              <IconButton key={action.label} tone="onHeader" {...action} />
-            ))}
-          </TitleRow>
-          {header}
-        </Column>
-      </Header>
-      <Sheet style={[sides, { paddingBottom: aboveTabBar ? 0 : bottom }]}>
-        {aboveTabBar && banners}
-        <Stack grow gap={0}>
-          {children}
-        </Stack>
-        {Boolean(footer) && (
-          <Footer>
-            <Column>{footer}</Column>
-          </Footer>
-        )}
-      </Sheet>
+    <Frame inert={isCovered} testID={testID} {...keptFocus}>
+      <AboveKeyboard behavior="padding">
+        <MostEnlarged value={1.25}>
+          <Header style={[sides, { paddingTop: top + 8 }]}>
+            <Column>
+              {crest}
+              <TitleRow $hasBack={!isFirst}>
+                {!isFirst && <IconButton icon="arrow-left" label="Back" tone="onHeader" onPress={onBack ?? (() => navigation.goBack())} />}
+                <Stack grow gap={0}>
+                  <Text variant={isLong ? 'longTitle' : 'title'} tone="onHeader" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {Boolean(subtitle) && (
+                    <Text variant="caption" tone="onHeaderMuted" numberOfLines={2}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </Stack>
+                {shownActions.map((action) => (
+                  <HeaderAction key={action.label} {...action} />
+                ))}
+              </TitleRow>
+              {header}
+            </Column>
+          </Header>
+        </MostEnlarged>
+        <Sheet style={[sides, { paddingBottom: aboveTabBar ? 0 : bottom }]}>
+          {aboveTabBar && banners}
+          <Stack grow gap={0}>
+            {children}
+          </Stack>
+          {Boolean(footer) && (
+            <Footer>
+              <Column>{footer}</Column>
+            </Footer>
+          )}
+        </Sheet>
+      </AboveKeyboard>
     </Frame>
   );
 };
 
-const Frame = styled(KeyboardAvoidingView)`
+const AboveKeyboard = styled(KeyboardAvoidingView)`
+  flex: 1;
+`;
+
+const Frame = styled.View`
   flex: 1;
   background-color: ${color('header')};
 `;

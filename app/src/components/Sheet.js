@@ -1,37 +1,48 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { color } from '../utils/theme';
+import { color, textSize } from '../utils/theme';
+import useWide from '../utils/useWide';
 import Column from './Column';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import Stack from './Stack';
-import Text from './Text';
+import Text, { MostEnlarged } from './Text';
 
-/** A dialog that rises from the bottom. Render it only while it is open. With `holdsInput`, a stray tap outside does not close it. */
+const FLOATING = { maxWidth: textSize(560), marginBottom: 24, borderRadius: 16 };
+
+/**
+ * A dialog that rises from the bottom, or stands in the middle of a wide window. Render it only while it is open.
+ * With `holdsInput`, a stray tap outside does not close it.
+ */
 const Sheet = ({ title, onClose, holdsInput, footer, children }) => {
   const { top, bottom } = useSafeAreaInsets();
+  const wide = useWide();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={title}>
-      <Backdrop behavior="padding" style={{ paddingTop: top + 24 }}>
-        <Pressable style={StyleSheet.absoluteFill} onPress={holdsInput ? undefined : onClose} accessible={false} tabIndex={-1} />
-        <Panel style={{ paddingBottom: bottom + 16 }}>
-          <Stack row justify="space-between">
-            <Text variant="heading">{title}</Text>
-            <Close icon="close" label="Dismiss" tone="muted" onPress={onClose} />
-          </Stack>
-          <Body keyboardShouldPersistTaps="handled">
-            <Content>{children}</Content>
-          </Body>
-          {footer}
-        </Panel>
-      </Backdrop>
-    </Modal>
+    <MostEnlarged value={undefined}>
+      {' '}
+      <Overlay transparent label={title} onClose={onClose}>
+        <Backdrop behavior="padding" style={{ paddingTop: top + 24 }} $wide={wide}>
+          <Pressable style={StyleSheet.absoluteFill} onPress={holdsInput ? undefined : onClose} accessible={false} tabIndex={-1} />
+          <Panel style={[{ paddingBottom: bottom + 16 }, wide && FLOATING]}>
+            <Stack row justify="space-between">
+              <Text variant="heading">{title}</Text>
+              <Close icon="close" label="Dismiss" tone="muted" onPress={onClose} />
+            </Stack>
+            <Body keyboardShouldPersistTaps="handled">
+              <Content>{children}</Content>
+            </Body>
+            {footer}
+          </Panel>
+        </Backdrop>
+      </Overlay>
+    </MostEnlarged>
   );
 };
 
 const Backdrop = styled(KeyboardAvoidingView)`
   flex: 1;
-  justify-content: flex-end;
+  justify-content: ${({ $wide }) => ($wide ? 'center' : 'flex-end')};
   background-color: ${color('shadow')};
 `;
 

@@ -1,10 +1,11 @@
 import styled from 'styled-components/native';
 import Icon from '../icons/Icon';
+import { colorsOfTone } from '../utils/theme';
 import Text from './Text';
 
 /** A word on a coloured chip. Tones: muted, primary, info, warning, danger, and accent for the gravest. */
 const Tag = ({ label, tone = 'muted', icon }) => {
-  const [ground, ink] = tone === 'accent' ? ['accent', 'onAccent'] : [`${tone}Soft`, tone];
+  const [ground, ink] = colorsOfTone(tone);
   return (
     <Chip $ground={ground}>
       {icon && <Icon name={icon} tone={ink} size={14} />}

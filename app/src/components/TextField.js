@@ -1,5 +1,5 @@
 import styled, { css, useTheme } from 'styled-components/native';
-import { color } from '../utils/theme';
+import { color, textSize } from '../utils/theme';
 import Field from './Field';
 
 /** `onChange` gets the text. Other props go to the TextInput. */
@@ -34,7 +34,7 @@ const Input = styled.TextInput`
   ${inputOutline}
   ${({ multiline }) => multiline && 'min-height: 112px;'}
   padding: 12px;
-  font-size: 16px;
+  font-size: ${textSize(16)}px;
   color: ${color('text')};
 `;
 

@@ -8,13 +8,13 @@ import caseFile from '../scenes/Case/feature';
 import dashboard from '../scenes/Dashboard/feature';
 import events from '../scenes/Events/feature';
 import history from '../scenes/History/feature';
-import incidents from '../scenes/Incidents/feature';
 import media from '../scenes/Media/feature';
+import notFound from '../scenes/NotFound/feature';
 import record from '../scenes/Record/feature';
 import report from '../scenes/Report/feature';
 import settings from '../scenes/Settings/feature';
 import sync from '../scenes/Sync/feature';
 
-export const features = [account, activity, alerts, builders, caseFile, dashboard, events, history, incidents, media, record, report, settings, sync];
+export const features = [account, activity, alerts, builders, caseFile, dashboard, events, history, media, notFound, record, report, settings, sync];
 
-export const screens = features.flatMap((feature) => feature.screens);
+export const screensFor = (role) => features.flatMap(({ screens }) => screens).filter(({ roles }) => !roles || roles.includes(role));

@@ -45,7 +45,8 @@ const useForm = ({ schema, initial = {}, onSubmit }) => {
   };
 
   const unshown = () => Object.entries(problem.fields).find(([name]) => !shown.current.has(name))?.[1];
-  return { values, set, field, submit, busy, dirty, error: problem?.fields ? unshown() : problem?.message };
+  const wrongFields = Object.keys(problem?.fields ?? {}).filter((name) => shown.current.has(name) && !edited.includes(name)).length;
+  return { values, set, field, submit, busy, dirty, wrongFields, error: problem?.fields ? unshown() : problem?.message };
 };
 
 export default useForm;

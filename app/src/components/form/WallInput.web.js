@@ -21,7 +21,7 @@ const WallInput = ({ mode, label, value, onChange, min, max = mode === 'date' ? 
     background: colors.sheet,
     color: colors.text,
     colorScheme: dark ? 'dark' : 'light',
-    font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+    font: '1rem -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   };
   return (
     <input

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
-import Column from '../../components/Column';
-import Notice from '../../components/Notice';
+import Banner from '../../components/Banner';
 import { useUnseenNotices } from '../../recoil/notices';
 import describeNotice from './describeNotice';
 
@@ -10,21 +8,7 @@ const NoticeBanner = () => {
   const [newest] = useUnseenNotices();
   if (!newest) return null;
   const { what, when } = describeNotice(newest);
-  return (
-    <Place>
-      <Notice
-        tone="warning"
-        icon="lock-reset"
-        title={what}
-        message={when}
-        action={{ label: 'Review', onPress: () => navigation.navigate('Account') }}
-      />
-    </Place>
-  );
+  return <Banner tone="warning" icon="lock-reset" title={what} detail={when} onPress={() => navigation.navigate('Account')} />;
 };
-
-const Place = styled(Column)`
-  padding-top: 12px;
-`;
 
 export default NoticeBanner;

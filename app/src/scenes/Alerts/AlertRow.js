@@ -29,7 +29,9 @@ const AlertRow = ({ alert }) => {
         ) : (
           <Tag icon="check" {...(acknowledgedAt ? { label: 'Acknowledged', tone: 'primary' } : { label: 'The case has moved on' })} />
         )}
-        {canOpen && <Button kind="quiet" label="Open" aria-label={`Open #${number}`} onPress={() => navigation.navigate('Case', { id: incidentId })} />}
+        {canOpen && (
+          <Button flush kind="quiet" label="Open" aria-label={`Open #${number}`} onPress={() => navigation.navigate('Case', { id: incidentId })} />
+        )}
       </Stack>
     </Card>
   );

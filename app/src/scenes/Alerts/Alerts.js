@@ -21,7 +21,11 @@ const ThisDevice = () => {
   const test = async () => {
     setBusy(true);
     try {
-      setOutcome((await sendTestAlert()) ? 'The server sent a test alert to your devices.' : 'The server is out of reach, so this device made the test alert itself.');
+      setOutcome(
+        (await sendTestAlert())
+          ? 'The server sent a test alert to your devices.'
+          : 'The server is out of reach, so this device made the test alert itself.'
+      );
     } catch ({ message }) {
       showMessage({ message, type: 'danger' });
     }

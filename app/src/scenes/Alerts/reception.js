@@ -10,20 +10,26 @@ const verdictOf = ({ state, permission, background }) => {
   }
   const inBrowser = background === 'tab';
   if (permission === 'granted') {
-    const message = background === 'kept' ? 'It stays connected while the app is closed.' : `They show while ${inBrowser ? 'this tab' : 'the app'} is open.`;
+    const message =
+      background === 'kept' ? 'It stays connected while the app is closed.' : `They show while ${inBrowser ? 'this tab' : 'the app'} is open.`;
     return { tone: 'primary', icon: 'bell-ring-outline', title: 'This device can receive alerts now', message };
   }
   const quiet = { tone: 'warning', icon: 'bell-off-outline', title: 'Alerts show only inside the app' };
   if (permission === 'unsupported') return { ...quiet, message: 'This browser cannot show notifications. Use the phone app to be sure of them.' };
-  if (permission === 'blocked' && inBrowser) return { ...quiet, message: "Notifications are blocked. Allow them in the browser's settings for this site." };
+  if (permission === 'blocked' && inBrowser)
+    return { ...quiet, message: "Notifications are blocked. Allow them in the browser's settings for this site." };
   return { ...quiet, message: 'Notifications are not allowed on this device.', action: ALLOW };
 };
 
 const cautionOf = ({ background, batteryLimited, byEmail }) => {
-  if (background === 'stopped') return { title: 'Alerts stop when the app is closed', message: 'Android is not keeping it connected. Close the app and open it again.' };
+  if (background === 'stopped')
+    return { title: 'Alerts stop when the app is closed', message: 'Android is not keeping it connected. Close the app and open it again.' };
   if (background === 'never') {
     const instead = byEmail ? 'Turn on notifications for your e-mail.' : 'Ask whoever runs your server to set up e-mail, which reaches you anyway.';
-    return { title: 'This device cannot be woken', message: `iOS wakes a closed app only through a push vendor, and this server uses none. ${instead}` };
+    return {
+      title: 'This device cannot be woken',
+      message: `iOS wakes a closed app only through a push vendor, and this server uses none. ${instead}`,
+    };
   }
   if (!batteryLimited) return null;
   const action = { label: 'Open battery settings', onPress: openBatterySettings };

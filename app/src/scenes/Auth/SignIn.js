@@ -21,7 +21,7 @@ const SignIn = ({ navigation }) => {
   const password = useRef(null);
   const form = useAuthForm({ schema: signInInput, onSubmit: (values) => enter('/auth/sign-in', values) });
 
-  const header = (
+  const crest = (
     <Brand row gap={10}>
       <LineIcon name="incidents" color={colors.onHeader} size={36} />
       <Stack grow gap={0}>
@@ -53,7 +53,7 @@ const SignIn = ({ navigation }) => {
   );
 
   return (
-    <Screen title="Sign in" header={header}>
+    <Screen title="Sign in" crest={crest}>
       <AuthForm form={form} submitLabel="Sign in" intro={Boolean(endedBecause) && <Notice message={endedBecause} />} more={more}>
         <EmailField {...form.field('email')} enterKeyHint="next" onSubmitEditing={() => password.current.focus()} />
         <PasswordField {...form.field('password')} ref={password} enterKeyHint="go" onSubmitEditing={form.submit} />
@@ -64,7 +64,7 @@ const SignIn = ({ navigation }) => {
 };
 
 const Brand = styled(Stack)`
-  padding: 4px 0 10px;
+  padding: 12px 0 8px;
 `;
 
 export default SignIn;

@@ -8,6 +8,7 @@ const ListHeading = ({ title, count, reordering, onReorder }) => (
     <Text variant="heading">{title}</Text>
     {count > 1 && (
       <Button
+        flush
         kind="quiet"
         icon={reordering ? 'check' : 'swap-vertical'}
         label={reordering ? 'Finish' : 'Reorder'}

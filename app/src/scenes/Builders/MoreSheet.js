@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
 import { freeName } from '#rules/editing/lists';
 import { exportType } from '#rules/editing/transfer';
+import ConfirmSheet from '../../components/ConfirmSheet';
 import LinkRow from '../../components/LinkRow';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import { beginCopy, discardCopy, keepCopy, publishVersion } from '../../recoil/editing';
 import { saveText } from '../../services/files';
-import ConfirmSheet from './ConfirmSheet';
 import NameSheet from './NameSheet';
 
 const ARCHIVE = {

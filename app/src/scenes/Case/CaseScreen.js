@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { permissionsFor } from '#rules/cases/access';
 import HeaderTabs from '../../components/HeaderTabs';
 import LoadState from '../../components/LoadState';
@@ -17,6 +18,8 @@ import CaseHeader from './CaseHeader';
 import DetailsTab from './DetailsTab';
 import NotesTab from './NotesTab';
 
+const LOW_WINDOW = 480;
+
 const TABS = [
   { value: 'details', label: 'Details' },
   { value: 'notes', label: 'Notes', Content: NotesTab },
@@ -31,6 +34,7 @@ const OpenCase = ({ source, tab, navigation }) => {
   const { incident } = file;
   const [sheet, setSheet] = useState(null);
   const typing = useKeyboardOpen();
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
   const { value, Content } = TABS.find((candidate) => candidate.value === tab) ?? TABS[0];
   const member = useMember();
   const onTab = (chosen) => navigation.setParams({ tab: chosen });
@@ -43,12 +47,12 @@ const OpenCase = ({ source, tab, navigation }) => {
 
   const actions = [
     permissionsFor(file, member).correct && { icon: 'pencil-outline', label: 'Correct', onPress: onCorrect },
-    Boolean(incident.number) && { icon: 'tray-arrow-up', label: 'Export case', onPress: () => setSheet({ name: 'export' }) },
+    Boolean(incident.number) && { icon: 'tray-arrow-up', label: 'Export case', caption: 'Export', onPress: () => setSheet({ name: 'export' }) },
   ];
-  // On a small phone the keyboard and the whole header would leave no room to type.
+  // On a small phone the keyboard and the whole header would leave no room to type, nor would a phone on its side leave room to read.
   const header = (
     <>
-      {!typing && (
+      {!typing && !(isLow && Content) && (
         <CaseHeader file={file} onAssign={() => setSheet({ name: 'assign' })} onAction={(action) => setSheet({ name: 'action', action })} />
       )}
       <HeaderTabs tabs={TABS} value={value} onChange={onTab} />

@@ -83,7 +83,7 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
       <Button label={count > 0 ? `Review ${countOf(count, 'change')}` : 'No changes yet'} disabled={count === 0} onPress={review} />
     </Stack>
   );
-  const undoAction = count > 0 && { icon: 'undo-variant', label: 'Undo changes', onPress: () => setSheet('undo') };
+  const undoAction = count > 0 && { icon: 'undo-variant', label: 'Undo changes', caption: 'Undo', onPress: () => setSheet('undo') };
   return (
     <Screen title={TITLE} subtitle={incident.title} actions={[undoAction]} footer={footer}>
       <FormBody problems={refusal?.fields}>

@@ -27,7 +27,7 @@ const CostRow = ({ file, list, entry, figure, when, children }) => {
         </Stack>
         {voided && <Tag label="Voided" />}
         {!voided && !entry.refused && member && canVoid(entry, member) && (
-          <Button kind="quiet" label="Void" aria-label={`Void ${figure}`} onPress={() => setVoiding(true)} />
+          <Button flush kind="quiet" label="Void" aria-label={`Void ${figure}`} onPress={() => setVoiding(true)} />
         )}
       </Stack>
       {voided && <Text variant="caption">{`${nameOf(entry.voidedBy)}: ${entry.voidReason}`}</Text>}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ThemeProvider } from 'styled-components/native';
 import { spanInput, USUAL_DAYS } from '#rules/resources/dashboard';
 import { date } from '#rules/input';
 import { addDays, dateInZone, formatDate } from '#rules/time/clock';
@@ -12,10 +13,14 @@ import ScrollBody from '../../components/ScrollBody';
 import { useSites } from '../../recoil/organization';
 import { useServerData } from '../../recoil/server';
 import { useMember } from '../../recoil/session';
+import { textSize } from '../../utils/theme';
 import useForm from '../../utils/useForm';
 import useNow from '../../utils/useNow';
-import Widget from './Widget';
+import useWide from '../../utils/useWide';
+import Board from './Board';
 
+const ONE_COLUMN = {};
+const TWO_COLUMNS = { columnWidth: textSize(1120) };
 const CUSTOM = 'custom';
 const RANGES = [
   ...[7, USUAL_DAYS, 365].map((days) => ({ value: days, label: days === 365 ? 'Year' : `${days} days` })),
@@ -48,24 +53,24 @@ const DashboardHome = ({ navigation }) => {
   const arrange = { icon: 'tune-variant', label: 'Arrange widgets', onPress: () => navigation.navigate('ArrangeWidgets') };
 
   return (
-    <Screen
-      title="Dashboard"
-      subtitle={`${formatDate(span.from)} to ${formatDate(span.to)}`}
-      actions={[isDirector && arrange]}
-      header={
-        <HeaderTabs tabs={RANGES} value={range.days ?? CUSTOM} onChange={(days) => (days === CUSTOM ? setChoosing(true) : setRange({ days }))} />
-      }>
-      <ScrollBody gap={12} onRefresh={source.refresh}>
-        {(!source.data || source.error) && <LoadState source={source} compact={Boolean(source.data)} />}
-        {source.data?.widgets.map((widget) => (
-          <Widget key={widget.position} widget={widget} />
-        ))}
-        {source.data?.widgets.length === 0 && (
-          <EmptyState icon="chart-bar" title="No widgets" message="A director chooses what the dashboard shows." action={isDirector && arrange} />
-        )}
-      </ScrollBody>
-      {choosing && <DatesSheet span={span} onChoose={setRange} onClose={() => setChoosing(false)} />}
-    </Screen>
+    <ThemeProvider theme={useWide() ? TWO_COLUMNS : ONE_COLUMN}>
+      <Screen
+        title="Dashboard"
+        subtitle={`${formatDate(span.from)} to ${formatDate(span.to)}`}
+        actions={[isDirector && { ...arrange, caption: 'Arrange' }]}
+        header={
+          <HeaderTabs tabs={RANGES} value={range.days ?? CUSTOM} onChange={(days) => (days === CUSTOM ? setChoosing(true) : setRange({ days }))} />
+        }>
+        <ScrollBody gap={12} onRefresh={source.refresh}>
+          {(!source.data || source.error) && <LoadState source={source} compact={Boolean(source.data)} />}
+          <Board widgets={source.data?.widgets ?? []} />
+          {source.data?.widgets.length === 0 && (
+            <EmptyState icon="chart-bar" title="No widgets" message="A director chooses what the dashboard shows." action={isDirector && arrange} />
+          )}
+        </ScrollBody>
+        {choosing && <DatesSheet span={span} onChoose={setRange} onClose={() => setChoosing(false)} />}
+      </Screen>
+    </ThemeProvider>
   );
 };
 

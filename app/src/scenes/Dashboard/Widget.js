@@ -93,7 +93,7 @@ const Widget = ({ widget }) => {
   const { Chart, none } = KINDS[widget.kind];
   const filter = useFilterWords()(widget.filter);
   return (
-    <Card gap={12} testID="widget">
+    <Card gap={12} style={{ flex: 1 }} testID="widget">
       <Stack gap={0}>
         <Text variant="heading">{WIDGET_TITLES[widget.kind]}</Text>
         {Boolean(filter) && (

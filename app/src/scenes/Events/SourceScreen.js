@@ -42,7 +42,7 @@ const Deliveries = ({ source, source: { lastAcceptedAt, lastRefusal }, onMap }) 
 const Mapping = ({ mapping, onEdit }) => {
   const mapped = Object.entries(MAPPED_PARTS).filter(([part]) => mapping[part]);
   return (
-    <Section title="Mapping" aside={<Button kind="quiet" label="Edit" aria-label="Edit the mapping" onPress={onEdit} />}>
+    <Section title="Mapping" aside={<Button flush kind="quiet" label="Edit" aria-label="Edit the mapping" onPress={onEdit} />}>
       <Card gap={12}>
         {mapped.map(([part, label]) => (
           <LabelledValue key={part} label={label} value={mapping[part]} />
@@ -73,7 +73,7 @@ const SourceScreen = ({ route }) => {
   }
   const switchLabel = source.active ? 'Switch off' : 'Switch on';
   const actions = [
-    { icon: 'refresh', label: 'Check again', onPress: loaded.refresh },
+    { icon: 'refresh', label: 'Check again', caption: 'Check', onPress: loaded.refresh },
     { icon: 'pencil-outline', label: 'Rename', onPress: () => setSheet('name') },
   ];
   return (

@@ -47,7 +47,14 @@ const PastCase = ({ navigation, route: { params } }) => {
     <Screen
       title={number ? `Case #${number}, as it was` : 'Case, as it was'}
       subtitle={event && `On ${formatDateTime(event.at, event.words.zone)}`}
-      actions={[{ icon: 'file-document-outline', label: 'Open the case as it is now', onPress: () => navigation.popTo('Case', { id: params.id }) }]}
+      actions={[
+        {
+          icon: 'file-document-outline',
+          label: 'Open the case as it is now',
+          caption: 'Now',
+          onPress: () => navigation.popTo('Case', { id: params.id }),
+        },
+      ]}
       footer={footer}>
       <ScrollBody gap={24}>
         {Boolean(event) && (

@@ -5,10 +5,7 @@ import HeaderPill from '../../components/HeaderPill';
 import { useSites, useTypes } from '../../recoil/organization';
 import { useServerData } from '../../recoil/server';
 
-const SWITCHES = [
-  { name: 'assignee', label: 'Assigned to me', on: 'me' },
-  { name: 'overdue', label: 'Overdue', on: 'true' },
-];
+export const FILTERS = ['assignee', 'status', 'typeId', 'severity', 'siteId', 'overdue'];
 
 const named = ({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name });
 
@@ -25,20 +22,22 @@ const useMenus = () => {
 };
 
 /** `value` holds the filters under the names that `GET /incidents` takes. */
-const FilterBar = ({ value, onChange }) => (
-  <FilterPills menus={useMenus()} value={value} onChange={onChange}>
-    {SWITCHES.map(({ name, label, on }) => (
-      <HeaderPill
-        key={name}
-        role="checkbox"
-        label={label}
-        aria-checked={Boolean(value[name])}
-        icon={value[name] && 'check'}
-        selected={Boolean(value[name])}
-        onPress={() => onChange({ ...value, [name]: value[name] ? '' : on })}
-      />
-    ))}
-  </FilterPills>
-);
+const FilterBar = ({ value, onChange }) => {
+  const toggle = (name, on, label) => (
+    <HeaderPill
+      role="checkbox"
+      label={label}
+      aria-checked={Boolean(value[name])}
+      icon={value[name] && 'check'}
+      selected={Boolean(value[name])}
+      onPress={() => onChange({ ...value, [name]: value[name] ? '' : on })}
+    />
+  );
+  return (
+    <FilterPills menus={useMenus()} value={value} onChange={onChange} first={toggle('assignee', 'me', 'Assigned to me')}>
+      {toggle('overdue', 'true', 'Overdue')}
+    </FilterPills>
+  );
+};
 
 export default FilterBar;

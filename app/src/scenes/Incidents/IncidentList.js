@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { countOf } from '#rules/text';
 import { CASE_ROLES } from '#rules/vocabulary';
@@ -13,18 +12,22 @@ import { useSession } from '../../recoil/session';
 import useNow from '../../utils/useNow';
 import useSettledValue from '../../utils/useSettledValue';
 import ExportSheet from './ExportSheet';
-import FilterBar from './FilterBar';
+import FilterBar, { FILTERS } from './FilterBar';
+import FirstSteps from './FirstSteps';
 import IncidentRow from './IncidentRow';
 import SearchBox from './SearchBox';
 
 const TYPING_PAUSE = 250;
 
-const IncidentList = () => {
-  const navigation = useNavigation();
+const filtersIn = (given) => Object.fromEntries(FILTERS.map((name) => [name, given?.[name] || undefined]));
+
+const IncidentList = ({ navigation, route: { params } }) => {
   const { member, organization } = useSession();
   const draftCount = useDraftCount();
   const now = useNow();
-  const [chosen, setChosen] = useState({});
+  // The filters are part of the address, so a reload or a bookmark keeps them.
+  const chosen = useMemo(() => filtersIn(params), [params]);
+  const setChosen = (next) => navigation.setParams(filtersIn(next));
   const [search, setSearch] = useState('');
   const [exporting, setExporting] = useState(false);
   const q = useSettledValue(search.trim(), TYPING_PAUSE);
@@ -62,12 +65,15 @@ const IncidentList = () => {
       action={{ label: 'Clear search and filters', onPress: clear }}
     />
   ) : (
-    <EmptyState
-      icon="shield-check-outline"
-      title="No incidents yet"
-      message={CASE_ROLES.includes(member?.role) ? 'Every report that is filed appears here.' : 'What you report or are assigned appears here.'}
-      action={{ label: 'New', icon: 'plus', onPress: newIncident }}
-    />
+    <>
+      <EmptyState
+        icon="shield-check-outline"
+        title="No incidents yet"
+        message={CASE_ROLES.includes(member?.role) ? 'Every report that is filed appears here.' : 'What you report or are assigned appears here.'}
+        action={{ label: 'New', icon: 'plus', onPress: newIncident }}
+      />
+      {member?.role === 'director' && <FirstSteps />}
+    </>
   );
 
   return (

@@ -1,7 +1,7 @@
 import styled, { useTheme } from 'styled-components/native';
 import IconButton from '../../components/IconButton';
 import Icon from '../../icons/Icon';
-import { color, TOUCH_SIZE } from '../../utils/theme';
+import { color, textSize, TOUCH_SIZE } from '../../utils/theme';
 
 const SearchBox = ({ value, onChange }) => {
   const { colors } = useTheme();
@@ -15,6 +15,7 @@ const SearchBox = ({ value, onChange }) => {
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        maxFontSizeMultiplier={1.25}
         maxLength={200}
         autoCapitalize="none"
         autoCorrect={false}
@@ -41,7 +42,7 @@ const Input = styled.TextInput`
   min-height: ${TOUCH_SIZE}px;
   padding: 0 6px;
   border-radius: 12px;
-  font-size: 16px;
+  font-size: ${textSize(16, 1.25)}px;
   color: ${color('text')};
 `;
 

@@ -4,15 +4,16 @@ import styled from 'styled-components/native';
 import { mediaTitle } from '#rules/media';
 import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
-import { COLUMN_WIDTH } from '../../utils/theme';
 import { tagOf } from './state';
 import Thumbnail from './Thumbnail';
 import Viewer from './Viewer';
 
+const FOUR_ACROSS_FROM = 576;
+
 /** Attachments as a grid, each opening in the viewer. `details(item, name)` is what the viewer shows under it. */
 const Gallery = ({ items, details }) => {
   const [openId, setOpenId] = useState(null);
-  const columns = useWindowDimensions().width < COLUMN_WIDTH * 0.8 ? 3 : 4;
+  const columns = useWindowDimensions().width < FOUR_ACROSS_FROM ? 3 : 4;
   const openIndex = items.findIndex(({ id }) => id === openId);
   return (
     <Grid>

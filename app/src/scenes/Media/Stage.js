@@ -1,8 +1,8 @@
-import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { ThemeProvider } from 'styled-components/native';
 import Column from '../../components/Column';
 import IconButton from '../../components/IconButton';
+import Overlay from '../../components/Overlay';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { themes } from '../../utils/theme';
@@ -11,7 +11,7 @@ import { themes } from '../../utils/theme';
 const Stage = ({ title, heading, actions, closeLabel, onClose, children }) => {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose} aria-label={title}>
+    <Overlay label={title} onClose={onClose}>
       <ThemeProvider theme={themes.dark}>
         <Ground style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}>
           <Bar row>
@@ -24,7 +24,7 @@ const Stage = ({ title, heading, actions, closeLabel, onClose, children }) => {
           {children}
         </Ground>
       </ThemeProvider>
-    </Modal>
+    </Overlay>
   );
 };
 

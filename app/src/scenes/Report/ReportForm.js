@@ -87,7 +87,13 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
     />
   );
   // It is there from the start, so that the header does not move the form at the first tap.
-  const deletion = { icon: 'trash-can-outline', label: 'Delete draft', disabled: !isKept || submitting, onPress: () => setDeleting(true) };
+  const deletion = {
+    icon: 'trash-can-outline',
+    label: 'Delete draft',
+    caption: 'Delete',
+    disabled: !isKept || submitting,
+    onPress: () => setDeleting(true),
+  };
 
   return (
     <Screen title={type.name} subtitle={savedState(draft, isKept, saveProblem)} actions={[!refused && deletion]} footer={footer}>

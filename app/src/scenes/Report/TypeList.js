@@ -44,12 +44,12 @@ const TypeList = ({ onChoose }) => {
   const rows = (list) =>
     list.map((type) => (
       <Row key={type.id} row aria-label={type.name} onPress={() => onChoose(type)}>
-        <Stack grow>
+        <Stack row wrap grow justify="space-between">
           <Text variant="heading" role="none">
             {type.name}
           </Text>
+          <LevelTag level={type.defaultSeverity} />
         </Stack>
-        <LevelTag level={type.defaultSeverity} />
         <Icon name="chevron-right" />
       </Row>
     ));

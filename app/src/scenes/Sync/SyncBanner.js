@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import styled from 'styled-components/native';
-import Column from '../../components/Column';
-import Stack from '../../components/Stack';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import Icon from '../../icons/Icon';
-import { TOUCH_SIZE } from '../../utils/theme';
+import Banner from '../../components/Banner';
+import { useReachable } from '../../recoil/outbox';
 import { useSyncStatus } from './status';
 
 // Most writes are gone within a moment, and the screen should not jump for those.
 const GRACE = 1500;
+
+const OFFLINE = { tone: 'muted', icon: 'cloud-off-outline', title: 'Working offline', detail: 'Lists may be behind. You can still file reports.' };
 
 const useHasLasted = (holds) => {
   const [lasted, setLasted] = useState(false);
@@ -24,32 +21,12 @@ const useHasLasted = (holds) => {
 
 const SyncBanner = () => {
   const navigation = useNavigation();
-  const status = useSyncStatus();
+  const reachable = useReachable();
+  const status = useSyncStatus() ?? (reachable ? null : OFFLINE);
   const hasLasted = useHasLasted(Boolean(status));
   if (!status || (status.isSending && !hasLasted)) return null;
-  const { tone, icon, title } = status;
-  return (
-    <Strip $tone={tone} onPress={() => navigation.navigate('Sync')} aria-live="polite">
-      <Column>
-        <Stack row gap={10}>
-          <Icon name={icon} tone={tone} />
-          <Stack grow>
-            <Text variant="label" tone={tone}>
-              {title}
-            </Text>
-          </Stack>
-          <Icon name="chevron-right" tone={tone} />
-        </Stack>
-      </Column>
-    </Strip>
-  );
+  const { tone, icon, title, detail } = status;
+  return <Banner {...{ tone, icon, title, detail }} onPress={() => navigation.navigate('Sync')} />;
 };
-
-const Strip = styled(Touchable)`
-  justify-content: center;
-  min-height: ${TOUCH_SIZE}px;
-  padding: 8px 0;
-  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Soft`]};
-`;
 
 export default SyncBanner;

@@ -1,10 +1,10 @@
 import { dependentsOf } from '#rules/editing/dependents';
 import { optionLabel } from '#rules/forms/format';
 import { quote } from '#rules/forms/values';
+import ConfirmSheet from '../../../components/ConfirmSheet';
 import Notice from '../../../components/Notice';
 import Text from '../../../components/Text';
 import Bullets from '../Bullets';
-import ConfirmSheet from '../ConfirmSheet';
 
 /** Asks before a field, or one `option` of it, is removed, and names all that depends on it. */
 const RemovalSheet = ({ builder, node: { field, at }, option, ...sheet }) => {

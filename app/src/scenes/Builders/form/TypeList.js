@@ -31,7 +31,9 @@ const TypeList = ({ navigation }) => {
   };
 
   return (
-    <Screen title="Incident types" actions={[ready && { icon: 'tray-arrow-down', label: 'Import a type', onPress: () => setSheet('import') }]}>
+    <Screen
+      title="Incident types"
+      actions={[ready && { icon: 'tray-arrow-down', label: 'Import a type', caption: 'Import', onPress: () => setSheet('import') }]}>
       <List
         source={{ items: [...types].sort((a, b) => isArchived(a) - isArchived(b)), loading: !ready, refresh: reloadShown }}
         renderItem={(entry) => <EntryRow entry={entry} detail={detailOf(entry)} onPress={() => open(entry.id)} />}

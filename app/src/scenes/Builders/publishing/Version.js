@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
 import HeaderTabs from '../../../components/HeaderTabs';
 import LoadState from '../../../components/LoadState';
 import Screen from '../../../components/Screen';
@@ -8,7 +9,6 @@ import Text from '../../../components/Text';
 import { discardCopy } from '../../../recoil/editing';
 import { useServerData } from '../../../recoil/server';
 import Bullets from '../Bullets';
-import ConfirmSheet from '../ConfirmSheet';
 import Preview from '../form/Preview';
 import withBuilder from '../withBuilder';
 import RoleDiagram from '../workflow/RoleDiagram';

@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { layOutWorkflow } from '#rules/editing/diagram';
 import { listOf } from '#rules/text';
 import Touchable from '../../../components/Touchable';
+import { textSize } from '../../../utils/theme';
 
 const RADIUS = 12;
 const BEND = 5;
@@ -58,7 +59,7 @@ const Diagram = ({ workflow, role }) => {
   const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(0);
   const [chosen, setChosen] = useState(null);
-  const { width, height, boxes, arrows } = layOutWorkflow(workflow, { width: room, role, scale: fontScale });
+  const { width, height, boxes, arrows } = layOutWorkflow(workflow, { width: room, role, scale: textSize(fontScale) });
   const isLit = ({ from }) => chosen === null || chosen === from;
 
   return (

@@ -5,13 +5,13 @@ import { quote } from '#rules/forms/values';
 import { capitalize } from '#rules/text';
 import Button from '../../../components/Button';
 import CheckField from '../../../components/CheckField';
+import ConfirmSheet from '../../../components/ConfirmSheet';
 import FormSheet from '../../../components/FormSheet';
 import Notice from '../../../components/Notice';
 import NumberField from '../../../components/NumberField';
 import TextField from '../../../components/TextField';
 import useForm from '../../../utils/useForm';
 import Bullets from '../Bullets';
-import ConfirmSheet from '../ConfirmSheet';
 
 const CASES_STAY = 'Cases that are in it go on under their own version, until you move them.';
 

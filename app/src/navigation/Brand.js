@@ -1,0 +1,31 @@
+import styled, { useTheme } from 'styled-components/native';
+import Stack from '../components/Stack';
+import Text from '../components/Text';
+import LineIcon from '../icons/LineIcon';
+import { color } from '../utils/theme';
+
+export const BRAND_HEIGHT = 68;
+
+/** The ground of the tab bar where it stands at the side, with the app's name at its head. */
+const Brand = ({ top }) => (
+  <Ground style={{ paddingTop: top }} aria-hidden>
+    <Name row>
+      <LineIcon name="incidents" color={useTheme().colors.onHeader} size={30} />
+      <Text variant="heading" role="none" tone="onHeader">
+        SIMS
+      </Text>
+    </Name>
+  </Ground>
+);
+
+const Ground = styled.View`
+  flex: 1;
+  background-color: ${color('header')};
+`;
+
+const Name = styled(Stack)`
+  height: ${BRAND_HEIGHT}px;
+  padding-left: 26px;
+`;
+
+export default Brand;

@@ -1,0 +1,3 @@
+import NotFound from './NotFound';
+
+export default { screens: [{ name: 'NotFound', path: 'not-found', component: NotFound }] };

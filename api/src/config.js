@@ -7,6 +7,9 @@ const optional = z.string().optional();
 const PORT_RANGE = 'Give a number from 0 to 65535.';
 const address = (protocol, example) => z.url({ protocol, error: `Give an address such as ${example}.` }).optional();
 
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isProxyList = (list) => list.split(',').every((part) => proxy.safeParse(part.trim()).success);
+
 /** Every environment variable that the server reads. `sims --help` prints the descriptions. */
 export const settings = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8443).describe('port to listen on (8443)'),
@@ -21,7 +24,11 @@ export const settings = z.object({
   ),
   TLS_CERT: optional.describe('PEM file with your certificate chain, in place of the generated one'),
   TLS_KEY: optional.describe('PEM file with the key of TLS_CERT'),
-  TRUST_PROXY: optional.describe('addresses of proxies whose X-Forwarded-For is believed, separated by commas'),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, 'Give addresses or subnets separated by commas, or loopback.')
+    .optional()
+    .describe('addresses of proxies whose X-Forwarded-For is believed, separated by commas'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').describe('your mail server, for reset codes and alerts'),
   MAIL_FROM: z.string().default('sims@localhost').describe('sender of those e-mails'),
   ALLOW_NEW_ORGS: oneOf(['true', 'false'])

@@ -52,5 +52,6 @@ test('an unreachable database, an unwritable folder and a bad setting each get o
     /^Cannot reach the database 127.0.0.1:1\/sims .*\n$/
   );
   assert.match((await install.run([], { DATA_DIR: path.join(file, 'data') })).output, /^Cannot write to .*\n$/);
+  assert.match((await install.run([], { TRUST_PROXY: 'true' })).output, /^TRUST_PROXY: Give addresses.*\n$/);
   assert.equal((await install.run([], { PORT: 'eighty' })).output, 'PORT: Give a number from 0 to 65535.\n');
 });

@@ -130,6 +130,31 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect(await officer.get(`/types/${type.id}`, { version: 1 })).toMatchObject({ version: 1, fields: [{ required: false }] });
   });
 
+  test('time, expenses and risk are checked, and listed on their case', async () => {
+    const path = `/incidents/${(await org.file(officer)).id}`;
+    expect(await statusOf(officer.post(`${path}/time`, { minutes: 1500, category: 'Travel' }))).toBe(422);
+    expect(await statusOf(officer.post(`${path}/risk`, { likelihood: 4, impact: 5 }))).toBe(403);
+    await officer.post(`${path}/expenses`, { amount: 12.5, currency: 'eur', category: 'Travel', date: '2027-01-01' });
+    await investigator.post(`${path}/risk`, { likelihood: 4, impact: 5 });
+    expect(await officer.get(`${path}/expenses`)).toMatchObject([{ amount: '12.50', currency: 'EUR', memberId: officer.id }]);
+    expect([await officer.get(`${path}/time`), await officer.get(`${path}/alerts`), (await officer.get(path)).riskLevel]).toEqual([
+      [],
+      [],
+      'extreme',
+    ]);
+  });
+
+  test('a member has one open shift, and its entries fall inside it', async () => {
+    const start = '2026-10-24T20:00:00.000Z';
+    const path = `/shifts/${(await officer.post('/shifts', { siteId: org.site.id, start })).id}`;
+    expect(await statusOf(officer.post('/shifts', { siteId: org.site.id }))).toBe(409);
+    expect(await statusOf(officer.post(`${path}/activity`, { kind: 'post', start: '2026-10-24T19:00:00Z' }))).toBe(422);
+    await officer.post(`${path}/activity`, { kind: 'post', start });
+    await officer.post(`${path}/end`, { end: start });
+    expect([await officer.get('/shifts'), await officer.get(`${path}/activity`)]).toMatchObject([[{ start, end: start }], [{ kind: 'post' }]]);
+    expect(await colleague.get('/shifts')).toEqual([]);
+  });
+
   test('an announced photo is pending until the very same bytes arrive', async () => {
     const file = photoBytes(1);
     const photo = { id: randomUUID(), kind: 'photo', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') };

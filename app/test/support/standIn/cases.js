@@ -12,6 +12,7 @@ import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
 import { actionsFor } from '#rules/workflows/actions';
+import { resourceRoutes } from './resources';
 import { versionIn } from './settings';
 
 const found = (row) => {
@@ -35,14 +36,15 @@ export const caseRoutes = (db) => {
     incident,
     type: versionIn(db.types, incident.typeId, incident.typeVersion),
     workflow: versionIn(db.workflows, incident.workflowId, incident.workflowVersion),
-    riskLevel: null,
+    riskLevel: db.risk.findLast(({ incidentId }) => incidentId === incident.id)?.level ?? null,
     isActiveMember,
   });
 
   const view = ({ id, actor, now }) => {
     const incident = db.incidents.get(id);
     if (!canRead(incident, actor)) return { id, number: incident.number };
-    return { ...incident, draft: false, riskLevel: null, overdue: isOverdue(incident, now), actions: actionsFor(fileOf(incident), actor) };
+    const file = fileOf(incident);
+    return { ...incident, draft: false, riskLevel: file.riskLevel, overdue: isOverdue(incident, now), actions: actionsFor(file, actor) };
   };
 
   const once = (writeId, { actor, path, body }, write) => {
@@ -129,6 +131,9 @@ export const caseRoutes = (db) => {
     'POST /incidents/:id/transitions': work(transitionInput, decideTransition),
     'POST /incidents/:id/assignments': work(assignmentInput, decideAssignment),
     'POST /incidents/:id/corrections': work(correctionInput, decideCorrection),
+    ...resourceRoutes(db, { found, pageOf, incidentFor, of, once }),
+    // The stand-in delivers no alert, so no case has any to show.
+    'GET /incidents/:id/alerts': (request) => of([], request),
     'GET /incidents/:id/audit': (request) => pageOf(of(db.audit, request), request.query),
     'GET /incidents/:id/notes': (request) => pageOf(of(db.notes, request), request.query),
     'POST /incidents/:id/notes': (request) => {

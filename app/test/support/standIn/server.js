@@ -5,6 +5,7 @@ import { accountRoutes } from './accounts';
 import { caseRoutes } from './cases';
 import { addStarters, settingRoutes } from './settings';
 
+const LISTS = 'members sites types workflows notes media time expenses risk shifts activity audit alerts requests';
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /**
@@ -13,7 +14,7 @@ const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
  * A test may add to `routes`: 'METHOD /path/:id [public|role]'.
  */
 export const createStandIn = () => {
-  const lists = { members: [], sites: [], types: [], workflows: [], notes: [], media: [], audit: [], alerts: [], requests: [] };
+  const lists = Object.fromEntries(LISTS.split(' ').map((name) => [name, []]));
   const db = {
     offline: false,
     counter: 0,

@@ -103,17 +103,23 @@ export const parse = (schema, value) => {
 // With the u flag, the range matches only a surrogate that has lost its pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-/** Throws on JSON that could not be stored and hashed exactly: U+0000, half a surrogate pair, a number out of range, or deep nesting. */
+// Normalizing takes time in the square of a run of accents: one request could stall the server for minutes. No script needs over 30.
+const MAX_MARKS = 100;
+const MARK_RUN = /[\p{M}\uff9e\uff9f]+/gu;
+const isOverAccented = (text) => text.length > MAX_MARKS && (text.match(MARK_RUN) ?? []).some((run) => run.length > MAX_MARKS);
+
+/** Throws on JSON that could not be stored and hashed exactly (U+0000, half a surrogate pair, a number out of range) or read quickly. */
 export const assertStorable = (value, path = []) => {
   const refuse = (message) => {
     throw invalid({ [path.join('.') || 'body']: message });
   };
   if (typeof value === 'string' && UNSTORABLE.test(value)) refuse('This text holds a character that cannot be stored (U+0000 or half an emoji).');
+  if (typeof value === 'string' && isOverAccented(value)) refuse(`A letter here has more than ${MAX_MARKS} accents or other marks.`);
   if (typeof value === 'number' && !Number.isFinite(value)) refuse('This number is too large.');
   if (typeof value !== 'object' || value === null) return;
   if (path.length >= MAX_DEPTH) throw new Problem('invalid', `The request is nested more than ${MAX_DEPTH} levels deep.`);
   for (const key of Object.keys(value)) {
-    if (key === '__proto__' || UNSTORABLE.test(key)) refuse(`${JSON.stringify(key)} cannot be used as a key.`);
+    if (key === '__proto__' || UNSTORABLE.test(key) || isOverAccented(key)) refuse(`${JSON.stringify(key.slice(0, 100))} cannot be used as a key.`);
     path.push(key);
     assertStorable(value[key], path);
     path.pop();

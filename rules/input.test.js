@@ -42,3 +42,12 @@ test('R3: U+0000 and half a surrogate pair are refused on their field, and a who
   }
   assert.doesNotThrow(() => assertStorable({ title: 'O’Brien 田中 Иван 😀' }));
 });
+
+test('a letter under a pile of accents is refused before anything tries to normalize it, and real scripts are not', () => {
+  for (const marks of ['\u0301\u0316', '\u0301\uff9e']) {
+    const pile = `e${marks.repeat(200_000)}`;
+    assert.throws(() => assertStorable({ email: pile }), { fields: { email: 'A letter here has more than 100 accents or other marks.' } });
+    assert.throws(() => assertStorable({ statusMap: { [pile]: 'Open' } }), { status: 422 });
+  }
+  assert.doesNotThrow(() => assertStorable('Tiếng Việt हिन्दी བསྒྲུབས שָׁלוֹם '.normalize('NFD').repeat(300)));
+});

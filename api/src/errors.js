@@ -13,7 +13,8 @@ export const logError = (where, error) => {
 };
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-const DATABASE_AWAY = /^(ECONNRESET|ECONNREFUSED|EPIPE|08...|57P0.|53300)$/;
+// 25006 comes from a standby, during a failover.
+const DATABASE_AWAY = /^(ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0.|53300|25006)$/;
 
 const toProblem = (error) => {
   if (error instanceof Problem) return error;

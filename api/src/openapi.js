@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { z } from 'zod';
+import { check } from '#rules/input';
 import { listOf } from '#rules/text';
 import { PUBLIC } from './middleware/router.js';
 
@@ -13,6 +14,13 @@ const json = (schema) => ({ 'application/json': { schema } });
 const describe = (schema, place) => {
   const { $schema: _dialect, ...described } = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
   return JSON.parse(JSON.stringify(described).replaceAll('"$ref":"#', `"$ref":"${place}`));
+};
+
+// zod's own list of required keys leaves out one that must be given but may be null.
+const describeRequest = (schema, place) => {
+  const described = describe(schema, place);
+  const lacking = check(schema, {}).fields ?? {};
+  return { ...described, required: Object.keys(described.properties).filter((key) => Object.hasOwn(lacking, key)) };
 };
 
 const success = z.object({ ok: z.literal(true), data: z.unknown(), next: z.string().nullish() });
@@ -31,28 +39,40 @@ const RESPONSES = {
 };
 
 const parametersOf = ({ path, query }) => {
-  const { properties = {}, required = [] } = query ? describe(query) : {};
+  const { properties = {}, required = [] } = query ? describeRequest(query) : {};
   return [
     ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string', format: 'uuid' } })),
     ...Object.entries(properties).map(([name, schema]) => ({ name, in: 'query', required: required.includes(name), schema })),
   ];
 };
 
-/** The OpenAPI 3.1 document of a route table, from the very schemas that check its requests. `media` names a reply that is not JSON. */
+const accessOf = ({ roles, security }) => {
+  if (roles === PUBLIC) return { security: security ? [{ [security]: [] }] : [] };
+  return { description: `For ${listOf(roles.map((role) => `${role}s`))}.` };
+};
+
+const BEARER = { type: 'http', scheme: 'bearer' };
+
+/**
+ * The OpenAPI 3.1 document of a route table, from the very schemas that check its requests. A route that judges its body itself
+ * says what it `reads`, or for a form what it takes as an `upload`. `media` names a reply that is not JSON.
+ */
 export const describeApi = (routes) => {
   const [paths, schemas] = [{}, {}];
   for (const route of routes) {
-    const { method, path, resource, summary, roles, body, upload, media } = route;
+    const { method, path, resource, summary, body, reads, upload, media } = route;
     const operationId = `${method}${path}`.replace(/\W+(\w)/g, (_, letter) => letter.toUpperCase());
     const $ref = `#/components/schemas/${operationId}`;
-    if (body ?? upload) schemas[operationId] = describe(body ?? upload, $ref);
+    const input = reads ?? upload ?? body;
+    if (input) schemas[operationId] = describeRequest(input, $ref);
+    const content = upload ? { 'multipart/form-data': { schema: { $ref } } } : json({ $ref });
     (paths[path.replace(/:(\w+)/g, '{$1}')] ??= {})[method] = {
       operationId,
       tags: [resource],
       summary,
-      ...(roles === PUBLIC ? { security: [] } : { description: `For ${listOf(roles.map((role) => `${role}s`))}.` }),
+      ...accessOf(route),
       parameters: parametersOf(route),
-      ...(schemas[operationId] && { requestBody: { content: body ? json({ $ref }) : { 'multipart/form-data': { schema: { $ref } } } } }),
+      ...(input && { requestBody: { required: !(body ?? input).safeParse({}).success, content } }),
       responses: {
         200: media ? { description: 'The file.', content: { [media]: {} } } : { $ref: '#/components/responses/Success' },
         default: { $ref: '#/components/responses/Failure' },
@@ -65,6 +85,6 @@ export const describeApi = (routes) => {
     servers: [{ url: '/' }],
     security: [{ accessToken: [] }],
     paths,
-    components: { schemas, responses: RESPONSES, securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    components: { schemas, responses: RESPONSES, securitySchemes: { accessToken: BEARER, sourceSecret: BEARER } },
   };
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_OPTIONS, MAX_TEXT } from '../forms/limits.js';
+import { MAX_KEY_LENGTH, MAX_OPTIONS, MAX_TEXT } from '../forms/limits.js';
 import { isMap, quote } from '../forms/values.js';
 import { listOf } from '../text.js';
 
@@ -44,6 +44,7 @@ export const shapeProblem = (root) => {
       return list.reduce((problem, part) => problem ?? visit(part, depth + 1), undefined);
     }
     if (typeof condition.fieldKey !== 'string' || condition.fieldKey === '') return 'Choose the question that this rule looks at.';
+    if (condition.fieldKey.length > MAX_KEY_LENGTH) return `A key has at most ${MAX_KEY_LENGTH} characters.`;
     const tests = keys.filter((key) => key !== 'fieldKey');
     const unknown = tests.find((test) => !TESTS.includes(test));
     if (unknown !== undefined) return `${quote(unknown)} is not a test. Use ${listOf(TESTS, 'or')}.`;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { versionInput } from '../cases/content.js';
 import { FIELD_KINDS } from '../forms/kinds.js';
 import { MAX_LINE, MAX_OPTIONS } from '../forms/limits.js';
-import { fieldLabel } from '../forms/schema.js';
+import { boundedMap, fieldLabel } from '../forms/schema.js';
 import { id, oneOf, requiredText } from '../input.js';
 import { fold } from '../text.js';
 import { dueHoursInput, statusName } from '../workflows/definition.js';
@@ -43,7 +43,8 @@ export const statusInput = (taken) =>
 export const moveInput = z.object({
   id: id.optional(),
   version: versionInput,
-  statusMap: z
-    .record(z.string(), statusName, 'Give each old status its new one.')
-    .refine((map) => Object.keys(map).length > 0, 'Choose the new status for at least one old one.'),
+  statusMap: boundedMap(statusName, MAX_OPTIONS, `Name at most ${MAX_OPTIONS} old statuses.`).refine(
+    (map) => Object.keys(map).length > 0,
+    'Choose the new status for at least one old one.'
+  ),
 });

@@ -1,5 +1,6 @@
 export const MAX_FIELDS = 1000;
 export const MAX_FIELD_DEPTH = 5;
+export const MAX_KEY_LENGTH = 100;
 export const MAX_OPTIONS = 1000;
 export const MAX_OPTIONS_IN_FORM = 20_000;
 export const MAX_ROWS = 100;

@@ -4,7 +4,7 @@ import { conditionInput } from '../conditions/shape.js';
 import { id, oneOf, text } from '../input.js';
 import { ROLES, SEVERITIES } from '../vocabulary.js';
 import { FIELD_KINDS } from './kinds.js';
-import { MAX_AUTOMATIONS, MAX_FIELD_DEPTH, MAX_FIELDS, MAX_LINE, MAX_OPTIONS, MAX_OPTIONS_IN_FORM, MAX_TEXT } from './limits.js';
+import { MAX_AUTOMATIONS, MAX_FIELD_DEPTH, MAX_FIELDS, MAX_KEY_LENGTH, MAX_LINE, MAX_OPTIONS, MAX_OPTIONS_IN_FORM, MAX_TEXT } from './limits.js';
 import { isMap, withoutEmpty } from './values.js';
 
 // Size is judged before anything inside is read, so an oversized input is refused at once.
@@ -34,7 +34,7 @@ export const optionalList = (item, max, message) => orElse(boundedList(item, max
 
 export const flag = z.boolean('Give true or false.');
 
-export const fieldKey = text(100)
+export const fieldKey = text(MAX_KEY_LENGTH)
   .min(1, 'This is required.')
   .refine((key) => !/^\$|\./.test(key) && key !== '__proto__', 'A key cannot start with $, hold a full stop or be __proto__.');
 

@@ -9,7 +9,13 @@ const router = createRouter();
 
 router.get(
   '/incidents.csv',
-  { summary: 'Export the matching incidents that the caller may see, as CSV', roles: ROLES, query: filterInput, records: 'export' },
+  {
+    summary: 'Export the matching incidents that the caller may see, as CSV',
+    roles: ROLES,
+    query: filterInput,
+    media: 'text/csv',
+    records: 'export',
+  },
   async ({ actor, query, now, write, res }) => {
     const survey = await surveyExport(actor, query);
     // Recorded before the first byte leaves, so that hanging up early cannot hide an export.

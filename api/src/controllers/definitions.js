@@ -12,6 +12,7 @@ import { Member } from '../models/member.js';
 import { Type } from '../models/type.js';
 import { Workflow } from '../models/workflow.js';
 import { definitionVersion, firstVersion, nextVersion, versionHistory } from '../services/definitions.js';
+import { roster, rosterQuery } from '../services/roster.js';
 
 const router = createRouter();
 
@@ -46,8 +47,8 @@ for (const { entity, path, Model, input, problemsOf } of KINDS) {
     if (Object.keys(problems).length > 0) throw invalid(problems);
   };
 
-  router.get(path, { summary: `List every ${entity}, each in its newest version`, roles: ROLES }, ({ actor }) =>
-    Model.findAll({ where: { orgId: actor.orgId }, order: ['name', 'id'] })
+  router.get(path, { summary: `List every ${entity}, each in its newest version`, roles: ROLES, query: rosterQuery }, ({ actor, query }) =>
+    roster(Model.tableName, actor.orgId, query, { by: 'name' })
   );
 
   router.post(

@@ -9,6 +9,7 @@ import { findIncident } from '../services/cases.js';
 import { draftView, findDraft, listDrafts, removeDraft, saveDraft } from '../services/drafts.js';
 import { eventOfDraft, returned } from '../services/events.js';
 import { sweepDraftMedia } from '../services/evidence.js';
+import { assertOwnSite } from '../services/sites.js';
 
 const router = createRouter();
 const unrecorded = 'a draft is private scratch, and never enters the log';
@@ -32,6 +33,7 @@ router.put(
   { summary: 'Save a draft, which may be incomplete', roles: ROLES, body: draftInput, unrecorded },
   async ({ actor, params, body }) => {
     await refuseIfSubmitted(actor, params.id, 'This report has been submitted, so it cannot be overwritten. Make a correction instead.');
+    if (body.siteId) await assertOwnSite(actor, body.siteId);
     return draftView(await saveDraft(actor, params.id, body));
   }
 );

@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { assignmentInput, decideAssignment } from '#rules/cases/assign';
-import { draftInput } from '#rules/cases/content';
+import { draftInput, reportInput } from '#rules/cases/content';
 import { correctionInput, decideCorrection } from '#rules/cases/correct';
 import { isOverdue } from '#rules/cases/due';
 import { decideTransition, transitionInput } from '#rules/cases/transition';
 import { numberInQuery, paging, time } from '#rules/input';
-import { invalid, Problem } from '#rules/problem';
+import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { raw } from '../db/query.js';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
-import { Site } from '../models/site.js';
 import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, incidentToAddTo, readIncident } from '../services/cases.js';
 import { draftView, findDraft } from '../services/drafts.js';
 import { filterInput, findIncidents } from '../services/listing.js';
 import { noteChange } from '../services/notes.js';
+import { assertOwnSite } from '../services/sites.js';
 import { prepareSubmit } from '../services/submission.js';
 
 const router = createRouter();
@@ -53,9 +53,9 @@ router.get(
 
 router.post(
   '/incidents/:id/submit',
-  { summary: 'Submit a report, or with no body the saved draft', roles: ROLES, body: draftInput, records: 'incident' },
+  { summary: 'Submit a report, or with no body the saved draft', roles: ROLES, body: draftInput, reads: reportInput, records: 'incident' },
   async ({ actor, params: { id }, body, now, write, req }) => {
-    const content = Object.keys(req.body ?? {}).length > 0 ? body : (await findDraft(actor, id))?.content;
+    const content = Object.keys(req.body ?? {}).some((key) => key !== 'id') ? body : (await findDraft(actor, id))?.content;
     if (!content) {
       // The draft is gone, which for its author means that this submit has been through already.
       if ((await findIncident(actor, id))?.reporterId !== actor.id) throw new Problem('not_found', 'There is no saved draft to submit.');
@@ -92,8 +92,8 @@ work('transitions', 'Move a case to another status', transitionInput, decideTran
 
 work('assignments', 'Assign a case, or with null unassign it', assignmentInput, decideAssignment);
 
-work('corrections', 'Correct a submitted incident, with a reason', correctionInput, decideCorrection, async ({ actor }, { siteId }) => {
-  if (!(await Site.findOne({ where: { id: siteId, orgId: actor.orgId } }))) throw invalid({ siteId: "Choose one of your organization's sites." });
-});
+work('corrections', 'Correct a submitted incident, with a reason', correctionInput, decideCorrection, ({ actor }, { siteId }) =>
+  assertOwnSite(actor, siteId)
+);
 
 export default router;

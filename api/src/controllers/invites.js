@@ -18,7 +18,7 @@ const router = createRouter();
 const roles = ['director'];
 
 router.get('/invites', { summary: 'List the invites that can still be accepted', roles, query: rosterQuery }, ({ actor, query }) =>
-  roster('invites', actor.orgId, query, sql`state = 'pending' AND "expiresAt" > now()`)
+  roster('invites', actor.orgId, query, { where: sql`state = 'pending' AND "expiresAt" > now()` })
 );
 
 router.post('/invites', { summary: 'Invite a member', roles, body: inviteInput, records: 'invite' }, async ({ actor, body, now, writeId, write }) => {

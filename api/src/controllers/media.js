@@ -90,9 +90,8 @@ router.delete(
   { summary: 'Delete an upload from a draft; one on the record answers 403', roles: ROLES, unrecorded: "a draft's uploads never enter the log" },
   async ({ actor, params, write }) => {
     const detach = async () => {
-      if (!(await findMedia(params.id))?.draft)
+      if (!(await readMedia(actor, params.id)).draft)
         throw new Problem('refused', 'Stored records cannot be deleted. A director can seal a misfiled photo or video.');
-      await readMedia(actor, params.id);
       return { changes: [], alongside: () => rows(sql`UPDATE draft_media SET "incidentId" = NULL WHERE id = ${params.id}`) };
     };
     await write(detach, { locked: true });

@@ -9,6 +9,7 @@ import { createRouter, Page } from '../middleware/router.js';
 import { Site } from '../models/site.js';
 import { created, updated } from '../record/changes.js';
 import { findIncident } from '../services/cases.js';
+import { assertOwnSite } from '../services/sites.js';
 import { shiftsVisibleTo } from '../services/visibility.js';
 
 const router = createRouter();
@@ -57,8 +58,7 @@ router.post(
   { summary: 'Start a shift; 409 while another is open', roles: ROLES, body: shiftInput, records: 'shift' },
   async ({ actor, body, now, writeId, write }) => {
     const decide = async () => {
-      if (!(await Site.findOne({ where: { id: body.siteId, orgId: actor.orgId } })))
-        throw invalid({ siteId: "Choose one of your organization's sites." });
+      await assertOwnSite(actor, body.siteId);
       const start = body.start ?? now;
       checkShiftStart(start, now);
       return [

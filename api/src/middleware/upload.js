@@ -1,16 +1,25 @@
+import { randomBytes } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { formatSize, MAX_BYTES } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
 import { INCOMING } from '../services/evidence.js';
-import { makeFolder } from '../utils/files.js';
+import { freeBytes, makeFolder } from '../utils/files.js';
 
 const FORM_BYTES = 64 * 1024;
+// Room that no upload may take, so that a video never keeps a report from being stored.
+const SPARE_BYTES = 64 * 1024 * 1024;
 const ONE_FILE = 'Send one photo or video, as the part "file" of a multipart form.';
 
 const readForm = promisify(
   multer({
-    storage: multer.diskStorage({ destination: (_req, _file, done) => done(null, INCOMING), flush: true }),
+    storage: multer.diskStorage({
+      destination: (_req, _file, done) => done(null, INCOMING),
+      filename: (req, _file, done) => done(null, req.incomingName),
+      flush: true,
+    }),
     limits: { fileSize: MAX_BYTES.video, files: 1, fields: 16, fieldSize: 1024, fieldNestingDepth: 0 },
   }).single('file')
 );
@@ -27,7 +36,14 @@ const toProblem = (error) => {
 export const receiveFile = async (req, res) => {
   if (req.get('Content-Length') > MAX_BYTES.video + FORM_BYTES) throw tooLarge();
   makeFolder(INCOMING);
-  await readForm(req, res).catch((error) => Promise.reject(toProblem(error)));
+  if (freeBytes(INCOMING) < Number(req.get('Content-Length') ?? 0) + SPARE_BYTES)
+    throw Object.assign(new Error('No room for an upload.'), { code: 'ENOSPC' });
+  req.incomingName = randomBytes(16).toString('hex');
+  await readForm(req, res).catch(async (error) => {
+    // Multer leaves the file behind when it is the writing that failed.
+    await fs.promises.rm(path.join(INCOMING, req.incomingName), { force: true });
+    throw toProblem(error);
+  });
   if (!req.file) throw invalid({ file: ONE_FILE });
   return req.file;
 };

@@ -77,6 +77,8 @@ export const loadCertificate = async () => {
   const fresh = await generate(names);
   if (!stillServes(JSON.parse(readOrCreate(file, () => fresh)).cert, names)) replaceFile(file, fresh);
   const { cert, key, authority } = JSON.parse(fs.readFileSync(file));
-  replaceFile(authorityFile, `${authority}\n`);
+  // Nothing is written unless it changed, so that the server also starts on a full disk.
+  const pem = `${authority}\n`;
+  if (String(readOrCreate(authorityFile, () => pem)) !== pem) replaceFile(authorityFile, pem);
   return { cert, key, authorityFile };
 };

@@ -13,6 +13,12 @@ export const syncPath = (target) => {
   }
 };
 
+/** How many bytes are left on a folder's disk. */
+export const freeBytes = (folder) => {
+  const { bavail, bsize } = fs.statfsSync(folder);
+  return bavail * bsize;
+};
+
 export const makeFolder = (folder) => {
   const first = fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
   if (!first) return;

@@ -1,0 +1,7 @@
+import { invalid } from '#rules/problem';
+import { Site } from '../models/site.js';
+
+/** Throws on the field `siteId` unless it names a site of the member's organization. */
+export const assertOwnSite = async ({ orgId }, id) => {
+  if (!(await Site.findOne({ where: { id, orgId } }))) throw invalid({ siteId: "Choose one of your organization's sites." });
+};

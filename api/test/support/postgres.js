@@ -1,10 +1,11 @@
 // A scratch PostgreSQL server on loopback, from the binaries in POSTGRES_BIN or else Debian's.
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const DEBIAN = '/usr/lib/postgresql';
 
@@ -24,16 +25,17 @@ const freePort = async () => {
   return port;
 };
 
-/** Starts a new cluster with any extra `settings`. Returns its `url`, with `stop(mode)`, `start` and `remove`. */
+/** Starts a new cluster with any extra `settings`. Returns its `url`, with `stop(mode)` and `start` to await, and `remove`. */
 export const startPostgres = async (settings = {}) => {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'sims-postgres-'));
   const user = account();
   if (user.uid) fs.chownSync(folder, user.uid, user.gid);
-  const run = (name, ...args) => execFileSync(postgresProgram(name), ['-D', folder, ...args], { ...user, cwd: folder, stdio: 'pipe' });
+  const command = (name, ...args) => [postgresProgram(name), ['-D', folder, ...args], { ...user, cwd: folder, stdio: 'pipe' }];
+  const run = (...args) => promisify(execFile)(...command(...args));
   const port = await freePort();
   const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: '', ...settings };
 
-  run('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync');
+  await run('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync');
   fs.appendFileSync(
     path.join(folder, 'postgresql.conf'),
     Object.entries(all)
@@ -43,9 +45,9 @@ export const startPostgres = async (settings = {}) => {
   const start = () => run('pg_ctl', '--log', path.join(folder, 'log'), 'start');
   const stop = (mode = 'fast') => run('pg_ctl', '--mode', mode, 'stop');
   const remove = () => {
-    stop('immediate');
+    if (fs.existsSync(path.join(folder, 'postmaster.pid'))) execFileSync(...command('pg_ctl', '--mode', 'immediate', 'stop'));
     fs.rmSync(folder, { recursive: true });
   };
-  start();
+  await start();
   return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, remove };
 };

@@ -41,46 +41,66 @@ const copyBlankDatabase = async (target) => {
   fs.cpSync(BLANK_DATABASE, target, { recursive: true });
 };
 
-/** An empty install, not yet running. `env` adds settings; `embedded` keeps it off PostgreSQL; `cli` is another copy of the command. */
-export const createInstall = async ({ env = {}, embedded = !onPostgres, cli = CLI } = {}) => {
-  const dataDir = scratchFolder();
-  const name = `sims_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = embedded ? '' : new URL(`/${name}`, process.env.TEST_DATABASE_URL).href;
-  const administer = (statement) => withClient(process.env.TEST_DATABASE_URL, (query) => query(statement));
-  await (embedded ? copyBlankDatabase(path.join(dataDir, 'database')) : administer(`CREATE DATABASE ${name}`));
-
-  const install = {
-    dataDir,
-    env: { ...process.env, PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env },
+// One server process of an install, not yet running.
+const createProcess = (cli, env) => {
+  const server = {
+    env,
+    dataDir: env.DATA_DIR,
     output: '',
 
     /** Starts the server. A restart keeps its port. */
     async start() {
-      const child = spawn(process.execPath, [cli, 'serve'], { env: install.env, stdio: ['ignore', 'pipe', 'pipe'] });
-      install.process = child;
+      const child = spawn(process.execPath, [cli, 'serve'], { env: server.env, stdio: ['ignore', 'pipe', 'pipe'] });
+      server.process = child;
+      server.ended = once(child, 'close').then(([code, signal]) => code ?? signal);
       children.push(child);
-      install.url = await new Promise((resolve, reject) => {
+      server.url = await new Promise((resolve, reject) => {
         const listen = (chunk) => {
-          install.output += chunk;
+          server.output += chunk;
           const port = String(chunk).match(/running at https:\S+:(\d+)/)?.[1];
-          if (port) resolve(`https://127.0.0.1:${(install.env.PORT = port)}`);
+          if (port) resolve(`https://127.0.0.1:${(server.env.PORT = port)}`);
         };
         child.stdout.on('data', listen);
         child.stderr.on('data', listen);
-        child.once('close', () => reject(new Error(`The server stopped:\n${install.output}`)));
+        server.ended.then(() => reject(new Error(`The server stopped:\n${server.output}`)));
       });
-      install.authority = fs.readFileSync(path.join(dataDir, 'tls', 'authority.crt'));
-      install.anonymous = install.client();
-      return install;
+      server.authority = fs.readFileSync(path.join(server.dataDir, 'tls', 'authority.crt'));
+      server.anonymous = server.client();
+      return server;
     },
 
-    async stop(signal = 'SIGTERM') {
-      const child = install.process;
-      install.process = null;
-      if (child?.kill(signal)) await once(child, 'close');
+    /** Signals the server, and returns its exit code once it has ended. */
+    stop(signal = 'SIGTERM') {
+      server.process?.kill(signal);
+      server.process = null;
+      return Promise.resolve(server.ended);
     },
 
-    client: (token) => createClient(install, token),
+    client: (token) => createClient(server, token),
+  };
+  return server;
+};
+
+/**
+ * An empty install, not yet running. `env` adds settings; `postgres` is the URL of another PostgreSQL server, and `embedded` keeps it
+ * off any; `cli` is another copy of the command.
+ */
+export const createInstall = async ({ env = {}, postgres = process.env.TEST_DATABASE_URL, embedded = !postgres, cli = CLI } = {}) => {
+  const dataDir = scratchFolder();
+  const name = `sims_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = embedded ? '' : new URL(`/${name}`, postgres).href;
+  const administer = (statement) => withClient(postgres, (query) => query(statement));
+  await (embedded ? copyBlankDatabase(path.join(dataDir, 'database')) : administer(`CREATE DATABASE ${name}`));
+
+  const install = createProcess(cli, { ...process.env, PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
+  const processes = [install];
+
+  return Object.assign(install, {
+    /** One more server process on the same database and DATA_DIR, not yet running. */
+    addProcess() {
+      processes.push(createProcess(cli, { ...install.env, PORT: '0' }));
+      return processes.at(-1);
+    },
 
     /** Runs a command to its end: `{ code, output }`. */
     run: (args, extraEnv) =>
@@ -105,12 +125,11 @@ export const createInstall = async ({ env = {}, embedded = !onPostgres, cli = CL
     },
 
     async remove() {
-      await install.stop('SIGKILL');
+      await Promise.all(processes.map((server) => server.stop('SIGKILL')));
       if (!embedded) await administer(`DROP DATABASE ${name} WITH (FORCE)`);
       fs.rmSync(dataDir, { recursive: true, force: true });
     },
-  };
-  return install;
+  });
 };
 
 /** A running install. Call its `remove` when done. */

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { filesIn, makePhoto, upload } from './support/media.js';
+import { createOrganization } from './support/organization.js';
+import { onPostgres, startServer } from './support/server.js';
+import { createTraffic, faultsFoundIn, UNHARMED } from './support/traffic.js';
+
+const server = await startServer({ env: { NODE_OPTIONS: `--import=${new URL('./support/full-disk.js', import.meta.url)}` } });
+after(() => server.remove());
+const org = await createOrganization(server);
+const traffic = createTraffic(org);
+const incident = await org.file(org.director);
+
+const whileFull = async (action) => {
+  const flag = path.join(server.dataDir, 'full');
+  fs.writeFileSync(flag, '');
+  await action().finally(() => fs.rmSync(flag));
+};
+
+const claimFree = (t, megabytes) => {
+  const flag = path.join(server.dataDir, 'free');
+  fs.writeFileSync(flag, String(megabytes * 1024 * 1024));
+  t.after(() => fs.rmSync(flag));
+};
+
+test('uploads leave the last 64 MB to reports', async (t) => {
+  claimFree(t, 64);
+  assert.match((await upload(org.director, incident.id, await makePhoto())).error.message, /disk is full/);
+  assert.equal((await org.file(org.director)).number, 2);
+});
+
+test('an upload that runs out of room is refused with the cause, and leaves no file', (t) => {
+  claimFree(t, 1000);
+  return whileFull(async () => {
+    const { status, error } = await upload(org.director, incident.id, await makePhoto());
+    assert.deepEqual([status, filesIn(server, 'incoming', 'media')], [503, []]);
+    assert.match(error.message, /disk is full/);
+  });
+});
+
+test('a disk that fills under load answers 503, and work goes on once there is room', async () => {
+  await traffic.during(async () => {
+    await traffic.seen(20);
+    await whileFull(async () => {
+      await traffic.seen(60, 503);
+      assert.equal((await org.director.get('/me')).member.id, org.director.id);
+    });
+    await traffic.seen(20);
+  });
+  assert.deepEqual(await traffic.audit(), UNHARMED);
+  assert.deepEqual([...traffic.statuses.keys()].sort(), [200, 503]);
+  assert.equal(await faultsFoundIn(server), null);
+});
+
+test('a server whose database is elsewhere starts and takes reports with its own disk full', { skip: !onPostgres }, () =>
+  whileFull(async () => {
+    await server.stop();
+    await server.start();
+    assert.equal((await org.director.send('post', `/incidents/${randomUUID()}/submit`, org.report())).status, 200);
+  })
+);
+
+test('an embedded database with no room for its write-ahead log stops and says why, with nothing lost', { skip: onPostgres }, async () => {
+  await server.stop();
+  const script = fileURLToPath(new URL('./support/overrun-log.js', import.meta.url));
+  const { status, stderr } = spawnSync(process.execPath, [script], { env: server.env, timeout: 90_000 });
+  fs.rmSync(path.join(server.dataDir, 'full'));
+  assert.equal(status, 1);
+  assert.match(String(stderr), /^The embedded database stopped, most likely because the disk is full.*\n$/);
+
+  await server.start();
+  assert.deepEqual(await traffic.audit(), UNHARMED);
+  assert.equal(await faultsFoundIn(server), null);
+});

@@ -1,6 +1,6 @@
 import { historyQuery, trailQuery } from '#rules/history/requests';
 import { ROLES } from '#rules/vocabulary';
-import { join, rows, sql } from '../db/query.js';
+import { join, row, rows, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
 import { EVENT_COLUMNS } from '../record/event.js';
 import { readIncident } from '../services/cases.js';
@@ -12,6 +12,15 @@ const pageOf = async ({ orgId }, { limit, words }, conditions, order) => {
   const where = join([sql`"orgId" = ${orgId}`, ...conditions.filter(Boolean)], ' AND ');
   const found = await rows(sql`SELECT ${EVENT_COLUMNS} FROM audit_events WHERE ${where} ORDER BY ${order} LIMIT ${limit + 1}`);
   return new Page(words === 'true' ? await withWords(orgId, found) : found, limit, ({ seq }) => seq);
+};
+
+// The trail is read in the order of seq. Told only of times, it would read everything between now and the period.
+const inPeriod = async ({ orgId }, from = '-infinity', to = 'infinity') => {
+  const period = sql`at BETWEEN ${from} AND ${to}`;
+  const { first, last } = await row(
+    sql`SELECT min(seq) AS first, max(seq) AS last FROM (SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND ${period} OFFSET 0) period`
+  );
+  return sql`seq BETWEEN ${first} AND ${last} AND (${period}) IS TRUE`;
 };
 
 router.get(
@@ -26,13 +35,12 @@ router.get(
 router.get(
   '/audit',
   { summary: "List the organization's audit events, newest first", roles: ['director'], query: trailQuery },
-  ({ actor, query }) => {
+  async ({ actor, query }) => {
     const { entity, actorId, from, to, cursor } = query;
     const conditions = [
       entity && sql`entity = ${entity}`,
       actorId && sql`"actorId" = ${actorId}`,
-      from && sql`at >= ${from}`,
-      to && sql`at <= ${to}`,
+      (from || to) && (await inPeriod(actor, from, to)),
       cursor !== undefined && sql`seq < ${cursor}`,
     ];
     return pageOf(actor, query, conditions, sql`seq DESC`);

@@ -2,7 +2,7 @@
 import { spanAt } from '#rules/resources/dashboard';
 import { seesAllShifts } from '#rules/resources/shifts';
 import { SEVERITIES } from '#rules/vocabulary';
-import { empty, raw, rows, sql } from '../db/query.js';
+import { rows, sql } from '../db/query.js';
 import { Site } from '../models/site.js';
 import { filtersOf } from './listing.js';
 import { seesEveryCase, shiftsVisibleTo, visibleTo } from './visibility.js';
@@ -22,15 +22,20 @@ const spanAtSites = (sites, asked, now) => {
 };
 
 // The outer bounds choose the stretch of an index. Only rows near an edge need their own site's bound.
-const within = (time, { start, end }, siteId = sql`i."siteId"`) =>
+const within = (time, { start, end }) =>
   sql`${time} >= ${start.least} AND ${time} < ${end.most}
-      AND (${time} >= ${start.most} OR ${time} >= ${start.at(siteId)}) AND (${time} < ${end.least} OR ${time} < ${end.at(siteId)})`;
+      AND (${time} >= ${start.most} OR ${time} >= ${start.at(sql`i."siteId"`)}) AND (${time} < ${end.least} OR ${time} < ${end.at(sql`i."siteId"`)})`;
 
-// Entries are summed from their own index. Their cases are read only for a row near an edge, or when not every case counts.
-const SITE_OF_ENTRY = sql`(SELECT "siteId" FROM incidents WHERE id = entry."incidentId")`;
-const standingEntries = (table, { actor, cases, isEveryCase }) =>
-  sql`${raw(table)} entry WHERE entry."orgId" = ${actor.orgId} AND "voidedAt" IS NULL
-      ${isEveryCase ? empty : sql`AND EXISTS (SELECT FROM incidents i WHERE i.id = entry."incidentId" AND ${cases})`}`;
+// Some columns of the standing entries in a span. When every case counts, only an entry near an edge needs its case, for the site.
+const entriesWithin = ({ actor, cases, isEveryCase }, { table, columns, time, span }) => {
+  const standing = sql`entry."orgId" = ${actor.orgId} AND "voidedAt" IS NULL`;
+  const withCases = sql`SELECT ${columns} FROM ${table} entry JOIN incidents i ON i.id = entry."incidentId"
+                        WHERE ${standing} AND ${cases} AND ${within(time, span)}`;
+  if (!isEveryCase) return withCases;
+  const { start, end } = span;
+  return sql`${withCases} AND (${time} >= ${start.least} AND ${time} < ${start.most} OR ${time} >= ${end.least} AND ${time} < ${end.most})
+             UNION ALL SELECT ${columns} FROM ${table} entry WHERE ${standing} AND ${time} >= ${start.most} AND ${time} < ${end.least}`;
+};
 
 const countIncidents = ({ cases, span }) =>
   rows(
@@ -58,11 +63,10 @@ const shiftMinutes = ({ actor, filter, span: { start, end }, now }) => {
   );
 };
 
-const caseMinutes = (context) =>
-  rows(
-    sql`SELECT "memberId", sum(minutes) AS minutes FROM ${standingEntries('time_entries', context)}
-          AND ${within(sql`"workedAt"`, context.span, SITE_OF_ENTRY)} GROUP BY 1`
-  );
+const caseMinutes = (context) => {
+  const entries = entriesWithin(context, { table: sql`time_entries`, columns: sql`"memberId", minutes`, time: sql`"workedAt"`, span: context.span });
+  return rows(sql`SELECT "memberId", sum(minutes) AS minutes FROM (${entries}) entries GROUP BY 1`);
+};
 
 const hoursByOfficer = async (context) => {
   const [onShift, onCases] = (await Promise.all([shiftMinutes(context), caseMinutes(context)])).map(
@@ -75,11 +79,11 @@ const hoursByOfficer = async (context) => {
 };
 
 const expensesByMonth = (context) => {
-  const days = { start: context.span.firstDay, end: context.span.dayAfter };
+  const span = { start: context.span.firstDay, end: context.span.dayAfter };
+  const entries = entriesWithin(context, { table: sql`expenses`, columns: sql`currency, date, amount`, time: sql`date`, span });
   return rows(
     sql`SELECT currency, to_char(date, 'YYYY-MM') AS month, sum(amount) AS amount
-        FROM (SELECT currency, date, sum(amount) AS amount FROM ${standingEntries('expenses', context)}
-                AND ${within(sql`date`, days, SITE_OF_ENTRY)} GROUP BY 1, 2) daily GROUP BY 1, 2 ORDER BY 1, 2`
+        FROM (SELECT currency, date, sum(amount) AS amount FROM (${entries}) entries GROUP BY 1, 2) daily GROUP BY 1, 2 ORDER BY 1, 2`
   );
 };
 

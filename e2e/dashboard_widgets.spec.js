@@ -37,6 +37,8 @@ test('a director reorders, filters and removes widgets, and changes the date ran
   await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral2');
   await page.getByRole('tab', { name: '7 days' }).click();
   await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral1');
+  await page.reload();
+  await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral1');
   await page.getByRole('tab', { name: 'Dates' }).click();
   await page.getByLabel('From', { exact: true }).fill('2020-01-01');
   await press(page, 'Show');

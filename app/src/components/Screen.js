@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { color } from '../utils/theme';
@@ -11,9 +11,9 @@ import IconButton from './IconButton';
 import Stack from './Stack';
 import Text, { MostEnlarged } from './Text';
 
-// What fits beside Back on a small phone, at the title's full size.
-const LETTERS_PER_LINE = 21;
-const LETTERS_PER_ACTION = 4;
+// Near enough to tell whether a title fits on one line at its full size.
+const LETTER_WIDTH = 14;
+const BUTTON_WIDTH = 56;
 
 /** What every home screen shows above its content, such as work waiting to sync. */
 export const Banners = createContext(null);
@@ -32,7 +32,7 @@ const Screen = ({ title, subtitle, actions = [], crest, header, footer, onBack, 
   const sides = { paddingLeft: left, paddingRight: right };
   const aboveTabBar = isFirst && banners !== null;
   const shownActions = actions.filter(Boolean);
-  const isLong = title.length + shownActions.length * LETTERS_PER_ACTION > LETTERS_PER_LINE;
+  const isLong = title.length * LETTER_WIDTH + (shownActions.length + 1) * BUTTON_WIDTH > useWindowDimensions().width;
   const keptFocus = useKeptFocus(!isCovered);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);

@@ -52,6 +52,8 @@ const Panel = styled(Column)`
   padding-top: 8px;
   border-top-left-radius: 16px;
   border-top-right-radius: 16px;
+  border-width: 1px;
+  border-color: ${color('line')};
   background-color: ${color('sheet')};
 `;
 

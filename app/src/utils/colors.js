@@ -38,7 +38,7 @@ export const dark = {
   muted: '#a3b1af',
   mutedSoft: '#2c3735',
   primary: '#5fd3c4',
-  primarySoft: '#143733',
+  primarySoft: '#194641',
   onPrimary: '#06211e',
   accent: '#c9302f',
   onAccent: '#ffffff',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ThemeProvider } from 'styled-components/native';
 import { spanInput, USUAL_DAYS } from '#rules/resources/dashboard';
-import { date } from '#rules/input';
+import { check, date } from '#rules/input';
 import { addDays, dateInZone, formatDate } from '#rules/time/clock';
 import DateField from '../../components/DateField';
 import EmptyState from '../../components/EmptyState';
@@ -22,13 +22,17 @@ import Board from './Board';
 const ONE_COLUMN = {};
 const TWO_COLUMNS = { columnWidth: textSize(1120) };
 const CUSTOM = 'custom';
-const RANGES = [
-  ...[7, USUAL_DAYS, 365].map((days) => ({ value: days, label: days === 365 ? 'Year' : `${days} days` })),
-  { value: CUSTOM, label: 'Dates' },
-];
+const DAYS = [7, USUAL_DAYS, 365];
+const RANGES = [...DAYS.map((days) => ({ value: days, label: days === 365 ? 'Year' : `${days} days` })), { value: CUSTOM, label: 'Dates' }];
+
+const datesInput = spanInput.safeExtend({ from: date, to: date });
+
+// The range is part of the address, so a reload or a bookmark keeps it.
+const rangeIn = ({ days, from, to } = {}) =>
+  check(datesInput, { from, to }).data ?? { days: DAYS.find((offered) => offered === Number(days)) ?? USUAL_DAYS };
 
 const DatesSheet = ({ span, onChoose, onClose }) => {
-  const form = useForm({ schema: spanInput.safeExtend({ from: date, to: date }), initial: span, onSubmit: onChoose });
+  const form = useForm({ schema: datesInput, initial: span, onSubmit: onChoose });
   return (
     <FormSheet title="Date range" form={{ ...form, dirty: false }} submitLabel="Show" onClose={onClose}>
       <DateField label="From" {...form.field('from')} />
@@ -37,10 +41,11 @@ const DatesSheet = ({ span, onChoose, onClose }) => {
   );
 };
 
-const DashboardHome = ({ navigation }) => {
+const DashboardHome = ({ navigation, route }) => {
   const isDirector = useMember()?.role === 'director';
   const time = useNow();
-  const [range, setRange] = useState({ days: USUAL_DAYS });
+  const range = rangeIn(route.params);
+  const setRange = ({ days, from, to }) => navigation.setParams({ days: days && String(days), from, to });
   const [choosing, setChoosing] = useState(false);
   // The site that is furthest east, so that no site's today is left out.
   const today =

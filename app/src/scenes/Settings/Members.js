@@ -12,8 +12,9 @@ const TABS = [
   { value: 'invites', label: 'Pending invites' },
 ];
 
-const Members = () => {
-  const [tab, setTab] = useState('team');
+const Members = ({ navigation, route: { params } }) => {
+  const tab = params?.tab === 'invites' ? 'invites' : 'team';
+  const setTab = (chosen) => navigation.setParams({ tab: chosen });
   const [inviting, setInviting] = useState(false);
   const [invite, setInvite] = useState(null);
   const showInvite = (made) => {

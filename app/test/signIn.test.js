@@ -34,9 +34,9 @@ test('an http address is refused on its field before the password is sent, and n
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
 });
 
-test('with no connection, Sign in says so', async () => {
+test('when the server does not answer, Sign in names the address, the connection and the certificate', async () => {
   const org = await fillSignIn();
   await org.setOffline(true);
   submit();
-  expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No answer from this address.*connection.*certificate/)).toBeOnTheScreen();
 });

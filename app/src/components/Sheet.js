@@ -18,9 +18,9 @@ const FLOATING = { maxWidth: textSize(560), marginBottom: 24, borderRadius: 16 }
 const Sheet = ({ title, onClose, holdsInput, footer, children }) => {
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWide();
+  // A sheet that opens from a header scrolls, so the header's limit on text does not hold in it.
   return (
     <MostEnlarged value={undefined}>
-      {' '}
       <Overlay transparent label={title} onClose={onClose}>
         <Backdrop behavior="padding" style={{ paddingTop: top + 24 }} $wide={wide}>
           <Pressable style={StyleSheet.absoluteFill} onPress={holdsInput ? undefined : onClose} accessible={false} tabIndex={-1} />

@@ -4,7 +4,7 @@ import { fingerprintOf } from '#rules/proof/note';
 import { leafOf } from '../record/event.js';
 import { signFor } from '../record/keys.js';
 import { FILES, FORMAT, sha256Of, signedTextOf } from './format.js';
-import { casePdf } from './pdf/document.js';
+import { casePdfApart } from './pdf/apart.js';
 
 const json = (value) => `${JSON.stringify(value, null, 2)}\n`;
 
@@ -37,7 +37,7 @@ export const bundleStream = async (gathered) => {
     [FILES.proofs, json(proofs)],
   ].map(([path, text]) => ({ path, bytes: Buffer.from(text) }));
   const listed = ({ path, bytes }) => ({ path, size: bytes.length, sha256: sha256Of(bytes) });
-  contents.unshift({ path: FILES.pdf, bytes: await casePdf({ ...gathered, files: contents.map(listed) }) });
+  contents.unshift({ path: FILES.pdf, bytes: await casePdfApart({ ...gathered, files: contents.map(listed) }) });
 
   const enclosed = media.filter(({ path }) => path);
   const manifest = Buffer.from(

@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { ROLES } from '#rules/vocabulary';
 import { gatherCase, proveCase } from '../bundle/gather.js';
+import { bundleStream } from '../bundle/write.js';
 import { createRouter } from '../middleware/router.js';
 import { noted } from '../record/changes.js';
 import { readIncident } from '../services/cases.js';
@@ -15,8 +16,6 @@ router.get(
     // An export that will be refused must not stand in the record as made.
     await proveCase(actor.orgId, id);
     const { events } = await write(() => [noted('export', 'bundle', { number }, { incidentId: id })]);
-    // The PDF library and its fonts are heavy, and most runs of the server never need them.
-    const { bundleStream } = await import('../bundle/write.js');
     const bundle = await bundleStream(await gatherCase(events[0]));
     res.attachment(`case-${number}.zip`);
     await pipeline(bundle, res).catch((error) => {

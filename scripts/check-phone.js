@@ -14,16 +14,39 @@ const run = (command, ...args) => execFileSync(command, args, { cwd: 'app', enco
 const reactNative = (...args) => run(process.execPath, `${modules}/react-native/cli.js`, ...args);
 const hermesc = `${modules}/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
+// What Node and browsers have, and so every other test, but Hermes and React Native 0.86 lack or only pretend to have.
+const NOT_ON_A_PHONE = new RegExp(
+  [
+    /new (TextDecoder|FinalizationRegistry|URL)\(|URL\.(canParse|parse)\(|structuredClone\(|crypto\.(subtle|randomUUID)/,
+    /\.toSorted\(|\b(Object|Map)\.groupBy\(|Array\.fromAsync\(|RegExp\.escape\(|Iterator\.from\(/,
+    /\.(values|keys|entries)\(\)\s*\.(map|filter|find|some|every|toArray|flatMap|reduce|forEach)\(/,
+    /Intl\.(Segmenter|PluralRules|RelativeTimeFormat|ListFormat|DisplayNames|Locale|supportedValuesOf)\b/,
+    /AbortSignal\.(any|timeout|abort)\(|\.throwIfAborted\(/,
+  ]
+    .map(({ source }) => source)
+    .join('|')
+);
+
+// Each of these tests for the feature first, brings its own, or uses it only in a part that the app never calls.
+const READ_AND_SAFE = /node_modules\/(react-native|react-native-worklets|axios|zod|@scure\/base|@noble\/ed25519)\//;
+
+const usesOfMissing = ({ sources, sourcesContent }) =>
+  sources.flatMap((file, index) => {
+    const use = !READ_AND_SAFE.test(file) && sourcesContent[index]?.match(NOT_ON_A_PHONE);
+    return use ? [`${file}: ${use[0]}`] : [];
+  });
+
 for (const platform of ['android', 'ios']) {
-  test(`the ${platform} release bundle holds no browser twin and compiles for Hermes`, () => {
+  test(`the ${platform} release bundle holds no browser twin, uses nothing that a phone lacks, and compiles for Hermes`, () => {
     const bundle = path.join(scratch, `${platform}.js`);
     const output = ['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`];
     reactNative('bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js', ...output);
-    const { sources } = JSON.parse(fs.readFileSync(`${bundle}.map`));
+    const map = JSON.parse(fs.readFileSync(`${bundle}.map`));
     assert.deepEqual(
-      sources.filter((file) => /app\/src\/.*\.web\.js$|react-native-web\//.test(file)),
+      map.sources.filter((file) => /app\/src\/.*\.web\.js$|react-native-web\//.test(file)),
       []
     );
+    assert.deepEqual(usesOfMissing(map), []);
     run(hermesc, '-w', '-O', '-emit-binary', '-out', `${bundle}.hbc`, bundle);
     assert.ok(fs.statSync(`${bundle}.hbc`).size > 0);
   });

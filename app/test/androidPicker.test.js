@@ -12,8 +12,6 @@ jest.mock('@react-native-community/datetimepicker/src/picker.ios', () => ({
   date: require('@react-native-community/datetimepicker/src/datepicker.android').default,
   time: require('@react-native-community/datetimepicker/src/timepicker.android').default,
 }));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({ open: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({ open: jest.fn() }));
 
 let held;
 let setZone;

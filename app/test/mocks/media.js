@@ -28,6 +28,7 @@ jest.mock('react-native-blob-util', () => {
       const folder = destination.slice(0, destination.lastIndexOf('/'));
       if (!phone.files.has(folder) && !Object.values(fs.dirs).includes(folder))
         throw new Error("mv failed because the destination directory doesn't exist");
+      if (phone.files.has(destination)) throw new Error('An item with the same name already exists.');
       phone.files.set(destination, read(path));
       phone.files.delete(path);
     },

@@ -3,10 +3,20 @@ import BlobUtil from 'react-native-blob-util';
 import { api } from '../api';
 import { download } from '../download';
 import { newId } from '../ids';
+import { onSessionEnd } from '../session';
 import { dropFile, showFile } from './files';
 
 const { fs } = BlobUtil;
-const cachePath = (key) => `${fs.dirs.CacheDir}/evidence-${key}`;
+const VIEWED = 'evidence-';
+const cachePath = (key) => `${fs.dirs.CacheDir}/${VIEWED}${key}`;
+
+const forgetPhotos = async () => {
+  const viewed = (await fs.ls(fs.dirs.CacheDir)).filter((name) => name.startsWith(VIEWED));
+  await Promise.all(viewed.map((name) => dropFile(`${fs.dirs.CacheDir}/${name}`)));
+};
+
+// Like the cases that they belong to, these copies do not outlast a sign-in.
+onSessionEnd(() => forgetPhotos().catch(() => {}));
 
 const until = (signal, task) => {
   signal.addEventListener('abort', () => task.cancel());
@@ -34,7 +44,8 @@ export const fetchPhoto = async (path, { key, signal }) => {
       const response = await until(signal, BlobUtil.config({ path: partial }).fetch('GET', url, headers));
       return { ...response.info(), readText: () => fs.readFile(partial, 'utf8') };
     });
-    await fs.mv(partial, cachePath(key));
+    // iOS will not move over a file, and another view may have fetched the same photo meanwhile.
+    await fs.mv(partial, cachePath(key)).catch(async (error) => (await fs.exists(cachePath(key))) || Promise.reject(error));
     return showFile(cachePath(key));
   } finally {
     await dropFile(partial);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { canonical } from '../src/record/canonical.js';
 import { quickHashOfEvent } from '../src/record/check/leaf.js';
 import { FIELDS, hashOfLeaf, leafOf } from '../src/record/event.js';
 
@@ -23,4 +24,10 @@ test("verify's quick hash of any event is the signer's", () => {
     assert.deepEqual(quickHashOfEvent(event), hashOfLeaf(leafOf(event)));
   });
   fc.assert(property, { seed: 8785, numRuns: 1000 });
+});
+
+test('a value has the same canonical form before it is stored as after', () => {
+  const value = { b: undefined, at: new Date(0), list: [undefined, -0], inner: { gone: undefined } };
+  assert.equal(canonical(value), '{"at":"1970-01-01T00:00:00.000Z","inner":{},"list":[null,0]}');
+  assert.throws(() => canonical({ n: Infinity }), RangeError);
 });

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import canonicalize from 'canonicalize';
 import { raw } from '../db/query.js';
 import { keyedHash } from '../services/secrets.js';
+import { canonical } from './canonical.js';
 
 export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
 
@@ -29,5 +30,5 @@ export const opensIncident = ({ entity, before }) => entity === 'incident' && be
 /** The keyed tag that shows an event to be the server's own. It leaves out what the database assigns: `seq`, and a new incident's number. */
 export const tagOf = ({ id, orgId, entity, entityId, incidentId, actorId, action, before, after, reason, device, at }) => {
   const content = opensIncident({ entity, before }) ? { ...after, number: undefined } : after;
-  return keyedHash('event', canonicalize([id, orgId, entity, entityId, incidentId, actorId, action, before, content, reason, device, at]));
+  return keyedHash('event', canonical([id, orgId, entity, entityId, incidentId, actorId, action, before, content, reason, device, at]));
 };

@@ -1,12 +1,12 @@
 // The one write path. Recorded tables refuse any change that does not arrive as an event.
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import canonicalize from 'canonicalize';
 import { Problem } from '#rules/problem';
 import { inTransaction, row, rows, sql } from '../db/query.js';
 import { codeOf } from '../errors.js';
 import { keyedHash } from '../services/secrets.js';
 import { appendEvents } from './append.js';
+import { canonical } from './canonical.js';
 import { tagOf } from './event.js';
 
 const STALE = '40001';
@@ -70,7 +70,7 @@ const underLock = (orgId, action) =>
  * whatever `decide` would say now; with other content it is a 409. `conflicts` maps unique constraints to their Problems.
  */
 export const record = async (actor, decide, { id = randomUUID(), content = null, locked = false, conflicts = {} } = {}) => {
-  const fingerprint = keyedHash('write', canonicalize([actor.id, content]));
+  const fingerprint = keyedHash('write', canonical([actor.id, content]));
   const run = () => attempt(actor, decide, id, fingerprint);
   try {
     const events = await (locked ? underLock(actor.orgId, run) : run());

@@ -10,7 +10,7 @@ import Touchable from './Touchable';
 const Banner = ({ tone, icon, title, detail, ...props }) => {
   const [ground, ink] = colorsOfTone(tone);
   return (
-    <Strip $ground={ground} aria-live="polite" {...props}>
+    <Strip $ground={ground} aria-live={tone === 'danger' || tone === 'accent' ? 'assertive' : 'polite'} {...props}>
       <Column>
         <Stack row gap={10}>
           <Icon name={icon} tone={ink} />

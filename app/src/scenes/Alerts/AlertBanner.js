@@ -16,7 +16,6 @@ const AlertBanner = () => {
       icon="bell-ring-outline"
       title={title}
       detail={others.length > 0 ? `And ${others.length} more to acknowledge` : body}
-      aria-live="assertive"
       onPress={open}
       testID="alert-banner"
     />

@@ -2,6 +2,7 @@ const phone = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test', '<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
   moduleNameMapper: {
     '^#rules/(.*)$': '<rootDir>/../rules/$1.js',
     // The build that phones get, which has faults of its own.

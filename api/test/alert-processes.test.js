@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs';
 import { after, before, describe, test } from 'node:test';
 import { connectDevice } from './support/feed.js';
 import { startMailbox } from './support/mailbox.js';
 import { createOrganization } from './support/organization.js';
-import { createInstall, onPostgres, startServer } from './support/server.js';
+import { onPostgres, startServer } from './support/server.js';
 
 describe('two processes on one PostgreSQL database', { skip: !onPostgres && 'needs TEST_DATABASE_URL' }, () => {
   const CRITICAL = { severity: 'critical' };
@@ -12,12 +11,9 @@ describe('two processes on one PostgreSQL database', { skip: !onPostgres && 'nee
   before(async () => {
     mailbox = await startMailbox();
     first = await startServer({ env: { SMTP_URL: mailbox.url } });
-    second = await createInstall({ env: { ...first.env, PORT: '0' } });
-    fs.symlinkSync(`${first.dataDir}/tls`, `${second.dataDir}/tls`);
-    await second.start();
+    second = await first.addProcess().start();
   });
   after(async () => {
-    await second.remove();
     await first.remove();
     await mailbox.close();
   });
@@ -28,7 +24,11 @@ describe('two processes on one PostgreSQL database', { skip: !onPostgres && 'nee
     const [here, there] = [await connectDevice(first, org.director), await connectDevice(second, colleague)];
     await org.file(org.director, CRITICAL);
     await org.file(second.client(colleague.accessToken), CRITICAL);
-    for (const device of [here, there]) assert.deepEqual((await device.receive(2)).map(({ number }) => number), [1, 2]);
+    for (const device of [here, there])
+      assert.deepEqual(
+        (await device.receive(2)).map(({ number }) => number),
+        [1, 2]
+      );
     await org.director.patch(`/members/${colleague.id}`, { active: false });
     assert.equal(await there.closed, 4401);
   });
@@ -62,6 +62,9 @@ describe('two processes on one PostgreSQL database', { skip: !onPostgres && 'nee
     await device.receive(1);
     assert.deepEqual([await leaving.closed, leaving.alerts], [4401, []]);
     await org.file(org.director, CRITICAL);
-    assert.deepEqual((await device.receive(2)).map(({ number }) => number), [1, 2]);
+    assert.deepEqual(
+      (await device.receive(2)).map(({ number }) => number),
+      [1, 2]
+    );
   });
 });

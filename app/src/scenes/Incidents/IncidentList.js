@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { countOf } from '#rules/text';
 import { CASE_ROLES } from '#rules/vocabulary';
@@ -21,7 +22,9 @@ const TYPING_PAUSE = 250;
 
 const filtersIn = (given) => Object.fromEntries(FILTERS.map((name) => [name, given?.[name] || undefined]));
 
-const IncidentList = ({ navigation, route: { params } }) => {
+const IncidentList = () => {
+  const navigation = useNavigation();
+  const { params } = useRoute();
   const { member, organization } = useSession();
   const draftCount = useDraftCount();
   const now = useNow();

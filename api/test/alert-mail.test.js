@@ -12,7 +12,12 @@ after(() => server.remove().then(mailbox.close));
 test('each director is e-mailed the number, severity and site, and nothing of the report', async () => {
   const org = await createOrganization(server);
   const second = await org.invite('director');
-  const content = { title: 'Stabbing', location: 'Canteen', answers: { details: 'Kitchen knife' }, persons: [{ name: 'Vera Victim', role: 'victim' }] };
+  const content = {
+    title: 'Stabbing',
+    location: 'Canteen',
+    answers: { details: 'Kitchen knife' },
+    persons: [{ name: 'Vera Victim', role: 'victim' }],
+  };
   await org.file(org.director, { ...content, severity: 'critical' });
   for (const { email } of [org.director, second]) {
     const { to, raw } = await mailbox.next(email);

@@ -44,7 +44,7 @@ test('raising a case to critical alerts, and correcting it further does not', as
   assert.deepEqual(await causesOf(org.director), ['critical']);
 });
 
-test("an automation alerts its roles once each, and does not open the case to officers", async () => {
+test('an automation alerts its roles once each, and does not open the case to officers', async () => {
   const org = await createOrganization(server);
   const officer = await org.invite('officer');
   const automations = [
@@ -74,9 +74,15 @@ test('an acknowledgement is recorded once, and the reporter hears of it', async 
   assert.deepEqual(new Set(replies.map((reply) => reply.acknowledgedAt)), new Set([acknowledgedAt]));
   await phone.until(() => phone.messages.some(({ alertId }) => alertId === alert.id));
   const [round] = await officer.get(`/incidents/${id}/alerts`);
-  assert.deepEqual(round.acknowledgements.map(({ memberId }) => memberId), [org.director.id]);
+  assert.deepEqual(
+    round.acknowledgements.map(({ memberId }) => memberId),
+    [org.director.id]
+  );
   const told = (await officer.get(`/incidents/${id}/audit?words=true`)).filter(({ entity }) => entity === 'alert');
-  assert.deepEqual(told.map(({ words, at }) => [words.sentence, words.who, at]), [['Critical alert acknowledged', 'Dana Director', round.acknowledgements[0].at]]);
+  assert.deepEqual(
+    told.map(({ words, at }) => [words.sentence, words.who, at]),
+    [['Critical alert acknowledged', 'Dana Director', round.acknowledgements[0].at]]
+  );
   assert.deepEqual(await org.director.get('/alerts?state=open'), []);
   assert.equal((await org.director.send('delete', `/alerts/${alert.id}`)).status, 403);
 });
@@ -88,7 +94,10 @@ test('a device that was away gets what it missed, in order, over more than one p
   const [seen] = await org.director.get('/alerts');
   await fileMany(210);
   const [device] = await Promise.all([connectDevice(server, org.director, seen.id), fileMany(10)]);
-  assert.deepEqual(numbersOf(await device.receive(220)), Array.from({ length: 220 }, (_, index) => index + 2));
+  assert.deepEqual(
+    numbersOf(await device.receive(220)),
+    Array.from({ length: 220 }, (_, index) => index + 2)
+  );
 
   const first = await org.director.send('get', '/alerts?limit=200');
   const rest = await org.director.get(`/alerts?cursor=${first.next}`);
@@ -124,7 +133,10 @@ test('an overdue case alerts the directors and its assignee once for each due ti
   assert.deepEqual(await assignee.get('/alerts?state=open'), []);
   await move('New', 'Urgent');
   await device.receive(2);
-  assert.deepEqual([await causesOf(org.director), await causesOf(assignee), await causesOf(bystander)], [['overdue', 'overdue'], ['overdue', 'overdue'], []]);
+  assert.deepEqual(
+    [await causesOf(org.director), await causesOf(assignee), await causesOf(bystander)],
+    [['overdue', 'overdue'], ['overdue', 'overdue'], []]
+  );
 });
 
 test('a test alert reaches the caller alone, stays off the list, and is limited', async () => {
@@ -154,7 +166,13 @@ test("signing out hangs up that session's socket alone, and a leaver's stop too"
 });
 
 test('a greeting that is wrong, unreadable or too long is hung up on, and told nothing', async () => {
-  for (const [greeting, code] of [[{ token: 'guess' }, 4401], ['not JSON', 4400], ['null', 4400], [{ token: 'x', after: 7 }, 4400], ['x'.repeat(5000), 1009]]) {
+  for (const [greeting, code] of [
+    [{ token: 'guess' }, 4401],
+    ['not JSON', 4400],
+    ['null', 4400],
+    [{ token: 'x', after: 7 }, 4400],
+    ['x'.repeat(5000), 1009],
+  ]) {
     const feed = await openFeed(server, greeting);
     assert.deepEqual([await feed.closed, feed.messages], [code, []]);
   }

@@ -46,7 +46,9 @@ test("a director's phone runs the foreground service until they are deactivated,
   const org = await joinServer();
   const member = await org.invite('director');
   await org.signIn(member);
-  await eventually(() => expect(tray.shown.get('connection')?.android).toMatchObject({ asForegroundService: true, foregroundServiceTypes: [2 ** 30] }));
+  await eventually(() =>
+    expect(tray.shown.get('connection')?.android).toMatchObject({ asForegroundService: true, foregroundServiceTypes: [2 ** 30] })
+  );
   const service = runHeadlessTask('app.notifee.foreground-service-headless-task', { notification: tray.shown.get('connection') });
   await org.fileCritical();
   await eventually(() => expect([readinessStore.get().background, titlesShown().length]).toEqual(['kept', 1]));

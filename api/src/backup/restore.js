@@ -21,14 +21,16 @@ const UNPACKED = dataPath('restoring');
 const BAD_CONTENT = /^(2[235]...|ENOENT|EISDIR)$/;
 
 const remove = (folder) => fs.rmSync(folder, { recursive: true, force: true });
-const holdsFiles = (folder) => fs.existsSync(folder) && fs.readdirSync(folder, { recursive: true, withFileTypes: true }).some((entry) => !entry.isDirectory());
+const holdsFiles = (folder) =>
+  fs.existsSync(folder) && fs.readdirSync(folder, { recursive: true, withFileTypes: true }).some((entry) => !entry.isDirectory());
 
 const assertEmpty = async () => {
   const { used, served, free } = await row(sql`
     SELECT EXISTS (SELECT FROM audit_events) OR EXISTS (SELECT FROM organizations) AS used,
       EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND application_name = ${SERVER_NAME}) AS served,
       pg_try_advisory_xact_lock(hashtextextended('restore', 0)) AS free`);
-  if (used) throw new OperatorError('The database is not empty. Restore never overwrites: give it a new DATA_DIR, and a new database if you use one.');
+  if (used)
+    throw new OperatorError('The database is not empty. Restore never overwrites: give it a new DATA_DIR, and a new database if you use one.');
   if (served || !free) throw new OperatorError('Another sims process is using this database. Stop it, then restore.');
   if (['record', 'media'].some((name) => holdsFiles(dataPath(name)))) {
     const cutShort = fs.existsSync(UNPACKED) ? ' It may be what is left of a restore that was cut short.' : '';
@@ -50,7 +52,9 @@ const checkAndRecord = async ({ madeAt }, keepBroken, say) => {
   const outcome = await checkRecord({ onProgress: progressLines(say) });
   const faults = await reportOn(outcome, say);
   if (faults > 0 && !keepBroken) {
-    throw new OperatorError('The record in this backup does not verify, so nothing was restored. --keep-broken restores it all the same, with the alarm raised.');
+    throw new OperatorError(
+      'The record in this backup does not verify, so nothing was restored. --keep-broken restores it all the same, with the alarm raised.'
+    );
   }
   const restored = outcome.organizations.filter(({ size }) => size > 0);
   for (const { orgId, size } of restored) await record({ orgId }, () => [noted('record', 'restore', { backupMadeAt: madeAt, kept: size })]);

@@ -36,9 +36,13 @@ router.post(
   }
 );
 
-router.get('/incidents/:id/alerts', { summary: 'List the alerts that a case raised, and who acknowledged them', roles: ROLES }, async ({ actor, params }) => {
-  await readIncident(actor, params.id);
-  return roundsOfAlerts(actor, params.id);
-});
+router.get(
+  '/incidents/:id/alerts',
+  { summary: 'List the alerts that a case raised, and who acknowledged them', roles: ROLES },
+  async ({ actor, params }) => {
+    await readIncident(actor, params.id);
+    return roundsOfAlerts(actor, params.id);
+  }
+);
 
 export default router;

@@ -20,7 +20,12 @@ const listenApart = async (subscribe) => {
     try {
       // A connection that died in silence shows only when it is used.
       if (client) return await client.query('SELECT');
-      client = new pg.Client({ connectionString: config.DATABASE_URL, application_name: 'sims listener', connectionTimeoutMillis: PATIENCE_MS, query_timeout: PATIENCE_MS });
+      client = new pg.Client({
+        connectionString: config.DATABASE_URL,
+        application_name: 'sims listener',
+        connectionTimeoutMillis: PATIENCE_MS,
+        query_timeout: PATIENCE_MS,
+      });
       await client.on('error', () => {}).connect();
       await subscribe(client);
     } catch (error) {

@@ -11,7 +11,11 @@ const refusal = (table, name, when, condition = '') => ({
 });
 
 const TRIGGERS = [
-  { table: 'audit_events', name: 'apply_event', definition: 'TRIGGER apply_event BEFORE INSERT ON audit_events FOR EACH ROW EXECUTE FUNCTION apply_event()' },
+  {
+    table: 'audit_events',
+    name: 'apply_event',
+    definition: 'TRIGGER apply_event BEFORE INSERT ON audit_events FOR EACH ROW EXECUTE FUNCTION apply_event()',
+  },
   ...['audit_events', 'recorded_tables'].map((table) => refusal(table, 'keep_rows', 'DELETE OR UPDATE OR TRUNCATE')),
   ...RECORDED_TABLES.flatMap(({ name }) => [
     refusal(name, 'keep_rows', 'DELETE OR TRUNCATE'),
@@ -55,7 +59,9 @@ const triggerFaults = async () => {
 };
 
 const keyFaults = async () => {
-  const found = await rows(sql`SELECT conrelid::regclass::text AS table, pg_get_constraintdef(oid) AS definition FROM pg_constraint WHERE connamespace = ${HERE}`);
+  const found = await rows(
+    sql`SELECT conrelid::regclass::text AS table, pg_get_constraintdef(oid) AS definition FROM pg_constraint WHERE connamespace = ${HERE}`
+  );
   return KEYS.filter(({ table, definition }) => !found.some((other) => other.table === table && other.definition === definition)).map(
     ({ table, name, definition }) =>
       guardFault(

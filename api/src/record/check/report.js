@@ -25,7 +25,9 @@ const printable = (line) => line.replace(/\p{Cc}/gu, '?');
 
 /** "Harbour Works (its id)". */
 export const titleOf = async (orgId) => {
-  const first = await row(sql`SELECT after ->> 'name' AS name FROM audit_events WHERE "entityId" = ${orgId} AND entity = 'organization' ORDER BY seq LIMIT 1`);
+  const first = await row(
+    sql`SELECT after ->> 'name' AS name FROM audit_events WHERE "entityId" = ${orgId} AND entity = 'organization' ORDER BY seq LIMIT 1`
+  );
   return printable(`${first?.name ?? 'Organization'} (${orgId})`);
 };
 

@@ -16,7 +16,9 @@ const rowFault = (table, { id, number }, complaint) => ({
 });
 
 const differing = ({ name, entity, columns }, orgId, after, last) => {
-  const each = columns.map((column) => sql`CASE WHEN ${raw(`stored.${quoted(column)} IS DISTINCT FROM wanted.${quoted(column)}`)} THEN ${column}::text END`);
+  const each = columns.map(
+    (column) => sql`CASE WHEN ${raw(`stored.${quoted(column)} IS DISTINCT FROM wanted.${quoted(column)}`)} THEN ${column}::text END`
+  );
   return rows(sql`
     SELECT replayed.id, stored.id IS NULL AS gone, ${raw(entity === 'incident' ? 'wanted.number' : 'NULL')} AS number,
       to_jsonb(array_remove(ARRAY[${join(each)}], NULL)) AS columns
@@ -63,7 +65,7 @@ export const checkRows = async (table, orgId, findings, advance) => {
 /** Calls `found(orgId, fault)` for each row of a table, in any organization, that no event stored. */
 export const findUnloggedRows = async (table, found, advance) => {
   const name = raw(table.name);
-  for (let beyond = sql`true`; ; ) {
+  for (let beyond = sql`true`; ;) {
     const { last, count, unlogged } = await row(sql`
       SELECT (array_agg(id ORDER BY id DESC))[1] AS last, count(*), jsonb_agg(id) FILTER (
         WHERE (SELECT 1 FROM audit_events WHERE "entityId" = page.id AND (entity = ${table.entity}) IS TRUE LIMIT 1) IS NULL) AS unlogged

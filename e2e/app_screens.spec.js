@@ -60,15 +60,32 @@ test('every registered screen opens from its address, and axe finds nothing seri
   await visit(desk, ['Home', 'dashboard', 'Dashboard']);
 });
 
-test('with no network, every screen still opens after a reload and none is left loading', async ({ server, org, device }) => {
-  const screens = await directorsScreens(server, org);
-  const page = await device(org.director, { serviceWorkers: 'allow' });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.context().setOffline(true);
-
+const expectEachToSettle = async (page, screens) => {
   for (const [, address] of screens) {
     await page.goto(`/app/${address}`);
     await expect.soft(titleOf(page), address).toHaveText(/^(?!Something went wrong|Sign in|Loading)./);
     await expectLoaded(page, address);
   }
+};
+
+test('with no network, every screen still opens after a reload and none is left loading', async ({ server, org, device }) => {
+  const screens = await directorsScreens(server, org);
+  const page = await device(org.director, { serviceWorkers: 'allow' });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await expectEachToSettle(page, screens);
+});
+
+test('while the server fails every request, no screen crashes or is left loading, and trying again recovers', async ({ server, org, device }) => {
+  const screens = await directorsScreens(server, org);
+  const page = await device(org.director);
+  const isApi = ({ pathname }) => !pathname.startsWith('/app/');
+  await page.route(isApi, (route) => route.fulfill({ status: 500, headers: { 'Sims-Time': new Date().toISOString() }, json: { ok: false } }));
+  await expectEachToSettle(page, screens);
+
+  await page.goto('/app/settings/audit');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await page.unroute(isApi);
+  await press(page, 'Try again');
+  await expect(page.getByTestId('history-entry').first()).toBeVisible();
 });

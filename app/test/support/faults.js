@@ -47,10 +47,14 @@ const killSomeWrites = (night) =>
     })
   );
 
+const keepPhotos = async (app, scope, photos) => {
+  for (const { bytes, ...item } of photos) await app.keepFile(scope, item, writeTemporary(bytes, 'jpg'));
+};
+
 // As the report form does: the files first, then the report. Whatever a kill interrupts is done again with the same ids.
 const fileReport = async (app, org, report) => {
   if (!report.hasFiles) {
-    for (const { bytes, ...item } of report.photos) await app.keepFile(app.currentAccount().storage.scope, item, writeTemporary(bytes, 'jpg'));
+    await (report.keeping ??= keepPhotos(app, app.currentAccount().storage.scope, report.photos));
     await app.addUploads(report.id, report.content.media, app.JOINS.announced);
     report.hasFiles = true;
   }

@@ -45,7 +45,7 @@ test('Acceptance 8: 0 or 1500 minutes show an error, and nothing is saved', asyn
     await boxOf(page, 'Reason').fill('Wrong case');
     await press(page, 'Void entry');
     await expect(page.getByTestId('time-entry')).toContainText(/Interviews.*Voided.*Wrong case/);
-    await expect(page.getByText('Total')).toBeHidden();
+    await expect(page.getByText(/^Total /)).toBeHidden();
   });
 });
 

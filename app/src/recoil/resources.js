@@ -2,10 +2,13 @@
 import { formatMoney } from '#rules/resources/money';
 import { rateRisk } from '#rules/resources/risk';
 import { formatDate, formatDuration, toIso } from '#rules/time/clock';
+import { amend } from '../services/cache';
 import { now } from '../services/clock';
 import { newId } from '../services/ids';
+import { onDelivered } from '../services/outbox';
 import { sessionStore } from '../services/session';
 import { queueAndWait, useEntries, useQueued } from './outbox';
+import { listKey } from './server';
 import { queueUploads } from './uploads';
 
 const pathOf = (file, list) => `/incidents/${file.incident.id}/${list}`;
@@ -17,6 +20,13 @@ const queueOn = (file, list, kind, entry, { summary, text = summary, shown }) =>
   const words = { summary: `${summary} on "${file.incident.title}"`, text, zone: file.site?.timeZone };
   return queueAndWait({ id: body.id, kind, lanes: [file.incident.id], path: pathOf(file, list), body, preview, ...words });
 };
+
+// The voided entry takes the place of the queued void at once, so it never comes back into the total meanwhile.
+onDelivered(({ kind, path }, voided) => {
+  if (kind !== 'void') return;
+  const key = listKey(path.replace(`/${voided.id}/void`, ''));
+  amend(key, ({ items, next }) => ({ items: items.map((entry) => (entry.id === voided.id ? voided : entry)), next }));
+});
 
 /** A case's 'time', 'expenses' or 'risk' as a source, newest first, with this member's queued entries and voids. */
 export const useCaseEntries = (file, list) => {

@@ -36,6 +36,9 @@ const ignore = () => null;
 /** What a member's storage keeps under a key, or null. */
 export const readKept = (storage, key) => storage.get(placeOf(key)).catch(ignore);
 
+/** Puts data in a member's storage before they are shown as signed in, for `openCache` to find. */
+export const writeKept = (storage, key, data) => storage.set(placeOf(key), data).catch(ignore);
+
 /** Reads the organization's present settings, so that the first screen has them. */
 export const openCache = async (account, keys) => {
   const found = await Promise.all(keys.map(async (key) => [key, await readKept(account.storage, key)]));

@@ -1,6 +1,6 @@
 import { invalid } from '#rules/problem';
 import { deviceHeader, withToken } from './api';
-import { openCache } from './cache';
+import { openCache, writeKept } from './cache';
 import { restoreClock } from './clock';
 import { FIXED_SERVER } from './device';
 import { deviceStorage } from './disk';
@@ -61,7 +61,7 @@ export const startSession = () =>
     await followSaved();
   })().catch(() => showSession(null, { endedBecause: 'What is saved on this device could not be read. Close the app and open it again.' })));
 
-// Fetched before the first screen shows, so that a member who sees it can file a report even if the signal goes at once.
+// Fetched and saved before the first screen shows, so that a member who sees it can file a report even if the signal goes at once.
 const fetchLists = async ({ serverUrl: baseURL, accessToken }) => {
   const fetchOne = async (url) => [url, (await exchange({ baseURL, url, headers: { Authorization: `Bearer ${accessToken}` } })).data];
   return (await Promise.allSettled(ORGANIZATION_LISTS.map(fetchOne))).map(({ value }) => value).filter(Boolean);
@@ -78,6 +78,7 @@ export const enter = async (path, body) => {
       const { data } = await exchange({ baseURL: serverUrl, method: 'post', url: path, data: body, headers: { ...deviceHeader(), ...bearer } });
       const saved = await saveSession(serverUrl, data);
       const lists = await fetchLists(saved);
+      await Promise.all(lists.map(([list, rows]) => writeKept(storageOf(serverUrl, saved.member.id), list, rows)));
       await adopt(saved);
       await Promise.all(lists.map(([list, rows]) => keepList(list, rows)));
       return data;

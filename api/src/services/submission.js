@@ -7,6 +7,7 @@ import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion } from './definitions.js';
 import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
 import { eventOfDraft, filed } from './events.js';
+import { unknownSite } from './sites.js';
 
 // All that a submit must read, in one round trip.
 const findSetting = rowFinder(
@@ -24,7 +25,7 @@ export const prepareSubmit = async (actor, id, content, now) => {
   if (!setting) throw unknownType();
   const { draft } = setting;
   if (draft && draft.reporterId !== actor.id) throw new Problem('not_found');
-  if (content.siteId && !setting.hasSite) throw invalid({ siteId: "Choose one of your organization's sites." });
+  if (content.siteId && !setting.hasSite) throw unknownSite();
   const type = await definitionVersion('type', actor.orgId, content.typeId, typeVersionOf(content, draft, setting.typeVersion));
   if (!type) throw invalid({ typeVersion: `This type has versions 1 to ${setting.typeVersion}.` });
   const workflow = await definitionVersion('workflow', actor.orgId, setting.workflowId, setting.workflowVersion);

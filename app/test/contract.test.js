@@ -81,6 +81,17 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect([await statusOf(officer.delete(path)), await statusOf(officer.put(path, {})), await officer.get('/drafts')]).toEqual([403, 403, []]);
   });
 
+  test('of two saves that replace the same draft, one is stored and the other is shown it', async () => {
+    const path = `/incidents/${randomUUID()}`;
+    const { updatedAt } = await officer.put(path, { title: 'Half' });
+    const save = (title) => officer.put(`${path}?replaces=${updatedAt}`, { title });
+    const outcomes = await Promise.allSettled([save('Phone'), save('Desk')]);
+    const stored = await officer.get(path);
+    expect(outcomes.flatMap(({ value }) => value ?? [])).toEqual([stored]);
+    expect(outcomes.flatMap(({ reason }) => reason ?? [])).toMatchObject([{ status: 409, current: stored }]);
+    await officer.delete(path);
+  });
+
   test('lists are newest first, paged, filtered, and limited to what an officer may see', async () => {
     const [older, newer] = [await org.file(colleague, { severity: 'high' }), await org.file(colleague, { severity: 'high' })];
     const first = await investigator.page('/incidents', { severity: 'high', limit: 1 });

@@ -158,6 +158,20 @@ test('edits on two devices are merged, and where they clash each side keeps its 
   expect(standIn.drafts.get(id).answers).toEqual({ details: 'Crowbar' });
 });
 
+test('what another device saves while this one is saving is not overwritten', async () => {
+  await synced();
+  phone.network = async (request) => {
+    if (request.method === 'PUT') {
+      phone.network = standIn.handle;
+      await editElsewhere({ title: 'Forced door' });
+    }
+    return standIn.handle(request);
+  };
+  await synced({ location: 'Roof' });
+  for (const content of [standIn.drafts.get(id), app.findDraft(id).content])
+    expect(content).toMatchObject({ title: 'Forced door', location: 'Roof' });
+});
+
 test('a draft deleted on another device goes from this one, unless more was typed here', async () => {
   await synced();
   await officer.delete(`/incidents/${id}`);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { canRead } from '#rules/cases/access';
 import { draftInput } from '#rules/cases/content';
-import { paging } from '#rules/input';
+import { paging, time } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
@@ -30,11 +30,11 @@ router.get(
 
 router.put(
   '/incidents/:id',
-  { summary: 'Save a draft, which may be incomplete', roles: ROLES, body: draftInput, unrecorded },
-  async ({ actor, params, body }) => {
+  { summary: 'Save a draft, which may be incomplete', roles: ROLES, query: z.object({ replaces: time.optional() }), body: draftInput, unrecorded },
+  async ({ actor, params, query, body }) => {
     await refuseIfSubmitted(actor, params.id, 'This report has been submitted, so it cannot be overwritten. Make a correction instead.');
     if (body.siteId) await assertOwnSite(actor, body.siteId);
-    return draftView(await saveDraft(actor, params.id, body));
+    return draftView(await saveDraft(actor, params.id, body, query));
   }
 );
 

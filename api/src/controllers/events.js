@@ -60,7 +60,7 @@ router.post(
       const content = reportFrom(event, type, await sitesOf(actor.orgId));
       return {
         changes: [updated('event', event, { state: 'converted', handledBy: actor.id, draftId }, { action: 'convert' })],
-        alongside: () => saveDraft(actor, draftId, content, event.id),
+        alongside: () => saveDraft(actor, draftId, content, { sourceEventId: event.id }),
       };
     };
     // The draft's own id is kept free for its submit.

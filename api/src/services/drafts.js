@@ -21,18 +21,20 @@ export const typeVersionOf = (content, draft, newest) =>
 
 export const unknownType = () => invalid({ typeId: "Choose one of your organization's incident types." });
 
-/** Creates or replaces the member's draft. `sourceEventId` is kept from its first save. */
-export const saveDraft = async (actor, id, content, sourceEventId = null) => {
+/** Creates or replaces the member's draft. `sourceEventId` is kept from its first save. `replaces` is the `updatedAt` that it must still have. */
+export const saveDraft = async (actor, id, content, { sourceEventId = null, replaces = null } = {}) => {
   const type = content.typeId && (await Type.findOne({ where: { id: content.typeId, orgId: actor.orgId }, attributes: ['version'] }));
   if (content.typeId && !type) throw unknownType();
   const kept = type ? { ...content, typeVersion: typeVersionOf(content, await findDraft(actor, id), type.version) } : content;
   const saved = await row(
     sql`INSERT INTO drafts SELECT ${id}, ${actor.orgId}, ${actor.id}, ${JSON.stringify(kept)}, ${sourceEventId}, now(), now()
         WHERE NOT EXISTS (SELECT FROM incidents WHERE id = ${id})
-        ON CONFLICT (id) DO UPDATE SET content = excluded.content, "updatedAt" = now() WHERE drafts."reporterId" = ${actor.id} RETURNING *`
+        ON CONFLICT (id) DO UPDATE SET content = excluded.content, "updatedAt" = greatest(now(), drafts."updatedAt" + interval '1 ms')
+        WHERE drafts."reporterId" = ${actor.id} AND drafts."updatedAt" = coalesce(${replaces}, drafts."updatedAt") RETURNING *`
   );
-  if (!saved) throw new Problem('not_found');
-  return saved;
+  if (saved) return saved;
+  const newer = await findDraft(actor, id);
+  throw newer ? new Problem('conflict', 'This draft was saved from elsewhere meanwhile.', { current: draftView(newer) }) : new Problem('not_found');
 };
 
 /** Removes the member's draft, and returns it if there was one. */

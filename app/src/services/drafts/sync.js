@@ -41,13 +41,14 @@ const takeIn = async (account, draft, remote) => {
 // While the author has yet to choose, the server keeps the other device's words.
 const canSend = (draft) => draft?.content && isAhead(draft) && !draft.handingOver && !draft.clashes?.length && !isQueued(draft.id);
 
-const send = async (account, id) => {
+const send = async (account, id, remote) => {
   if (!canSend(findDraft(id))) return;
   const { content } = findDraft(id);
   await amendDraft(id, { sent: content });
   requireAccount(account);
   if (!canSend(findDraft(id))) return;
-  await amendDraft(id, { base: contentOf(await api.put(`/incidents/${id}`, content)), sent: undefined });
+  const saved = await api.put(remote ? `/incidents/${id}?replaces=${remote.updatedAt}` : `/incidents/${id}`, content);
+  await amendDraft(id, { base: contentOf(saved), sent: undefined });
 };
 
 const hasFilesHere = async ({ storage }, id) =>
@@ -74,7 +75,10 @@ const reconcile = async (account, id, remote) => {
   else if (isSpent(draft, remote, hasFiles)) return putDraft(id, undefined);
   else if (remote) return amendDraft(id, { filedAs: remote.number });
   else if (draft.base) await amendDraft(id, { base: undefined });
-  return send(requireAccount(account), id);
+  // Another device may have saved since `remote` was read. Its words are then taken in first.
+  return send(requireAccount(account), id, remote).catch((problem) =>
+    problem.current ? reconcile(account, id, problem.current) : Promise.reject(problem)
+  );
 };
 
 const round = async (account, { pull }) => {

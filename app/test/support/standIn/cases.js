@@ -11,6 +11,7 @@ import { isSame } from '#rules/forms/values';
 import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
+import { toIso } from '#rules/time/clock';
 import { actionsFor } from '#rules/workflows/actions';
 import { resourceRoutes } from './resources';
 import { versionIn } from './settings';
@@ -92,10 +93,12 @@ export const caseRoutes = (db) => {
         query
       ),
     'PUT /incidents/:id': (request) => {
-      const { id, actor, body, now } = request;
+      const { id, actor, query, body, now } = request;
       refuseIfSubmitted(request);
       const earlier = db.drafts.has(id) ? found(draftFor(request)) : { id, reporterId: actor.id, sourceEventId: null, createdAt: now };
-      db.drafts.set(id, { ...earlier, ...parse(draftInput, body), draft: true, number: null, updatedAt: now });
+      if (earlier.updatedAt && query.replaces && query.replaces !== earlier.updatedAt) throw new Problem('conflict', undefined, { current: earlier });
+      const updatedAt = earlier.updatedAt >= now ? toIso(Date.parse(earlier.updatedAt) + 1) : now;
+      db.drafts.set(id, { ...earlier, ...parse(draftInput, body), draft: true, number: null, updatedAt });
       return db.drafts.get(id);
     },
     'DELETE /incidents/:id': (request) => {

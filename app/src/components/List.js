@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import Column from './Column';
 import LoadState from './LoadState';
@@ -6,6 +7,11 @@ import VirtualList from './VirtualList';
 
 const idOf = (item) => item.id;
 
+// The list draws itself again as it scrolls. The rows that stay need not.
+const Row = memo(function Row({ render, item, index }) {
+  return <Cell>{render(item, index)}</Cell>;
+});
+
 /** An endless list with its loading, error and empty states. `source` is `{ items, loading, error, refresh, loadMore }`. */
 const List = ({ source, renderItem, header, empty, keyExtractor = idOf, ...props }) => {
   const { items, loading, error, refresh, loadMore } = source;
@@ -13,7 +19,7 @@ const List = ({ source, renderItem, header, empty, keyExtractor = idOf, ...props
     <VirtualList
       data={items}
       keyExtractor={keyExtractor}
-      renderItem={({ item, index }) => <Cell>{renderItem(item, index)}</Cell>}
+      renderItem={({ item, index }) => <Row render={renderItem} item={item} index={index} />}
       ListHeaderComponent={<Top>{header}</Top>}
       ListFooterComponent={
         <Bottom>{loading || error ? <LoadState source={source} compact={items.length > 0} /> : items.length === 0 && empty}</Bottom>

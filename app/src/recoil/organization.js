@@ -27,6 +27,7 @@ const useFinder = (path) => {
 };
 
 export const useSite = (id) => useFinder('/sites')(id);
+export const useType = (id) => useFinder('/types')(id);
 
 /** A function from a member's id to their name, leavers included. */
 export const useMemberName = () => {

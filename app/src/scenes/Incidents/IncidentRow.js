@@ -5,13 +5,13 @@ import DateBlock from '../../components/DateBlock';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { useMemberName, useSite, useTypes } from '../../recoil/organization';
+import { useMemberName, useSite, useType } from '../../recoil/organization';
 
 const IncidentRow = ({ incident, now, onPress }) => {
   const { number, title, typeId, siteId, assigneeId, closedAt, occurredAt, submittedAt } = incident;
   const nameOf = useMemberName();
   const site = useSite(siteId);
-  const type = useTypes().find(({ id }) => id === typeId);
+  const type = useType(typeId);
   const facts = [number && `#${number}`, type?.name, formatAge(submittedAt, now)];
   return (
     <Card row onPress={onPress} testID="incident-row">

@@ -4,11 +4,13 @@ import { compileForm } from '#rules/forms/compile';
 import { ask, is } from '#rules/starters/parts';
 import { publishVersion, undoEdit } from '../src/recoil/editing';
 import Preview from '../src/scenes/Builders/form/Preview';
+import TypeList from '../src/scenes/Builders/form/TypeList';
 import RuleField from '../src/scenes/Builders/rule/RuleField';
 import useBuilder from '../src/scenes/Builders/useBuilder';
 import { signOut } from '../src/services/signIn';
+import { phone } from './support/phone';
 import { renderInApp } from './support/render';
-import { signInToStandIn } from './support/standIn';
+import { signInToStandIn, startStandIn } from './support/standIn';
 
 const form = compileForm([ask('hurt', 'Hurt?', 'yesno')]);
 const press = (role, name, index = 0) => fireEvent.press(screen.getAllByRole(role, { name })[index]);
@@ -103,4 +105,15 @@ test('undo brings a removed question back, and leaves nothing to publish', async
   expect(held.builder).toMatchObject({ isEdited: true, canUndo: true });
   await act(async () => undoEdit(held.builder));
   expect(held.builder).toMatchObject({ isEdited: false, canUndo: false, value: { fields: org.type.fields } });
+});
+
+test('a device that never received the types says so, and trying again fetches them', async () => {
+  const { standIn, director, signIn, type } = await startStandIn();
+  phone.network = (request) => (request.url.endsWith('/types') ? Promise.reject(new Error('The request timed out.')) : standIn.handle(request));
+  await signIn(director);
+  renderInApp(<TypeList />);
+  await screen.findByText('You are offline');
+  phone.network = standIn.handle;
+  press('button', 'Try again');
+  expect(await screen.findByText(type.name)).toBeOnTheScreen();
 });

@@ -4,10 +4,12 @@ import { showMessage } from 'react-native-flash-message';
 import { typeContent, workflowContent } from '#rules/editing/content';
 import { isSame } from '#rules/forms/values';
 import { newId } from '../services/ids';
+import { loadList } from '../services/organization';
 import { currentAccount } from '../services/session';
 import { createStore } from '../services/store';
 import { useTypes, useWorkflows } from './organization';
 import { send } from './server';
+import { reloadShown, useSource } from './source';
 
 const PREFIX = 'editing/';
 const MOST_UNDONE = 50;
@@ -104,8 +106,8 @@ const entriesOf = (kind, listed, { copies, history }) => {
 };
 
 /**
- * Every type and workflow as this director sees it: `{ ready, types, workflows }`. An entry has its `value` with any edits, the `base`
- * that they began from and the newest `published` version; it `isStale` when someone has published since.
+ * Every type and workflow as this director sees it: `{ source, types, workflows }`. An entry has its `value` with any edits, the `base`
+ * that they began from and the newest `published` version; it `isStale` when someone has published since. `source` is for LoadState.
  */
 export const useDefinitions = () => {
   const state = useSyncExternalStore(store.subscribe, store.get);
@@ -115,11 +117,18 @@ export const useDefinitions = () => {
   useEffect(() => {
     load(storage);
   }, [storage]);
-  return useMemo(() => {
-    // An organization always has a type and a workflow, so an empty list has not arrived yet.
-    const ready = isOurs && workflows.length > 0 && types.length > 0;
-    return { ready, types: ready ? entriesOf('type', types, state) : [], workflows: ready ? entriesOf('workflow', workflows, state) : [] };
-  }, [isOurs, state, types, workflows]);
+  // An organization always has a type and a workflow, so an empty list has not arrived yet.
+  const hasArrived = workflows.length > 0 && types.length > 0;
+  const { error } = useSource(hasArrived ? null : 'definitions', () => Promise.all(['/types', '/workflows'].map(loadList)), false);
+  const ready = isOurs && hasArrived;
+  return useMemo(
+    () => ({
+      source: { ready, loading: !ready && !error, error, refresh: reloadShown },
+      types: ready ? entriesOf('type', types, state) : [],
+      workflows: ready ? entriesOf('workflow', workflows, state) : [],
+    }),
+    [ready, error, state, types, workflows]
+  );
 };
 
 /** Moves open cases to a workflow's version, batch after batch, telling `onProgress` how many so far. Resolves to how many in all. */

@@ -24,7 +24,8 @@ export const keepList = async (path, rows) => {
   ]);
 };
 
-const loadList = async (path) => keepList(path, await api.get(path));
+/** Fetches one of the lists, and keeps it. */
+export const loadList = async (path) => keepList(path, await api.get(path));
 
 const loadMember = async () => {
   const account = requireAccount();

@@ -41,7 +41,7 @@ const forWorkflow = (entry, { types, sites }) => {
 
 /** A type or workflow under edit: its entry, its `problems` and `warnings`, the `form` that its rules look at, and `edit(change)`. */
 const useBuilder = (id) => {
-  const { ready, types, workflows } = useDefinitions();
+  const { source, types, workflows } = useDefinitions();
   const [sites, members] = [useSites(), useMembers()];
   const builder = useMemo(() => {
     const entry = [...types, ...workflows].find((other) => other.id === id);
@@ -49,7 +49,7 @@ const useBuilder = (id) => {
     const around = { types, workflows, sites, members };
     return { ...entry, ...around, ...(entry.kind === 'type' ? forType : forWorkflow)(entry, around), edit: (change) => editEntry(entry, change) };
   }, [id, types, workflows, sites, members]);
-  return { ready, builder };
+  return { source, builder };
 };
 
 export default useBuilder;

@@ -9,10 +9,10 @@ const withBuilder = (Component, find = () => true) => {
     // A screen that is covered or sliding away keeps its last look: a keystroke redraws only the one on top, and a removal flashes nothing.
     const shown = useRef(null);
     const isInView = useIsFocused() && navigation.isFocused();
-    const { ready, builder } = useBuilder(isInView ? route.params.id : undefined);
+    const { source, builder } = useBuilder(isInView ? route.params.id : undefined);
     if (!isInView) return shown.current;
     const part = builder && find(builder.value, route.params);
-    shown.current = part ? <Component builder={builder} part={part} params={route.params} navigation={navigation} /> : <Missing ready={ready} />;
+    shown.current = part ? <Component builder={builder} part={part} params={route.params} navigation={navigation} /> : <Missing source={source} />;
     return shown.current;
   };
   return BuilderScreen;

@@ -7,7 +7,6 @@ import List from '../../../components/List';
 import NewButton from '../../../components/NewButton';
 import Screen from '../../../components/Screen';
 import { beginCopy, useDefinitions } from '../../../recoil/editing';
-import { reloadShown } from '../../../recoil/server';
 import EntryRow from '../EntryRow';
 import NameSheet from '../NameSheet';
 import ImportSheet from './ImportSheet';
@@ -15,7 +14,7 @@ import ImportSheet from './ImportSheet';
 const isArchived = (entry) => Boolean(entry.published?.archived);
 
 const TypeList = ({ navigation }) => {
-  const { ready, types, workflows } = useDefinitions();
+  const { source, types, workflows } = useDefinitions();
   const [sheet, setSheet] = useState(null);
   const open = (id) => navigation.push('TypeBuilder', { id });
   const close = () => setSheet(null);
@@ -33,12 +32,12 @@ const TypeList = ({ navigation }) => {
   return (
     <Screen
       title="Incident types"
-      actions={[ready && { icon: 'tray-arrow-down', label: 'Import a type', caption: 'Import', onPress: () => setSheet('import') }]}>
+      actions={[source.ready && { icon: 'tray-arrow-down', label: 'Import a type', caption: 'Import', onPress: () => setSheet('import') }]}>
       <List
-        source={{ items: [...types].sort((a, b) => isArchived(a) - isArchived(b)), loading: !ready, refresh: reloadShown }}
+        source={{ ...source, items: [...types].sort((a, b) => isArchived(a) - isArchived(b)) }}
         renderItem={(entry) => <EntryRow entry={entry} detail={detailOf(entry)} onPress={() => open(entry.id)} />}
       />
-      {ready && <NewButton label="New type" onPress={() => setSheet('new')} />}
+      {source.ready && <NewButton label="New type" onPress={() => setSheet('new')} />}
       {sheet === 'new' && (
         <NameSheet
           title="New incident type"

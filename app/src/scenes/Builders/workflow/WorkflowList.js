@@ -4,12 +4,11 @@ import List from '../../../components/List';
 import NewButton from '../../../components/NewButton';
 import Screen from '../../../components/Screen';
 import { useDefinitions } from '../../../recoil/editing';
-import { reloadShown } from '../../../recoil/server';
 import EntryRow from '../EntryRow';
 import NewWorkflowSheet from './NewWorkflowSheet';
 
 const WorkflowList = ({ navigation }) => {
-  const { ready, types, workflows } = useDefinitions();
+  const { source, types, workflows } = useDefinitions();
   const [creating, setCreating] = useState(false);
   const open = (id) => navigation.push('WorkflowBuilder', { id });
   const detailOf = ({ id, value }) => {
@@ -19,10 +18,10 @@ const WorkflowList = ({ navigation }) => {
   return (
     <Screen title="Workflows">
       <List
-        source={{ items: workflows, loading: !ready, refresh: reloadShown }}
+        source={{ ...source, items: workflows }}
         renderItem={(entry) => <EntryRow entry={entry} detail={detailOf(entry)} onPress={() => open(entry.id)} />}
       />
-      {ready && <NewButton label="New workflow" onPress={() => setCreating(true)} />}
+      {source.ready && <NewButton label="New workflow" onPress={() => setCreating(true)} />}
       {creating && <NewWorkflowSheet workflows={workflows} onCreated={open} onClose={() => setCreating(false)} />}
     </Screen>
   );

@@ -14,9 +14,9 @@ import { PERSON_ROLES, SEVERITIES } from '../vocabulary.js';
 import { firingAutomations } from './automations.js';
 
 export const MAX_TITLE = 200;
-export const MAX_LOCATION = 500;
+const MAX_LOCATION = 500;
 export const MAX_PERSONS = 100;
-export const FUTURE_MINUTES = 5;
+const FUTURE_MINUTES = 5;
 
 const TOO_MANY_PERSONS = `List at most ${MAX_PERSONS} persons.`;
 

@@ -3,12 +3,12 @@ import { MAX_KEY_LENGTH, MAX_OPTIONS, MAX_TEXT } from '../forms/limits.js';
 import { isMap, quote } from '../forms/values.js';
 import { listOf } from '../text.js';
 
-export const MAX_CONDITION_DEPTH = 10;
-export const MAX_CONDITION_PARTS = 1000;
+const MAX_CONDITION_DEPTH = 10;
+const MAX_CONDITION_PARTS = 1000;
 export const MAX_PARTS_IN_ALL = 10_000;
 
 export const ORDER_TESTS = ['gt', 'gte', 'lt', 'lte'];
-export const TESTS = ['equals', 'notEquals', 'oneOf', ...ORDER_TESTS, 'answered', 'some'];
+const TESTS = ['equals', 'notEquals', 'oneOf', ...ORDER_TESTS, 'answered', 'some'];
 
 /** The test that a condition on one field makes, such as "equals". */
 export const testOf = (condition) => TESTS.find((test) => condition[test] !== undefined);

@@ -6,7 +6,7 @@ import { keptPayload, keptText } from './payload.js';
 import { matchSite, sharedZone } from './sites.js';
 import { readEventTime } from './times.js';
 
-export const MAX_EVENTS = 1000;
+const MAX_EVENTS = 1000;
 
 const MAX_WORD = 500;
 

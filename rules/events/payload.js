@@ -3,7 +3,7 @@ import { isMap, shorten } from '../forms/values.js';
 import { Problem } from '../problem.js';
 
 export const MAX_DELIVERY_KB = 256;
-export const MAX_NESTING = 32;
+const MAX_NESTING = 32;
 export const SECRET_PREFIX = 'sims_';
 export const SECRET_BYTES = 24;
 

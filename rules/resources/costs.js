@@ -5,7 +5,7 @@ import { minutesBetween } from '../time/clock.js';
 import { CASE_ROLES } from '../vocabulary.js';
 import { CURRENCIES, readAmount } from './money.js';
 
-export const MAX_MINUTES = 1440;
+const MAX_MINUTES = 1440;
 export const TIMER_MINUTES = 12 * 60;
 
 /** What the app offers. The API takes any words. */

@@ -14,7 +14,7 @@ const DECIMALS = new Map(Object.entries(BY_DECIMALS).flatMap(([decimals, codes])
 
 export const CURRENCIES = [...DECIMALS.keys()].sort();
 
-export const MAX_AMOUNT = 1_000_000;
+const MAX_AMOUNT = 1_000_000;
 
 const toMinorUnits = (amount) => BigInt(amount.replace('.', ''));
 

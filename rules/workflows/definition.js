@@ -9,10 +9,10 @@ import { own, quote, withoutEmpty } from '../forms/values.js';
 import { check, oneOf, requiredText, text } from '../input.js';
 import { fold } from '../text.js';
 
-export const MAX_STATUSES = 50;
-export const MAX_TRANSITIONS = 2500;
-export const MAX_DEMANDS = 5000;
-export const MAX_DUE_HOURS = 87_600;
+const MAX_STATUSES = 50;
+const MAX_TRANSITIONS = 2500;
+const MAX_DEMANDS = 5000;
+const MAX_DUE_HOURS = 87_600;
 export const REQUIREMENTS = ['note', 'assignee', 'risk'];
 export const EXCLUSIONS = ['reporter', 'assignee'];
 

@@ -66,7 +66,7 @@ export const takeDraftMedia = async (draftId, uploaded, removedDraft) => {
 export const isDraftTarget = async (actor, id) => Boolean(await findDraft(actor, id)) || !(await incidentToAddTo(actor, id));
 
 /** The member's own item of this incident or draft with this id, or undefined. Anyone else's is a 409. */
-export const ownMedia = async (actor, incidentId, id) => {
+const ownMedia = async (actor, incidentId, id) => {
   const item = await findMedia(id);
   if (item && (item.incidentId !== incidentId || item.memberId !== actor.id))
     throw new Problem('conflict', 'This id was already used for something else.');

@@ -13,7 +13,7 @@ import { listKey, useServerList } from './server';
 
 export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/outbox';
 
-export const outboxState = atomOfStore('outbox', outboxStore);
+const outboxState = atomOfStore('outbox', outboxStore);
 const reachableState = atomOfStore('reachable', reachableStore);
 
 const leaverState = atomOfStore('leaver', leaverStore);

@@ -25,7 +25,7 @@ const withNextPage = async (path, params, { items, next }) => {
 };
 
 /** Fetches pages until there are `count` rows, or no more. */
-export const loadPages = async (path, params, count) => {
+const loadPages = async (path, params, count) => {
   let list = await withNextPage(path, params, { items: [] });
   while (list.next && list.items.length < count) list = await withNextPage(path, params, list);
   return list;

@@ -12,7 +12,7 @@ const KILL_ON_DISK = 0.004;
 const NETWORK_CHANGE = 0.15;
 const BACKLOG = 10;
 
-export const FAULTS = [...Object.keys(REQUEST_FAULTS), 'expired token', 'time offline'];
+const FAULTS = [...Object.keys(REQUEST_FAULTS), 'expired token', 'time offline'];
 
 const isPassing = ({ code }) => ['offline', 'signed_out', 'failed'].includes(code);
 

@@ -50,7 +50,7 @@ const present = (account, alerts) =>
   });
 
 /** Starts or stops the background connection as the member's role and the permission require, and reads what the device allows. */
-export const reviewDevice = () =>
+const reviewDevice = () =>
   exclusively('alerts/device', async () => {
     const { ready, member } = sessionStore.get();
     // A service that Android refuses to start shows in the readiness.

@@ -48,3 +48,29 @@ test('search ignores letter case, accents and punctuation, and takes the start o
   const expected = { CAFE: [1], "siobhan o'brien": [1], ЗАБОР: [2], 'bolt cut': [2], 1: [3, 1], '# 1': [1], "') | !(\\": [], 'cafe lamp': [] };
   for (const [q, found] of Object.entries(expected)) assert.deepEqual(await numbers(org.director, { q }), found, q);
 });
+
+test('a search finds every match in order, however thinly the word is spread and whatever filter goes with it', async () => {
+  const busy = await createOrganization(server);
+  const spacings = { always: 1, often: 7, sometimes: 70, seldom: 190 };
+  const filed = await Promise.all(
+    Array.from({ length: 400 }, (_, index) => {
+      const words = Object.keys(spacings).filter((word) => index % spacings[word] === 0);
+      return busy.file(busy.director, { title: words.join(' '), severity: index % 3 === 0 ? 'high' : 'low' });
+    })
+  );
+  const pagesOf = async (params) => {
+    const { data, next } = await busy.director.send('get', `/incidents?${new URLSearchParams(params)}`);
+    return [...data.map(({ number }) => number), ...(next ? await pagesOf({ ...params, cursor: next }) : [])];
+  };
+  for (const [q, spacing] of Object.entries(spacings)) {
+    for (const severity of ['', 'high']) {
+      const expected = filed.filter((incident) => incident.title.includes(q) && incident.severity.includes(severity)).map(({ number }) => number);
+      const found = await pagesOf({ q, severity, limit: Math.ceil(50 / spacing) });
+      assert.deepEqual(
+        found,
+        expected.toSorted((a, b) => b - a),
+        `${q} ${severity}`
+      );
+    }
+  }
+});

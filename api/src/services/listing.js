@@ -17,6 +17,8 @@ export const filterInput = z.object({
 
 // A search looks through this many of the newest cases for each row it wants, before it turns to the index of words.
 const SKIMMED = 40;
+// The index yields every match, each a read of its own. So if the newest held this share of a page, looking further back is quicker.
+const PROMISING = 0.1;
 
 // "#12" can only be a number. "12" may also be a word of the report, as in "Gate 12".
 const searchFor = (typed) => {
@@ -41,21 +43,23 @@ export const filtersOf = (actor, { status, typeId, siteId, severity, assignee, o
 };
 
 /** Up to `limit` matching incidents that the member may see, newest first, with numbers below `before`. `columns` must include the number. */
-export const findIncidents = async (actor, filters, { columns, before, limit }) => {
-  const matching = filtersOf(actor, filters);
+export const findIncidents = async (actor, { q, ...others }, { columns, before, limit }) => {
   const newest = (sourceOf) => {
     const parts = scopesOf(actor).map((scope) => {
-      const source = sourceOf(sql`incidents i WHERE ${scope} AND i.number < ${before}`);
+      const source = sourceOf(sql`incidents i WHERE ${scope} AND i.number < ${before} ${filtersOf(actor, others)}`);
       return sql`(SELECT ${columns} FROM ${source} ORDER BY i.number DESC LIMIT ${limit})`;
     });
     return rows(sql`SELECT * FROM (${join(parts, ' UNION ALL ')}) found ORDER BY number DESC LIMIT ${limit}`);
   };
-  if (!filters.q) return newest((cases) => sql`${cases} ${matching}`);
+  if (!q) return newest((cases) => cases);
 
   // The planner cannot tell how common the start of a word is, and a wrong guess either way reads most of the table.
-  const floor = sql`(SELECT max(number) - ${SKIMMED * limit} FROM incidents WHERE "orgId" = ${actor.orgId} AND number < ${before})`;
-  const recent = await newest(
-    (cases) => sql`(SELECT * FROM ${cases} AND i.number > ${floor} ORDER BY i.number DESC OFFSET 0) i WHERE true ${matching}`
-  );
-  return recent.length === limit ? recent : newest((cases) => sql`(SELECT * FROM ${cases} ${matching} OFFSET 0) i`);
+  const skim = (depth) => {
+    const floor = sql`(SELECT max(number) - ${depth} FROM incidents WHERE "orgId" = ${actor.orgId} AND number < ${before})`;
+    return newest((cases) => sql`(SELECT * FROM ${cases} AND i.number > ${floor} ORDER BY i.number DESC OFFSET 0) i WHERE ${searchFor(q)}`);
+  };
+  let found = await skim(SKIMMED * limit);
+  const share = found.length / limit;
+  if (share >= PROMISING && share < 1) found = await skim(Math.ceil((2 * SKIMMED * limit) / share));
+  return found.length === limit ? found : newest((cases) => sql`(SELECT * FROM ${cases} AND ${searchFor(q)} OFFSET 0) i`);
 };

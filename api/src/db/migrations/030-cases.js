@@ -81,13 +81,14 @@ CREATE TABLE incidents (
   search tsvector GENERATED ALWAYS AS (search_words(title || ' ' || location || ' ' || strings_of(persons) || ' ' || strings_of(answers))) STORED,
   UNIQUE ("orgId", number)
 );
-CREATE INDEX ON incidents ("orgId", lower(status), number);
-CREATE INDEX ON incidents ("orgId", "typeId", number);
-CREATE INDEX ON incidents ("orgId", "siteId", number);
-CREATE INDEX ON incidents ("orgId", severity, number);
-CREATE INDEX ON incidents ("orgId", "reporterId", number);
-CREATE INDEX ON incidents ("orgId", "assigneeId", number) WHERE "assigneeId" IS NOT NULL;
-CREATE INDEX ON incidents ("orgId", number, "dueAt") WHERE "dueAt" IS NOT NULL;
+-- A list follows one of these in order. The columns after the number let it pass over what other filters reject without reading the case.
+CREATE INDEX ON incidents ("orgId", "typeId", number, "siteId", severity);
+CREATE INDEX ON incidents ("orgId", "siteId", number, "typeId", severity);
+CREATE INDEX ON incidents ("orgId", severity, number, "typeId", "siteId");
+CREATE INDEX ON incidents ("orgId", lower(status), number, "typeId", "siteId", severity);
+CREATE INDEX ON incidents ("orgId", "reporterId", number, "typeId", "siteId", severity, lower(status));
+CREATE INDEX ON incidents ("orgId", "assigneeId", number, "typeId", "siteId", severity, lower(status)) WHERE "assigneeId" IS NOT NULL;
+CREATE INDEX ON incidents ("orgId", number, "dueAt", "typeId", "siteId", severity, lower(status), "reporterId", "assigneeId") WHERE "dueAt" IS NOT NULL;
 CREATE INDEX ON incidents USING gin (search);
 SELECT record_table('incident', 'incidents',
   '{version,workflowId,workflowVersion,siteId,title,severity,status,answers,location,occurredAt,persons,assigneeId,pastAssigneeIds,closedAt,dueAt,revisions}');

@@ -90,6 +90,16 @@ test('a restore brings back cases, drafts, media, passwords and the key, records
   assert.equal((await target.run(['verify'])).code, 0);
 });
 
+test('a restored database has every index of a new one', async () => {
+  const target = await emptyInstall();
+  const indexes = () => target.asSuperuser((query) => query(`SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' ORDER BY 1`));
+  await (await target.start()).stop();
+  const asNew = await indexes();
+  assert.equal((await target.run(['restore', backup])).code, 0);
+  assert.notDeepEqual(asNew, []);
+  assert.deepEqual(await indexes(), asNew);
+});
+
 test('a backup made while reports pour in is of one moment, and holds all that was acknowledged before it', async () => {
   const source = await emptyInstall();
   await source.run(['restore', backup]);

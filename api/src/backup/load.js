@@ -1,6 +1,7 @@
 // Fills an empty database from an unpacked backup. It runs inside `restore`'s transaction.
 import fs from 'node:fs';
 import path from 'node:path';
+import { dropIndexes } from '../db/indexes.js';
 import { raw, rows, sql } from '../db/query.js';
 import { OperatorError } from '../errors.js';
 import { logSizes } from '../record/log.js';
@@ -48,6 +49,15 @@ const replay = async ({ name, entity }, orgId, advance) => {
   }
 };
 
+const indexingAfter = async (tables, load, onProgress) => {
+  const indexes = await dropIndexes(tables);
+  await load();
+  for (const [done, index] of indexes.entries()) {
+    onProgress({ stage: 'building indexes', done, total: indexes.length });
+    await rows(index);
+  }
+};
+
 const filesIn = (folder) => (fs.existsSync(folder) ? fs.readdirSync(folder).map((name) => path.join(folder, name)) : []);
 
 export const loadDatabase = async (folder, onProgress) => {
@@ -55,16 +65,23 @@ export const loadDatabase = async (folder, onProgress) => {
     (stage, total, done = 0) =>
     (count) =>
       onProgress({ stage, done: (done += count), total });
-  const tables = ['audit_events', ...RECORDED_TABLES.map(({ name }) => name), ...SIDE_TABLES];
+  const recorded = RECORDED_TABLES.map(({ name }) => name);
+  const tables = ['audit_events', ...recorded, ...SIDE_TABLES];
   for (const table of tables) await rows(raw(`ALTER TABLE ${table} DISABLE TRIGGER USER`));
 
-  const loaded = counter('loading events');
-  for (const file of filesIn(path.join(folder, 'log'))) await loadFile('audit_events', file, loaded);
+  const loadLog = async () => {
+    const loaded = counter('loading events');
+    for (const file of filesIn(path.join(folder, 'log'))) await loadFile('audit_events', file, loaded);
+  };
+  const replayLog = async () => {
+    for (const [orgId, size] of await logSizes()) {
+      const replayed = counter('rebuilding tables', size);
+      for (const table of RECORDED_TABLES) await replay(table, orgId, replayed);
+    }
+  };
+  await indexingAfter(['audit_events'], loadLog, onProgress);
   await rows(sql`ANALYZE audit_events`);
-  for (const [orgId, size] of await logSizes()) {
-    const replayed = counter('rebuilding tables', size);
-    for (const table of RECORDED_TABLES) await replay(table, orgId, replayed);
-  }
+  await indexingAfter(recorded, replayLog, onProgress);
   for (const table of SIDE_TABLES) {
     await rows(raw(`DELETE FROM ${table}`));
     if (table === 'sessions') continue;

@@ -1,5 +1,6 @@
 // One suite for both servers, so that the stand-in cannot drift from the real one.
 import { createHash, randomUUID } from 'node:crypto';
+import { SEVERITIES } from '#rules/vocabulary';
 import { createOrganization, PASSWORD } from './support/network';
 import { photoBytes } from './support/photo';
 import { startRealServer } from './support/realServer';
@@ -164,6 +165,68 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     await officer.post(`${path}/end`, { end: start });
     expect([await officer.get('/shifts'), await officer.get(`${path}/activity`)]).toMatchObject([[{ start, end: start }], [{ kind: 'post' }]]);
     expect(await colleague.get('/shifts')).toEqual([]);
+  });
+
+  test('an event that is posted twice is listed once, and becomes an incident, or is dismissed and returned', async () => {
+    const source = await org.director.post('/sources', { name: 'Doors' });
+    const deliver = async (externalId, secret = source.secret) => {
+      const body = { externalId, eventType: 'door_forced', occurredAt: '2026-03-02T01:00:00Z', siteName: 'MAIN SITE' };
+      return (await server.handle({ method: 'POST', url: `${server.url}/ingest/${source.id}`, headers: { Authorization: `Bearer ${secret}` }, body }))
+        .status;
+    };
+    expect([await deliver('a'), await deliver('a'), await deliver('b'), await deliver('c', 'wrong')]).toEqual([200, 200, 200, 401]);
+    const events = await investigator.get('/events', { state: 'new' });
+    expect(events.map(({ externalId, siteId }) => [externalId, siteId])).toEqual(['b', 'a'].map((id) => [id, org.site.id]));
+    expect(await statusOf(officer.get('/events'))).toBe(403);
+
+    const [first, second] = events.map(({ id }) => `/events/${id}`);
+    const convert = () => investigator.post(`${first}/convert`, { typeId: org.type.id });
+    await investigator.delete(`/incidents/${(await convert()).id}`);
+    const incident = await investigator.post(`/incidents/${(await convert()).id}/submit`);
+    expect(incident).toMatchObject({ title: 'Door forced', sourceEventId: events[0].id });
+    expect(await investigator.get(first)).toMatchObject({ state: 'converted', incidentId: incident.id });
+    expect([await statusOf(convert()), await statusOf(investigator.post(`${first}/return`))]).toEqual([409, 409]);
+    expect(await investigator.post(`${second}/dismiss`, { reason: 'Drill' })).toMatchObject({ state: 'dismissed', dismissReason: 'Drill' });
+    expect(await investigator.post(`${second}/return`)).toMatchObject({ state: 'new', dismissReason: null });
+
+    const { secret } = await org.director.post(`/sources/${source.id}/rotate`);
+    await org.director.patch(`/sources/${source.id}`, { active: false });
+    expect([await deliver('d'), await deliver('d', secret)]).toEqual([401, 403]);
+  });
+
+  test("the dashboard counts a site's cases, hours and standing expenses within a span", async () => {
+    const { id: siteId } = await org.director.post('/sites', { name: 'Depot', timeZone: 'Asia/Tokyo' });
+    const { id, number } = await org.file(colleague, { siteId, severity: 'high', occurredAt: '2025-02-28T15:00:00Z' });
+    await org.file(colleague, { siteId, occurredAt: '2025-02-28T14:59:00Z' });
+    const path = `/incidents/${id}`;
+    const spend = (amount) => colleague.post(`${path}/expenses`, { amount, currency: 'EUR', category: 'Travel', date: '2025-03-02' });
+    const [, , wrong] = [await spend(1.1), await spend(2.2), await spend(99)];
+    const cancel = () => colleague.post(`${path}/expenses/${wrong.id}/void`, { reason: 'Typo' });
+    expect([(await cancel()).voidReason, await statusOf(cancel())]).toEqual(['Typo', 409]);
+    await colleague.post(`${path}/time`, { minutes: 45, category: 'Travel', startedAt: '2025-03-01T00:00:00Z' });
+    await investigator.post(`${path}/risk`, { likelihood: 4, impact: 5 });
+    const shift = await colleague.post('/shifts', { siteId, start: '2025-02-28T14:00:00Z' });
+    await colleague.post(`/shifts/${shift.id}/end`, { end: '2025-02-28T17:00:00Z' });
+
+    const layout = { widgets: (await officer.get('/dashboard')).widgets.map(({ kind }) => ({ kind, filter: { siteId } })) };
+    expect([await statusOf(officer.put('/dashboard', layout)), await statusOf(org.director.put('/dashboard', layout))]).toEqual([403, 200]);
+    const rowsFor = async (member) => (await member.get('/dashboard/data', { from: '2025-03-01', to: '2025-03-31' })).widgets.map(({ rows }) => rows);
+    expect(await rowsFor(org.director)).toEqual([
+      [{ typeId: org.type.id, count: 1 }],
+      SEVERITIES.map((severity) => ({ severity, count: Number(severity === 'high') })),
+      ['open', 'closed'].map((state) => ({ state, count: Number(state === 'open') })),
+      [{ memberId: colleague.id, shiftMinutes: 120, caseMinutes: 45 }],
+      [{ currency: 'EUR', month: '2025-03', amount: '3.30' }],
+      [{ id, number, title: 'Door forced', status: 'Open', score: 20, level: 'extreme' }],
+    ]);
+    expect(await rowsFor(officer)).toEqual([[], [], [], [], [], []]);
+  });
+
+  test('the audit trail is for directors, and a reset request tells nothing of an account', async () => {
+    const { id } = await org.file(officer);
+    expect((await org.director.get('/audit'))[0]).toMatchObject({ action: 'submit', incidentId: id, actorId: officer.id });
+    expect(await statusOf(investigator.get('/audit'))).toBe(403);
+    for (const email of [officer.email, 'nobody@example.com']) expect(await org.anonymous.post('/auth/reset', { email })).toEqual({ byEmail: false });
   });
 
   test('an announced photo is pending until the very same bytes arrive', async () => {

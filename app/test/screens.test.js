@@ -15,7 +15,7 @@ import './support/standIn';
 
 const PATIENCE = { timeout: 60_000 };
 
-// The real server, because the stand-in has no routes for several of these screens.
+// The real server, because the stand-in signs no record and delivers no alerts.
 let server, org, visits, complaints;
 let requests = 0;
 

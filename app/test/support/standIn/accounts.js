@@ -45,6 +45,7 @@ export const accountRoutes = (db, found) => {
       return issue(session.member, session);
     },
     'POST /auth/sign-out public': ({ body }) => void Object.assign(db.refreshTokens.get(body.refreshToken)?.session ?? {}, { ended: true }),
+    'POST /auth/reset public': () => ({ byEmail: false }),
     'POST /invites director': ({ body }) => {
       const code = `${invites.size}`.padStart(12, '2');
       invites.set(code, parse(inviteInput, body));

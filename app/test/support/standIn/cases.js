@@ -13,24 +13,17 @@ import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
 import { toIso } from '#rules/time/clock';
 import { actionsFor } from '#rules/workflows/actions';
+import { UNHANDLED } from './events';
+import { found, pageOf } from './lists';
 import { resourceRoutes } from './resources';
 import { versionIn } from './settings';
-
-const found = (row) => {
-  if (!row) throw new Problem('not_found');
-  return row;
-};
-
-const pageOf = (rows, { limit = 50, cursor = 0 }) => {
-  const end = Number(cursor) + Number(limit);
-  return { page: rows.slice(Number(cursor), end), next: end < rows.length ? String(end) : null };
-};
 
 export const caseRoutes = (db) => {
   const writes = new Map();
   const isActiveMember = (id) => db.members.some((member) => member.id === id && member.active);
   const incidentFor = ({ id, actor }, may = canRead) => found(db.incidents.has(id) && may(db.incidents.get(id), actor) && db.incidents.get(id));
   const draftFor = ({ id, actor }) => (db.drafts.get(id)?.reporterId === actor.id ? db.drafts.get(id) : undefined);
+  const eventOf = (draft) => db.events.find(({ id }) => id === draft?.sourceEventId) ?? {};
   const of = (rows, request) => incidentFor(request) && rows.filter(({ incidentId }) => incidentId === request.id);
 
   const fileOf = (incident) => ({
@@ -103,7 +96,8 @@ export const caseRoutes = (db) => {
     },
     'DELETE /incidents/:id': (request) => {
       refuseIfSubmitted(request);
-      db.drafts.delete(found(draftFor(request)).id);
+      Object.assign(eventOf(found(draftFor(request))), UNHANDLED);
+      db.drafts.delete(request.id);
     },
     'POST /incidents/:id/submit': (request) => {
       const { id, actor, body, device, now } = request;
@@ -114,7 +108,9 @@ export const caseRoutes = (db) => {
           throw invalid({ siteId: "Choose one of your organization's sites." });
         const workflow = versionIn(db.workflows, versionIn(db.types, content.typeId).workflowId);
         const file = { type: versionIn(db.types, content.typeId, content.typeVersion), workflow, isActiveMember };
-        store(decideSubmit(file, actor, { id, content, createdAt: draft?.createdAt, filedAt: device?.madeAt }, now), request);
+        const filing = { id, content, createdAt: draft?.createdAt, filedAt: device?.madeAt, sourceEventId: draft?.sourceEventId };
+        store(decideSubmit(file, actor, filing, now), request);
+        Object.assign(eventOf(draft), { draftId: null, incidentId: id });
         content.media.forEach((item) => addMedia(request, item));
         db.drafts.delete(id);
       });
@@ -134,9 +130,10 @@ export const caseRoutes = (db) => {
     'POST /incidents/:id/transitions': work(transitionInput, decideTransition),
     'POST /incidents/:id/assignments': work(assignmentInput, decideAssignment),
     'POST /incidents/:id/corrections': work(correctionInput, decideCorrection),
-    ...resourceRoutes(db, { found, pageOf, incidentFor, of, once }),
+    ...resourceRoutes(db, { incidentFor, of, once }),
     // The stand-in delivers no alert, so no case has any to show.
     'GET /incidents/:id/alerts': (request) => of([], request),
+    'GET /audit director': ({ query }) => pageOf([...db.audit].reverse(), query),
     'GET /incidents/:id/audit': (request) => pageOf(of(db.audit, request), request.query),
     'GET /incidents/:id/notes': (request) => pageOf(of(db.notes, request), request.query),
     'POST /incidents/:id/notes': (request) => {

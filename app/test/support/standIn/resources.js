@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { canAddTo } from '#rules/cases/access';
-import { parse } from '#rules/input';
+import { parse, reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
-import { expenseInput, timeEntryInput } from '#rules/resources/costs';
+import { canVoid, expenseInput, timeEntryInput } from '#rules/resources/costs';
 import { rateRisk, riskInput } from '#rules/resources/risk';
 import { activityInput, checkActivity, checkShiftEnd, seesAllShifts, shiftAlreadyOpen, shiftInput } from '#rules/resources/shifts';
 import { CASE_ROLES } from '#rules/vocabulary';
+import { found, pageOf } from './lists';
 
 /** Time, expenses, risk and shifts. `tools` are the case routes' own helpers. */
-export const resourceRoutes = (db, { found, pageOf, incidentFor, of, once }) => {
+export const resourceRoutes = (db, { incidentFor, of, once }) => {
   const adding = (list, input, complete) => (request) => {
     const entry = parse(input, { id: randomUUID(), ...request.body });
     once(entry.id, request, () => db[list].push({ ...entry, ...complete(request, entry) }));
@@ -25,6 +26,18 @@ export const resourceRoutes = (db, { found, pageOf, incidentFor, of, once }) => 
     })),
   });
 
+  const voiding = (list) => (request) => {
+    const { actor, ids, body, now } = request;
+    const { id = randomUUID(), reason } = parse(reasonInput, body);
+    const entry = found(of(db[list], request).find((stored) => stored.id === ids[1]));
+    once(id, request, () => {
+      if (!canVoid(entry, actor)) throw new Problem('refused');
+      if (entry.voidedAt) throw new Problem('conflict', 'This was voided already.', { current: entry });
+      Object.assign(entry, { voidedAt: now, voidedBy: actor.id, voidReason: reason });
+    });
+    return entry;
+  };
+
   const assess = ({ actor, now }, assessment) => {
     if (!CASE_ROLES.includes(actor.role)) throw new Problem('refused');
     return { ...rateRisk(assessment), assessedBy: actor.id, assessedAt: now };
@@ -39,6 +52,8 @@ export const resourceRoutes = (db, { found, pageOf, incidentFor, of, once }) => 
     ...onCase('time', timeEntryInput),
     ...onCase('expenses', expenseInput),
     ...onCase('risk', riskInput, assess),
+    'POST /incidents/:id/time/:id/void': voiding('time'),
+    'POST /incidents/:id/expenses/:id/void': voiding('expenses'),
     'GET /shifts': ({ actor, query }) =>
       pageOf(
         shiftsOf(actor)

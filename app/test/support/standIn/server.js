@@ -3,9 +3,11 @@ import { assertStorable } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { accountRoutes } from './accounts';
 import { caseRoutes } from './cases';
+import { dashboardRoutes } from './dashboard';
+import { eventRoutes } from './events';
 import { addStarters, settingRoutes } from './settings';
 
-const LISTS = 'members sites types workflows notes media time expenses risk shifts activity audit alerts requests';
+const LISTS = 'members sites types workflows notes media time expenses risk shifts activity sources events audit alerts requests';
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /**
@@ -30,6 +32,8 @@ export const createStandIn = () => {
     ...accountRoutes(db, (input) => addStarters(db, input)),
     ...settingRoutes(db),
     ...caseRoutes(db),
+    ...eventRoutes(db),
+    ...dashboardRoutes(db),
   };
 
   const route = async ({ method, headers, body = {}, form }, { pathname: path, searchParams }, now) => {
@@ -44,7 +48,7 @@ export const createStandIn = () => {
     const ids = path.match(UUID) ?? [];
     const device = headers['Sims-Device'] && JSON.parse(decodeURIComponent(headers['Sims-Device']));
     const query = Object.fromEntries([...searchParams].filter(([, value]) => value !== ''));
-    const result = await db.routes[key]({ actor: session?.member, id: ids[0], ids, path, query, body, form, device, now });
+    const result = await db.routes[key]({ actor: session?.member, id: ids[0], ids, path, query, headers, body, form, device, now });
     return result?.page ? { data: result.page, next: result.next } : { data: result ?? null };
   };
 

@@ -1,4 +1,5 @@
 // Reads the log in order, a page at a time, so that memory stays flat and other queries get their turn.
+import { setImmediate } from 'node:timers/promises';
 import { raw, row, rows, sql } from '../db/query.js';
 import { EVENT_COLUMNS, hashOfLeaf, leafOf } from './event.js';
 
@@ -36,17 +37,28 @@ export const leavesBetween = async (orgId, start, end) => {
   return events;
 };
 
-/** Yields `{ start, end, events }` for `[from, to)`. A stretch with none is one page. */
+const pageAt = async (orgId, start, to, read) => {
+  const end = Math.min(start + PAGE, to);
+  const events = await read(orgId, start, end);
+  if (events.length > 0) return { start, end, events };
+  const next = await row(sql`SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${end} ORDER BY seq LIMIT 1`);
+  return { start, end: Math.min(next?.seq ?? to, to), events };
+};
+
+/** Yields `{ start, end, events }` for `[from, to)`. A stretch with none is one page. The database reads the next while the caller works. */
 export async function* pagesOf(orgId, from, to, read = eventsBetween) {
-  for (let start = from; start < to;) {
-    let end = Math.min(start + PAGE, to);
-    const events = await read(orgId, start, end);
-    if (events.length === 0) {
-      const next = await row(sql`SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${end} ORDER BY seq LIMIT 1`);
-      end = Math.min(next?.seq ?? to, to);
+  const ask = (start) => (start < to ? pageAt(orgId, start, to, read) : null);
+  for (let page = await ask(from); page;) {
+    const coming = ask(page.end);
+    const settled = Promise.allSettled([coming]);
+    // The statement leaves only once this thread lets go.
+    await setImmediate();
+    try {
+      yield page;
+    } finally {
+      await settled;
     }
-    yield { start, end, events };
-    start = end;
+    page = await coming;
   }
 }
 

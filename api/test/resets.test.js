@@ -32,6 +32,12 @@ test('an e-mailed code sets a new password once, signs every device out and is s
   ]);
 });
 
+test('the mail names every button on the way to the field for its code', async () => {
+  const { email } = await org.invite('officer');
+  await door.askReset(email);
+  assert.match((await mailbox.next(email)).raw, /"Forgot your password\?", then "I have a code"/);
+});
+
 test('known, unknown and deactivated addresses get the same answer, and only the first gets mail', async () => {
   const [officer, leaver] = [await org.invite('officer'), await org.invite('officer')];
   await org.director.patch(`/members/${leaver.id}`, { active: false });

@@ -16,7 +16,9 @@ export const task = async ({ address }, say) => {
   await record({ orgId: member.orgId }, () => issueReset(member, { id, via: 'operator' }), { locked: true });
   const { code, expiresAt } = withCode(await findGrant('reset', id));
   say(`Reset code for ${address}: ${code}`);
-  say(`On Sign in, choose "Forgot your password?" and enter it before ${expiresAt}. The account is now signed out everywhere.`);
+  say(
+    `On Sign in, choose "Forgot your password?", then "I have a code", and enter it before ${expiresAt}. The account is now signed out everywhere.`
+  );
 };
 
 const resetPassword = async (typed) => {

@@ -61,7 +61,7 @@ export const mailReset = async (email) => {
   const minutes = Math.round((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
   const text = [
     `Your code is ${withCode(reset).code}`,
-    `In SIMS, choose "Forgot your password?" and enter it within ${minutes} minutes.`,
+    `On the Sign in screen of SIMS, choose "Forgot your password?", then "I have a code", and enter it within ${minutes} minutes.`,
     'If you did not ask for it, do nothing: your password has not changed.',
   ].join('\n\n');
   await sendMail({ to: member.email, subject: 'Your SIMS password reset code', text });

@@ -8,8 +8,6 @@ export default defineConfig({
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  // A journey that passes only when run again is listed as flaky, with its first error.
-  retries: process.env.CI ? 1 : 0,
   workers: process.env.CI ? 2 : 1,
   use: { launchOptions, actionTimeout: 15_000, screenshot: 'only-on-failure' },
 });

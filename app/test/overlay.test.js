@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal, Text, View } from 'react-native';
-import Overlay, { AboveOverlays } from '../src/components/Overlay';
+import Overlay, { AboveOverlays, RaisedInScreen } from '../src/components/Overlay';
 
 jest.unmock('../src/components/SystemModal');
 jest.useFakeTimers();
@@ -37,6 +37,7 @@ test('a toast shows once, in the topmost overlay, and outlasts it', () => {
   const withToast = (overlay) => (
     <>
       {overlay}
+      <RaisedInScreen />
       <AboveOverlays>
         <Text>Saved</Text>
       </AboveOverlays>

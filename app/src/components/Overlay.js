@@ -1,4 +1,5 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { createStore } from '../services/store';
 import SystemModal from './SystemModal';
@@ -6,25 +7,42 @@ import SystemModal from './SystemModal';
 const openStore = createStore([]);
 const raisedStore = createStore(null);
 
-/** Its children show in the topmost Overlay while there is one, since a modal is a window of its own that covers the whole app. */
+// Clear of the title and the Close button of a viewer or a tall sheet.
+const HEADER_HEIGHT = 76;
+
+/** Its children show in the topmost Overlay, since a modal is a window of its own that covers the whole app, or else in `RaisedInScreen`. */
 export const AboveOverlays = ({ children }) => {
-  const isCovered = useSyncExternalStore(openStore.subscribe, () => openStore.get().length > 0);
   useEffect(() => {
     raisedStore.set(children);
     return () => raisedStore.set(null);
   }, [children]);
-  return isCovered ? null : children;
+  return null;
+};
+
+/** Where a screen shows the children of `AboveOverlays` while no Overlay is open. Taps go through to what is beneath. */
+export const RaisedInScreen = () => {
+  const raised = useSyncExternalStore(raisedStore.subscribe, raisedStore.get);
+  const isCovered = useSyncExternalStore(openStore.subscribe, () => openStore.get().length > 0);
+  return !isCovered && raised && <Top pointerEvents="none">{raised}</Top>;
 };
 
 const Raised = () => {
   const id = useId();
+  const { top } = useSafeAreaInsets();
   const raised = useSyncExternalStore(raisedStore.subscribe, raisedStore.get);
   const isTopmost = useSyncExternalStore(openStore.subscribe, () => openStore.get().at(-1) === id);
   useEffect(() => {
     openStore.set((ids) => [...ids, id]);
     return () => openStore.set((ids) => ids.filter((other) => other !== id));
   }, [id]);
-  return isTopmost && raised && <Top>{raised}</Top>;
+  return (
+    isTopmost &&
+    raised && (
+      <Top pointerEvents="none" style={{ top: top + HEADER_HEIGHT }}>
+        {raised}
+      </Top>
+    )
+  );
 };
 
 /** Covers the whole screen, under the system's bars too. Render it only while it is open. Android's Back calls `onClose`. */
@@ -46,7 +64,6 @@ const Top = styled.View`
   top: 0;
   left: 0;
   right: 0;
-  pointer-events: none;
 `;
 
 export default Overlay;

@@ -8,6 +8,7 @@ import useKeptFocus from '../utils/useKeptFocus';
 import Column from './Column';
 import HeaderAction from './HeaderAction';
 import IconButton from './IconButton';
+import { RaisedInScreen } from './Overlay';
 import Stack from './Stack';
 import Text, { MostEnlarged } from './Text';
 
@@ -68,6 +69,7 @@ const Screen = ({ title, subtitle, actions = [], crest, header, footer, onBack, 
           {aboveTabBar && banners}
           <Stack grow gap={0}>
             {children}
+            {!isCovered && <RaisedInScreen />}
           </Stack>
           {Boolean(footer) && (
             <Footer>

@@ -70,7 +70,7 @@ test('F9: a case in a renamed status is still found, and still closes', async ()
   assert.equal((await investigator.post(`${path}/transitions`, { from: 'Review', to: 'Closed' })).status, 'Closed');
 });
 
-test('an officer reads a case only while assigned, and afterwards may still add a note', async () => {
+test('an officer reads a case only while assigned, and afterwards a resent write tells them only its number', async () => {
   const path = await open();
   assert.equal((await colleague.send('get', path)).status, 404);
   assert.equal((await stranger.director.send('get', path)).status, 404);
@@ -81,8 +81,17 @@ test('an officer reads a case only while assigned, and afterwards may still add 
   await colleague.post(`${path}/corrections`, correction);
   await investigator.post(`${path}/assignments`, { assigneeId: null });
   assert.equal((await colleague.send('get', `${path}/notes`)).status, 404);
-  assert.equal((await colleague.post(`${path}/notes`, { text: 'Queued offline' })).text, 'Queued offline');
   assert.deepEqual(Object.keys(await colleague.post(`${path}/corrections`, correction)), ['id', 'number']);
+});
+
+test('of two members who take a case at once one gets it, and a closed case is not assigned', async () => {
+  const path = await open();
+  const take = (member, from) => member.send('post', `${path}/assignments`, { assigneeId: member.id, from });
+  const [won, lost] = (await Promise.all([take(investigator, null), take(org.director, null)])).sort((a, b) => a.status - b.status);
+  assert.deepEqual([won.status, lost.status, lost.error.current.assigneeId], [200, 409, won.data.assigneeId]);
+  await investigator.post(`${path}/transitions`, { from: 'Open', to: 'Closed' });
+  const late = await investigator.send('post', `${path}/assignments`, { assigneeId: colleague.id });
+  assert.deepEqual([late.status, late.error.current.status], [409, 'Closed']);
 });
 
 test('corrections of different fields both land, and of the same field conflict', async () => {

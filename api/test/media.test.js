@@ -26,10 +26,11 @@ test('a file, its thumbnail and its list are served only to those who may see th
   assert.ok(![officer, director].some(({ token }) => server.output.includes(token)));
 });
 
-test('a past assignee’s upload still arrives, though they can no longer open the case’s files', async () => {
+test('a past assignee can ask after their own upload, but can no longer open the case’s files', async () => {
   const { incidentId } = await filed();
-  for (const assigneeId of [colleague.id, investigator.id]) await director.post(`/incidents/${incidentId}/assignments`, { assigneeId });
+  await director.post(`/incidents/${incidentId}/assignments`, { assigneeId: colleague.id });
   const { data } = await upload(colleague, incidentId, await makePhoto());
+  await director.post(`/incidents/${incidentId}/assignments`, { assigneeId: investigator.id });
   assert.deepEqual(await statuses([colleague], `/incidents/${incidentId}/media/${data.id}`), [200]);
   assert.deepEqual(await statuses([colleague, investigator], `/media/${data.id}`), [404, 200]);
 });

@@ -123,11 +123,17 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect(await correct({ changes: { location: 'Gate 5' }, follows: [earlier] })).toMatchObject({ location: 'Gate 5', version: 3 });
   });
 
-  test('a past assignee may still add a note, once, but no longer reads the case', async () => {
+  test('a past assignee may add only the time that they started on the case, and no longer reads it', async () => {
     const { id } = await org.file(officer);
-    for (const assigneeId of [colleague.id, null]) await investigator.post(`/incidents/${id}/assignments`, { id: randomUUID(), assigneeId });
+    const assign = (assigneeId) => investigator.post(`/incidents/${id}/assignments`, { id: randomUUID(), assigneeId });
     const note = { id: randomUUID(), text: 'Lock replaced' };
-    expect(await colleague.post(`/incidents/${id}/notes`, note)).toEqual(await colleague.post(`/incidents/${id}/notes`, note));
+    await assign(colleague.id);
+    const added = await colleague.post(`/incidents/${id}/notes`, note);
+    await assign(null);
+    expect(await colleague.post(`/incidents/${id}/notes`, note)).toEqual(added);
+    expect(await statusOf(colleague.post(`/incidents/${id}/notes`, { id: randomUUID(), text: 'Too late' }))).toBe(403);
+    const time = { id: randomUUID(), minutes: 1, category: 'Response', startedAt: added.createdAt };
+    expect(await colleague.post(`/incidents/${id}/time`, time)).toMatchObject(time);
     expect(await statusOf(colleague.get(`/incidents/${id}/notes`))).toBe(404);
     expect(await officer.get(`/incidents/${id}/notes`)).toMatchObject([note]);
   });

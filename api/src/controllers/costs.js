@@ -6,8 +6,9 @@ import { raw, row, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { created, updated } from '../record/changes.js';
 import { announce, findMedia } from '../services/attachments.js';
-import { incidentToAddTo, readIncident } from '../services/cases.js';
+import { readIncident } from '../services/cases.js';
 import { entriesQuery, listEntries } from '../services/entries.js';
+import { incidentToAddTo } from '../services/late-work.js';
 
 const router = createRouter();
 
@@ -41,7 +42,7 @@ for (const { entity, table, path, noun, input, book } of KINDS) {
   router.post(path, { summary: `Add ${noun} to a case`, roles: ROLES, body: input, records: entity }, async (request) => {
     const { actor, params, body, now, writeId, write } = request;
     const decide = async () => {
-      await incidentToAddTo(actor, params.id);
+      await incidentToAddTo(actor, params.id, { startedAt: body.startedAt });
       const { columns, more } = await book(request);
       const common = { id: writeId, orgId: actor.orgId, incidentId: params.id, memberId: actor.id, createdAt: now };
       return [created(entity, { ...common, ...columns, voidedAt: null, voidedBy: null, voidReason: null }), ...more];

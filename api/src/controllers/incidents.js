@@ -10,8 +10,9 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { raw } from '../db/query.js';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
-import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, incidentToAddTo, readIncident } from '../services/cases.js';
+import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, readIncident } from '../services/cases.js';
 import { draftView, findDraft } from '../services/drafts.js';
+import { knownIncident } from '../services/late-work.js';
 import { filterInput, findIncidents } from '../services/listing.js';
 import { noteChange } from '../services/notes.js';
 import { assertOwnSite } from '../services/sites.js';
@@ -74,7 +75,7 @@ const work = (step, summary, input, decide, more) =>
   router.post(`/incidents/:id/${step}`, { summary, roles: ROLES, body: input, records: 'incident' }, async (request) => {
     const { actor, params, body, now, writeId, write } = request;
     await write(async () => {
-      const file = await fileOf(await incidentToAddTo(actor, params.id), body.assigneeId);
+      const file = await fileOf(await knownIncident(actor, params.id), body.assigneeId);
       try {
         const decision = decide(file, actor, { ...body, id: writeId }, now);
         return decisionChanges(decision, await more?.(request, decision.incident));

@@ -3,8 +3,8 @@ import { invalid } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { Note } from '../models/note.js';
-import { incidentToAddTo } from '../services/cases.js';
 import { entriesQuery, listEntries } from '../services/entries.js';
+import { incidentToAddTo } from '../services/late-work.js';
 import { noteChange } from '../services/notes.js';
 
 const router = createRouter();

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { canAddTo } from '#rules/cases/access';
 import { id, oneOf, paging, time } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { activityInput, checkActivity, checkShiftEnd, checkShiftStart, shiftAlreadyOpen, shiftEndInput, shiftInput } from '#rules/resources/shifts';
@@ -8,7 +7,7 @@ import { empty, row, rows, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
 import { Site } from '../models/site.js';
 import { created, updated } from '../record/changes.js';
-import { findIncident } from '../services/cases.js';
+import { assertMayLink } from '../services/late-work.js';
 import { assertOwnSite } from '../services/sites.js';
 import { shiftsVisibleTo } from '../services/visibility.js';
 
@@ -119,8 +118,7 @@ router.post(
       const shift = await readShift(actor, params.id);
       if (shift.memberId !== actor.id) throw new Problem('refused', 'Only the member on this shift can add to it.');
       checkActivity(shift, body, { now, zone: await zoneOf(shift) });
-      const incident = body.incidentId && (await findIncident(actor, body.incidentId));
-      if (body.incidentId && !(incident && canAddTo(incident, actor))) throw invalid({ incidentId: 'Choose one of your incidents.' });
+      if (body.incidentId) await assertMayLink(actor, body.incidentId);
       return [created('activity', { end: null, incidentId: null, ...body, id: writeId, orgId: actor.orgId, shiftId: shift.id })];
     };
     await write(decide, { locked: true });

@@ -3,8 +3,8 @@ import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
-import { incidentToAddTo } from './cases.js';
 import { findDraft } from './drafts.js';
+import { incidentToAddTo, knownIncident } from './late-work.js';
 
 // The SQLSTATE on which the write path decides again.
 const STALE = '40001';
@@ -62,8 +62,8 @@ export const takeDraftMedia = async (draftId, uploaded, removedDraft) => {
     throw Object.assign(new Error('The draft changed.'), { code: STALE });
 };
 
-/** Whether uploads to this id go to the member's draft. It is a 404 unless they may add to it at all. */
-export const isDraftTarget = async (actor, id) => Boolean(await findDraft(actor, id)) || !(await incidentToAddTo(actor, id));
+/** Whether uploads to this id go to the member's draft. It is a 404 unless that, or a case that they read or once had. */
+export const isDraftTarget = async (actor, id) => Boolean(await findDraft(actor, id)) || !(await knownIncident(actor, id));
 
 /** The member's own item of this incident or draft with this id, or undefined. Anyone else's is a 409. */
 const ownMedia = async (actor, incidentId, id) => {
@@ -83,6 +83,8 @@ export const decideUpload = async (actor, incidentId, file, now) => {
   if (known?.storageKey) return [];
   if (known) return [updated('media', known, { ...file, uploadState: 'uploaded' }, { action: 'upload' })];
 
+  // A file that was announced is part of the case already, so only a new one depends on when it was added.
+  if (!toDraft) await incidentToAddTo(actor, incidentId);
   await assertRoom(incidentId, 1, 'file');
   const item = newItem(actor, incidentId, { ...file, uploadState: 'uploaded' }, now);
   if (!toDraft) return [created('media', item)];

@@ -87,6 +87,6 @@ export const api = {
   patch: writer('patch'),
   delete: writer('delete'),
   /** For native uploads and downloads: `transfer({ url, headers })` runs again after a refresh if it rejects with a 401 Problem. */
-  authorized: (transfer, path) =>
-    withToken((bearer, { serverUrl }) => transfer({ url: serverUrl + path, headers: { ...deviceHeader(), ...bearer } })),
+  authorized: (transfer, path, made) =>
+    withToken((bearer, { serverUrl }) => transfer({ url: serverUrl + path, headers: { ...deviceHeader(made), ...bearer } })),
 };

@@ -74,7 +74,7 @@ export const transitionCase = async (file, request) => {
 };
 
 export const assignCase = async (file, assigneeId) =>
-  change(file, 'assignment', parse(assignmentInput, { id: newId(), assigneeId }), (name) => {
+  change(file, 'assignment', parse(assignmentInput, { id: newId(), assigneeId, from: file.incident.assigneeId }), (name) => {
     const summary = assigneeId ? `Assign ${name} to ${nameOfMember(assigneeId)}` : `Unassign ${name}`;
     return { summary, text: summary };
   });

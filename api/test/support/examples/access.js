@@ -19,5 +19,5 @@ export const ITS_MEMBERS = statuses(200, 200, 200, 200, 404);
 export const ITS_CASE_WORKERS = statuses(200, 200, 403, 403, 404);
 export const ITS_DIRECTORS = statuses(200, 403, 403, 403, 404);
 export const ITS_READERS = statuses(200, 200, 200, 404, 404);
-export const ITS_CONTRIBUTORS = { ...ITS_READERS, formerAssignee: 200 };
+export const ITS_CONTRIBUTORS = { ...ITS_READERS, formerAssignee: 403 };
 export const ITS_AUTHOR = statuses(404, 404, 200, 404, 404);

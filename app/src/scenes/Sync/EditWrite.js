@@ -38,13 +38,24 @@ export const canEdit = (write) =>
 const EditWrite = ({ write, onClose }) => {
   const problem = write.problem ?? {};
   const keys = keysOf({ ...write, problem });
+  // An activity whose case refused it still belongs in its shift.
+  const unlinked = problem.fields?.incidentId && {
+    ...write,
+    body: { ...write.body, incidentId: null },
+    preview: { ...write.preview, incidentId: null },
+  };
   const form = useForm({
     schema: z.object(Object.fromEntries(keys.map((key) => [key, INPUTS[key].schema ?? z.unknown().optional()]))),
     initial: write.body,
-    onSubmit: (edits) => queueAndWait(withEdits(write, edits), { keep: true }),
+    onSubmit: (edits) => queueAndWait(withEdits(unlinked || write, edits), { keep: true }),
   });
   return (
-    <FormSheet title="Edit and send again" message={write.summary} form={form} submitLabel="Send again" onClose={onClose}>
+    <FormSheet
+      title="Edit and send again"
+      message={write.summary}
+      form={form}
+      submitLabel={unlinked ? 'Send without the case' : 'Send again'}
+      onClose={onClose}>
       {Boolean(problem.message) && !keys.some((key) => problem.fields?.[key]) && !form.error && <Notice tone="danger" message={problem.message} />}
       {keys.map((key) => {
         const { Input, schema, label = capitalize(key), ...props } = INPUTS[key];

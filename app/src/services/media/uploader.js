@@ -1,6 +1,8 @@
 // Sends queued files, apart from the outbox, so that no report ever waits for a video.
 import { Problem } from '#rules/problem';
+import { toIso } from '#rules/time/clock';
 import { api } from '../api';
+import { now } from '../clock';
 import { readReply } from '../http';
 import { onDelivered } from '../outbox';
 import { outboxStore } from '../queue';
@@ -24,6 +26,9 @@ const isHeld = ({ id, incidentId }) => outboxStore.get().some((write) => write.i
 const askServer = ({ incidentId, id }) =>
   api.get(`/incidents/${incidentId}/media/${id}`).catch((problem) => (problem.code === 'not_found' ? null : Promise.reject(problem)));
 
+// The server takes a past assignee's file only if it was added while they were on the case.
+const whenAdded = ({ queuedAt }) => ({ clock: toIso(queuedAt), madeAt: toIso(now() - (Date.now() - queuedAt)) });
+
 const transmit = async (storage, upload, control) => {
   const { id, incidentId } = upload;
   const file = await findFile(storage.scope, upload);
@@ -42,7 +47,7 @@ const transmit = async (storage, upload, control) => {
   };
   onProgress(0);
   try {
-    return await api.authorized(send, `/incidents/${incidentId}/media`);
+    return await api.authorized(send, `/incidents/${incidentId}/media`, whenAdded(upload));
   } finally {
     // This also silences a progress report that arrives after the reply.
     control.abort();

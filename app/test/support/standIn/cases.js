@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { canAddTo, canRead } from '#rules/cases/access';
+import { addingProblem, canRead, wasAssigned } from '#rules/cases/access';
 import { assignmentInput, decideAssignment } from '#rules/cases/assign';
 import { draftInput } from '#rules/cases/content';
 import { correctionInput, decideCorrection } from '#rules/cases/correct';
@@ -22,6 +22,15 @@ export const caseRoutes = (db) => {
   const writes = new Map();
   const isActiveMember = (id) => db.members.some((member) => member.id === id && member.active);
   const incidentFor = ({ id, actor }, may = canRead) => found(db.incidents.has(id) && may(db.incidents.get(id), actor) && db.incidents.get(id));
+  const knownIncident = (request) => incidentFor(request, (incident, actor) => canRead(incident, actor) || wasAssigned(incident, actor));
+  const incidentToAddTo = (request) => {
+    const { id, actor, body, device, now } = request;
+    const steps = db.audit.filter(({ incidentId, after }) => incidentId === id && after?.assigneeId !== undefined);
+    const assignments = steps.map(({ after, at }) => ({ assigneeId: after.assigneeId, at }));
+    const problem = addingProblem(knownIncident(request), actor, assignments, { madeAt: device?.madeAt, startedAt: body.startedAt, now });
+    if (problem) throw problem;
+    return db.incidents.get(id);
+  };
   const draftFor = ({ id, actor }) => (db.drafts.get(id)?.reporterId === actor.id ? db.drafts.get(id) : undefined);
   const eventOf = (draft) => db.events.find(({ id }) => id === draft?.sourceEventId) ?? {};
   const of = (rows, request) => incidentFor(request) && rows.filter(({ incidentId }) => incidentId === request.id);
@@ -70,7 +79,7 @@ export const caseRoutes = (db) => {
     const body = parse(input, { id: randomUUID(), ...request.body });
     once(body.id, request, () => {
       try {
-        store(decide(fileOf(incidentFor(request, canAddTo)), request.actor, body, request.now), request);
+        store(decide(fileOf(knownIncident(request)), request.actor, body, request.now), request);
       } catch (problem) {
         throw Object.assign(problem, problem.current && { current: view(request) });
       }
@@ -130,7 +139,7 @@ export const caseRoutes = (db) => {
     'POST /incidents/:id/transitions': work(transitionInput, decideTransition),
     'POST /incidents/:id/assignments': work(assignmentInput, decideAssignment),
     'POST /incidents/:id/corrections': work(correctionInput, decideCorrection),
-    ...resourceRoutes(db, { incidentFor, of, once }),
+    ...resourceRoutes(db, { incidentToAddTo, of, once }),
     // The stand-in delivers no alert, so no case has any to show.
     'GET /incidents/:id/alerts': (request) => of([], request),
     'GET /audit director': ({ query }) => pageOf([...db.audit].reverse(), query),
@@ -138,14 +147,14 @@ export const caseRoutes = (db) => {
     'GET /incidents/:id/notes': (request) => pageOf(of(db.notes, request), request.query),
     'POST /incidents/:id/notes': (request) => {
       const note = parse(noteInput, { id: randomUUID(), ...request.body });
-      once(note.id, request, () => incidentFor(request, canAddTo) && addNote(request, note));
+      once(note.id, request, () => incidentToAddTo(request) && addNote(request, note));
       return db.notes.find(({ id }) => id === note.id);
     },
     'GET /incidents/:id/media': (request) => pageOf(of(db.media, request), request.query),
-    'GET /incidents/:id/media/:id': (request) => incidentFor(request, canAddTo) && found(db.media.find(({ id }) => id === request.ids[1])),
+    'GET /incidents/:id/media/:id': (request) => knownIncident(request) && found(db.media.find(({ id }) => id === request.ids[1])),
     'POST /incidents/:id/media': (request) => {
       const { id, file } = request.form;
-      incidentFor(request, canAddTo);
+      (db.media.some((announced) => announced.id === id) ? knownIncident : incidentToAddTo)(request);
       const read = { kind: file[0] === 0xff ? 'photo' : 'video', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') };
       const item = db.media.find((announced) => announced.id === id) ?? addMedia(request, { id, ...read });
       if (item.sha256 !== read.sha256) throw new Problem('conflict', 'This is not the file that was announced.');

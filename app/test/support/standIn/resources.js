@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { canAddTo } from '#rules/cases/access';
 import { parse, reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { canVoid, expenseInput, timeEntryInput } from '#rules/resources/costs';
@@ -9,7 +8,7 @@ import { CASE_ROLES } from '#rules/vocabulary';
 import { found, pageOf } from './lists';
 
 /** Time, expenses, risk and shifts. `tools` are the case routes' own helpers. */
-export const resourceRoutes = (db, { incidentFor, of, once }) => {
+export const resourceRoutes = (db, { incidentToAddTo, of, once }) => {
   const adding = (list, input, complete) => (request) => {
     const entry = parse(input, { id: randomUUID(), ...request.body });
     once(entry.id, request, () => db[list].push({ ...entry, ...complete(request, entry) }));
@@ -20,7 +19,7 @@ export const resourceRoutes = (db, { incidentFor, of, once }) => {
     [`GET /incidents/:id/${list}`]: (request) => pageOf(of(db[list], request), request.query),
     [`POST /incidents/:id/${list}`]: adding(list, input, (request, entry) => ({
       ...complete(request, entry),
-      incidentId: incidentFor(request, canAddTo).id,
+      incidentId: incidentToAddTo(request).id,
       memberId: request.actor.id,
       createdAt: request.now,
     })),

@@ -67,6 +67,68 @@ test('E6: the same event arriving 20 times at once makes one entry, and another 
   assert.deepEqual([(await source.events()).length, (await other.events()).length], [1, 1]);
 });
 
+test("a sender's own passwords and tokens are kept nowhere, whether its event is taken or refused", async () => {
+  const source = await newSource();
+  const secrets = { api_token: 'hunter2a', password: 'hunter2b', camera: { url: 'rtsp://admin:hunter2c@cam/live', form: 'user=ann&pwd=hunter2d' } };
+  await source.deliver({ externalId: 'a1', eventType: 'login token=hunter2e', door: 'D-14', ...secrets });
+  assert.equal(await statusOf(source.deliver({ externalId: 'a2', occurredAt: 'now&apiKey=hunter2f', ...secrets })), 422);
+  const stored = await server.asSuperuser(async (query) => [await query('SELECT * FROM source_links'), await query('SELECT * FROM external_events')]);
+  assert.doesNotMatch(JSON.stringify([stored, await leavesOf(director), server.output]), /hunter2/);
+  assert.equal((await source.events())[0].payload.door, 'D-14');
+});
+
+const ALERTMANAGER = { events: 'alerts', externalId: 'fingerprint', occurredAt: 'startsAt' };
+const fire = async (source, ...times) => {
+  const { data } = await source.deliver({ alerts: times.map((startsAt) => ({ fingerprint: 'd4', startsAt })) });
+  return [data.stored, data.duplicates];
+};
+const externalIdsOf = async (source) => (await source.events()).map(({ externalId }) => externalId).sort();
+
+test('an id that comes back with another time is another event, and either one sent again is a duplicate', async () => {
+  const source = await newSource(ALERTMANAGER);
+  assert.deepEqual(await fire(source, '2027-01-01T01:00:00Z'), [1, 0]);
+  assert.deepEqual(await fire(source, '2027-01-08T01:00:00Z'), [1, 0]);
+  assert.deepEqual(await fire(source, '2027-01-08T10:00:00+09:00', 1798765200), [0, 2]);
+  assert.deepEqual(await externalIdsOf(source), ['d4', 'd4@2027-01-08T01:00:00.000Z']);
+  assert.deepEqual(await fire(await newSource(ALERTMANAGER), '2027-01-01T01:00Z', '2027-01-08T01:00Z', '2027-01-08T01:00Z'), [2, 1]);
+});
+
+test('neither the time of arrival nor a time that the mapping does not name makes another event', async () => {
+  const [mapped, plain] = [await newSource(ALERTMANAGER), await newSource()];
+  await fire(mapped, undefined);
+  assert.deepEqual(await fire(mapped, undefined), [0, 1]);
+  for (const occurredAt of ['2027-01-01T01:00Z', '2027-01-08T01:00Z']) await plain.deliver({ externalId: 'p1', occurredAt });
+  assert.deepEqual(await externalIdsOf(plain), ['p1']);
+});
+
+test("events still match after the time is mapped, and after their site's zone is changed", async () => {
+  const source = await newSource({ ...ALERTMANAGER, occurredAt: null });
+  await fire(source, '2027-01-01T01:00:00Z');
+  await director.patch(`/sources/${source.id}`, { mapping: ALERTMANAGER });
+  assert.deepEqual(await fire(source, '2027-01-01T01:00:00Z', '2027-01-08T01:00:00Z'), [1, 1]);
+
+  const site = await director.post('/sites', { name: 'Quay', timeZone: 'Europe/Oslo' });
+  const local = await newSource({ externalId: 'id', occurredAt: 'at' });
+  const firings = ['2027-01-01 09:00', '2027-01-02 09:00'].map((at) => ({ id: 7, at, siteName: 'Quay' }));
+  assert.equal((await local.deliver(firings)).data.stored, 2);
+  await director.put(`/sites/${site.id}`, { ...site, timeZone: 'Asia/Tokyo' });
+  assert.equal((await local.deliver(firings)).data.stored, 0);
+});
+
+test('a refusal goes when its cause is put right, not before, and comes back with the next one', async () => {
+  const source = await newSource();
+  const change = async (body) => (await director.patch(`/sources/${source.id}`, body)).lastRefusal?.status;
+  await source.deliver({ data: { id: 7 } });
+  assert.deepEqual([await change({ name: 'Doors' }), await change({ mapping: { externalId: 'data.uuid' } })], [422, 422]);
+  assert.equal(await change({ mapping: { externalId: 'data.id' } }), undefined);
+  for (let round = 0; round < 2; round++) {
+    await change({ active: false });
+    await source.deliver(sampleEvent());
+    assert.equal((await refusalOf(source)).status, 403);
+    assert.equal(await change({ active: true }), undefined);
+  }
+});
+
 test('odd payloads are stored, and two different ids never become one event', async () => {
   const source = await newSource({ externalId: 'id' });
   const long = 'x'.repeat(9000);

@@ -3,8 +3,10 @@ import { own, quote, shorten } from '../forms/values.js';
 import { invalid, Problem } from '../problem.js';
 import { findAt, pathsOf } from './paths.js';
 import { keptPayload, keptText } from './payload.js';
+import { holdsSecret } from './secret-names.js';
+import { REMOVED } from './secret-texts.js';
 import { matchSite, sharedZone } from './sites.js';
-import { readEventTime } from './times.js';
+import { readEventTime, stampOf } from './times.js';
 
 const MAX_EVENTS = 1000;
 
@@ -19,6 +21,9 @@ const listIn = (body, mapping) => {
   const list = mapping.events ? (findAt(body, mapping.events) ?? (own(body, 'externalId') === undefined ? undefined : body)) : body;
   return typeof list === 'object' && list !== null ? [list].flat() : undefined;
 };
+
+// A mapping may be pointed at a secret by mistake.
+const unlessSecret = (path = '', value) => (isWord(value) && path.split('.').some((key) => holdsSecret(key, value)) ? REMOVED : value);
 
 const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
   // The first cut bounds the work, and lies so far past the second that no secret is kept in part.
@@ -41,7 +46,8 @@ const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
   if (String(sentId).includes('\ufffd')) return { externalId: 'The id is not UTF-8 text. Name its charset in the Content-Type header.' };
 
   // What a list's events share, such as their site, may stand once beside the list. Their id may not, or they would be taken for one.
-  const find = (part) => unpadded((mapping[part] && (findAt(entry, mapping[part]) ?? findAt(body, mapping[part]))) ?? own(entry, part));
+  const mapped = (path) => path && unlessSecret(path, findAt(entry, path) ?? findAt(body, path));
+  const find = (part) => unpadded(mapped(mapping[part]) ?? own(entry, part));
   const siteName = kept(find('siteName'));
   const site = matchSite(sites, siteName);
   const sentTime = find('occurredAt') ?? '';
@@ -52,16 +58,19 @@ const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
   }
 
   const payload = keptPayload((mappedId == null ? own(entry, 'payload') : null) ?? entry, hidden);
-  const event = { externalId: kept(sentId), eventType: kept(find('eventType')) || 'event', ...time, siteName, siteId: site?.id ?? null, payload };
-  return { identity: JSON.stringify(String(sentId)), event };
+  const externalId = kept(unlessSecret(mapping.externalId, mappedId) ?? sentId);
+  const event = { externalId, eventType: kept(find('eventType')) || 'event', ...time, siteName, siteId: site?.id ?? null, payload };
+  const stamp = mapping.occurredAt && stampOf(kept(sentTime));
+  const recurrence = stamp && { stamp, identity: JSON.stringify(`${sentId}@${stamp}`), event: { ...event, externalId: `${externalId}@${stamp}` } };
+  return { identity: JSON.stringify(String(sentId)), event, recurrence };
 };
 
 /** How many events a delivery holds, readable or not. */
 export const countEvents = (body, mapping) => Math.min(listIn(body, mapping)?.length ?? 0, MAX_EVENTS);
 
 /**
- * Reads a delivery through a `mapping`: `{ found, problem }`. Each of `found` is an `{ event, identity }`, and two events are the
- * same only if their identities are. One unreadable event does not cost the others; `problem` then says what was wrong with the first.
+ * Reads a delivery through a `mapping`: `{ found, problem }`. Each of `found` is an `{ event, identity, recurrence }`, and two events
+ * are the same only if their identities are, after `asFiring`. One unreadable event does not cost the others; `problem` then says what was wrong with the first.
  */
 export const readDelivery = (body, setting) => {
   const { events: listPath } = setting.mapping;
@@ -78,6 +87,17 @@ export const readDelivery = (body, setting) => {
   const [[part, message]] = Object.entries(read[failed]);
   const inList = `Event ${failed + 1} of ${list.length}: ${message} ${found.length} of them could be read and kept.`;
   return { found, problem: invalid({ [part]: list.length > 1 ? inList : message }) };
+};
+
+/**
+ * Some senders use one id for every firing of an alarm. Gives what `readDelivery` found, as `id@time` if it is another firing than the
+ * `first` under its id. That is `{ occurredAt, sentTime }`, with what its payload holds where the mapping now looks for the time.
+ */
+export const asFiring = (found, first) => {
+  const { event, recurrence } = found;
+  if (!first || !recurrence) return found;
+  const isFirstAgain = first.occurredAt === event.occurredAt || stampOf(String(first.sentTime ?? '')) === recurrence.stamp;
+  return isFirstAgain ? found : recurrence;
 };
 
 /** The paths in a sample that could serve for a part of a mapping, each `{ path, value }`. */

@@ -1,18 +1,21 @@
 // A sender cannot change what it sends, so what could not be stored is spelled out instead of refused.
-import { isMap, shorten } from '../forms/values.js';
+import { isMap, isSame, own, shorten } from '../forms/values.js';
 import { Problem } from '../problem.js';
+import { holdsSecret } from './secret-names.js';
+import { REMOVED, withoutSecrets } from './secret-texts.js';
 
 export const MAX_DELIVERY_KB = 256;
 const MAX_NESTING = 32;
 export const SECRET_PREFIX = 'sims_';
 export const SECRET_BYTES = 24;
 
-const REMOVED = '[secret removed]';
 const SECRETS = new RegExp(`${SECRET_PREFIX}[0-9a-f]{${2 * SECRET_BYTES}}`, 'gi');
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 const STRING_OR_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.eE+-]*/g;
 const SHORT_NUMBER = /^-?[\d.]{1,15}([eE][+-]?\d\d?)?$/;
-const PRIVATE_KEY = /secret|token|passw|credential|authorization|signature|api.?key/i;
+const LABEL = /^(name|key|field|header|param|label)$/i;
+const LABELLED = /^(values?|val|content|data|text)$/i;
+const SENT_PARTS = ['externalId', 'eventType', 'siteName', 'payload'];
 
 /** Everything in a text that has the form of a source's secret. */
 export const secretsIn = (text) => text.match(SECRETS) ?? [];
@@ -32,34 +35,67 @@ export const parsePayload = (text) => {
   return JSON.parse(text.replace(STRING_OR_NUMBER, (token) => (isExact(token) ? token : `"${token}"`)));
 };
 
-/** A sender's text as it may be kept: without any source's secret or any of the `hidden` texts, and with U+0000 and half emoji spelled out. */
-export const keptText = (text, hidden = []) =>
-  hidden
-    .reduce((rest, secret) => rest.split(secret).join(REMOVED), text)
-    .replace(SECRETS, REMOVED)
-    .replace(UNSTORABLE, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+const jsonIn = (text) => {
+  try {
+    return /^\s*[[{]/.test(text) ? parsePayload(text) : undefined;
+  } catch {
+    return undefined;
+  }
+};
 
-/** A sender's JSON as it may be kept: every text through `keptText`, and nothing deeper than MAX_NESTING. */
+// JSON inside a text keeps its spelling, unless something has to be taken out of it.
+const withoutOwnSecrets = (text, depth) => {
+  const inner = jsonIn(text);
+  if (!inner) return withoutSecrets(text);
+  const kept = keptPayload(inner, [], depth);
+  return isSame(kept, inner) ? text : JSON.stringify(kept);
+};
+
+/** A sender's text as it may be kept: without secrets or any of the `hidden` texts, and with U+0000 and half emoji spelled out. */
+export const keptText = (text, hidden = [], depth = 0) => {
+  const rest = hidden.reduce((left, secret) => left.split(secret).join(REMOVED), text).replace(SECRETS, REMOVED);
+  return withoutOwnSecrets(rest, depth).replace(UNSTORABLE, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+};
+
+// Headers and form fields often come as a list of `{ name, value }` or of `[name, value]`.
+const labelsOf = (map) => Object.keys(map).flatMap((key) => (LABEL.test(key) && typeof map[key] === 'string' ? [map[key]] : []));
+const isSecretPair = (item) => Array.isArray(item) && item.length === 2 && typeof item[0] === 'string' && holdsSecret(...item);
+
+/** A sender's JSON as it may be kept: no value that its key calls a secret, every text through `keptText`, nothing deeper than MAX_NESTING. */
 export const keptPayload = (value, hidden, depth = 0) => {
-  if (typeof value === 'string') return keptText(value, hidden);
+  if (typeof value === 'string') return keptText(value, hidden, depth);
   if (typeof value !== 'object' || value === null) return value;
   if (depth === MAX_NESTING) return '[nested too deeply]';
-  if (Array.isArray(value)) return value.map((item) => keptPayload(item, hidden, depth + 1));
+  if (Array.isArray(value)) return value.map((item) => keptPayload(isSecretPair(item) ? [item[0], REMOVED] : item, hidden, depth + 1));
   const kept = new Map();
+  const isLabelledSecret = labelsOf(value).some((label) => holdsSecret(label));
   Object.keys(value).forEach((key, index) => {
-    let name = key === '__proto__' ? '[__proto__]' : keptText(key, hidden);
+    const isSecret = holdsSecret(key, value[key]) || (isLabelledSecret && LABELLED.test(key));
+    let name = key === '__proto__' ? '[__proto__]' : keptText(key, hidden, depth + 1);
     while (kept.has(name)) name += ` (${index})`;
-    kept.set(name, keptPayload(value[key], hidden, depth + 1));
+    kept.set(name, isSecret ? REMOVED : keptPayload(value[key], hidden, depth + 1));
   });
   return Object.fromEntries(kept);
 };
 
-/** A kept payload cut down to an example for the mapping editor, without the values that look like the sender's own credentials. */
+/** An event, or some of its columns, as it may be shown. The record cannot lose a secret that was once stored, so each reading removes it. */
+export const shownEvent = (event) => {
+  const sent = SENT_PARTS.filter((part) => own(event, part) !== undefined);
+  return event && { ...event, ...Object.fromEntries(sent.map((part) => [part, keptPayload(event[part])])) };
+};
+
+/** An audit event as it may be shown. A leaf is given whole or not at all, so one that holds a sender's secret is `withheld`. */
+export const withoutSendersSecrets = (auditEvent) => {
+  const isWhole = auditEvent.entity !== 'event' || [auditEvent.before, auditEvent.after].every((part) => isSame(shownEvent(part), part));
+  return isWhole ? auditEvent : { ...auditEvent, before: null, after: null, withheld: true };
+};
+
+/** A kept payload cut down to an example for the mapping editor. */
 export const sampleOf = (value) => {
   if (typeof value === 'string') return shorten(value, 200);
   if (Array.isArray(value)) return value.slice(0, 3).map(sampleOf);
   if (!isMap(value)) return value;
-  return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, PRIVATE_KEY.test(key) ? REMOVED : sampleOf(inner)]));
+  return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, sampleOf(inner)]));
 };
 
 const linesOf = (value, label, indent) => {

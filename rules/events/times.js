@@ -65,3 +65,9 @@ export const readEventTime = (sent, zone, now) => {
   const read = counted ? { time: counted } : readIso(withIsoDate(spelled), zone, Date.parse(now));
   return read && { occurredAt: toIso(read.time), timeNote: read.note ?? null };
 };
+
+/** A sender's time in one spelling, which depends on neither a site's zone nor when it arrived. Null if it gave none. */
+export const stampOf = (sent) => {
+  const read = sent === '' ? null : readEventTime(sent);
+  return read && (read.timeNote ? read.occurredAt.replace('Z', '') : read.occurredAt);
+};

@@ -1,7 +1,9 @@
 import { titleOf } from '../events/inbox.js';
 import { MAPPED_PARTS } from '../events/inputs.js';
+import { shownEvent } from '../events/payload.js';
 import { quote } from '../forms/values.js';
 import { formatDateTime } from '../time/clock.js';
+import { describeAnyEvent } from './generic.js';
 
 const place = (path) => (path ? quote(path) : 'not mapped');
 
@@ -24,16 +26,23 @@ const sourceUpdate = ({ before, after }, { subject: { name } }) => {
   return { sentence, details };
 };
 
+const namedBy = ({ eventType }) => quote(titleOf(shownEvent({ eventType })));
+
 const aboutEvent =
   (happened) =>
   (_event, { subject }) =>
-    `Event ${quote(titleOf(subject))} from ${subject.sourceName} ${happened}`;
+    `Event ${namedBy(subject)} from ${subject.sourceName} ${happened}`;
 
-const receive = ({ after }, { zone }) => ({
-  sentence: `Event ${quote(titleOf(after))} received`,
-  details: [[formatDateTime(after.occurredAt, zone), after.siteName].filter(Boolean).join(' at '), `The sender's id: ${after.externalId}`],
-  who: after.sourceName,
-});
+const receive = ({ after }, { zone }) => {
+  const { siteName, externalId } = shownEvent({ ...after, payload: null });
+  return {
+    sentence: `Event ${namedBy(after)} received`,
+    details: [[formatDateTime(after.occurredAt, zone), siteName].filter(Boolean).join(' at '), `The sender's id: ${externalId}`],
+    who: after.sourceName,
+  };
+};
+
+const adopt = (event, context) => describeAnyEvent({ ...event, before: shownEvent(event.before), after: shownEvent(event.after) }, context, 'Event');
 
 export default {
   source: {
@@ -48,6 +57,7 @@ export default {
     icon: 'inbox-arrow-down-outline',
     actions: {
       receive,
+      adopt,
       convert: aboutEvent('taken into a draft'),
       file: aboutEvent('became an incident'),
       dismiss: aboutEvent('dismissed'),

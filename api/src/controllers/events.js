@@ -1,5 +1,6 @@
 import { canReturn, reportFrom } from '#rules/events/inbox';
 import { convertInput, inboxQuery, stepInput } from '#rules/events/inputs';
+import { shownEvent } from '#rules/events/payload';
 import { reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { CASE_ROLES } from '#rules/vocabulary';
@@ -40,7 +41,7 @@ router.get(
         ${cursor ? sql`AND (${PLACE}) < (SELECT ${PLACE} FROM external_events WHERE id = ${cursor} AND "orgId" = ${actor.orgId})` : empty}
         ORDER BY "receivedAt" DESC, "occurredAt" DESC, id DESC LIMIT ${limit + 1}`
     );
-    return new Page(found, limit, ({ id }) => id);
+    return new Page(found.map(shownEvent), limit, ({ id }) => id);
   }
 );
 

@@ -75,10 +75,10 @@ router.post('/ingest/:sourceId', route, async ({ req, res, params, now }) => {
     const { found, problem } = readDelivery(body, { mapping: source.mapping, sites: await sitesOf(source.orgId), now, hidden });
     const received = await receiveEvents(source, found, now);
     if (problem) throw problem;
-    await noteDelivery(source.id, { at: now, sample });
+    await noteDelivery(source, { at: now, sample });
     return received;
   } catch (problem) {
-    if (problem instanceof Problem) await noteDelivery(source.id, { at: now, problem, sample });
+    if (problem instanceof Problem) await noteDelivery(source, { at: now, problem, sample });
     throw problem;
   }
 });

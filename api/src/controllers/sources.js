@@ -2,7 +2,7 @@ import { sourceChangeInput, sourceInput, stepInput } from '#rules/events/inputs'
 import { createRouter } from '../middleware/router.js';
 import { created, updated } from '../record/changes.js';
 import { roster, rosterQuery } from '../services/roster.js';
-import { newSecret, readSource, storeSecret, withDeliveries } from '../services/sources.js';
+import { forgetRefusal, mendsRefusal, newSecret, readSource, storeSecret, withDeliveries } from '../services/sources.js';
 
 const router = createRouter();
 const roles = ['director'];
@@ -35,8 +35,12 @@ router.post('/sources', { summary: 'Add a source, and see its secret this once',
 router.patch(
   '/sources/:id',
   { summary: 'Rename a source, replace its mapping, or switch it off or on', roles, body: sourceChangeInput, records: 'source' },
-  async ({ actor, params, body, write }) => {
-    await write(async () => [updated('source', await readSource(actor, params.id), body)]);
+  async ({ actor, params, body, now, write }) => {
+    await write(async () => {
+      const source = await readSource(actor, params.id);
+      const changes = [updated('source', source, body)];
+      return (await mendsRefusal(source, body, now)) ? { changes, alongside: () => forgetRefusal(source) } : changes;
+    });
     return readSource(actor, params.id);
   }
 );

@@ -1,5 +1,7 @@
 // An event is `new`, `dismissed` or `converted`. A converted one names first its draft and then its incident. Every step off a draft
 // clears `draftId`, and the log applies a change only to the row that it read, so of two racing steps one is decided again.
+import { asFiring } from '#rules/events/delivery';
+import { shownEvent } from '#rules/events/payload';
 import { Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
@@ -14,16 +16,28 @@ export const derivedId = (purpose, text) =>
 
 export const sitesOf = (orgId) => rows(sql`SELECT id, name, "timeZone" FROM sites WHERE "orgId" = ${orgId}`);
 
+// What `asFiring` asks of the stored events among some ids, by id.
+const timesOf = async (ids, timePath = '') => {
+  const sentTime = sql`left(payload #>> ${timePath.split('.')}::text[], 100)`;
+  const stored = await rows(sql`SELECT id, "occurredAt", ${sentTime} AS "sentTime" FROM external_events WHERE id = ANY(${ids}::uuid[])`);
+  return new Map(stored.map((event) => [event.id, event]));
+};
+
 /** Stores those of a delivery's events that are new: `{ ids, stored, duplicates }`. */
-export const receiveEvents = async ({ id: sourceId, name: sourceName, orgId }, found, now) => {
+export const receiveEvents = async ({ id: sourceId, name: sourceName, orgId, mapping }, found, now) => {
   const unhandled = { receivedAt: now, state: 'new', handledBy: null, dismissReason: null, draftId: null, incidentId: null };
-  const ids = found.map(({ identity }) => derivedId('external event', `${sourceId} ${identity}`));
+  const idOf = ({ identity }) => derivedId('external event', `${sourceId} ${identity}`);
+  const possibleIds = found.flatMap((one) => (one.recurrence ? [idOf(one), idOf(one.recurrence)] : [idOf(one)]));
+  const ids = [];
   const decide = async () => {
-    const known = new Set((await rows(sql`SELECT id FROM external_events WHERE id = ANY(${ids}::uuid[])`)).map(({ id }) => id));
-    return ids.map((id, index) => {
+    const known = await timesOf(possibleIds, mapping.occurredAt);
+    return found.map((one, index) => {
+      const firing = asFiring(one, known.get(idOf(one)));
+      const id = idOf(firing);
+      ids[index] = id;
       if (known.has(id)) return null;
-      known.add(id);
-      return created('event', { id, orgId, sourceId, sourceName, ...found[index].event, ...unhandled }, { action: 'receive' });
+      known.set(id, firing.event);
+      return created('event', { id, orgId, sourceId, sourceName, ...firing.event, ...unhandled }, { action: 'receive' });
     });
   };
   const { events } = await record({ orgId }, decide, { locked: true });
@@ -37,7 +51,7 @@ export const readEvent = async ({ orgId }, id) => {
         WHERE e.id = ${id} AND e."orgId" = ${orgId}`
   );
   if (!event) throw new Problem('not_found');
-  return event;
+  return shownEvent(event);
 };
 
 /** The change that puts an event back in the inbox. */

@@ -49,7 +49,7 @@ const MappingSheet = ({ source: { id, mapping: saved, sample }, onClose }) => {
     return (part !== 'events' || options.length > 1) && <SelectField key={part} options={options} {...field} />;
   };
   const message = sample
-    ? 'Pick each part from the last request that this source sent. The id must differ for every event.'
+    ? 'Pick each part from the last request that this source sent. The id and the time together must differ for every event.'
     : 'Type where each part is found, or let the platform send one event first and then pick from it.';
   return (
     <FormSheet title="Mapping" message={message} form={form} onClose={onClose}>

@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readDelivery } from '#rules/events/delivery';
+import { asFiring, readDelivery } from '#rules/events/delivery';
 import { canReturn, reportFrom } from '#rules/events/inbox';
 import { convertInput, sourceChangeInput, sourceInput } from '#rules/events/inputs';
+import { findAt } from '#rules/events/paths';
 import { SECRET_BYTES, SECRET_PREFIX } from '#rules/events/payload';
 import { parse, reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
@@ -14,7 +15,7 @@ export const UNHANDLED = { state: 'new', handledBy: null, dismissReason: null, d
 /** Sources, what they deliver, and the inbox. */
 export const eventRoutes = (db) => {
   const secrets = new Map();
-  const delivered = new Set();
+  const delivered = new Map();
   const sourceFor = ({ id }) => found(db.sources.find((source) => source.id === id));
 
   const withNewSecret = (source) => {
@@ -49,9 +50,11 @@ export const eventRoutes = (db) => {
       if (!active) throw new Problem('refused', 'This source is switched off.');
       const { found: read, problem } = readDelivery(body, { mapping, sites: db.sites, now, hidden: [] });
       const before = db.events.length;
-      for (const { event, identity } of read) {
+      for (const one of read) {
+        const first = delivered.get(sourceId + one.identity);
+        const { event, identity } = asFiring(one, first && { ...first, sentTime: findAt(first.payload, mapping.occurredAt ?? '') });
         if (delivered.has(sourceId + identity)) continue;
-        delivered.add(sourceId + identity);
+        delivered.set(sourceId + identity, event);
         db.events.unshift({ ...event, ...UNHANDLED, id: randomUUID(), sourceId, sourceName, receivedAt: now, incidentId: null });
       }
       if (problem) throw problem;

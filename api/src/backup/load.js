@@ -1,13 +1,16 @@
 // Fills an empty database from an unpacked backup. It runs inside `restore`'s transaction.
 import fs from 'node:fs';
 import path from 'node:path';
+import { columnList } from '../db/catalog.js';
 import { dropIndexes } from '../db/indexes.js';
 import { raw, rows, sql } from '../db/query.js';
+import { BACKED_UP_TABLES, RECORDED_TABLES } from '../db/tables.js';
 import { OperatorError } from '../errors.js';
+import { FIELDS } from '../record/event.js';
 import { logSizes } from '../record/log.js';
-import { foldedRows, openedIn, spansOf } from '../record/replay.js';
-import { columnList, columnsOf, RECORDED_TABLES, SIDE_TABLES } from '../record/schema.js';
+import { replayTable } from '../record/replay.js';
 
+const LOG = { name: 'audit_events', columns: [...FIELDS, 'tag', 'fingerprint'], defaults: {} };
 const MAX_LINE = 64 * 2 ** 20;
 
 // Lines are split here because readline would also split at U+2028, which JSON leaves unescaped.
@@ -22,11 +25,14 @@ async function* batchesOf(file) {
   if (rest) yield [rest];
 }
 
+// A column that is newer than the backup takes its default.
+const insertRows = ({ name, columns, defaults }, json) =>
+  rows(sql`INSERT INTO ${raw(name)} (${columnList(columns)}) OVERRIDING SYSTEM VALUE SELECT ${columnList(columns)}
+           FROM jsonb_populate_recordset(jsonb_populate_record(NULL::${raw(name)}, ${JSON.stringify(defaults)}), ${json})`);
+
 const loadFile = async (table, file, advance) => {
-  const columns = columnList(await columnsOf(table));
   for await (const lines of batchesOf(file)) {
-    await rows(sql`INSERT INTO ${raw(table)} (${columns}) OVERRIDING SYSTEM VALUE
-                   SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${`[${lines.join(',')}]`})`);
+    await insertRows(table, `[${lines.join(',')}]`);
     advance?.(lines.length);
   }
 };
@@ -39,13 +45,10 @@ const catchUpSequences = async (table) => {
   }
 };
 
-const replay = async ({ name, entity }, orgId, advance) => {
-  const columns = await columnsOf(name);
-  for await (const { after, last, count } of spansOf(orgId, entity)) {
-    await rows(sql`INSERT INTO ${raw(name)} (${columnList(columns)})
-                   SELECT ${columnList(columns, 'wanted.')} FROM (${foldedRows(orgId, entity, openedIn(after, last))} OFFSET 0) replayed,
-                     jsonb_populate_record(NULL::${raw(name)}, replayed.folded) wanted WHERE wanted.id IS NOT NULL`);
-    advance(count);
+const replay = async (table, orgId, advance) => {
+  for await (const replayed of replayTable(table, orgId)) {
+    await insertRows(table, JSON.stringify(replayed.map(({ folded }) => folded).filter(({ id }) => id)));
+    advance(replayed.reduce((sum, { count }) => sum + count, 0));
   }
 };
 
@@ -66,12 +69,12 @@ export const loadDatabase = async (folder, onProgress) => {
     (count) =>
       onProgress({ stage, done: (done += count), total });
   const recorded = RECORDED_TABLES.map(({ name }) => name);
-  const tables = ['audit_events', ...recorded, ...SIDE_TABLES];
+  const tables = [LOG, ...RECORDED_TABLES, ...BACKED_UP_TABLES].map(({ name }) => name);
   for (const table of tables) await rows(raw(`ALTER TABLE ${table} DISABLE TRIGGER USER`));
 
   const loadLog = async () => {
     const loaded = counter('loading events');
-    for (const file of filesIn(path.join(folder, 'log'))) await loadFile('audit_events', file, loaded);
+    for (const file of filesIn(path.join(folder, 'log'))) await loadFile(LOG, file, loaded);
   };
   const replayLog = async () => {
     for (const [orgId, size] of await logSizes()) {
@@ -82,11 +85,13 @@ export const loadDatabase = async (folder, onProgress) => {
   await indexingAfter(['audit_events'], loadLog, onProgress);
   await rows(sql`ANALYZE audit_events`);
   await indexingAfter(recorded, replayLog, onProgress);
-  for (const table of SIDE_TABLES) {
-    await rows(raw(`DELETE FROM ${table}`));
-    if (table === 'sessions') continue;
-    await loadFile(table, path.join(folder, 'tables', `${table}.jsonl`));
-    await catchUpSequences(table);
+  for (const table of BACKED_UP_TABLES) {
+    const file = path.join(folder, 'tables', `${table.name}.jsonl`);
+    // The table is newer than the backup.
+    if (!fs.existsSync(file)) continue;
+    await rows(raw(`DELETE FROM ${table.name}`));
+    await loadFile(table, file);
+    await catchUpSequences(table.name);
   }
 
   for (const table of tables) await rows(raw(`ALTER TABLE ${table} ENABLE TRIGGER USER; ANALYZE ${table}`));

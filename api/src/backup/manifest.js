@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { time } from '#rules/input';
+import { MIGRATIONS } from '../db/migrate.js';
 import { OperatorError } from '../errors.js';
-import { MIGRATIONS } from '../record/schema.js';
 
 export const FORMAT = 'sims-backup/1';
 

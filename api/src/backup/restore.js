@@ -2,13 +2,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { config, dataPath } from '../config.js';
+import { SERVER_NAME } from '../db/catalog.js';
 import { openDatabase } from '../db/open.js';
 import { inTransaction, row, sql } from '../db/query.js';
 import { codeOf, OperatorError } from '../errors.js';
 import { noted } from '../record/changes.js';
 import { progressLines, reportOn } from '../record/check/report.js';
 import { checkRecord } from '../record/check/run.js';
-import { SERVER_NAME } from '../record/schema.js';
 import { signNewEvents } from '../record/signer.js';
 import { record } from '../record/write.js';
 import { makeFolder, syncPath } from '../utils/files.js';

@@ -4,19 +4,20 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { dataPath } from '../config.js';
-import { inTransaction, raw, rows, sql } from '../db/query.js';
+import { MIGRATIONS } from '../db/migrate.js';
+import { inTransaction, raw, row, rows, sql } from '../db/query.js';
+import { BACKED_UP_TABLES } from '../db/tables.js';
 import { alarmOf } from '../record/alarm.js';
 import { logSizes, pagesOf } from '../record/log.js';
 import { spansOf } from '../record/replay.js';
-import { columnsOf, MIGRATIONS, SIDE_TABLES } from '../record/schema.js';
 import { signedSoFar, signNewEvents } from '../record/signer.js';
 import { bytesFor, foldersOfRecord } from '../record/tree.js';
 import { makeFolder } from '../utils/files.js';
 import { isEntryName, writeArchive } from './archive.js';
 import { FORMAT } from './manifest.js';
 
-// A restore signs everyone out.
-const TABLES = SIDE_TABLES.filter((name) => name !== 'sessions');
+const ROWS_AT_ONCE = 2000;
+const BYTES_AT_ONCE = 16 * 2 ** 20;
 
 const held = (name, content) => ({ name, open: () => Readable.from([content], { objectMode: false }) });
 const onDisk = (name, file = dataPath(name), range) => ({ name, open: () => fs.createReadStream(file, range) });
@@ -34,8 +35,10 @@ const treeEntries = (orgId) => {
 const copyTable = async (table, file) => {
   const handle = await fs.promises.open(file, 'wx', 0o600);
   try {
+    const { widest } = await row(raw(`SELECT coalesce(max(octet_length(stored::text)), 1) AS widest FROM ${table} stored`));
+    const count = Math.min(ROWS_AT_ONCE, Math.ceil(BYTES_AT_ONCE / widest));
     await rows(raw(`DECLARE side NO SCROLL CURSOR FOR SELECT to_jsonb(stored)::text AS line FROM ${table} stored`));
-    for (let page; (page = await rows(raw('FETCH 2000 FROM side'))).length > 0;)
+    for (let page; (page = await rows(raw(`FETCH ${count} FROM side`))).length > 0;)
       await handle.appendFile(page.map(({ line }) => `${line}\n`).join(''));
     await rows(raw('CLOSE side'));
   } finally {
@@ -44,8 +47,8 @@ const copyTable = async (table, file) => {
 };
 
 // A draft's file may be deleted before its turn comes, so it is held open. Files on the record never go.
-const holdFiles = async (table, handles) => {
-  if (!(await columnsOf(table)).includes('storageKey')) return;
+const holdFiles = async ({ name: table, columns }, handles) => {
+  if (!columns.includes('storageKey')) return;
   for (const { name } of await rows(sql`SELECT 'media/' || "storageKey" AS name FROM ${raw(table)} WHERE "storageKey" IS NOT NULL`)) {
     const handle = isEntryName(name) && !handles.has(name) && (await fs.promises.open(dataPath(name)).catch(() => null));
     if (handle) handles.set(name, handle);
@@ -56,8 +59,8 @@ const takeSnapshot = (folder, handles) =>
   inTransaction(async () => {
     await rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ`);
     const sizes = await logSizes();
-    for (const table of TABLES) await holdFiles(table, handles);
-    for (const table of TABLES) await copyTable(table, path.join(folder, table));
+    for (const table of BACKED_UP_TABLES) await holdFiles(table, handles);
+    for (const { name } of BACKED_UP_TABLES) await copyTable(name, path.join(folder, name));
     return sizes;
   });
 
@@ -117,7 +120,7 @@ export const writeBackup = async (file, onProgress) => {
         name: `log/${orgId}.jsonl`,
         open: () => Readable.from(eventLines(orgId, size, advance), { objectMode: false }),
       })),
-      ...TABLES.map((table) => onDisk(`tables/${table}.jsonl`, path.join(scratch, table))),
+      ...BACKED_UP_TABLES.map(({ name }) => onDisk(`tables/${name}.jsonl`, path.join(scratch, name))),
       ...[...media].map(copying),
     ]);
     return { bytes, events, files: media.size, absent, alarmed: foldersOfRecord().filter(alarmOf) };

@@ -2,10 +2,14 @@
 import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { MAX_MEDIA, mediaFileName } from '#rules/media';
+import { applyEvent, foldRows, isAccountedFor, mismatchOf } from '#rules/record/fold';
 
 const MB = 1024 * 1024;
 
-export const FORMAT = 'sims case bundle 1';
+export const FORMAT = 'sims case bundle 2';
+
+// Format 1 differs only in what it lacks: parts of fields in its events, and `kept` in its breaks.
+const READABLE = ['sims case bundle 1', FORMAT];
 
 export const FILES = {
   manifest: 'manifest.json',
@@ -17,7 +21,14 @@ export const FILES = {
   readme: 'README.txt',
 };
 
-export const LIMITS = { entries: 10 * MAX_MEDIA, manifestBytes: 4 * MB, fileBytes: 400 * MB, unpackedBytes: 64 * MB, ratio: 100 };
+export const LIMITS = {
+  entries: 10 * MAX_MEDIA,
+  manifestBytes: 4 * MB,
+  fileBytes: 400 * MB,
+  eventBytes: 100 * MB,
+  unpackedBytes: 64 * MB,
+  ratio: 100,
+};
 
 /** What can have happened to a log that whoever relies on it should know. */
 export const BREAKS = { resume: 'was resumed after a break in its history', restore: 'was restored from a backup' };
@@ -25,27 +36,19 @@ export const BREAKS = { resume: 'was resumed after a break in its history', rest
 export const sha256Of = (bytes) => hash('sha256', bytes, 'hex');
 
 /** The text that is signed. Its first line is no log's name, so it cannot pass for a checkpoint. */
-export const signedTextOf = (manifestBytes) => `${FORMAT}\n${sha256Of(manifestBytes)}\n`;
+export const signedTextOf = (manifestBytes, format = FORMAT) => `${format}\n${sha256Of(manifestBytes)}\n`;
 
 export const manifestShape = z.object({
-  format: z.literal(FORMAT),
+  format: z.enum(READABLE),
   key: z.string(),
   organization: z.object({ id: z.guid(), name: z.string() }),
   incident: z.object({ id: z.guid(), number: z.int() }),
   exportedAt: z.iso.datetime(),
-  breaks: z.array(z.object({ seq: z.int(), at: z.iso.datetime(), action: z.enum(Object.keys(BREAKS)) })),
+  breaks: z.array(z.object({ seq: z.int(), at: z.iso.datetime(), action: z.enum(Object.keys(BREAKS)), kept: z.int().default(0) })),
   files: z
     .array(z.object({ path: z.string(), size: z.int().min(0).max(LIMITS.fileBytes), sha256: z.string().regex(/^[0-9a-f]{64}$/) }))
     .max(LIMITS.entries),
 });
-
-/** The rows of an entity as some events leave them, in the order in which they joined the record, each with that time as `recordedAt`. */
-export const foldRows = (events, entity) => {
-  const rows = new Map();
-  for (const event of events)
-    if (event.entity === entity) rows.set(event.entityId, { recordedAt: event.at, ...rows.get(event.entityId), ...event.after });
-  return [...rows.values()];
-};
 
 /** A case's media, each with either its `path` in the bundle or the reason for which it is `withheld`: sealed, absent or lost. */
 export const mediaOf = (events) => {
@@ -66,4 +69,20 @@ export const skippedVersion = (events, breaks) => {
   const steps = events.filter(({ entity }) => entity === 'incident');
   const index = steps.findIndex(({ after }, place) => after.version !== place + 1);
   return index < 0 ? undefined : index + 1;
+};
+
+/** Each of some events that does not follow from the earlier ones, as `{ event, isAccountedFor }`. */
+export const mismatchesAmong = (events, breaks) => {
+  const entries = [...events.filter(({ entity }) => entity === 'record'), ...breaks.map((entry) => ({ ...entry, after: entry }))];
+  // A bundle has only some of a definition's versions, and only some events of a row that has moved between cases.
+  const isPartial = ({ action, before }) => action === 'publish' || before?.incidentId !== undefined;
+  const partial = new Set(events.filter(isPartial).map(({ entityId }) => entityId));
+  const rows = new Map();
+  const found = [];
+  for (const event of events.filter(({ entity, entityId }) => entity !== 'record' && !partial.has(entityId))) {
+    const key = `${event.entity} ${event.entityId}`;
+    if (mismatchOf(rows.get(key), event)) found.push({ event, isAccountedFor: isAccountedFor(event, entries) });
+    rows.set(key, applyEvent(rows.get(key), event));
+  }
+  return found;
 };

@@ -3,15 +3,16 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { Problem } from '#rules/problem';
 import { decodeProof } from '#rules/proof/checkpoint';
-import { row, rows, sql } from '../db/query.js';
-import { EVENT_COLUMNS } from '../record/event.js';
+import { foldRows } from '#rules/record/fold';
+import { row, sql } from '../db/query.js';
+import { hashOfLeaf, leafOf } from '../record/event.js';
 import { verifierKey } from '../record/keys.js';
-import { hashOfEvent } from '../record/log.js';
+import { eventsWhere } from '../record/pages.js';
 import { currentCheckpoint } from '../record/signer.js';
 import { inclusionProof, merkle } from '../record/tree.js';
 import { mediaPath } from '../services/evidence.js';
-import { directoryOf, withWords } from '../services/history.js';
-import { foldRows, mediaOf, skippedVersion } from './format.js';
+import { withWords } from '../services/history.js';
+import { LIMITS, mediaOf, mismatchesAmong, skippedVersion } from './format.js';
 
 const unproven = () =>
   new Problem(
@@ -19,11 +20,30 @@ const unproven = () =>
     'The stored record differs from the one that was signed, so no case can be vouched for. Its operator must run "sims verify".'
   );
 
-const eventsWhere = (orgId, size, condition) =>
-  rows(sql`SELECT ${EVENT_COLUMNS} FROM audit_events WHERE "orgId" = ${orgId} AND seq < ${size} AND ${condition} ORDER BY seq`);
+const tooLarge = () =>
+  new Problem('too_large', `This case's events come to more than ${LIMITS.eventBytes / 2 ** 20} MB, which is more than a bundle can hold.`);
+
+// A function from a condition to the signed events that meet it, each `{ event, proof }`.
+const proverFor = (orgId, checkpoint) => {
+  let bytes = 0;
+  return async (condition) => {
+    const proven = [];
+    for await (const event of eventsWhere(sql`"orgId" = ${orgId} AND seq < ${checkpoint.size} AND ${condition}`)) {
+      const leaf = leafOf(event);
+      bytes += leaf.length;
+      if (bytes > LIMITS.eventBytes) throw tooLarge();
+      const proof = inclusionProof(orgId, event.seq, checkpoint.size);
+      if (!merkle.verifyInclusion(hashOfLeaf(leaf), event.seq, checkpoint, decodeProof(proof))) throw unproven();
+      proven.push({ event, proof });
+    }
+    return proven;
+  };
+};
+
+const eventsOf = (proven) => proven.map(({ event }) => event);
 
 // The publishes of the form and workflow versions that the case has followed: they prove what was asked, and what the rules were.
-const definitionsOf = async (orgId, size, events) => {
+const definitionsOf = async (prove, events) => {
   const wanted = new Map();
   const state = {};
   for (const { after } of events.filter(({ entity }) => entity === 'incident')) {
@@ -32,36 +52,48 @@ const definitionsOf = async (orgId, size, events) => {
   }
   const found = [];
   for (const [id, version] of wanted.values()) {
-    const [publish] = await eventsWhere(orgId, size, sql`"entityId" = ${id} AND action = 'publish' AND after ->> 'version' = ${String(version)}`);
+    const [publish] = await prove(sql`"entityId" = ${id} AND action = 'publish' AND after ->> 'version' = ${String(version)}`);
     if (!publish) throw unproven();
     found.push(publish);
   }
   return found;
 };
 
+// The events that give names to the organization, and to the members and sites that some events mention.
+const namingEventsOf = async (prove, orgId, events) => {
+  const mentioned = new Set([orgId, ...events.flatMap((event) => JSON.stringify(event).match(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g))]);
+  return eventsOf(await prove(sql`entity IN ('organization', 'member', 'site') AND "entityId" = ANY(${[...mentioned]}::uuid[])`));
+};
+
 /** A case's `events` under the present `checkpoint`, the publishes that it rests on among them, with their `proofs`. */
 export const proveCase = async (orgId, id) => {
   const checkpoint = await currentCheckpoint(orgId);
-  const { size } = checkpoint;
   // A proof shows that an event is there, and cannot show that none has been taken away.
-  const { count } = await row(sql`SELECT count(*) FROM audit_events WHERE "orgId" = ${orgId} AND seq < ${size}`);
-  if (checkpoint.stopped || count !== size) throw unproven();
+  const { count } = await row(sql`SELECT count(*) FROM audit_events WHERE "orgId" = ${orgId} AND seq < ${checkpoint.size}`);
+  if (checkpoint.stopped || count !== checkpoint.size) throw unproven();
 
-  const own = await eventsWhere(orgId, size, sql`"incidentId" = ${id}`);
-  const prove = (event) => {
-    const proof = inclusionProof(orgId, event.seq, size);
-    if (!merkle.verifyInclusion(hashOfEvent(event), event.seq, checkpoint, decodeProof(proof))) throw unproven();
-    return { seq: event.seq, proof };
-  };
-  const proofs = own.map(prove);
-  const resumptions = await eventsWhere(orgId, size, sql`entity = 'record' AND action IN ('resume', 'restore')`);
-  const breaks = resumptions.map(({ seq, at, action }) => ({ seq, at, action }));
+  const prove = proverFor(orgId, checkpoint);
+  const ofCase = await prove(sql`"incidentId" = ${id}`);
+  const own = eventsOf(ofCase);
+  const entries = eventsOf(await prove(sql`entity = 'record' AND action IN ('resume', 'restore', 'mismatch')`));
+  const breaks = entries.filter(({ action }) => action !== 'mismatch').map(({ seq, at, action, after }) => ({ seq, at, action, kept: after.kept }));
   if (!own.some(({ entity }) => entity === 'incident') || skippedVersion(own, breaks)) throw unproven();
 
-  const definitions = await definitionsOf(orgId, size, own);
-  const bySeq = (a, b) => a.seq - b.seq;
-  return { checkpoint, breaks, events: [...definitions, ...own].sort(bySeq), proofs: [...definitions.map(prove), ...proofs].sort(bySeq) };
+  const naming = await namingEventsOf(prove, orgId, own);
+  const mismatches = mismatchesAmong([...own, ...naming, ...entries], breaks);
+  if (mismatches.some(({ isAccountedFor }) => !isAccountedFor)) throw unproven();
+
+  const enclosed = [...(await definitionsOf(prove, own)), ...ofCase].sort((a, b) => a.event.seq - b.event.seq);
+  const proofs = enclosed.map(({ event, proof }) => ({ seq: event.seq, proof }));
+  return { checkpoint, breaks, events: eventsOf(enclosed), proofs, naming, altered: mismatches.map(({ event }) => event.seq) };
 };
+
+const directoryFrom = (naming, events) => ({
+  members: foldRows(naming, 'member').map(({ id, displayName }) => ({ id, displayName })),
+  sites: foldRows(naming, 'site').map(({ id, name, timeZone }) => ({ id, name, timeZone })),
+  workflows: events.filter(({ entity }) => entity === 'workflow').map(({ entityId, after }) => ({ id: entityId, name: after.name })),
+  renames: naming.filter(({ before }) => before?.displayName).map(({ seq, entityId, before }) => ({ seq, id: entityId, name: before.displayName })),
+});
 
 const holdsItsHash = async (file, sha256) => {
   if (!fs.existsSync(file)) return false;
@@ -82,25 +114,25 @@ const storedMedia = async (events) => {
 /** All that the bundle and its PDF are made from. `exported` is the event that recorded this export. */
 export const gatherCase = async (exported) => {
   const { orgId, incidentId } = exported;
-  const proven = await proveCase(orgId, incidentId);
+  const { naming, ...proven } = await proveCase(orgId, incidentId);
   const own = proven.events.filter((event) => event.incidentId === incidentId);
   const [incident] = foldRows(own, 'incident');
-  const { members, sites } = await directoryOf(orgId);
+  const directory = directoryFrom(naming, proven.events);
+  const { members, sites } = directory;
   const published = (id, version) => proven.events.find(({ entityId, after }) => entityId === id && after.version === version).after;
   const type = published(incident.typeId, incident.typeVersion);
-  const mentioned = new Set(JSON.stringify(own).match(/[0-9a-f]{8}-[0-9a-f-]{27}/g));
   return {
     ...proven,
     exported,
     incident,
     key: verifierKey(orgId),
-    organization: await row(sql`SELECT id, name FROM organizations WHERE id = ${orgId}`),
+    organization: { id: orgId, name: foldRows(naming, 'organization')[0]?.name ?? 'An unknown organization' },
     type,
     workflow: published(incident.workflowId, incident.workflowVersion),
-    members: members.filter(({ id }) => mentioned.has(id)),
-    sites: sites.filter(({ id }) => mentioned.has(id)),
+    members,
+    sites,
     zone: sites.find(({ id }) => id === incident.siteId).timeZone,
-    history: await withWords(orgId, own, new Map([[incidentId, { ...incident, type }]])),
+    history: await withWords(orgId, own, { directory, cases: new Map([[incidentId, { ...incident, type }]]) }),
     media: await storedMedia(own),
   };
 };

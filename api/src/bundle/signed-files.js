@@ -1,7 +1,7 @@
 // The first half of checking a bundle: its files are exactly those that its key signed.
 import { fingerprintOf, openNote, ProofError, splitNote } from '#rules/proof/note';
 import { printable } from './archive.js';
-import { FILES, FORMAT, LIMITS, manifestShape, signedTextOf } from './format.js';
+import { FILES, LIMITS, manifestShape, signedTextOf } from './format.js';
 
 const APPLE_DOUBLE = Buffer.from('00051607', 'hex');
 const FINDER_NOTE_BYTES = 4096;
@@ -47,8 +47,8 @@ const openManifest = async (find, givenKey) => {
   }
   const text = about(FILES.signature, () => openNote(note, givenKey ?? manifest.key));
   if (splitNote(note).signatures.length > 1) throw new ProofError(`${FILES.signature} has been changed: a signature was added.`);
-  if (!text.startsWith(`${FORMAT}\n`)) throw new ProofError(`${FILES.signature} is not the signature of a bundle.`);
-  if (text !== signedTextOf(bytes)) throw new ProofError(`${FILES.manifest} has been changed since it was signed.`);
+  if (!text.startsWith(`${manifest.format}\n`)) throw new ProofError(`${FILES.signature} is not the signature of a bundle.`);
+  if (text !== signedTextOf(bytes, manifest.format)) throw new ProofError(`${FILES.manifest} has been changed since it was signed.`);
   return manifest;
 };
 

@@ -3,9 +3,10 @@ import { hash } from 'node:crypto';
 import { decodeProof, openCheckpoint, originOf } from '#rules/proof/checkpoint';
 import { merkle, sameBytes } from '#rules/proof/merkle';
 import { fingerprintOf, ProofError } from '#rules/proof/note';
+import { foldRows } from '#rules/record/fold';
 import { countOf } from '#rules/text';
 import { printable, withArchive } from './archive.js';
-import { BREAKS, FILES, foldRows, mediaOf, skippedVersion } from './format.js';
+import { BREAKS, FILES, mediaOf, mismatchesAmong, skippedVersion } from './format.js';
 import { about, checkSignedFiles } from './signed-files.js';
 
 const WITHHELD = { sealed: 'is sealed', absent: 'had not reached the server', lost: 'is recorded as lost' };
@@ -45,18 +46,30 @@ const disagreements = (manifest, events, media) => {
   ].filter(Boolean);
 };
 
-const savedCheckpointFaults = (note, key, own, say) => {
+const mismatchFaults = (events, breaks, say) =>
+  mismatchesAmong(events, breaks).flatMap(({ event, isAccountedFor }) => {
+    const complaint = printable(
+      `Event ${event.seq} does not follow from the events before it: it rests on values that were changed outside the log.`
+    );
+    if (!isAccountedFor) return complaint;
+    say(`Take note: ${complaint} The record says so itself.`);
+    return [];
+  });
+
+// Logs of two sizes can be compared only with a proof from the server. That is no fault of the bundle.
+const compareSaved = (note, key, own, say) => {
   const saved = about('Your checkpoint', () => openCheckpoint(note, key));
   if (saved.size !== own.size) {
-    const remedy = `Give ${FILES.checkpoint} to "sims verify --checkpoint" on the server, or ask it for a consistency proof.`;
-    return [`Your checkpoint covers ${saved.size} events and the bundle's ${own.size}, so the bundle alone cannot compare them. ${remedy}`];
+    say(`Your checkpoint covers ${saved.size} events and the bundle's ${own.size}, so the bundle alone cannot compare them.`);
+    say(`Give each to "sims verify --checkpoint" on the server, or ask it for a consistency proof.`);
+    return { faults: [], isUncompared: true };
   }
-  if (!sameBytes(saved.root, own.root)) return [`Your checkpoint and the bundle's tell different histories of ${own.size} events.`];
+  if (!sameBytes(saved.root, own.root)) return { faults: [`Your checkpoint and the bundle's tell different histories of ${own.size} events.`] };
   say("Your checkpoint is the bundle's own.");
-  return [];
+  return { faults: [] };
 };
 
-const faultsOf = async (archive, given, say) => {
+const outcomeOf = async (archive, given, say) => {
   const { manifest, faults, texts } = await checkSignedFiles(archive, given.key);
   const { key, organization, incident, exportedAt, breaks, files } = manifest;
   say(`Case #${incident.number} of "${printable(organization.name)}", exported at ${exportedAt}.`);
@@ -66,11 +79,11 @@ const faultsOf = async (archive, given, say) => {
     say(`  ${printable(key)}\n  Fingerprint ${fingerprintOf(key)}`);
     say('Anyone can sign a forgery with a key of their own. Compare this one with the key that the organization gives you.');
   }
-  if (faults.length > 0) return faults;
+  if (faults.length > 0) return { faults };
   say(`All ${files.length} files are as they were signed, and there is no other.`);
 
   const checkpoint = about(FILES.checkpoint, () => openCheckpoint(texts.get(FILES.checkpoint), given.key ?? key));
-  if (checkpoint.origin !== originOf(organization.id)) return [`${FILES.checkpoint} is that of another organization.`];
+  if (checkpoint.origin !== originOf(organization.id)) return { faults: [`${FILES.checkpoint} is that of another organization.`] };
   const events = provenEvents(texts, checkpoint, manifest);
   say(`All ${events.length} events are in the signed log of ${checkpoint.size} events.`);
   const media = about(FILES.events, () => mediaOf(events));
@@ -78,19 +91,19 @@ const faultsOf = async (archive, given, say) => {
     if (withheld) say(`The file with the SHA-256 ${printable(String(sha256))} ${WITHHELD[withheld]}, so only its hash is here.`);
   }
   for (const { seq, at, action } of breaks) say(`Take note: the log ${BREAKS[action]} at ${at} (event ${seq}).`);
-  return [
-    ...about(FILES.events, () => disagreements(manifest, events, media)),
-    ...(given.checkpoint ? savedCheckpointFaults(given.checkpoint, key, checkpoint, say) : []),
-  ];
+  const own = about(FILES.events, () => [...disagreements(manifest, events, media), ...mismatchFaults(events, breaks, say)]);
+  const saved = given.checkpoint ? compareSaved(given.checkpoint, key, checkpoint, say) : { faults: [] };
+  return { ...saved, faults: [...own, ...saved.faults] };
 };
 
-/** Whether a bundle is whole and unchanged. `given` may hold a verifier `key` and a saved `checkpoint`, as text; `say` gets each line. */
+/** Whether a bundle passed all that was asked. `given` may hold a verifier `key` and a saved `checkpoint`, as text; `say` gets each line. */
 export const verifyBundle = async (file, given, say) => {
-  const faults = await withArchive(file, (archive) => faultsOf(archive, given, say)).catch((error) => {
+  const { faults, isUncompared } = await withArchive(file, (archive) => outcomeOf(archive, given, say)).catch((error) => {
     if (!(error instanceof ProofError)) throw error;
-    return [error.message];
+    return { faults: [error.message] };
   });
   for (const fault of faults) say(`WRONG: ${fault}`);
-  say(faults.length === 0 ? 'The bundle verifies.' : `The bundle does NOT verify: ${countOf(faults.length, 'fault')}.`);
-  return faults.length === 0;
+  if (faults.length > 0) say(`The bundle does NOT verify: ${countOf(faults.length, 'fault')}.`);
+  else say(isUncompared ? 'The bundle verifies by itself, but was not compared with your checkpoint.' : 'The bundle verifies.');
+  return faults.length === 0 && !isUncompared;
 };

@@ -7,7 +7,7 @@ export const task = async ({ reason, newKeys }, say) => {
     ['check/run', 'check/report', 'resume/run', 'signer'].map((name) => import(`../record/${name}.js`))
   );
   const repairs = [];
-  const onFault = (orgId, fault) => ['row', 'file'].includes(fault.kind) && repairs.push({ orgId, ...fault });
+  const onFault = (orgId, fault) => ['row', 'file', 'mismatch'].includes(fault.kind) && repairs.push({ orgId, ...fault });
   say('Checking the record first.');
   const { database, organizations } = await checkRecord({ onProgress: progressLines(say), onFault });
   await reportOn({ database, organizations }, say);

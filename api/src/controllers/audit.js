@@ -1,8 +1,8 @@
 import { historyQuery, trailQuery } from '#rules/history/requests';
 import { ROLES } from '#rules/vocabulary';
-import { join, row, rows, sql } from '../db/query.js';
+import { join, row, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
-import { EVENT_COLUMNS } from '../record/event.js';
+import { readPage } from '../record/pages.js';
 import { readIncident } from '../services/cases.js';
 import { withWords } from '../services/history.js';
 
@@ -10,8 +10,11 @@ const router = createRouter();
 
 const pageOf = async ({ orgId }, { limit, words }, conditions, order) => {
   const where = join([sql`"orgId" = ${orgId}`, ...conditions.filter(Boolean)], ' AND ');
-  const found = await rows(sql`SELECT ${EVENT_COLUMNS} FROM audit_events WHERE ${where} ORDER BY ${order} LIMIT ${limit + 1}`);
-  return new Page(words === 'true' ? await withWords(orgId, found) : found, limit, ({ seq }) => seq);
+  const { events, isFull } = await readPage(where, { order, limit: limit + 1 });
+  const shown = events.slice(0, limit);
+  const page = new Page(words === 'true' ? await withWords(orgId, shown) : shown, limit);
+  // Large events end a page before its limit.
+  return Object.assign(page, { next: isFull ? String(shown.at(-1).seq) : null });
 };
 
 // The trail is read in the order of seq. Told only of times, it would read everything between now and the period.

@@ -1,10 +1,10 @@
 // Signs each organization's new events within a second of their commit.
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SERVER_NAME } from '../db/catalog.js';
 import { rows, sql } from '../db/query.js';
 import { logError } from '../errors.js';
 import { alarmOf } from '../record/alarm.js';
 import { logSizes } from '../record/log.js';
-import { SERVER_NAME } from '../record/schema.js';
 import { signedSoFar, signNewEvents } from '../record/signer.js';
 import { foldersOfRecord } from '../record/tree.js';
 import { recordNews } from '../record/write.js';

@@ -1,10 +1,15 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../db/sequelize.js';
+import { defineRecorded } from './define.js';
 
-const { BOOLEAN, DATE, TEXT, UUID } = DataTypes;
+const { BOOLEAN, DATE, TEXT } = DataTypes;
 
-export const Member = sequelize.define(
-  'Member',
-  { id: { type: UUID, primaryKey: true }, orgId: UUID, authUid: TEXT, email: TEXT, displayName: TEXT, role: TEXT, active: BOOLEAN, createdAt: DATE },
-  { tableName: 'members' }
-);
+const columns = {
+  authUid: TEXT,
+  email: TEXT,
+  displayName: { type: TEXT, changeable: true },
+  role: { type: TEXT, changeable: true },
+  active: { type: BOOLEAN, changeable: true },
+  createdAt: DATE,
+};
+
+export const Member = defineRecorded('member', 'members', columns, { governs: true });

@@ -1,10 +1,14 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../db/sequelize.js';
+import { defineRecorded } from './define.js';
 
 const { DATE, TEXT, UUID } = DataTypes;
 
-export const Note = sequelize.define(
-  'Note',
-  { id: { type: UUID, primaryKey: true }, orgId: UUID, incidentId: UUID, authorId: UUID, text: TEXT, amendsId: UUID, createdAt: DATE },
-  { tableName: 'notes' }
-);
+const columns = {
+  incidentId: UUID,
+  authorId: UUID,
+  text: TEXT,
+  amendsId: UUID,
+  createdAt: DATE,
+};
+
+export const Note = defineRecorded('note', 'notes', columns);

@@ -1,10 +1,11 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../db/sequelize.js';
+import { defineRecorded } from './define.js';
 
-const { DATE, TEXT, UUID } = DataTypes;
+const { DATE, TEXT } = DataTypes;
 
-export const Organization = sequelize.define(
-  'Organization',
-  { id: { type: UUID, primaryKey: true }, name: TEXT, createdAt: DATE },
-  { tableName: 'organizations' }
-);
+const columns = {
+  name: TEXT,
+  createdAt: DATE,
+};
+
+export const Organization = defineRecorded('organization', 'organizations', columns, { defaultScope: { attributes: { exclude: ['orgId'] } } });

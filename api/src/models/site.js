@@ -1,10 +1,12 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../db/sequelize.js';
+import { defineRecorded } from './define.js';
 
-const { DATE, TEXT, UUID } = DataTypes;
+const { DATE, TEXT } = DataTypes;
 
-export const Site = sequelize.define(
-  'Site',
-  { id: { type: UUID, primaryKey: true }, orgId: UUID, name: TEXT, timeZone: TEXT, createdAt: DATE },
-  { tableName: 'sites' }
-);
+const columns = {
+  name: { type: TEXT, changeable: true },
+  timeZone: { type: TEXT, changeable: true },
+  createdAt: DATE,
+};
+
+export const Site = defineRecorded('site', 'sites', columns, { governs: true });

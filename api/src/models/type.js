@@ -1,20 +1,16 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../db/sequelize.js';
+import { defineRecorded } from './define.js';
 
 const { BOOLEAN, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
-export const Type = sequelize.define(
-  'Type',
-  {
-    id: { type: UUID, primaryKey: true },
-    orgId: UUID,
-    version: INTEGER,
-    name: TEXT,
-    defaultSeverity: TEXT,
-    workflowId: UUID,
-    fields: JSONB,
-    automations: JSONB,
-    archived: BOOLEAN,
-  },
-  { tableName: 'types' }
-);
+const columns = {
+  version: { type: INTEGER, changeable: true },
+  name: { type: TEXT, changeable: true },
+  defaultSeverity: { type: TEXT, changeable: true },
+  workflowId: { type: UUID, changeable: true },
+  fields: { type: JSONB, changeable: true },
+  automations: { type: JSONB, changeable: true },
+  archived: { type: BOOLEAN, changeable: true },
+};
+
+export const Type = defineRecorded('type', 'types', columns, { governs: true });

@@ -1,19 +1,15 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../db/sequelize.js';
+import { defineRecorded } from './define.js';
 
-const { INTEGER, JSONB, TEXT, UUID } = DataTypes;
+const { INTEGER, JSONB, TEXT } = DataTypes;
 
-export const Workflow = sequelize.define(
-  'Workflow',
-  {
-    id: { type: UUID, primaryKey: true },
-    orgId: UUID,
-    version: INTEGER,
-    name: TEXT,
-    statuses: JSONB,
-    transitions: JSONB,
-    closedStatuses: JSONB,
-    dueHours: JSONB,
-  },
-  { tableName: 'workflows' }
-);
+const columns = {
+  version: { type: INTEGER, changeable: true },
+  name: { type: TEXT, changeable: true },
+  statuses: { type: JSONB, changeable: true },
+  transitions: { type: JSONB, changeable: true },
+  closedStatuses: { type: JSONB, changeable: true },
+  dueHours: { type: JSONB, changeable: true },
+};
+
+export const Workflow = defineRecorded('workflow', 'workflows', columns, { governs: true });

@@ -13,17 +13,8 @@ export const isGenuine = (event) => {
   }
 };
 
-/** The last incident number given before an event. A resumed record may have lost incidents, and goes on from what was found. */
-export const numberBefore = async (orgId, seq) => {
-  const last = await row(sql`
-    (SELECT seq, after -> 'number' AS number FROM audit_events
-      WHERE "orgId" = ${orgId} AND entity = 'incident' AND before IS NULL AND seq < ${seq} ORDER BY seq DESC LIMIT 1)
-    UNION ALL
-    (SELECT seq, after -> 'lastNumber' FROM audit_events
-      WHERE "orgId" = ${orgId} AND entity = 'record' AND action = 'resume' AND seq < ${seq} ORDER BY seq DESC LIMIT 1)
-    ORDER BY seq DESC LIMIT 1`);
-  return last?.number ?? 0;
-};
+/** The last incident number given before an event. */
+export const numberBefore = async (orgId, seq) => (await row(sql`SELECT last_number(${orgId}, ${seq}) AS number`)).number;
 
 const firstUses = async (events) => {
   const repeated = await rows(

@@ -1,5 +1,5 @@
 // What checks have found, kept beside the tree so that the database's owner cannot clear it and every process sees it.
-// A fault is `{ kind, message }`. Those of kind 'event' and 'tree' are breaks in the history, and stop the signing.
+// A fault is `{ kind, message }`. Those of kind 'event' and 'tree' are breaks in the history. They stop the signing, as a 'mismatch' does.
 import fs from 'node:fs';
 import { replaceFile } from '../utils/files.js';
 import { recordPath } from './tree.js';
@@ -30,7 +30,7 @@ export const raiseAlarm = (orgId, lookedAt, faults, count = faults.length) => {
   if (readState(orgId, 'resumed')?.at >= lookedAt) return;
   const standing = alarmOf(orgId);
   const at = new Date().toISOString();
-  const stopped = faults.some(breaksHistory);
+  const stopped = faults.some((fault) => breaksHistory(fault) || fault.kind === 'mismatch');
   const kept = faults.slice(0, FAULTS_KEPT).map(({ kind, message }) => ({ kind, message }));
   // A check that began before the signer met its fault may have missed it.
   if (standing?.stopped && !stopped && standing.at >= lookedAt) return;
@@ -49,3 +49,11 @@ export const treeFault = (orgId, file, why) => ({ kind: 'tree', message: `The fi
 /** Says in the server's output that an organization's record has failed a check. */
 export const logAlarm = (orgId, [{ message }]) =>
   console.error(`${new Date().toISOString()} The record of organization ${orgId} fails its check. ${message} Run "sims verify".`);
+
+/** Raises and logs the alarm for a fault that was met outside a check, unless one stands already. */
+export const reportFault = (orgId, lookedAt, fault) => {
+  const standing = alarmOf(orgId);
+  if (standing && !standing.gone) return;
+  raiseAlarm(orgId, lookedAt, [fault]);
+  logAlarm(orgId, [fault]);
+};

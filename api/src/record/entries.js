@@ -1,6 +1,7 @@
 import { alarmOf, logAlarm, raiseAlarm } from './alarm.js';
 import { hashOfLeaf, leafOf } from './event.js';
-import { faultOf, logSize, PAGE, pagesOf } from './log.js';
+import { faultOf, logSize, pagesOf } from './log.js';
+import { PAGE } from './pages.js';
 import { signedSoFar } from './signer.js';
 import { storedHashes } from './tree.js';
 

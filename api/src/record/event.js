@@ -9,6 +9,9 @@ export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId',
 /** The columns of audit_events that make an AuditEvent, and so a leaf. */
 export const EVENT_COLUMNS = raw(FIELDS.map((field) => `"${field}"`).join(', '));
 
+/** The same with what only the server keeps. */
+export const STORED_COLUMNS = raw(`${EVENT_COLUMNS.text}, tag, fingerprint`);
+
 /** An event's leaf: its fields as RFC 8785 JSON. The tree hashes this text's UTF-8 bytes. */
 export const leafOf = (event) => {
   const fields = {};

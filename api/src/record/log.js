@@ -1,9 +1,8 @@
 // Reads the log in order, a page at a time, so that memory stays flat and other queries get their turn.
 import { setImmediate } from 'node:timers/promises';
 import { raw, row, rows, sql } from '../db/query.js';
-import { EVENT_COLUMNS, hashOfLeaf, leafOf } from './event.js';
-
-export const PAGE = 500;
+import { hashOfLeaf, leafOf, STORED_COLUMNS } from './event.js';
+import { PAGE, readPage } from './pages.js';
 
 // A forged seq may lie beyond what a JavaScript number can count to.
 const SIZE = raw(`least(seq, ${Number.MAX_SAFE_INTEGER - 1}) + 1 AS size`);
@@ -24,23 +23,29 @@ export const logSizes = async () => {
 export const logSize = async (orgId) =>
   (await row(sql`SELECT ${SIZE} FROM audit_events WHERE "orgId" = ${orgId} ORDER BY seq DESC LIMIT 1`, 'log size'))?.size ?? 0;
 
-/** The events `[start, end)`, with every column. */
-export const eventsBetween = (orgId, start, end) =>
-  rows(sql`SELECT ${EVENT_COLUMNS}, tag, fingerprint FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
+const between = (orgId, start, end) => sql`"orgId" = ${orgId} AND seq >= ${start} AND seq < ${end}`;
+
+// One more than a page has places, so that two events in one place are both read.
+const limit = PAGE + 1;
+
+/** A page of the events `[start, end)`, with every column. */
+export const eventsBetween = (orgId, start, end) => readPage(between(orgId, start, end), { limit, columns: STORED_COLUMNS });
+
+const LEAF_COLUMNS = raw(
+  `id, NULL AS "orgId", seq, entity, "entityId", "incidentId", "actorId", action, before, after, reason, device, date_part('epoch', at) AS at`
+);
 
 /** As `eventsBetween`, with only what a leaf needs and in the forms that are quickest to read. */
 export const leavesBetween = async (orgId, start, end) => {
-  const events = await rows(sql`
-    SELECT id, NULL AS "orgId", seq, entity, "entityId", "incidentId", "actorId", action, before, after, reason, device, date_part('epoch', at) AS at
-    FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${start} AND seq < ${end} ORDER BY seq`);
-  for (const event of events) Object.assign(event, { orgId, at: new Date(Math.round(event.at * 1000)).toJSON() });
-  return events;
+  const page = await readPage(between(orgId, start, end), { limit, columns: LEAF_COLUMNS });
+  for (const event of page.events) Object.assign(event, { orgId, at: new Date(Math.round(event.at * 1000)).toJSON() });
+  return page;
 };
 
 const pageAt = async (orgId, start, to, read) => {
   const end = Math.min(start + PAGE, to);
-  const events = await read(orgId, start, end);
-  if (events.length > 0) return { start, end, events };
+  const { events, isFull } = await read(orgId, start, end);
+  if (events.length > 0) return { start, end: isFull ? events.at(-1).seq + 1 : end, events };
   const next = await row(sql`SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND seq >= ${end} ORDER BY seq LIMIT 1`);
   return { start, end: Math.min(next?.seq ?? to, to), events };
 };

@@ -8,7 +8,9 @@ import { isEmbedded } from '../db/sequelize.js';
 import { admissionFaults } from './admission.js';
 import { alarmOf, clearState, logAlarm, raiseAlarm, treeFault } from './alarm.js';
 import { noted } from './changes.js';
-import { eventsBetween, faultOf, hashOfEvent, logSize, missing, PAGE, pagesOf } from './log.js';
+import { eventsBetween, faultOf, hashOfEvent, logSize, missing, pagesOf } from './log.js';
+import { firstMismatch } from './mismatches.js';
+import { PAGE } from './pages.js';
 import { Frontier, lastCheckpoint, recordPath, storeCheckpoint, storedHashes, storeLeaves } from './tree.js';
 import { record } from './write.js';
 
@@ -51,7 +53,7 @@ export const signedSoFar = (orgId) => {
 const jointFault = async (orgId, checkpoint, frontier) => {
   const { size, root } = checkpoint;
   if (!sameBytes(frontier.root, root)) return treeFault(orgId, 'hashes', 'It does not match the checkpoint.');
-  const [last] = await eventsBetween(orgId, size - 1, size);
+  const [last] = (await eventsBetween(orgId, size - 1, size)).events;
   if (!last) return missing(Math.min(await logSize(orgId), size - 1), size);
   const signed = storedHashes(orgId, size - 1, size).leaf(size - 1);
   return signed.equals(hashOfEvent(last)) ? null : faultOf(last, 'is not the event that was signed.');
@@ -67,7 +69,9 @@ const signStep = async (orgId, target) => {
   const hashes = [];
   for await (const page of fault ? [] : pagesOf(orgId, frontier.size, Math.min(target, frontier.size + STEP))) {
     [fault] = await admissionFaults(orgId, page);
-    hashes.push(...page.events.filter(({ seq }) => !fault || seq < fault.seq).map(hashOfEvent));
+    const soundOf = (events) => events.filter(({ seq }) => !fault || seq < fault.seq);
+    fault = (await firstMismatch(orgId, soundOf(page.events))) ?? fault;
+    hashes.push(...soundOf(page.events).map(hashOfEvent));
     if (fault) break;
   }
   if (hashes.length > 0) {

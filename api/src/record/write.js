@@ -2,10 +2,15 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Problem } from '#rules/problem';
+import { inParts } from '#rules/record/fold';
+import { ROLES } from '#rules/vocabulary';
 import { inTransaction, row, rows, sql } from '../db/query.js';
+import { tableOfEntity } from '../db/tables.js';
 import { codeOf } from '../errors.js';
+import { Member } from '../models/member.js';
 import { keyedHash } from '../services/secrets.js';
 import { appendEvents } from './append.js';
+import { assertAsLogged, faultAmong } from './as-logged.js';
 import { canonical } from './canonical.js';
 import { tagOf } from './event.js';
 
@@ -15,26 +20,34 @@ const DUPLICATE = '23505';
 /** Emits 'appended' with an organization's id, after this process has committed events to its log. */
 export const recordNews = new EventEmitter();
 
+// A new row is logged whole, and a change by the parts that it changes.
+const asLogged = (change) => {
+  const table = tableOfEntity(change.entity);
+  if (!table) return change;
+  const unknown = Object.keys(change.after).find((key) => change.after[key] !== undefined && !table.columns.includes(key));
+  if (unknown) throw new Error(`The model of ${table.name} has no column ${unknown}.`);
+  return change.before ? inParts(change, table.loggedInParts) : { before: null, after: { ...table.defaults, ...change.after } };
+};
+
 /** The AuditEvents of an actor's changes, as yet without `seq`. The first takes `id`. */
 export const eventsOf = (actor, changes, at, id = randomUUID()) =>
-  changes.map(({ entity, entityId, incidentId = null, action, before, after, reason = null }, index) => ({
-    id: index === 0 ? id : randomUUID(),
-    orgId: actor.orgId,
-    actorId: actor.id ?? null,
-    device: actor.device ?? null,
-    entity,
-    entityId,
-    incidentId,
-    action,
-    before,
-    after,
-    reason,
-    at,
-  }));
+  changes.map((change, index) => {
+    const { entity, entityId, incidentId = null, action, reason = null } = change;
+    const { before, after } = asLogged(change);
+    const by = { orgId: actor.orgId, actorId: actor.id ?? null, device: actor.device ?? null };
+    return { id: index === 0 ? id : randomUUID(), ...by, entity, entityId, incidentId, action, before, after, reason, at };
+  });
 
-const append = async (actor, changes, id, fingerprint) => {
+const append = async (actor, changes, { id, fingerprint, locked }) => {
   const events = eventsOf(actor, changes, new Date().toISOString(), id);
-  const stored = events.map((event, index) => ({ ...event, tag: tagOf(event), fingerprint: index === 0 ? fingerprint : null }));
+  const isFirstOfItsCase = (event, index) => events.findIndex(({ incidentId }) => incidentId === event.incidentId) === index;
+  // The database takes a `seq` as the last event that the decision saw, and looks at those since.
+  const stored = events.map((event, index) => ({
+    ...event,
+    seq: !locked && isFirstOfItsCase(event, index) ? actor.seenSeq : null,
+    tag: tagOf(event),
+    fingerprint: index === 0 ? fingerprint : null,
+  }));
   const assigned = await appendEvents(actor.orgId, stored);
   return events.map((event, index) => {
     const { seq, number } = assigned[index];
@@ -42,11 +55,23 @@ const append = async (actor, changes, id, fingerprint) => {
   });
 };
 
-const attempt = async (actor, decide, id, fingerprint) => {
+// A signed-in member was let in before the write had its turn.
+const assertStillAllowed = async ({ id, role, seenSeq }) => {
+  if (seenSeq === undefined) return;
+  const member = await Member.findByPk(id);
+  if (!member.active || ROLES.indexOf(member.role) < ROLES.indexOf(role))
+    throw new Problem('refused', `You are no longer ${role === 'director' ? 'a' : 'an'} ${role}.`);
+};
+
+const attempt = async (actor, decide, options) => {
+  if (options.locked) await assertStillAllowed(actor);
   const decision = await decide();
-  const { changes, alongside } = Array.isArray(decision) ? { changes: decision } : decision;
+  const { changes: listed, alongside } = Array.isArray(decision) ? { changes: decision } : decision;
+  const changes = listed.filter(Boolean);
+  if (options.locked) await assertAsLogged(actor.orgId, changes);
+  else if (await faultAmong(actor.orgId, changes)) throw Object.assign(new Error('A row is not as it was read.'), { code: STALE });
   const apply = async () => {
-    const events = changes.some(Boolean) ? await append(actor, changes.filter(Boolean), id, fingerprint) : [];
+    const events = changes.length > 0 ? await append(actor, changes, options) : [];
     await alongside?.(events);
     return events;
   };
@@ -62,16 +87,17 @@ const underLock = (orgId, action) =>
 /**
  * Applies the changes that `decide` returns and appends an AuditEvent for each, all or none. Do not call it inside a transaction.
  *
- * `actor` is `{ orgId, id?, device? }`; the server itself has no id. `decide` reads what it needs and returns a list of changes
- * (nulls are skipped), or `{ changes, alongside }` to write unrecorded tables in the same transaction. If a row moved after it was
- * read, `decide` runs again with the organization locked. `locked` does so from the start, for rules that span several rows.
+ * `actor` is `{ orgId, id?, device?, seenSeq? }`; the server itself has no id. `decide` reads what it needs and returns a list of
+ * changes (nulls are skipped), or `{ changes, alongside }` to write unrecorded tables in the same transaction. If an event after
+ * `seenSeq` touched the same row, the same case or an entity that governs, `decide` runs again with the organization locked. `locked`
+ * does so from the start, for rules that span other rows. A change to a row that is not as the log has it is refused.
  *
  * The first event takes `id`. If that id is in the log from this actor with this `content`, the answer is `{ resent: true }`,
  * whatever `decide` would say now; with other content it is a 409. `conflicts` maps unique constraints to their Problems.
  */
-export const record = async (actor, decide, { id = randomUUID(), content = null, locked = false, conflicts = {} } = {}) => {
+export const record = async (actor, decide, { id = randomUUID(), content = null, locked = actor.seenSeq === undefined, conflicts = {} } = {}) => {
   const fingerprint = keyedHash('write', canonical([actor.id, content]));
-  const run = () => attempt(actor, decide, id, fingerprint);
+  const run = () => attempt(actor, decide, { id, fingerprint, locked });
   try {
     const events = await (locked ? underLock(actor.orgId, run) : run());
     if (events.length > 0) {

@@ -2,9 +2,11 @@
 import { canAddTo, canRead } from '#rules/cases/access';
 import { isOverdue } from '#rules/cases/due';
 import { Problem } from '#rules/problem';
+import { applyEvent } from '#rules/record/fold';
 import { actionsFor } from '#rules/workflows/actions';
-import { row, rows, sql } from '../db/query.js';
+import { raw, row, sql } from '../db/query.js';
 import { Member } from '../models/member.js';
+import { eventsWhere } from '../record/pages.js';
 import { raiseAlerts } from './alerts/raise.js';
 import { definitionVersion } from './definitions.js';
 
@@ -56,15 +58,17 @@ export const caseView = (file, actor, now) => {
   return { ...incident, draft: false, riskLevel, overdue: isOverdue(incident, now), actions: actionsFor(file, actor) };
 };
 
+const STEPS = raw(`seq, at, CASE WHEN entity = 'incident' THEN before END AS before, CASE WHEN entity = 'incident' THEN after END AS after`);
+
 /** A case as it stood after the event with a `seq`, or at a time, replayed from the log. */
 export const caseAsOf = async (id, moment) => {
   const bound = typeof moment === 'number' ? sql`seq <= ${moment}` : sql`at <= ${moment}`;
-  const events = await rows(
-    sql`SELECT seq, at, CASE WHEN entity = 'incident' THEN after END AS after FROM audit_events WHERE "incidentId" = ${id} AND ${bound} ORDER BY seq`
-  );
-  if (!events.some(({ after }) => after)) throw new Problem('not_found', 'This case had not been submitted by then.');
-  const { seq, at } = events.at(-1);
-  const incident = events.reduce((state, { after }) => Object.assign(state, after), {});
+  let incident, seq, at;
+  for await (const event of eventsWhere(sql`"incidentId" = ${id} AND ${bound}`, STEPS)) {
+    if (event.after) incident = applyEvent(incident, event);
+    ({ seq, at } = event);
+  }
+  if (!incident) throw new Problem('not_found', 'This case had not been submitted by then.');
   const overdue = isOverdue(incident, typeof moment === 'number' ? at : moment);
   return { ...incident, draft: false, riskLevel: await riskLevelOf(id, seq), overdue, actions: [], asOf: { seq, at } };
 };

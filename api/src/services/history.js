@@ -1,14 +1,16 @@
 // Gathers what rules/history needs to put events into words, as things stood at each event.
 import { describeEvent } from '#rules/history/describe';
 import { describeAnyEvent } from '#rules/history/generic';
+import { applyEvent, hasParts, inWhole } from '#rules/record/fold';
 import { logError } from '../errors.js';
-import { rows, sql } from '../db/query.js';
+import { raw, rows, sql } from '../db/query.js';
+import { eventsWhere } from '../record/pages.js';
 import { definitionVersion } from './definitions.js';
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 
 /** What gives names to an organization's ids: its `members`, `sites`, `types` and `workflows`, and the members' `renames` in order. */
-export const directoryOf = async (orgId) => ({
+const directoryOf = async (orgId) => ({
   members: await rows(sql`SELECT id, "displayName" FROM members WHERE "orgId" = ${orgId}`),
   sites: await rows(sql`SELECT id, name, "timeZone" FROM sites WHERE "orgId" = ${orgId} ORDER BY "createdAt", id`),
   types: await rows(sql`SELECT id, name, fields FROM types WHERE "orgId" = ${orgId}`),
@@ -25,20 +27,28 @@ const membersAt = ({ members, renames }, seq) => {
   return members.map((member) => (renamed(member) ? { ...member, formerName: names.get(member.id) } : member));
 };
 
+const IN_FULL = raw('seq, entity, before, after');
+
 // An update holds only what changed, so the rest of its row comes from the events before it. A publish holds everything.
-const subjectsOf = async (orgId, events) => {
-  const updates = events.filter(({ entity, action, before }) => before && (entity === 'incident' ? action === 'move' : action !== 'publish'));
-  const history = await rows(
-    sql`SELECT seq, entity, "entityId", after FROM audit_events
-        WHERE "entityId" = ANY(${distinct(updates.map(({ entityId }) => entityId))}::uuid[]) AND "orgId" = ${orgId} ORDER BY seq`
-  );
-  const [states, subjects] = [new Map(), new Map()];
-  for (const { seq, entity, entityId, after } of history) {
-    const key = `${entity} ${entityId}`;
-    subjects.set(seq, states.set(key, { ...states.get(key), ...after }).get(key));
+const needsItsRow = (event) =>
+  event.before && (event.entity === 'incident' ? event.action === 'move' || hasParts(event) : event.action !== 'publish');
+
+// Yields each event with whole fields, and the row as it left it. Only one row is held at a time.
+async function* withRows(orgId, events) {
+  for (const event of events.filter((one) => !needsItsRow(one))) yield [event, event.after];
+  const updates = events.filter(needsItsRow);
+  for (const id of distinct(updates.map(({ entityId }) => entityId))) {
+    const wanted = new Map(updates.filter(({ entityId }) => entityId === id).map((event) => [event.seq, event]));
+    const earlier = sql`"entityId" = ${id} AND seq <= ${Math.max(...wanted.keys())} AND ("orgId" = ${orgId}) IS TRUE`;
+    const folded = new Map();
+    for await (const step of eventsWhere(earlier, IN_FULL)) {
+      const was = folded.get(step.entity);
+      const is = applyEvent(was, step);
+      folded.set(step.entity, is);
+      if (wanted.has(step.seq)) yield [inWhole(wanted.get(step.seq), was, is), is];
+    }
   }
-  return subjects;
-};
+}
 
 const casesOf = async (orgId, events) => {
   const ids = distinct(events.map(({ incidentId }) => incidentId));
@@ -61,18 +71,18 @@ const wordsOf = (event, context) => {
 
 /**
  * The events, each with its `words`. Times are in the zone of the event's case or site, or else of the organization's first site.
- * A caller who has the events' cases already gives them as `known`, by id, each with its `type`.
+ * A caller who has them already gives the `directory`, and the events' `cases` by id, each with its `type`.
  */
-export const withWords = async (orgId, events, known) => {
-  const directory = await directoryOf(orgId);
-  const subjects = await subjectsOf(orgId, events);
-  const cases = known ?? (await casesOf(orgId, events));
-  return events.map((event) => {
+export const withWords = async (orgId, events, known = {}) => {
+  const directory = known.directory ?? (await directoryOf(orgId));
+  const cases = known.cases ?? (await casesOf(orgId, events));
+  const words = new Map();
+  for await (const [event, subject] of withRows(orgId, events)) {
     const incident = cases.get(event.incidentId);
-    const subject = subjects.get(event.seq) ?? event.after;
     const siteId = incident?.siteId ?? subject?.siteId ?? event.entityId;
     const zone = (directory.sites.find(({ id }) => id === siteId) ?? directory.sites[0]).timeZone;
     const context = { ...directory, members: membersAt(directory, event.seq), subject, zone, type: incident?.type };
-    return { ...event, words: { ...wordsOf(event, context), zone, caseNumber: incident?.number ?? null } };
-  });
+    words.set(event.seq, { ...wordsOf(event, context), zone, caseNumber: incident?.number ?? null });
+  }
+  return events.map((event) => ({ ...event, words: words.get(event.seq) }));
 };

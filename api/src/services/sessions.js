@@ -35,11 +35,13 @@ export const startSession = async (member, passwordHash) => {
 const findMember = rowFinder(
   'member of session',
   ['sid', 'sub'],
-  sql`SELECT m.*, s.id AS "sessionId", c.seal FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
+  sql`SELECT m.*, s.id AS "sessionId", c.seal,
+        (SELECT seq FROM audit_events WHERE "orgId" = m."orgId" ORDER BY seq DESC LIMIT 1) AS "seenSeq"
+      FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
       WHERE s.id = asked.sid AND m.id = asked.sub AND m.active`
 );
 
-/** The active member behind an access token's claims, with `sessionId`. Asked on every request, so a leaver is out at once. */
+/** The active member behind an access token's claims, with `sessionId`, and the log's last event as `seenSeq`. Asked on every request. */
 export const memberOfSession = async (claims) => {
   const found = await findMember(claims);
   if (!found) return undefined;
@@ -81,7 +83,7 @@ export const renewSession = async (token) => {
     sql`UPDATE sessions SET generation = ${generation + 1}, "expiresAt" = now() + ${IDLE_LIFE}::interval
         WHERE id = ${id} AND generation <= ${generation + 1} RETURNING *`
   );
-  const { sessionId, ...member } = (renewed && (await memberOfSession({ sid: id, sub: memberId }))) ?? {};
+  const { sessionId, seenSeq, ...member } = (renewed && (await memberOfSession({ sid: id, sub: memberId }))) ?? {};
   if (!sessionId) {
     await endSession(id);
     throw new Problem('signed_out');

@@ -1,7 +1,7 @@
 import { threadsOf } from '#rules/cases/threads';
 import { formatLength, formatSize, mediaTitle } from '#rules/media';
+import { foldRows } from '#rules/record/fold';
 import { loadSharp } from '../../services/images.js';
-import { foldRows } from '../format.js';
 import { entry, label, picture, remark, section, small, strong, warning } from './blocks.js';
 
 const LONGEST_SIDE = 1400;

@@ -2,7 +2,7 @@ import { standing } from '#rules/resources/costs';
 import { formatMoney, totalsByCurrency } from '#rules/resources/money';
 import { capitalize } from '#rules/text';
 import { formatDate, formatDuration } from '#rules/time/clock';
-import { foldRows } from '../format.js';
+import { foldRows } from '#rules/record/fold';
 import { entry, section, small, strong, table, warning } from './blocks.js';
 import { mediaNames } from './evidence.js';
 

@@ -20,7 +20,7 @@ export class Findings {
 
   add(fault) {
     this.broken ||= breaksHistory(fault);
-    this.firstWrong = Math.min(this.firstWrong, fault.seq ?? Infinity);
+    if (breaksHistory(fault)) this.firstWrong = Math.min(this.firstWrong, fault.seq ?? Infinity);
     this.onFault?.(fault);
     const last = this.faults.at(-1);
     if (isGap(fault) && isGap(last) && last.end === fault.seq) {

@@ -4,7 +4,8 @@ import { rows, sql } from '../../db/query.js';
 import { admissionFaults, isGenuine, numberBefore } from '../admission.js';
 import { treeFault } from '../alarm.js';
 import { opensIncident } from '../event.js';
-import { eventsBetween, faultOf, hashOfEvent, leavesBetween, logSize, missing, PAGE, pagesOf } from '../log.js';
+import { eventsBetween, faultOf, hashOfEvent, leavesBetween, logSize, missing, pagesOf } from '../log.js';
+import { PAGE } from '../pages.js';
 import { signedSoFar } from '../signer.js';
 import { Frontier, storedHashes } from '../tree.js';
 import { Findings } from './findings.js';
@@ -21,7 +22,7 @@ const complaintAbout = async (event, signedHash) => {
 };
 
 const nameFaults = async (orgId, { start, end }, findings) => {
-  const events = await eventsBetween(orgId, start, end);
+  const { events } = await eventsBetween(orgId, start, end);
   const stored = storedHashes(orgId, start, Math.min(end, start + PAGE));
   let expected = start;
   for (const event of events) {

@@ -3,8 +3,9 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { dataPath } from '../../config.js';
-import { row, rows, sql } from '../../db/query.js';
-import { foldedRows, openedIn, spansOf } from '../replay.js';
+import { row, sql } from '../../db/query.js';
+import { tableOfEntity } from '../../db/tables.js';
+import { replayTable } from '../replay.js';
 
 const FOLDER = dataPath('media');
 
@@ -31,8 +32,8 @@ const isOnRecord = (orgId, id, found) =>
 /** Adds to `findings` each file that is missing or changed, unless `resume` has recorded just that. Returns how many were hashed. */
 export const checkMedia = async (orgId, findings, advance) => {
   let files = 0;
-  for await (const { after, last } of spansOf(orgId, 'media')) {
-    for (const { id, folded } of await rows(foldedRows(orgId, 'media', openedIn(after, last)))) {
+  for await (const replayed of replayTable(tableOfEntity('media'), orgId)) {
+    for (const { id, folded } of replayed) {
       const { uploadState, storageKey, sha256, incidentId } = folded;
       if (uploadState !== 'uploaded') continue;
       const found = await hashOfFile(String(storageKey), () => advance(0));

@@ -1,8 +1,10 @@
 // The whole check of the record: guards, history, tables and media. It only reads the database, a page at a time.
+import { listOf } from '#rules/text';
+import { columnsOf } from '../../db/catalog.js';
+import { guardFaults } from '../../db/guards/faults.js';
+import { RECORDED_TABLES } from '../../db/tables.js';
 import { lowerAlarm, raiseAlarm, writeState } from '../alarm.js';
-import { guardFaults } from '../guards.js';
 import { logSizes } from '../log.js';
-import { columnsOf, RECORDED_TABLES } from '../schema.js';
 import { foldersOfRecord } from '../tree.js';
 import { Findings } from './findings.js';
 import { checkHistory } from './history.js';
@@ -35,8 +37,10 @@ export const checkRecord = async ({ only, saved, onProgress, onFault } = {}) => 
   const database = [];
   for (const table of RECORDED_TABLES) {
     const columns = await columnsOf(table.name);
-    if (columns.includes('id') && columns.includes('orgId')) tables.push({ ...table, columns });
-    else database.push({ kind: 'table', message: `The table ${table.name} was dropped, or has lost its ids.` });
+    const lost = table.columns.filter((column) => !columns.includes(column));
+    const complaint = columns.length === 0 ? 'was dropped' : `has lost its column ${listOf(lost)}`;
+    if (lost.length === 0) tables.push(table);
+    else database.push({ kind: 'table', message: `The table ${table.name} ${complaint}.` });
   }
   database.push(...(await guardFaults()));
 

@@ -1,64 +1,33 @@
 // Holds each recorded table against the replay of its events.
-import { listOf } from '#rules/text';
-import { join, raw, row, rows, sql } from '../../db/query.js';
-import { codeOf } from '../../errors.js';
-import { foldedRows, openedIn, spansOf } from '../replay.js';
-import { columnList, quoted } from '../schema.js';
+import { raw, row, rows, sql } from '../../db/query.js';
+import { mismatchFault } from '../mismatches.js';
+import { replayRows, replayTable } from '../replay.js';
+import { differingRows, rowFault } from '../rows.js';
 
 const ROWS_AT_ONCE = 2000;
-const BAD_VALUE = /^22/;
 
-const rowFault = (table, { id, number }, complaint) => ({
-  kind: 'row',
-  table,
-  id,
-  message: `Row ${id} of ${table.name}${number ? ` (#${number})` : ''} ${complaint}`,
-});
-
-const differing = ({ name, entity, columns }, orgId, after, last) => {
-  const each = columns.map(
-    (column) => sql`CASE WHEN ${raw(`stored.${quoted(column)} IS DISTINCT FROM wanted.${quoted(column)}`)} THEN ${column}::text END`
-  );
-  return rows(sql`
-    SELECT replayed.id, stored.id IS NULL AS gone, ${raw(entity === 'incident' ? 'wanted.number' : 'NULL')} AS number,
-      to_jsonb(array_remove(ARRAY[${join(each)}], NULL)) AS columns
-    FROM (${foldedRows(orgId, entity, openedIn(after, last))} OFFSET 0) replayed
-    CROSS JOIN LATERAL jsonb_populate_record(NULL::${raw(name)}, replayed.folded) wanted
-    LEFT JOIN LATERAL (SELECT ${columnList(columns)} FROM ${raw(name)} WHERE id = replayed.id OFFSET 0) stored ON true
-    WHERE ROW(${columnList(columns, 'stored.')}) IS DISTINCT FROM ROW(${columnList(columns, 'wanted.')})
-      AND (stored.id IS NOT NULL OR wanted.id IS NOT NULL)
-    ORDER BY replayed.seq`);
+// A row that was written to after its replay is replayed again, so the check holds however busy the server is.
+const faultsAmong = async (table, orgId, replayed) => {
+  const differing = await differingRows(table, orgId, replayed);
+  const faults = differing.filter(({ hasMoved }) => !hasMoved).map(({ fault }) => fault);
+  const moved = differing.filter(({ hasMoved }) => hasMoved).map(({ fault }) => fault.id);
+  for await (const again of replayRows(table, orgId, moved)) faults.push(...(await faultsAmong(table, orgId, again)));
+  return faults;
 };
 
-const faultsIn = async (table, orgId, after, last) => {
-  try {
-    return (await differing(table, orgId, after, last)).map((found) =>
-      rowFault(table, found, found.gone ? 'is in the log but has been deleted.' : `differs from the log in ${listOf(found.columns)}.`)
-    );
-  } catch (error) {
-    if (!BAD_VALUE.test(codeOf(error))) throw error;
-    // Some event holds a value that its column cannot. Halving the span finds which.
-    const middle = after + Math.floor((last - after) / 2);
-    if (middle > after) return [...(await faultsIn(table, orgId, after, middle)), ...(await faultsIn(table, orgId, middle, last))];
-    const event = await row(sql`SELECT "entityId" AS id FROM audit_events WHERE "orgId" = ${orgId} AND seq = ${last}`);
-    return [rowFault(table, event, 'cannot be replayed from its events.')];
-  }
-};
-
-const droppedColumns = async ({ entity, columns }, orgId) => {
-  const first = await row(sql`
-    SELECT after FROM audit_events WHERE "orgId" = ${orgId} AND entity = ${entity} AND before IS NULL ORDER BY seq LIMIT 1`);
-  return Object.keys(first?.after ?? {}).filter((key) => !columns.includes(key));
-};
-
-/** Adds to `findings` each of an organization's rows that is not what its events say. `advance(count)` is awaited after each page. */
+/**
+ * Adds to `findings` each of an organization's rows that is not what its events say, and each event that does not follow from those
+ * before it. `advance(count)` is awaited after each page.
+ */
 export const checkRows = async (table, orgId, findings, advance) => {
-  // In a broken log, a key without a column may as well have been forged into the event.
-  const dropped = findings.broken ? [] : await droppedColumns(table, orgId);
-  if (dropped.length > 0) findings.add({ kind: 'table', message: `The table ${table.name} has lost its column ${listOf(dropped)}.` });
-  for await (const { after, last, count } of spansOf(orgId, table.entity)) {
-    findings.addAll(await faultsIn(table, orgId, after, last));
-    await advance(count);
+  for await (const replayed of replayTable(table, orgId)) {
+    // After an event that was lost or changed, mismatches are only what is to be expected.
+    for (const mismatch of replayed.flatMap(({ mismatches }) => mismatches).filter(({ event }) => event.seq < findings.firstWrong)) {
+      const fault = await mismatchFault(orgId, mismatch);
+      if (fault) findings.add(fault);
+    }
+    findings.addAll(await faultsAmong(table, orgId, replayed));
+    await advance(replayed.reduce((sum, { count }) => sum + count, 0));
   }
 };
 

@@ -1,14 +1,15 @@
 // The only code that writes to the log past its triggers. It runs inside `resume`'s transaction, with the log locked.
 import { randomUUID } from 'node:crypto';
+import { withoutTriggers } from '../../db/guards/install.js';
 import { rows, sql } from '../../db/query.js';
 import { noted } from '../changes.js';
 import { tagOf } from '../event.js';
-import { withoutTrigger } from '../guards.js';
-import { logSize, PAGE } from '../log.js';
+import { logSize } from '../log.js';
+import { PAGE } from '../pages.js';
 import { storedHashes } from '../tree.js';
 
 const insert = (orgId, changes) =>
-  withoutTrigger('audit_events', 'apply_event', async () => {
+  withoutTriggers('audit_events', ['apply_event'], async () => {
     const at = new Date().toISOString();
     for (let start = 0; start < changes.length; start += PAGE) {
       const events = changes.slice(start, start + PAGE).map(({ incidentId = null, reason = null, ...change }) => {

@@ -1,10 +1,10 @@
 // Brings a row and its events back into agreement. Whichever side gives way, what it said is kept in the log.
+import { columnList } from '../../db/catalog.js';
+import { withoutTriggers } from '../../db/guards/install.js';
 import { raw, row, rows, sql } from '../../db/query.js';
 import { codeOf } from '../../errors.js';
 import { created, noted, updated } from '../changes.js';
-import { withoutTrigger } from '../guards.js';
-import { foldedRows } from '../replay.js';
-import { columnList } from '../schema.js';
+import { replayRow } from '../replay.js';
 
 const REFUSED_VALUE = /^2[23]/;
 
@@ -12,7 +12,7 @@ const REFUSED_VALUE = /^2[23]/;
 const putBack = async ({ name, columns }, folded) => {
   await rows(sql`SAVEPOINT put_back`);
   try {
-    await withoutTrigger(name, 'only_by_event', () =>
+    await withoutTriggers(name, ['only_by_event', 'require_event'], () =>
       rows(sql`INSERT INTO ${raw(name)} (${columnList(columns)})
                SELECT ${columnList(columns)} FROM jsonb_populate_record(NULL::${raw(name)}, ${JSON.stringify(folded)})
                ON CONFLICT (id) DO UPDATE SET (${columnList(columns)}) = ROW(${columnList(columns, 'excluded.')})`)
@@ -33,9 +33,9 @@ const putBack = async ({ name, columns }, folded) => {
 export const settleRow = async (orgId, { table, id }, broken) => {
   const { name, entity, columns } = table;
   const stored = await row(sql`SELECT ${columnList(columns)} FROM ${raw(name)} WHERE id = ${id}`);
-  const folded = (await row(foldedRows(orgId, entity, sql`opening."entityId" = ${id}`)))?.folded;
+  const folded = (await replayRow(table, orgId, id))?.folded;
   if (!folded) return stored && created(entity, stored, { action: 'adopt' });
-  const adoption = updated(entity, { ...Object.fromEntries(columns.map((column) => [column, null])), ...folded, id }, stored ?? { id: null }, {
+  const adoption = updated(entity, { ...table.blank, ...folded, id }, stored ?? { id: null }, {
     action: 'adopt',
   });
   if ((!broken || !stored) && (await putBack(table, folded))) {

@@ -1,9 +1,10 @@
 // Puts what a check found on the record for good, and starts signing again from the log as it then stands.
 import fs from 'node:fs';
+import { guardFaults } from '../../db/guards/faults.js';
+import { repairGuards } from '../../db/guards/install.js';
 import { inTransaction, row, rows, sql } from '../../db/query.js';
 import { clearState, writeState } from '../alarm.js';
 import { noted } from '../changes.js';
-import { guardFaults } from '../guards.js';
 import { hashOfEvent, logSize, pagesOf } from '../log.js';
 import { holdingTree, signNewEvents } from '../signer.js';
 import { Frontier, recordPath, storeCheckpoint, storeLeaves } from '../tree.js';
@@ -12,10 +13,18 @@ import { settleRow } from './rows.js';
 
 const damage = ({ id, incidentId, sha256, found }) => noted('record', 'damage', { sha256, found }, { entityId: id, incidentId });
 
+const mismatch = ({ event: { id, seq, entity, incidentId }, logged, found }) =>
+  noted('record', 'mismatch', { eventId: id, seq, entity, logged, found }, { incidentId });
+
+const changeFor = (orgId, fault, { broken }) => {
+  if (fault.kind === 'row') return settleRow(orgId, fault, broken);
+  return fault.kind === 'file' ? damage(fault) : mismatch(fault);
+};
+
 const recordBreak = async ({ orgId, findings, checkpoint, repairs }, database, reason) => {
   if (findings.broken) await fillGaps(orgId);
   const changes = [];
-  for (const fault of repairs) changes.push(fault.kind === 'file' ? damage(fault) : await settleRow(orgId, fault, findings.broken));
+  for (const fault of repairs) changes.push(await changeFor(orgId, fault, findings));
   const { lastNumber } = await row(sql`SELECT coalesce(max(number), 0) AS "lastNumber" FROM incidents WHERE "orgId" = ${orgId}`);
   const facts = {
     count: findings.count + database.length,
@@ -38,7 +47,7 @@ const rebuildTree = async (orgId, size) => {
 };
 
 /**
- * Resumes the organizations of a check's outcome, each with the row and file faults to settle as `repairs`. The alarm is lifted last,
+ * Resumes the organizations of a check's outcome, each with the row, file and mismatch faults to settle as `repairs`. The alarm is lifted last,
  * so a run that is cut short can simply be repeated.
  */
 export const resumeRecords = async (organizations, database, reason) => {
@@ -46,7 +55,7 @@ export const resumeRecords = async (organizations, database, reason) => {
   await inTransaction(async () => {
     await rows(sql`LOCK TABLE audit_events IN ACCESS EXCLUSIVE MODE`);
     for (const { orgId, findings, checkpoint } of organizations) if (findings.broken) await straighten(orgId, checkpoint?.size ?? 0);
-    for (const repair of (await guardFaults()).flatMap(({ repairs }) => repairs)) await rows(repair);
+    await repairGuards(await guardFaults());
     for (const result of organizations) sizes.set(result.orgId, await recordBreak(result, database, reason));
   });
   for (const { orgId, findings } of organizations) {

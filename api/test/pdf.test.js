@@ -5,8 +5,9 @@ import { fact, paragraph, strong, table } from '../src/bundle/pdf/blocks.js';
 import { loadFonts } from '../src/bundle/pdf/fonts.js';
 import { renderPages } from '../src/bundle/pdf/pages.js';
 import { expenses, risk, time } from '../src/bundle/pdf/resources.js';
-import { ADDED_CHARACTERS, typeset } from '../src/bundle/pdf/typeset.js';
+import { ADDED_CHARACTERS, createTypesetter } from '../src/bundle/pdf/typeset.js';
 import { textOfPdf } from './support/bundle.js';
+import { LEFT_TO_RIGHT, RIGHT_TO_LEFT } from './support/scripts.js';
 
 const SEEDED = { seed: 20270106, numRuns: 12 };
 
@@ -16,7 +17,7 @@ const printed = async (rows) => textOfPdf(await renderPages(rows, { footer: 'Foo
 const linesOf = async (text, width = Infinity) => {
   const { regular: fonts } = await loadFonts({ regular: text + ADDED_CHARACTERS, bold: '' });
   const glyphsOf = (run) => String.fromCodePoint(...run.font.layout(run.text).glyphs.flatMap(({ codePoints }) => codePoints));
-  return typeset(text, { fonts, width, measure: (run) => [...run].length }).map(({ runs }) => runs.map(glyphsOf).join(''));
+  return createTypesetter(fonts, (run) => [...run].length)(text, width).map(({ runs }) => runs.map(glyphsOf).join('').replaceAll('\u2060', ''));
 };
 
 const backwards = (text) => [...text].reverse().join('');
@@ -35,18 +36,42 @@ test('lines break between words and between ideographs, and inside a word only i
 });
 
 test('a character that the fonts lack, or that would be unseen, shows its code point', async () => {
-  assert.deepEqual(await linesOf('a👍b\u202ec\u0007ก'), ['a[U+1F44D]b[U+202E]c[U+0007][U+0E01]']);
+  assert.deepEqual(await linesOf('a👍b\u202ec\u0007\u200b'), ['a[U+1F44D]b[U+202E]c[U+0007][U+200B]']);
+});
+
+test('every living script is printed in its own letters, and can be copied in the order in which it was typed', async () => {
+  const letters = (text) => text.normalize('NFKC').replaceAll(' ', '');
+  const samples = Object.values(LEFT_TO_RIGHT);
+  const text = await printed(samples.map((sample) => paragraph(sample, strong(sample))));
+  for (const sample of samples) assert.ok(letters(text).includes(letters(sample).repeat(2)), `"${sample}" is not in: ${text}`);
+  for (const sample of Object.values(RIGHT_TO_LEFT)) assert.deepEqual(await linesOf(sample), [backwards(sample)]);
+});
+
+test('a vowel that is written before its consonant is drawn there, and stacked consonants become one sign', async () => {
+  const { regular: fonts } = await loadFonts({ regular: 'কিক্ষ မေ ខែ', bold: '' });
+  const glyphsOf = (text) =>
+    fonts
+      .get(text[0])[0]
+      .layout(text)
+      .glyphs.map(({ id }) => parseInt(id, 10));
+  for (const syllable of ['কি', 'မေ', 'ខែ']) assert.equal(glyphsOf(syllable)[1], glyphsOf(syllable[0])[0], syllable);
+  assert.equal(glyphsOf('ক্ষ').length, 1);
+});
+
+test('Thai and Khmer, which put no spaces between words, break between words all the same', async () => {
+  assert.deepEqual(await linesOf('เปิดประตูโรงงาน', 7), ['เปิด', 'ประตู', 'โรงงาน']);
+  assert.deepEqual(await linesOf('ចោរ\u200bលួច', 5), ['ចោរ', 'លួច']);
 });
 
 test('text in any script is set without a failure or an empty glyph', () => {
   const block = (first, last) => fc.integer({ min: first, max: last }).map((code) => String.fromCodePoint(code));
-  const blocks = [block(0x20, 0x52f), block(0x590, 0x6ff), block(0x900, 0x97f), block(0x2000, 0x22ff), block(0x3000, 0x30ff), block(0xfb00, 0xfeff)];
+  const blocks = [block(0x20, 0x52f), block(0x590, 0x7ff), block(0x900, 0x1cff), block(0x2000, 0x22ff), block(0x3000, 0x30ff), block(0xfb00, 0xfeff)];
   const text = fc.oneof(...[...blocks, fc.oneof(...blocks), 'binary'].map((unit) => fc.string({ unit, minLength: 20, maxLength: 40 })));
   return fc.assert(
     fc.asyncProperty(text, async (typed) => {
       const { regular: fonts } = await loadFonts({ regular: typed + ADDED_CHARACTERS, bold: '' });
-      for (const run of typeset(typed, { fonts, width: 30, measure: ({ length }) => length }).flatMap(({ runs }) => runs)) {
-        assert.ok(run.font.layout(run.text).glyphs.every(({ id }) => id !== 0));
+      for (const run of createTypesetter(fonts, ({ length }) => length)(typed, 30).flatMap(({ runs }) => runs)) {
+        assert.ok(run.font.layout(run.text).glyphs.every(({ id }) => parseInt(id, 10) !== 0));
       }
       assert.match(await printed([paragraph(typed, strong(typed), 'The end')]), /The end/);
     }),

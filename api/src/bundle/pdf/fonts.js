@@ -2,68 +2,90 @@
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { create } from 'fontkit';
-import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import decompress from 'wawoff2/decompress.js';
+import { withShaping } from './shaping.js';
 
 const require = createRequire(import.meta.url);
 
 const rangesOf = (list) => list.split(',').map((range) => range.match(/[0-9a-f]+/gi).map((digits) => parseInt(digits, 16)));
 
 // The packages list a family's files with the commonest last.
-const family = (name, isVariable) => {
-  const folder = `@fontsource${isVariable ? '-variable' : ''}/${name}`;
+const family = (folder) => {
+  const [scope, name] = folder.split('/');
+  const isVariable = scope.endsWith('-variable');
   const subsets = Object.entries(require(`${folder}/unicode.json`)).reverse();
   return subsets.map(([subset, list]) => ({
+    subset,
     ranges: rangesOf(list),
     isVariable,
     fileFor: (weight) => `${folder}/files/${name}-${subset.replace(/[[\]]/g, '')}-${isVariable ? 'wght' : weight}-normal.woff2`,
   }));
 };
 
-const ALPHABETS = ['noto-sans', 'noto-sans-hebrew', 'noto-sans-arabic'].flatMap((name) => family(name, false));
-const [CHINESE, JAPANESE, KOREAN] = ['sc', 'jp', 'kr'].map((region) => family(`noto-sans-${region}`, true));
+// Each family repeats Latin, which the first has already.
+const script = (folder) => family(folder).filter(({ subset }) => !subset.startsWith('latin'));
+
+const ALPHABETS = [
+  ...family('@fontsource/noto-sans'),
+  ...'hebrew arabic armenian bengali georgian gujarati gurmukhi kannada khmer lao malayalam myanmar tamil thaana thai'
+    .split(' ')
+    .flatMap((name) => script(`@fontsource/noto-sans-${name}`)),
+  ...['ethiopic', 'oriya', 'sinhala', 'telugu'].flatMap((name) => script(`@fontsource-variable/noto-sans-${name}`)),
+  ...script('@fontsource/noto-serif-tibetan'),
+];
+const [CHINESE, TRADITIONAL, JAPANESE, KOREAN] = ['sc', 'tc', 'jp', 'kr'].map((region) => family(`@fontsource-variable/noto-sans-${region}`));
+// Unifont is coarse and has one weight, but it has the letters of the smaller scripts, such as Cherokee and Tifinagh, and the rare ideographs.
+const LAST_RESORT = { fileFor: () => '@fontsource/unifontex/files/unifontex-latin-400-normal.woff2' };
+const WRITING = /[\p{L}\p{N}]|[^\p{Script=Common}\p{Script=Inherited}\p{C}]/u;
+const ATTACHED = /[\p{M}\p{Cf}]/u;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const WEIGHTS = { regular: 400, bold: 700 };
 
 // The decoder answers with a view of its own memory, which its next call writes over.
-let decoding = Promise.resolve();
-const outlines = new LRUCache({
-  max: 64,
-  fetchMethod: async (file) => {
-    const packed = await fs.readFile(require.resolve(file));
-    const unpack = async () => Buffer.from(await decompress(packed));
-    return (decoding = decoding.then(unpack, unpack));
-  },
-  ignoreFetchAbort: true,
-});
+const inTurn = pLimit(1);
+const unpack = (packed) => inTurn(async () => Buffer.from(await decompress(packed)));
 
-/** The fonts for some text, `{ regular, bold }`: each a Map from a character to the fonts that have it, the best first. */
-export const loadFonts = async (texts) => {
-  // Japanese draws many of the shared ideographs in its own way.
-  const isJapanese = KANA.test(texts.regular + texts.bold);
-  const subsets = [...ALPHABETS, ...(isJapanese ? [...JAPANESE, ...CHINESE] : [...CHINESE, ...JAPANESE]), ...KOREAN];
-  const found = {};
-  for (const [name, weight] of Object.entries(WEIGHTS)) {
-    const fonts = new Map();
-    const open = async (subset) => {
-      const font = create(await outlines.forceFetch(subset.fileFor(weight)));
-      if (!subset.isVariable) return font;
-      // pdfkit tells fonts apart by name, and every weight of a variable font has the same one.
-      return Object.defineProperty(font.getVariation({ wght: weight }), 'postscriptName', { value: font.postscriptName.replace('Thin', name) });
-    };
-    found[name] = new Map();
-    for (const character of new Set(texts[name] + texts[name].normalize('NFC'))) {
-      const code = character.codePointAt(0);
-      const having = [];
-      for (const subset of subsets.filter(({ ranges }) => ranges.some(([first, last = first]) => code >= first && code <= last))) {
-        // A mark or a joiner must be set in the font of its letter, so every alphabet that has it is kept.
-        if (having.length > 0 && (subset.isVariable || !/[\p{M}\p{Cf}]/u.test(character))) break;
-        if (!fonts.has(subset)) fonts.set(subset, await open(subset));
-        // Asking for the glyph by its character also ties the two, which is what lets a reader search and copy the text.
-        if (fonts.get(subset).glyphForCodePoint(code).id !== 0) having.push(fonts.get(subset));
-      }
-      found[name].set(character, having);
-    }
+const open = async (subset, name) => {
+  const weight = WEIGHTS[name];
+  const bytes = await unpack(await fs.readFile(require.resolve(subset.fileFor(weight))));
+  const font = create(bytes);
+  if (!subset.isVariable) return withShaping(font, bytes, weight);
+  // pdfkit tells fonts apart by name, and every weight of a variable font has the same one.
+  const named = { value: font.postscriptName.replace(/(-\w+)?$/, `-${name}`) };
+  return withShaping(Object.defineProperty(font.getVariation({ wght: weight }), 'postscriptName', named), bytes, weight);
+};
+
+// Kept for as long as the process, which ends when it is idle.
+const opened = new Map();
+
+const fontsWith = async (subset, name, code) => {
+  const key = subset.isVariable ? `${subset.fileFor()} ${name}` : subset.fileFor(WEIGHTS[name]);
+  if (!opened.has(key)) opened.set(key, open(subset, name));
+  const font = await opened.get(key);
+  return font.hasGlyphForCodePoint(code) ? [font] : [];
+};
+
+const fontsByCharacter = async (text, name, ideographs) => {
+  const found = new Map();
+  for (const character of new Set(text + text.normalize('NFC'))) {
+    const code = character.codePointAt(0);
+    const covers = ({ ranges }) => ranges.some(([first, last = first]) => code >= first && code <= last);
+    const having = [];
+    // A mark or a joiner must be set in the font of its letter, so every alphabet that has it is kept.
+    for (const subset of ALPHABETS.filter(covers))
+      if (having.length === 0 || ATTACHED.test(character)) having.push(...(await fontsWith(subset, name, code)));
+    const others = [...ideographs.filter(covers), ...(WRITING.test(character) ? [LAST_RESORT] : [])];
+    for (const subset of others) if (having.length === 0) having.push(...(await fontsWith(subset, name, code)));
+    found.set(character, having);
   }
   return found;
+};
+
+/** The fonts for some text, `{ regular, bold }`: each a Map from a character to the fonts that have it, the best first. */
+export const loadFonts = async ({ regular, bold }) => {
+  // Japanese draws many of the shared ideographs in its own way.
+  const first = KANA.test(regular + bold) ? [...JAPANESE, ...CHINESE] : [...CHINESE, ...JAPANESE];
+  const ideographs = [...first, ...TRADITIONAL, ...KOREAN];
+  return { regular: await fontsByCharacter(regular, 'regular', ideographs), bold: await fontsByCharacter(bold, 'bold', ideographs) };
 };

@@ -4,7 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { cell, COLORS, small } from './blocks.js';
 import { loadFonts } from './fonts.js';
-import { ADDED_CHARACTERS, typeset } from './typeset.js';
+import { drawRun } from './runs.js';
+import { ADDED_CHARACTERS, createTypesetter } from './typeset.js';
 
 const PAGE = { width: 595.28, height: 841.89, left: 54, top: 54, bottom: 780, footer: 798 };
 const WIDTH = PAGE.width - 2 * PAGE.left;
@@ -17,15 +18,21 @@ const textsOf = (rows, weight) => {
   return texts.reduce((all, text) => (text.weight === weight ? all + text.text : all), ADDED_CHARACTERS);
 };
 
-const measured = (doc, fonts, row) => {
+const typesettersFor = (doc, fonts) => {
+  const made = {};
+  return (weight, size) =>
+    (made[`${weight} ${size}`] ??= createTypesetter(fonts[weight], (run, font) => doc.font(font).fontSize(size).widthOfString(run)));
+};
+
+const measured = (typesetterOf, row) => {
   let x = PAGE.left;
   const cells = row.cells.map(({ share, texts, align }, index) => {
     const [left, width] = [x, share * WIDTH - (index < row.cells.length - 1 ? GUTTER : 0)];
     x += share * WIDTH;
     return texts.flatMap(({ text, size, weight, color }) => {
-      const measure = (run, font) => doc.font(font).fontSize(size).widthOfString(run);
-      return typeset(text, { fonts: fonts[weight], width, measure }).map((line) => {
-        return { ...line, size, color, height: size * LEADING, x: align === 'right' ? left + width - line.width : left };
+      const typeset = typesetterOf(weight, size);
+      return typeset(text, width).map((line) => {
+        return { runs: line.runs, size, color, height: size * LEADING, x: align === 'right' ? left + width - line.width : left };
       });
     });
   });
@@ -41,10 +48,10 @@ const drawLines = (doc, lines, top, bottom) => {
   for (const { runs, size, color, height, x } of lines) {
     if (y + height > bottom) break;
     let left = x;
-    for (const { text, font, width } of runs) {
-      doc.font(font).fontSize(size).fillColor(color);
-      doc.text(text, left, y + size * 1.05, { lineBreak: false, baseline: 'alphabetic' });
-      left += width;
+    doc.fillColor(color);
+    for (const run of runs) {
+      drawRun(doc, run, { x: left, y: y + size * 1.05, size });
+      left += run.width;
     }
     y += height;
     drawn += 1;
@@ -83,21 +90,22 @@ const roomFor = (rows, index) => {
   return above + (image ? height : Math.min(height, KEPT_WHOLE)) + (leads && rows[index + 1] ? roomFor(rows, index + 1) : 0);
 };
 
-/** A PDF of some rows, with `footer` and the page's number on each page. It gives way to other requests between rows. */
+/** A PDF of some rows, with `footer` and the page's number on each page. It gives way between rows, so that a hang-up is heard. */
 export const renderPages = async (rows, { footer, info }) => {
   const footerOf = (pages) => ({ cells: [cell(0.8, small(footer)), cell(0.2, small(pages), { align: 'right' })] });
   const everything = [...rows, footerOf('Page of')];
   const fonts = await loadFonts({ regular: textsOf(everything, 'regular'), bold: textsOf(everything, 'bold') });
   const doc = new PDFDocument({ size: 'A4', margin: 0, font: null, bufferPages: true, displayTitle: true, lang: 'en', info });
+  const typesetterOf = typesettersFor(doc, fonts);
   const laid = [];
-  for (const row of rows) laid.push(await setImmediate(measured(doc, fonts, row)));
+  for (const row of rows) laid.push(await setImmediate(measured(typesetterOf, row)));
 
   doc.rect(0, 0, PAGE.width, 14).fill(COLORS.green);
   let y = PAGE.top;
   for (const [index, row] of laid.entries()) {
     if (y > PAGE.top && y + roomFor(laid, index) > PAGE.bottom) {
       doc.addPage();
-      y = row.head ? drawRow(doc, measured(doc, fonts, row.head), PAGE.top) : PAGE.top;
+      y = row.head ? drawRow(doc, measured(typesetterOf, row.head), PAGE.top) : PAGE.top;
     }
     y = await setImmediate(drawRow(doc, row, y === PAGE.top ? y : y + row.above));
   }
@@ -105,7 +113,7 @@ export const renderPages = async (rows, { footer, info }) => {
   const { count } = doc.bufferedPageRange();
   for (let page = 0; page < count; page++) {
     doc.switchToPage(page);
-    for (const lines of measured(doc, fonts, footerOf(`Page ${page + 1} of ${count}`)).cells) drawLines(doc, lines, PAGE.footer, PAGE.height);
+    for (const lines of measured(typesetterOf, footerOf(`Page ${page + 1} of ${count}`)).cells) drawLines(doc, lines, PAGE.footer, PAGE.height);
   }
   doc.end();
   return buffer(doc);

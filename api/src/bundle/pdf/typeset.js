@@ -6,9 +6,15 @@ import { LineBreaker } from 'linebreak';
 const bidi = bidiFactory();
 
 const CLUSTER = /[^]\p{M}{0,8}[\u200c\u200d]?/gu;
+const BEYOND_ASCII = /(?:[^ -~]|[ -~](?=\p{M}|\u200c|\u200d))\p{M}{0,8}[\u200c\u200d]?/gu;
 // Characters that draw nothing, or that would turn the text around, must not go unseen in evidence.
 const UNSEEN = /(?![\u200c\u200d])[\p{C}\p{Zl}\p{Zp}]|^[\u200c\u200d]/u;
-const LAID_BACKWARDS = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+const LAID_BACKWARDS = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thaana}\p{sc=Syriac}\p{sc=Nko}\p{sc=Adlam}\p{sc=Mandaic}\p{sc=Samaritan}\p{sc=Rohg}]/u;
+// These put no spaces between words, so a dictionary finds where a line may break. Their keyboards may put an unseen space there.
+const UNSPACED = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]{1,1000}/gu;
+const UNSEEN_SPACE = /(?<=[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}])\u200b/gu;
+const dictionary = new Intl.Segmenter('en', { granularity: 'word' });
 
 /** Every character that typesetting may add to a text. */
 export const ADDED_CHARACTERS = ' []U+0123456789ABCDEF(){}<>«»‹›';
@@ -21,30 +27,31 @@ const fontOf = (text, fonts) => {
 };
 
 // A letter and its marks stay in one font if any has them all.
-const clustersOf = (paragraph, fonts) =>
-  (paragraph.match(CLUSTER) ?? []).flatMap((cluster) => {
-    const whole = [cluster, cluster.normalize('NFC')].find((text) => fontOf(text, fonts));
-    const parts = whole ? [whole] : [...cluster].flatMap((character) => (fontOf(character, fonts) ? [character] : [...codePoint(character)]));
-    return parts.map((text) => ({ text, font: fontOf(text, fonts) }));
-  });
-
-// The font engine turns Arabic and Hebrew around by itself, digits included, and nothing else.
-const drawnText = (texts, isRightToLeft) => {
-  const shown = isRightToLeft ? texts.map((text) => bidi.getMirroredCharacter(text) ?? text) : texts;
-  return (isRightToLeft === LAID_BACKWARDS.test(texts.join('')) ? shown : shown.toReversed()).join('');
+const partsOf = (cluster, fonts) => {
+  const whole = [cluster, cluster.normalize('NFC')].find((text) => fontOf(text, fonts));
+  return whole ? [whole] : [...cluster].flatMap((character) => (fontOf(character, fonts) ? [character] : [...codePoint(character)]));
 };
 
-const runsOf = (clusters, measure) => {
+// The font engine turns the right-to-left scripts around by itself, digits included, and nothing else.
+const drawnText = ({ text, level }) => {
+  const isRightToLeft = level % 2 === 1;
+  const shown = isRightToLeft ? text.replace(/\P{L}/gu, (sign) => bidi.getMirroredCharacter(sign) ?? sign) : text;
+  return isRightToLeft === LAID_BACKWARDS.test(text) ? shown : shown.match(CLUSTER).reverse().join('');
+};
+
+const joined = (pieces) => {
   const runs = [];
-  for (const { text, font, level } of clusters) {
+  for (const { text, font, level } of pieces) {
     const last = runs.at(-1);
-    if (last?.font === font && last.level === level) last.texts.push(text);
-    else runs.push({ font, level, texts: [text] });
+    if (last?.font === font && last.level === level) last.text += text;
+    else runs.push({ text, font, level });
   }
-  return runs.map(({ font, level, texts }) => {
-    const text = drawnText(texts, level % 2 === 1);
-    return { font, level, text, width: measure(text, font) };
-  });
+  return runs;
+};
+
+const trimmed = (runs) => {
+  const last = runs.findLastIndex(({ text }) => /[^ ]/.test(text));
+  return last < 0 ? [] : [...runs.slice(0, last), { ...runs[last], text: runs[last].text.trimEnd() }];
 };
 
 // Rule L2 of the Unicode bidirectional algorithm.
@@ -55,40 +62,79 @@ const inVisualOrder = (runs, level = 1) => {
   return groups.flatMap((group) => (group[0].level >= level ? inVisualOrder(group, level + 1).toReversed() : group));
 };
 
-const wordsOf = (paragraph, fonts) => {
-  const clusters = clustersOf(paragraph, fonts);
-  const shown = clusters.map(({ text }) => text).join('');
-  const { levels } = bidi.getEmbeddingLevels(shown);
-  const starts = new Set([0, ...Array.from(new LineBreaker(shown), ({ position }) => position)]);
-  const words = [];
-  let offset = 0;
-  for (const cluster of clusters) {
-    if (starts.has(offset)) words.push([]);
-    words.at(-1).push({ ...cluster, level: levels[offset] });
-    offset += cluster.text.length;
-  }
-  return words;
+const dictionaryBreaks = (text) =>
+  [...text.matchAll(UNSPACED)].flatMap((run) => Array.from(dictionary.segment(run[0]), ({ index }) => run.index + index).slice(1));
+
+const widthOf = (runs) => runs.reduce((total, run) => total + run.width, 0);
+
+const remembering = (compute) => {
+  const known = new Map();
+  return (key, ...rest) => known.get(key) ?? known.set(key, compute(key, ...rest)).get(key);
 };
 
-const trimmed = (clusters) => clusters.slice(0, clusters.findLastIndex(({ text }) => text !== ' ') + 1);
+/**
+ * A function from a text and a width to lines no wider than that, each `{ runs, width }`. It works each distinct word out once.
+ * `fonts` is one weight of `loadFonts`, and `measure(text, font)` gives a width.
+ */
+export const createTypesetter = (fonts, measure) => {
+  const piecesOf = remembering((cluster) => partsOf(cluster, fonts).map((text) => ({ text, font: fontOf(text, fonts) })));
+  const shownAs = remembering((cluster) => partsOf(cluster, fonts).join(''));
+  const drawn = (runs) =>
+    runs.map((run) => {
+      const text = drawnText(run);
+      return { text, font: run.font, level: run.level, width: measure(text, run.font) };
+    });
 
-/** Text as lines no wider than `width`, each `{ runs, width }`. `fonts` is one weight of `loadFonts`; `measure(text, font)` gives a width. */
-export const typeset = (text, { fonts, width, measure }) => {
-  const sum = (runs) => runs.reduce((total, run) => total + run.width, 0);
-  const widthOf = (clusters) => sum(runsOf(clusters, measure));
-  return text.split(/\r\n?|\n/).flatMap((paragraph) => {
+  // `levels` is missing where all runs from left to right.
+  const wordOf = remembering((_key, text, levels) => {
+    const pieces = [...text.matchAll(CLUSTER)].flatMap(({ 0: cluster, index }) =>
+      piecesOf(cluster).map((piece) => ({ text: piece.text, font: piece.font, level: levels?.[index] ?? 0 }))
+    );
+    const runs = joined(pieces);
+    return { text, levels, runs, width: widthOf(drawn(runs)), widthAtEnd: widthOf(drawn(trimmed(runs))) };
+  });
+
+  const cutAt = (ends, { text, levels }) =>
+    ends.map((end, index) => {
+      const start = ends[index - 1] ?? 0;
+      const [part, ownLevels] = [text.slice(start, end), levels?.slice(start, end)];
+      return wordOf(ownLevels ? `${part}\n${ownLevels}` : part, part, ownLevels);
+    });
+
+  const wordsOf = (paragraph) => {
+    const text = paragraph
+      .replaceAll('\t', '    ')
+      .replace(UNSEEN_SPACE, '')
+      .replace(BEYOND_ASCII, (cluster) => shownAs(cluster));
+    const levels = RIGHT_TO_LEFT.test(text) ? bidi.getEmbeddingLevels(text).levels : undefined;
+    const ends = new Set([...Array.from(new LineBreaker(text), ({ position }) => position), ...dictionaryBreaks(text)]);
+    return cutAt(
+      [...ends].sort((a, b) => a - b),
+      { text, levels }
+    );
+  };
+
+  const lettersOf = (word) =>
+    cutAt(
+      Array.from(word.text.matchAll(CLUSTER), ({ 0: cluster, index }) => index + cluster.length),
+      word
+    );
+
+  const linesOf = (paragraph, width) => {
     const lines = [[]];
     let used = 0;
-    for (const word of wordsOf(paragraph.replaceAll('\t', '    '), fonts)) {
-      for (const piece of widthOf(trimmed(word)) > width ? word.map((cluster) => [cluster]) : [word]) {
-        if (used > 0 && used + widthOf(trimmed(piece)) > width) {
+    for (const word of paragraph ? wordsOf(paragraph) : []) {
+      for (const piece of word.widthAtEnd > width ? lettersOf(word) : [word]) {
+        if (used > 0 && used + piece.widthAtEnd > width) {
           lines.push([]);
           used = 0;
         }
-        lines.at(-1).push(...piece);
-        used += widthOf(piece);
+        lines.at(-1).push(...piece.runs);
+        used += piece.width;
       }
     }
-    return lines.map((line) => inVisualOrder(runsOf(trimmed(line), measure))).map((runs) => ({ runs, width: sum(runs) }));
-  });
+    return lines.map((line) => inVisualOrder(drawn(trimmed(joined(line))))).map((runs) => ({ runs, width: widthOf(runs) }));
+  };
+
+  return (text, width) => text.split(/\r\n?|\n/).flatMap((paragraph) => linesOf(paragraph, width));
 };

@@ -1,0 +1,31 @@
+/** A few words in each living script that the PDF sets, written left to right. Many reorder, stack or join their letters. */
+export const LEFT_TO_RIGHT = {
+  Thai: 'ผู้แจ้งเห็นน้ำรั่วที่ประตูฝั่งเหนือ',
+  Lao: 'ນ້ຳຮົ່ວຢູ່ປະຕູ',
+  Khmer: 'សន្តិសុខបានឃើញទ្វារបើក',
+  Myanmar: 'လုံခြုံရေးဝန်ထမ်း မြန်မာ',
+  Amharic: 'አበበ ቢቂላ በሩን ከፈተ።',
+  Bengali: 'নিরাপত্তা রক্ষী কোথায় ছিলেন।',
+  Devanagari: 'सुरक्षा कर्मी ने खिड़की देखी',
+  Gujarati: 'સુરક્ષા કર્મચારી બિલ્ડિંગ',
+  Gurmukhi: 'ਸੁਰੱਖਿਆ ਕਰਮਚਾਰੀ',
+  Odia: 'ସୁରକ୍ଷା କର୍ମଚାରୀ କେଉଁଠି',
+  Tamil: 'பாதுகாப்பு கொடுக்கப்பட்டது',
+  Telugu: 'భద్రతా సిబ్బంది వచ్చారు',
+  Kannada: 'ಭದ್ರತಾ ಸಿಬ್ಬಂದಿ ಕೊಠಡಿ',
+  Malayalam: 'സുരക്ഷാ ജീവനക്കാരൻ പോയി',
+  Sinhala: 'ආරක්ෂක නිලධාරියා දොර',
+  Tibetan: 'བཀྲ་ཤིས་བདེ་ལེགས།',
+  Armenian: 'Անվտանգության աշխատակից',
+  Georgian: 'უსაფრთხოების თანამშრომელი',
+  Traditional: '警衛發現倉庫門鎖損壞',
+  Vietnamese: 'Nguyễn Thị Hường',
+  Cherokee: 'ᏣᎳᎩ ᎦᏬᏂᎯᏍᏗ',
+  Inuktitut: 'ᐃᓄᒃᑎᑐᑦ',
+  Tifinagh: 'ⵜⴰⵎⴰⵣⵉⵖⵜ',
+  Santali: 'ᱥᱟᱱᱛᱟᱲᱤ',
+  Meitei: 'ꯃꯤꯇꯩ',
+  Yi: 'ꆈꌠꉙ',
+};
+
+export const RIGHT_TO_LEFT = { Arabic: 'السلام عليكم', Hebrew: 'שָׁלוֹם', Thaana: 'ދިވެހި ބަސް', Syriac: 'ܣܘܪܝܝܐ', NKo: 'ߒߞߏ' };

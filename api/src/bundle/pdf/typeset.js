@@ -13,7 +13,7 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10ff
 const LAID_BACKWARDS = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thaana}\p{sc=Syriac}\p{sc=Nko}\p{sc=Adlam}\p{sc=Mandaic}\p{sc=Samaritan}\p{sc=Rohg}]/u;
 // These put no spaces between words, so a dictionary finds where a line may break. Their keyboards may put an unseen space there.
 const UNSPACED = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]{1,1000}/gu;
-const UNSEEN_SPACE = /(?<=[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}])\u200b/gu;
+const UNSEEN_SPACE = /(?<=[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}])\u200b/u;
 const dictionary = new Intl.Segmenter('en', { granularity: 'word' });
 
 /** Every character that typesetting may add to a text. */
@@ -102,12 +102,15 @@ export const createTypesetter = (fonts, measure) => {
     });
 
   const wordsOf = (paragraph) => {
-    const text = paragraph
+    const stretches = paragraph
       .replaceAll('\t', '    ')
-      .replace(UNSEEN_SPACE, '')
-      .replace(BEYOND_ASCII, (cluster) => shownAs(cluster));
+      .split(UNSEEN_SPACE)
+      .map((stretch) => stretch.replace(BEYOND_ASCII, (cluster) => shownAs(cluster)));
+    const text = stretches.join('');
+    let length = 0;
+    const typedBreaks = stretches.map((stretch) => (length += stretch.length));
     const levels = RIGHT_TO_LEFT.test(text) ? bidi.getEmbeddingLevels(text).levels : undefined;
-    const ends = new Set([...Array.from(new LineBreaker(text), ({ position }) => position), ...dictionaryBreaks(text)]);
+    const ends = new Set([...Array.from(new LineBreaker(text), ({ position }) => position), ...dictionaryBreaks(text), ...typedBreaks]);
     return cutAt(
       [...ends].sort((a, b) => a - b),
       { text, levels }

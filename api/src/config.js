@@ -10,10 +10,22 @@ const address = (protocol, example) => z.url({ protocol, error: `Give an address
 const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const isProxyList = (list) => list.split(',').every((part) => proxy.safeParse(part.trim()).success);
 
+const serverName = z.union([z.ipv4(), z.ipv6(), z.hostname()]);
+const namesIn = (list) => list.split(',').map((name) => name.trim().toLowerCase());
+
 /** Every environment variable that the server reads. `sims --help` prints the descriptions. */
 export const settings = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8443).describe('port to listen on (8443)'),
   HOST: z.string().default('127.0.0.1').describe('address to listen on (127.0.0.1); 0.0.0.0 lets other machines in'),
+  SERVER_NAMES: z
+    .string()
+    .transform(namesIn)
+    .refine(
+      (names) => names.every((name) => serverName.safeParse(name).success),
+      'Give host names or IP addresses separated by commas, with no port.'
+    )
+    .optional()
+    .describe('host names and addresses by which phones reach this server, separated by commas'),
   DATA_DIR: z
     .string()
     .default('data')
@@ -34,7 +46,7 @@ export const settings = z.object({
   ALLOW_NEW_ORGS: oneOf(['true', 'false'])
     .default('false')
     .transform((word) => word === 'true')
-    .describe('true lets callers on other machines create more organizations (false)'),
+    .describe('true lets anyone create more organizations, without the set-up link (false)'),
   ACCESS_TOKEN_SECONDS: z.coerce.number('Give a number.').int().min(1).max(3600).default(900).describe('life of an access token (900)'),
 });
 

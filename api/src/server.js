@@ -7,6 +7,7 @@ import { openDatabase } from './db/open.js';
 import { prepareDrain } from './drain.js';
 import { OperatorError } from './errors.js';
 import { loadCertificate } from './services/certificate.js';
+import { addressesOf } from './services/server-names.js';
 import { acceptTasks } from './tasks.js';
 import { importFolder } from './utils/modules.js';
 
@@ -40,6 +41,8 @@ export const startServer = async () => {
   const certificate = await loadCertificate();
   const jobs = await importFolder(new URL('./jobs/', import.meta.url));
   const server = await listen(certificate);
+  const { addresses, uncovered } = addressesOf(server.address().port, certificate.generated?.covers);
+  app.locals.origin = addresses[0];
   const drain = prepareDrain(server);
   const stoppers = await Promise.all(jobs.map(([, job]) => job.start(server)));
   if (database.lock) acceptTasks(database.lock);
@@ -49,5 +52,5 @@ export const startServer = async () => {
     await Promise.all(stoppers.map((stopJob) => stopJob?.()));
     await database.close();
   };
-  return { port: server.address().port, authorityFile: certificate.authorityFile, stop };
+  return { addresses, uncovered, generated: certificate.generated, stop };
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, id, oneOf, requiredText, timeZone } from '../input.js';
+import { email, id, oneOf, requiredText, text, timeZone } from '../input.js';
 import { ROLES } from '../vocabulary.js';
 import { readCode } from './codes.js';
 
@@ -22,6 +22,7 @@ export const organizationInput = z.object({
   email,
   password: newPassword,
   timeZone: timeZone.nullish(),
+  setupCode: text(100).transform(readCode).optional(),
 });
 
 export const signInInput = z.object({ email, password });

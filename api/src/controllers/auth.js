@@ -7,7 +7,7 @@ import { createRouter, PUBLIC } from '../middleware/router.js';
 import { Member } from '../models/member.js';
 import { record } from '../record/write.js';
 import { findGrant, used } from '../services/codes.js';
-import { limitResetRequests, tryCode, tryPassword } from '../services/limits.js';
+import { inCallersTurn, limitResetRequests, tryCode, tryPassword } from '../services/limits.js';
 import { canMail } from '../services/mail.js';
 import { memberByEmail, signIn, withOrganization } from '../services/members.js';
 import { hashPassword } from '../services/credentials.js';
@@ -38,7 +38,7 @@ router.post(
   '/auth/reset',
   { summary: 'Ask for a reset code by e-mail', roles: PUBLIC, body: resetRequestInput, records: 'reset' },
   async ({ req, body }) => {
-    await limitResetRequests(req, body.email);
+    limitResetRequests(req, body.email);
     // Not awaited: the time that it takes would tell a stranger which addresses have an account.
     if (canMail) mailReset(body.email).catch((error) => logError('reset e-mail', error));
     return { byEmail: canMail };
@@ -51,7 +51,7 @@ router.post(
   async ({ req, body, now }) => {
     const { id, memberId } = await tryCode(req, 'reset', body.code);
     const member = await Member.findByPk(memberId);
-    const passwordHash = await hashPassword(member, body.password);
+    const passwordHash = await inCallersTurn(req, () => hashPassword(member, body.password));
     const decide = async () => {
       const reset = await findGrant('reset', id);
       assertUsable(reset, now, 'ask for a new one');

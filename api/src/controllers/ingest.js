@@ -42,10 +42,10 @@ const wrongSecret = (res, offered) => {
   return new Problem('signed_out', offered.length > 0 ? 'The secret is wrong, or has been replaced.' : 'The request holds no whole secret.');
 };
 
-const allowanceOf = (source, res, now) => {
+const allowanceOf = (source, res) => {
   if (!allowances.has(source.id)) allowances.set(source.id, createAllowance());
   const allowance = allowances.get(source.id);
-  const seconds = allowance.wait(Date.parse(now));
+  const seconds = allowance.wait(performance.now());
   if (seconds === 0) return allowance;
   res.set('Retry-After', String(seconds));
   throw new Problem('too_fast', `This source sent more than ${EVENTS_A_SECOND} events in a second.`);
@@ -64,7 +64,7 @@ router.post('/ingest/:sourceId', route, async ({ req, res, params, now }) => {
   try {
     if (!offered.some((secret) => isSecretOf(source, secret))) throw wrongSecret(res, offered);
     if (!source.active) throw new Problem('refused', 'This source is switched off.');
-    const allowance = allowanceOf(source, res, now);
+    const allowance = allowanceOf(source, res);
     allowance.spend(1);
     if (unread) throw unread;
     const body = parsePayload(text);

@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { organizationInput } from '#rules/accounts/inputs';
-import { Problem } from '#rules/problem';
-import { config } from '../config.js';
-import { row, rows, sql } from '../db/query.js';
 import { createRouter, PUBLIC } from '../middleware/router.js';
+import { Member } from '../models/member.js';
 import { created } from '../record/changes.js';
 import { starterChanges } from '../services/definitions.js';
-import { isLocal, limitNewOrganizations } from '../services/limits.js';
+import { limitCodes, limitNewOrganizations } from '../services/limits.js';
 import { enrol } from '../services/members.js';
+import { lockSetup, opensSetup, printSetupLink, setupRefusal } from '../services/setup-code.js';
 
 const router = createRouter();
 
-// Asked inside the write, under a lock, so that two strangers cannot both be the first.
-const assertFirst = async () => {
-  await rows(sql`SELECT pg_advisory_xact_lock(hashtextextended('first organization', 0))`);
-  if (await row(sql`SELECT FROM organizations LIMIT 1`)) {
-    throw new Problem('refused', 'This server takes no new organizations. Ask your director for an invite, or its operator to set ALLOW_NEW_ORGS.');
-  }
+// Asked before the write as well, so that a stranger costs no hash and uses up nobody's allowance. A resend has spent its code.
+const admit = async ({ req, body: { setupCode }, writeId }) => {
+  const mayGoOn = async () => (await opensSetup(setupCode)) || Boolean(await Member.findByPk(writeId));
+  const admitted = await (setupCode ? limitCodes(req, mayGoOn) : mayGoOn());
+  if (!admitted) throw setupRefusal(setupCode);
+  limitNewOrganizations(req);
 };
 
 router.post(
@@ -24,15 +23,16 @@ router.post(
   { summary: 'Create an organization, with the caller as its director', roles: PUBLIC, body: organizationInput, records: 'organization' },
   async (request) => {
     const { req, body, now } = request;
-    await limitNewOrganizations(req);
+    await admit(request);
     const orgId = randomUUID();
-    return enrol(request, {
+    const session = await enrol(request, {
       orgId,
       email: body.email,
       role: 'director',
       takenField: 'email',
       decide: async (joining) => {
-        if (!config.ALLOW_NEW_ORGS && !isLocal(req)) await assertFirst();
+        await lockSetup();
+        if (!(await opensSetup(body.setupCode))) throw setupRefusal(body.setupCode);
         return [
           created('organization', { id: orgId, orgId, name: body.name, createdAt: now }),
           joining,
@@ -41,6 +41,8 @@ router.post(
         ];
       },
     });
+    await printSetupLink(req.app.locals.origin);
+    return session;
   }
 );
 

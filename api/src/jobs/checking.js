@@ -10,12 +10,12 @@ const REST_BETWEEN = 4;
 export const start = () => {
   let dueAt = 0;
   const stop = repeat('checking', 1000, async () => {
-    const startedAt = Date.now();
+    const startedAt = performance.now();
     if (startedAt < dueAt) return;
     try {
       await checkAtPace(REST_WITHIN);
     } finally {
-      dueAt = Date.now() + Math.min(DAY, Math.max(MINUTE, (Date.now() - startedAt) * REST_BETWEEN));
+      dueAt = performance.now() + Math.min(DAY, Math.max(MINUTE, (performance.now() - startedAt) * REST_BETWEEN));
     }
   });
   return () => Promise.all([stopChecks(), stop()]);

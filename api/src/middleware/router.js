@@ -4,7 +4,7 @@ import { assertStorable, check, id, parse } from '#rules/input';
 import { record } from '../record/write.js';
 import { authenticate } from './authenticate.js';
 import { deviceOf } from './device.js';
-import { readJson } from './json.js';
+import { PUBLIC_BODY_KB, readJson } from './json.js';
 
 export const PUBLIC = 'public';
 
@@ -57,7 +57,8 @@ const respond = (route, handler) => async (req, res) => {
 export const createRouter = () => {
   const routes = [];
   const declare = (method) => (path, declaration, handler) => {
-    const route = { method, path, ...declaration };
+    const isPublicForm = declaration.roles === PUBLIC && declaration.body;
+    const route = { method, path, ...(isPublicForm && { bodyKb: PUBLIC_BODY_KB }), ...declaration };
     const { roles, use = [], body, bodyKb } = route;
     const gate = roles === PUBLIC ? [] : [authenticate(roles)];
     routes.push({ ...route, steps: [matchIds, ...gate, ...use, ...(body ? [readJson(bodyKb)] : []), respond(route, handler)] });

@@ -2,25 +2,16 @@ import 'reflect-metadata';
 import { KeyObject, X509Certificate } from 'node:crypto';
 import fs from 'node:fs';
 import { isIP } from 'node:net';
-import os from 'node:os';
 import * as x509 from '@peculiar/x509';
 import { DAY } from '#rules/time/clock';
 import { config, dataPath } from '../config.js';
 import { OperatorError } from '../errors.js';
 import { readOrCreate, replaceFile } from '../utils/files.js';
+import { foundNames, givenNames, LOOPBACK_NAMES } from './server-names.js';
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
-const LOOPBACK = ['localhost', '127.0.0.1', '::1'];
 // iOS refuses a server certificate that lasts longer than 825 days.
 const VALID_DAYS = 820;
-
-/** The names by which other machines reach this server. */
-export const outsideNames = () => {
-  if (LOOPBACK.includes(config.HOST)) return [];
-  if (!['0.0.0.0', '::'].includes(config.HOST)) return [config.HOST];
-  const addresses = Object.values(os.networkInterfaces()).flat();
-  return [...addresses.filter(({ internal, family }) => !internal && family === 'IPv4').map(({ address }) => address), os.hostname()];
-};
 
 // The authority's key is thrown away once it has signed, so trusting it on a phone trusts this server and nothing else.
 const generate = async (names) => {
@@ -55,10 +46,27 @@ const generate = async (names) => {
   return JSON.stringify({ key, cert: certificate.toString('pem'), authority: authority.toString('pem') });
 };
 
-const stillServes = (cert, names) => {
+const covers = (certificate, name) => Boolean(isIP(name) ? certificate.checkIP(name) : certificate.checkHost(name));
+
+// A new certificate means a new authority, which every phone must be told to trust. So a name that was merely found is no reason for one.
+const stillServes = ({ cert }) => {
   const certificate = new X509Certificate(cert);
-  const covers = (name) => (isIP(name) ? certificate.checkIP(name) : certificate.checkHost(name));
-  return Date.parse(certificate.validTo) > Date.now() + 30 * DAY && names.every(covers);
+  const isCurrent = Date.parse(certificate.validFrom) <= Date.now() && Date.now() < Date.parse(certificate.validTo);
+  const madeForThisMachineAlone = certificate.subjectAltName.split(', ').length === LOOPBACK_NAMES.length;
+  const isFirstOpening = madeForThisMachineAlone && foundNames().some((name) => !covers(certificate, name));
+  return isCurrent && !isFirstOpening && givenNames.every((name) => covers(certificate, name));
+};
+
+const fileOf = (number) => dataPath('tls', number === 1 ? 'server.json' : `server.${number}.json`);
+
+// None is ever written over, so correcting a mistyped name or a wrong clock brings back the one that phones trust.
+const chooseGenerated = async () => {
+  const kept = [];
+  while (fs.existsSync(fileOf(kept.length + 1))) kept.push(JSON.parse(fs.readFileSync(fileOf(kept.length + 1))));
+  const serving = kept.findLast(stillServes);
+  if (serving) return serving;
+  const fresh = await generate([...new Set([...LOOPBACK_NAMES, ...givenNames, ...foundNames()])]);
+  return JSON.parse(readOrCreate(fileOf(kept.length + 1), () => fresh));
 };
 
 const readSetting = (name) => {
@@ -69,16 +77,22 @@ const readSetting = (name) => {
   }
 };
 
-/** The operator's certificate, or else a generated one with the path of the authority that clients should trust. */
+/**
+ * The operator's certificate, or else a generated one. That comes with `generated`: the `authorityFile` that clients should trust,
+ * whether this start `replaced` it, when it `expiresAt`, and `covers(name)`.
+ */
 export const loadCertificate = async () => {
   if (config.TLS_CERT) return { cert: readSetting('TLS_CERT'), key: readSetting('TLS_KEY') };
-  const names = [...LOOPBACK, ...outsideNames()];
-  const [file, authorityFile] = [dataPath('tls', 'server.json'), dataPath('tls', 'authority.crt')];
-  const fresh = await generate(names);
-  if (!stillServes(JSON.parse(readOrCreate(file, () => fresh)).cert, names)) replaceFile(file, fresh);
-  const { cert, key, authority } = JSON.parse(fs.readFileSync(file));
+  const { cert, key, authority } = await chooseGenerated();
+  const authorityFile = dataPath('tls', 'authority.crt');
   // Nothing is written unless it changed, so that the server also starts on a full disk.
   const pem = `${authority}\n`;
-  if (String(readOrCreate(authorityFile, () => pem)) !== pem) replaceFile(authorityFile, pem);
-  return { cert, key, authorityFile };
+  const replaced = String(readOrCreate(authorityFile, () => pem)) !== pem;
+  if (replaced) replaceFile(authorityFile, pem);
+  const certificate = new X509Certificate(cert);
+  return {
+    cert,
+    key,
+    generated: { authorityFile, replaced, expiresAt: Date.parse(certificate.validTo), covers: (name) => covers(certificate, name) },
+  };
 };

@@ -8,10 +8,11 @@ import { keyedHash, sameHash } from './secrets.js';
 
 const TABLES = { invite: raw('invites'), reset: raw('resets') };
 
-const codeOf = ({ id, orgId, email, role, memberId, via, issuedBy, expiresAt }) => {
-  const terms = JSON.stringify([id, orgId, email, role, memberId, via, issuedBy, expiresAt]);
-  return base32crockford.encode(Buffer.from(keyedHash('code', terms), 'base64url')).slice(0, CODE_LENGTH);
-};
+/** The code for a text, which only the holder of DATA_DIR can make. */
+export const codeFor = (purpose, text) => base32crockford.encode(Buffer.from(keyedHash(purpose, text), 'base64url')).slice(0, CODE_LENGTH);
+
+const codeOf = ({ id, orgId, email, role, memberId, via, issuedBy, expiresAt }) =>
+  codeFor('code', JSON.stringify([id, orgId, email, role, memberId, via, issuedBy, expiresAt]));
 
 const lookupHashOf = (code) => keyedHash('code lookup', code);
 

@@ -8,7 +8,8 @@ import { keyedHash, sameHash } from './secrets.js';
 const COST = { N: 2 ** 15, r: 8, p: 3, maxmem: 2 ** 26 };
 
 // Two at a time, so a shift that signs in together fits in a small server and leaves threads for its files.
-const inTurn = pLimit(2);
+export const HASHES_AT_ONCE = 2;
+const inTurn = pLimit(HASHES_AT_ONCE);
 const stretch = (...input) => inTurn(promisify(scrypt), ...input);
 const credentialsOf = (member) => row(sql`SELECT * FROM credentials WHERE "memberId" = ${member.id}`);
 
@@ -18,9 +19,12 @@ export const hashPassword = async (member, password, salt = randomBytes(16).toSt
   return `${salt}.${keyedHash('password', `${member.id} ${stretched.toString('hex')}`)}`;
 };
 
+/** The member's password hash, or '' if there is no such member. */
+export const storedHashOf = async (member) => (member && (await credentialsOf(member))?.passwordHash) ?? '';
+
 /** The stored hash if this is the member's password, else null. It takes as long when there is no such member. */
 export const matchPassword = async (member, password) => {
-  const stored = (member && (await credentialsOf(member))?.passwordHash) ?? '';
+  const stored = await storedHashOf(member);
   const offered = await hashPassword(member ?? {}, password, stored.split('.')[0]);
   return sameHash(offered, stored) ? stored : null;
 };

@@ -1,29 +1,16 @@
 // Limits on what a stranger can try. Only failures count against guessing, since a whole site signs in from one address.
-import { ipKeyGenerator, MemoryStore } from 'express-rate-limit';
+import { ipKeyGenerator } from 'express-rate-limit';
+import { LRUCache } from 'lru-cache';
 import { invalid, Problem } from '#rules/problem';
 import { countOf } from '#rules/text';
-import { HOUR, MINUTE } from '#rules/time/clock';
+import { DAY, HOUR, MINUTE } from '#rules/time/clock';
+import { isLoopback } from '../utils/loopback.js';
+import { createQueues } from '../utils/queues.js';
+import { createTally } from '../utils/tally.js';
 import { grantOfCode } from './codes.js';
-import { matchPassword } from './credentials.js';
+import { HASHES_AT_ONCE, matchPassword, storedHashOf } from './credentials.js';
 
-const createLimit = (most, windowMs, complaint) => {
-  const store = new MemoryStore();
-  store.init({ windowMs });
-  const refuse = (res, { resetTime }) => {
-    res.set('Retry-After', String(Math.ceil((resetTime - Date.now()) / 1000)));
-    throw new Problem('too_fast', `${complaint} Try again in ${countOf(Math.ceil((resetTime - Date.now()) / MINUTE), 'minute')}.`);
-  };
-  return {
-    check: async (res, key) => {
-      const tally = await store.get(key);
-      if (tally?.totalHits >= most && tally.resetTime > Date.now()) refuse(res, tally);
-    },
-    spend: async (res, key) => {
-      const tally = await store.increment(key);
-      if (tally.totalHits > most) refuse(res, tally);
-    },
-  };
-};
+const createLimit = (most, windowMs, complaint) => ({ ...createTally(most, windowMs), complaint });
 
 const WRONG_PASSWORDS = 'Too many wrong passwords.';
 const wrongPasswordsForAccountFromAddress = createLimit(10, 15 * MINUTE, WRONG_PASSWORDS);
@@ -35,42 +22,80 @@ const resetsFromAddress = createLimit(100, MINUTE, 'Too many codes were asked fo
 const localOrganizations = createLimit(1000, 10 * MINUTE, 'Too many new organizations.');
 const remoteOrganizations = createLimit(20, HOUR, 'Too many new organizations.');
 
+// Where each member has given their right password. Guesses from elsewhere cannot shut them out there.
+const knownCallers = new LRUCache({ maxSize: 100_000, sizeCalculation: () => 1, ttl: 30 * DAY });
+
+const queuesByAddress = createQueues(HASHES_AT_ONCE);
+const queuesByCaller = createQueues(1);
+const queuesOfCodes = createQueues(1);
+
 const addressOf = (req) => ipKeyGenerator(req.ip ?? '');
 
-// A right guess is checked again afterwards, so a burst sent all at once learns no more than the same guesses sent in turn.
-const limitGuess = async (res, limits, guess) => {
-  const apply = (step) => Promise.all(limits.map(([limit, key]) => limit[step](res, key)));
-  await apply('check');
-  const found = await guess();
-  await apply(found ? 'check' : 'spend');
-  return found;
+// Counts against every one of the `[limit, key]` pairs, or refuses and counts against none. Returns a function that takes the count back.
+const spend = (req, limits) => {
+  const [longest] = limits.map(([limit, key]) => ({ ...limit, waitMs: limit.waitOf(key) })).sort((a, b) => b.waitMs - a.waitMs);
+  if (longest.waitMs > 0) {
+    req.res.set('Retry-After', String(Math.ceil(longest.waitMs / 1000)));
+    throw new Problem('too_fast', `${longest.complaint} Try again in ${countOf(Math.ceil(longest.waitMs / MINUTE), 'minute')}.`);
+  }
+  const counts = limits.map(([limit, key]) => limit.count(key));
+  return () => counts.forEach((takeBack) => takeBack());
 };
+
+// A guess counts before it is judged, so a burst learns no more than the same guesses sent in turn, and costs the server no more.
+const limitGuess = async (req, limits, guess) => {
+  const takeBack = spend(req, limits);
+  try {
+    const found = await guess();
+    if (found) takeBack();
+    return found;
+  } catch (error) {
+    takeBack();
+    throw error;
+  }
+};
+
+/** Runs an action that hashes a password. Each address queues by itself, so a flood from one delays another by a single hash. */
+export const inCallersTurn = (req, action) => queuesByAddress(addressOf(req), action);
 
 /** `matchPassword`, within the limits on wrong passwords. They go by `email`, so an address with no account behaves alike. */
 export const tryPassword = (req, { email, member, password }) => {
-  const limits = [
-    [wrongPasswordsForAccountFromAddress, `${addressOf(req)} ${email}`],
-    [wrongPasswordsForAccount, email],
-    [wrongPasswordsFromAddress, addressOf(req)],
-  ];
-  return limitGuess(req.res, limits, () => matchPassword(member, password));
+  const address = addressOf(req);
+  const caller = `${address} ${email}`;
+  const attempt = async () => {
+    // Wrong passwords count against the password that they missed, so a new one lifts a lockout in every process.
+    const account = `${email} ${await storedHashOf(member)}`;
+    const limits = [
+      [wrongPasswordsForAccountFromAddress, `${address} ${account}`],
+      [wrongPasswordsFromAddress, address],
+    ];
+    if (!knownCallers.has(caller)) limits.push([wrongPasswordsForAccount, account]);
+    const matched = await limitGuess(req, limits, () => matchPassword(member, password));
+    if (matched) knownCallers.set(caller, true);
+    return matched;
+  };
+  // Guesses at one account go singly, which leaves room for a colleague behind the same address.
+  return queuesByCaller(caller, () => inCallersTurn(req, attempt));
 };
+
+/** What `guess` finds for a code, within the limit on wrong codes. They go singly, so that many right ones at once never fill it. */
+export const limitCodes = (req, guess) => queuesOfCodes(addressOf(req), () => limitGuess(req, [[wrongCodes, addressOf(req)]], guess));
 
 /** The invite or reset that a code belongs to, within the limit on wrong codes. */
 export const tryCode = async (req, entity, code) => {
-  const grant = await limitGuess(req.res, [[wrongCodes, addressOf(req)]], () => grantOfCode(entity, code));
+  const grant = await limitCodes(req, () => grantOfCode(entity, code));
   if (!grant) throw invalid({ code: `No ${entity} has this code. Check it for a typing mistake.` });
   return grant;
 };
 
-export const limitResetRequests = async (req, email) => {
-  await resetsFromAddress.spend(req.res, addressOf(req));
-  await resetsForAccount.spend(req.res, email);
+export const limitResetRequests = (req, email) => {
+  spend(req, [[resetsFromAddress, addressOf(req)]]);
+  spend(req, [[resetsForAccount, email]]);
 };
 
 const FORWARDING_HEADERS = ['Forwarded', 'X-Forwarded-For', 'X-Forwarded-Host', 'X-Forwarded-Proto', 'X-Real-IP', 'Via'];
 
-/** Whether the caller is on this machine. A request that a proxy on this machine passed on is not. */
-export const isLocal = (req) => /^(::1$|(::ffff:)?127\.)/.test(req.socket.remoteAddress) && !FORWARDING_HEADERS.some((name) => req.get(name));
+// A proxy that adds no header passes for a local caller, so this may choose a limit but must never grant anything.
+const seemsLocal = (req) => isLoopback(req.socket.remoteAddress) && !FORWARDING_HEADERS.some((name) => req.get(name));
 
-export const limitNewOrganizations = (req) => (isLocal(req) ? localOrganizations : remoteOrganizations).spend(req.res, addressOf(req));
+export const limitNewOrganizations = (req) => spend(req, [[seemsLocal(req) ? localOrganizations : remoteOrganizations, addressOf(req)]]);

@@ -5,7 +5,7 @@ import { Member } from '../models/member.js';
 import { Organization } from '../models/organization.js';
 import { created } from '../record/changes.js';
 import { record } from '../record/write.js';
-import { tryPassword } from './limits.js';
+import { inCallersTurn, tryPassword } from './limits.js';
 import { createCredentials, hashPassword, isSealed } from './credentials.js';
 import { startSession } from './sessions.js';
 
@@ -38,7 +38,7 @@ export const signIn = async (member, passwordHash) => {
  */
 export const enrol = async ({ req, body: { password, ...content }, now, writeId }, { orgId, email, role, takenField, decide }) => {
   const member = { id: writeId, orgId, authUid: writeId, email, displayName: content.displayName, role, active: true, createdAt: now };
-  const passwordHash = await hashPassword(member, password);
+  const passwordHash = await inCallersTurn(req, () => hashPassword(member, password));
   const message = `${email} already has an account on this server. Sign in with it, or use another address.`;
   const taken = new Problem('conflict', message, { fields: { [takenField]: message } });
   const alongside = () => createCredentials(member, passwordHash);

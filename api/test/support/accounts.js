@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD } from './organization.js';
+import { eventually } from './record.js';
 
 export const CODE = /[0-9A-Z]{4}-[0-9A-Z]{4}-[0-9A-Z]{4}/;
 export const NEW_PASSWORD = 'south door by day';
@@ -26,3 +27,10 @@ export const statusOfTokens = async (server, { accessToken, refreshToken }) => [
   (await server.client(accessToken).send('get', '/me')).status,
   (await doorOf(server).refresh(refreshToken)).status,
 ];
+
+/** The next set-up link that a server prints, as a URL. It is taken out of the server's `output`. */
+export const nextSetupLink = async (server) => {
+  const [link] = await eventually(() => server.output.match(/https:\S+setupCode=\S+/));
+  server.output = server.output.replace(link, '');
+  return new URL(link);
+};

@@ -82,7 +82,7 @@ const createProcess = (cli, env) => {
 };
 
 /**
- * An empty install, not yet running. `env` adds settings; `postgres` is the URL of another PostgreSQL server, and `embedded` keeps it
+ * An empty install, not yet running, on which anyone may create organizations. `env` adds settings; `postgres` is the URL of another PostgreSQL server, and `embedded` keeps it
  * off any; `cli` is another copy of the command.
  */
 export const createInstall = async ({ env = {}, postgres = process.env.TEST_DATABASE_URL, embedded = !postgres, cli = CLI } = {}) => {
@@ -92,7 +92,8 @@ export const createInstall = async ({ env = {}, postgres = process.env.TEST_DATA
   const administer = (statement) => withClient(postgres, (query) => query(statement));
   await (embedded ? copyBlankDatabase(path.join(dataDir, 'database')) : administer(`CREATE DATABASE ${name}`));
 
-  const install = createProcess(cli, { ...process.env, PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
+  const settings = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ALLOW_NEW_ORGS: 'true' };
+  const install = createProcess(cli, { ...process.env, ...settings, ...env });
   const processes = [install];
 
   return Object.assign(install, {

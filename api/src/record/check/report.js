@@ -12,10 +12,10 @@ const SHOWN = 10;
 
 /** An `onProgress` that says how far the check has come, every two seconds. */
 export const progressLines = (say) => {
-  let saidAt = Date.now();
+  let saidAt = performance.now();
   return ({ stage, done, total }) => {
-    if (Date.now() - saidAt < PROGRESS_MS) return;
-    saidAt = Date.now();
+    if (performance.now() - saidAt < PROGRESS_MS) return;
+    saidAt = performance.now();
     say(`  ${stage}: ${done}${total ? ` of ${total} (${Math.min(100, Math.floor((100 * done) / total))}%)` : ''}`);
   };
 };

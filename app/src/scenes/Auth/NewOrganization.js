@@ -9,11 +9,24 @@ import { enter } from '../../recoil/session';
 import { deviceZone } from '../../services/clock';
 import { newId } from '../../services/ids';
 import AuthForm from './AuthForm';
+import CodeField from './CodeField';
 import useAuthForm from './useAuthForm';
 
-const NewOrganization = () => {
+const NewOrganization = ({ route }) => {
   const [id] = useState(newId);
-  const form = useAuthForm({ schema: organizationInput, initial: { id, timeZone: deviceZone() }, onSubmit: (values) => enter('/orgs', values) });
+  const initial = { id, timeZone: deviceZone(), setupCode: route.params?.setupCode };
+  // Most servers need no code, and the set-up link brings its own, so the field appears only once the server asks for one.
+  const [asksForCode, setAsksForCode] = useState(false);
+  const create = async (values) => {
+    try {
+      await enter('/orgs', values);
+    } catch (problem) {
+      if (problem.fields?.setupCode) setAsksForCode(true);
+      throw problem;
+    }
+  };
+  const form = useAuthForm({ schema: organizationInput, initial, onSubmit: create });
+  const codeField = form.field('setupCode');
   return (
     <Screen title="New organization" subtitle="You will be its director">
       <AuthForm form={form} submitLabel="Create organization">
@@ -22,6 +35,9 @@ const NewOrganization = () => {
         <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...form.field('displayName')} />
         <EmailField {...form.field('email')} />
         <PasswordField isNew {...form.field('password')} enterKeyHint="go" onSubmitEditing={form.submit} />
+        {(asksForCode || Boolean(codeField.error)) && (
+          <CodeField label="Set-up code" help="It is the end of the set-up link." {...codeField} enterKeyHint="go" onSubmitEditing={form.submit} />
+        )}
       </AuthForm>
     </Screen>
   );

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '#rules/time/clock';
+import { doorOf } from './support/accounts.js';
+import { createOnMachine } from './support/machine.js';
+import { createOrganization } from './support/organization.js';
+import { eventually } from './support/record.js';
+import { createSource, sampleEvent } from './support/sources.js';
+
+test('after the clock is set back, a source waits no longer than its allowance says', async (t) => {
+  const server = await (await createOnMachine(t)).start();
+  const source = await createSource(server, (await createOrganization(server)).director);
+  assert.equal((await source.deliver(Array(100).fill(sampleEvent()))).status, 200);
+  server.setClock(-HOUR);
+  server.passTime(2000);
+  assert.equal((await source.deliver(sampleEvent())).status, 200);
+});
+
+test('a lockout lasts its fifteen minutes, however the clock is set', async (t) => {
+  const server = await (await createOnMachine(t)).start();
+  const door = doorOf(server);
+  const { email } = (await createOrganization(server)).director;
+  await Promise.all(Array.from({ length: 10 }, () => door.signIn(email, 'a guess')));
+  for (const step of [HOUR, -HOUR]) {
+    server.setClock(step);
+    const { status, headers } = await door.signIn(email);
+    assert.deepEqual([status, headers['retry-after'] <= 15 * 60], [429, true]);
+  }
+  server.passTime(15 * MINUTE);
+  assert.equal((await door.signIn(email)).status, 200);
+});
+
+test('the background check goes on after the clock steps forward and back', async (t) => {
+  const server = await (await createOnMachine(t)).start();
+  const { email } = (await createOrganization(server)).director;
+  const roundBetween = async (from, to) => {
+    const director = server.client((await doorOf(server).signIn(email)).data.accessToken);
+    await eventually(async () => {
+      const at = Date.parse((await director.get('/record/status')).checked?.at);
+      return at >= from && at < to;
+    });
+  };
+  await server.stop();
+  const now = Date.now();
+  await server.start();
+  await roundBetween(now, now + DAY);
+
+  // A day is the longest rest between rounds.
+  server.setClock(30 * DAY);
+  server.passTime(DAY);
+  await roundBetween(now + 31 * DAY, now + 32 * DAY);
+  server.setClock(0);
+  server.passTime(DAY);
+  await roundBetween(now + 2 * DAY, now + 3 * DAY);
+});

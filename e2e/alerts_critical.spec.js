@@ -1,4 +1,4 @@
-import { openSettings, press } from './support/controls.js';
+import { boxOf, openSettings, press, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { fillReport, startReport } from './support/report.js';
 
@@ -59,7 +59,7 @@ test('Acceptance 11: a critical incident shows a notification on each director d
     await org.file(org.director, { severity: 'critical' });
     await omar.goto('/');
     await expect.poll(() => shownOn(omar)).toEqual([alert(2)]);
-    await omar.getByTestId('alert-banner').click();
+    await openAlerts(omar);
     await omar.getByRole('button', { name: 'Acknowledge #1' }).click();
     await expect(omar.getByTestId('alert-1')).toContainText('Acknowledged');
   });
@@ -73,13 +73,51 @@ test('Settings says whether this device can receive alerts, and two tabs show a 
     await openAlerts(tab);
     await expect(tab.getByText('This device can receive alerts now')).toBeVisible();
   }
-  const shown = async () => [...(await shownOn(page)), ...(await shownOn(other))].sort();
+  const shownOnEither = async () => [...(await shownOn(page)), ...(await shownOn(other))].sort();
   await page.getByRole('button', { name: 'Send a test alert' }).click();
   await org.file(org.director, { severity: 'critical' });
-  await expect.poll(shown).toEqual([`Critical incident #1: ${org.site.name}`, 'Test alert: Alerts reach you here.']);
+  await expect.poll(shownOnEither).toEqual([`Critical incident #1: ${org.site.name}`, 'Test alert: Alerts reach you here.']);
 
   await page.context().setOffline(true);
   await expect(page.getByText('This device cannot receive alerts now')).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByText('This device can receive alerts now')).toBeVisible();
+});
+
+test('a critical alert stays on every screen until it is acknowledged, whatever else arrives, and opens its case', async ({ org, device }) => {
+  const automations = [{ name: 'Tell directors', alertRoles: ['director'] }];
+  const lesser = await org.director.post('/types', { name: 'Leak', defaultSeverity: 'low', workflowId: org.workflow.id, fields: [], automations });
+  const page = await device(org.director);
+  const banner = page.getByTestId('alert-banner').filter({ visible: true });
+
+  await test.step('it arrives while a report is being written, and twelve lesser ones follow', async () => {
+    await startReport(page, 'General');
+    await fillReport(page, { type: { Title: 'Half a thought' } });
+    await org.file(org.director, { severity: 'critical', title: 'Fire in the paint store' });
+    await expect(banner).toContainText('Critical incident #1');
+    for (let count = 0; count < 12; count++) await org.file(org.director, { typeId: lesser.id });
+    await expect(shown(page, 'Incident #13 needs attention')).toBeVisible();
+    await expect(banner).toContainText('Critical incident #1');
+  });
+
+  await test.step('it opens its case, follows to the other tabs, and Back returns to the report', async () => {
+    await banner.click();
+    await expect(page.getByTestId('case-alert')).toContainText('not acknowledged yet');
+    await showTab(page, 'Notes');
+    await banner.click();
+    await expect(page.getByTestId('case-alert')).toBeVisible();
+    await press(page, 'Back');
+    await expect(boxOf(page, 'Title')).toHaveValue('Half a thought');
+  });
+
+  await test.step('it heads the list of alerts, and at home it opens its case too', async () => {
+    await page.goto('/app/settings/alerts');
+    await expect(page.getByTestId(/^alert-\d+$/).first()).toContainText('Critical incident #1');
+    await press(page, 'Back');
+    await expect(banner).toContainText('And 12 more');
+    await banner.click();
+    await press(page, 'Acknowledge');
+    await press(page, 'Back');
+    await expect(banner).toContainText('Incident #13 needs attention');
+  });
 });

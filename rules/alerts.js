@@ -13,12 +13,17 @@ export const SIGNED_OUT_CODE = 4401;
 /** A device's first message: its access token, and the last alert that it received. */
 export const feedGreeting = z.object({ token: z.string(), after: id.nullish() });
 
-export const alertsQuery = z.object({ ...paging, cursor: numberInQuery.optional(), state: oneOf(['open']).optional() });
-
 export const acknowledgeInput = z.object({ id: id.optional() });
 
 /** What an alert is called on its case, by cause. */
 export const ALERT_NAMES = { critical: 'Critical alert', automation: 'Alert', overdue: 'Overdue alert' };
+
+export const alertsQuery = z.object({
+  ...paging,
+  cursor: numberInQuery.optional(),
+  state: oneOf(['open']).optional(),
+  cause: oneOf(Object.keys(ALERT_NAMES)).optional(),
+});
 
 /** An alert as `{ title, body }`. These words reach lock screens and e-mail, so they tell number, severity and site, and nothing else. */
 export const wordAlert = ({ cause, number, severity, siteName }) => {

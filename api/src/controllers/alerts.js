@@ -1,9 +1,8 @@
 import { acknowledgeInput, alertsQuery } from '#rules/alerts';
 import { ROLES } from '#rules/vocabulary';
-import { rows, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
-import { noted } from '../record/changes.js';
-import { announce, raiseTestAlert } from '../services/alerts/raise.js';
+import { acknowledging } from '../services/alerts/acknowledge.js';
+import { raiseTestAlert } from '../services/alerts/raise.js';
 import { listAlerts, readAlert, roundsOfAlerts } from '../services/alerts/read.js';
 import { findIncident, readIncident } from '../services/cases.js';
 
@@ -22,14 +21,8 @@ router.post(
   { summary: "Acknowledge one of the caller's alerts", roles: ROLES, body: acknowledgeInput, records: 'alert' },
   async ({ actor, params, now, write }) => {
     const decide = async () => {
-      const { id, incidentId, cause, createdAt, acknowledgedAt } = await readAlert(actor, params.id);
-      if (acknowledgedAt) return [];
-      const { reporterId } = await findIncident(actor, incidentId);
-      const alongside = async () => {
-        await rows(sql`UPDATE alerts SET "acknowledgedAt" = ${now} WHERE id = ${id}`);
-        await announce({ orgId: actor.orgId, acknowledged: { alertId: id, memberIds: [actor.id, reporterId] } });
-      };
-      return { changes: [noted('alert', 'acknowledge', { cause, alertedAt: createdAt }, { entityId: id, incidentId })], alongside };
+      const alert = await readAlert(actor, params.id);
+      return alert.acknowledgedAt ? [] : acknowledging(actor, await findIncident(actor, alert.incidentId), [alert], now);
     };
     await write(decide, { locked: true });
     return readAlert(actor, params.id);

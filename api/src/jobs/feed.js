@@ -1,9 +1,11 @@
-// Delivers alerts over a WebSocket. The token comes in the first message, since a URL ends up in logs and a browser cannot set headers.
+// Delivers alerts and news of changes over a WebSocket.
+// The token comes in the first message, since a URL ends up in logs and a browser cannot set headers.
 import { WebSocket, WebSocketServer } from 'ws';
 import { BEAT_MS, FEED_PATH, feedGreeting, SIGNED_OUT_CODE } from '#rules/alerts';
 import { check } from '#rules/input';
 import { listen } from '../db/listen.js';
 import { logError } from '../errors.js';
+import { createChangeNotices } from '../services/alerts/changes.js';
 import { CHANNEL } from '../services/alerts/raise.js';
 import { seqOfAlert } from '../services/alerts/read.js';
 import { createSwitchboard, hangUpAfter, tell } from '../services/alerts/switchboard.js';
@@ -12,6 +14,7 @@ import { memberOfToken } from '../services/sessions.js';
 import { repeat } from '../utils/repeat.js';
 
 const GREETING_MS = 10_000;
+const CHANGES_MS = 500;
 const MAX_GREETING_BYTES = 4096;
 const DEVICES_A_MEMBER = 50;
 const UNREADABLE = 4400;
@@ -25,12 +28,13 @@ const jsonOf = (text) => {
   }
 };
 
-const admit = async (switchboard, socket, message) => {
+const admit = async ({ switchboard, changes }, socket, message) => {
   const { data: greeting } = check(feedGreeting, jsonOf(message));
   if (!greeting) return socket.close(UNREADABLE, 'Send { "token": "…" } as JSON.');
   const member = await memberOfToken(greeting.token);
   if (!member) return socket.close(SIGNED_OUT_CODE);
   const seq = await seqOfAlert(member.id, greeting.after);
+  await changes.follow(member.orgId);
   if (switchboard.countOf(member) >= DEVICES_A_MEMBER) return socket.close(TOO_MANY, `A member may connect ${DEVICES_A_MEMBER} devices.`);
   if (socket.readyState !== WebSocket.OPEN) return;
   tell(socket, { type: 'ready', byEmail: canMail });
@@ -39,8 +43,10 @@ const admit = async (switchboard, socket, message) => {
 
 export const start = async (server) => {
   const switchboard = createSwitchboard();
+  const changes = createChangeNotices(switchboard);
+  const hear = (news) => (news.change ? changes.add(news.orgId, news.change) : switchboard.hear(news));
   const stopListening = await listen(CHANNEL, {
-    onNews: (payload) => switchboard.hear(jsonOf(payload) ?? {}),
+    onNews: (payload) => hear(jsonOf(payload) ?? {}),
     onResume: () => switchboard.review().catch((error) => logError('alerts', error)),
   });
 
@@ -53,7 +59,7 @@ export const start = async (server) => {
     socket.on('pong', () => silent.delete(socket));
     socket.once('message', (message) => {
       clearTimeout(deadline);
-      admit(switchboard, socket, message).catch((error) => hangUpAfter(error, [socket]));
+      admit({ switchboard, changes }, socket, message).catch((error) => hangUpAfter(error, [socket]));
     });
   });
 
@@ -68,9 +74,11 @@ export const start = async (server) => {
     return switchboard.review();
   });
 
+  const stopTelling = repeat('changes', CHANGES_MS, changes.tellAll);
+
   server.once('stopping', () => {
     feed.close();
     for (const socket of feed.clients) socket.terminate();
   });
-  return () => Promise.all([stopBeating(), stopListening?.()]);
+  return () => Promise.all([stopBeating(), stopTelling(), stopListening?.()]);
 };

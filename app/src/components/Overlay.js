@@ -10,6 +10,8 @@ const raisedStore = createStore(null);
 // Clear of the title and the Close button of a viewer or a tall sheet.
 const HEADER_HEIGHT = 76;
 
+export const isOverlayOpen = () => openStore.get().length > 0;
+
 /** Its children show in the topmost Overlay, since a modal is a window of its own that covers the whole app, or else in `RaisedInScreen`. */
 export const AboveOverlays = ({ children }) => {
   useEffect(() => {
@@ -22,7 +24,7 @@ export const AboveOverlays = ({ children }) => {
 /** Where a screen shows the children of `AboveOverlays` while no Overlay is open. Taps go through to what is beneath. */
 export const RaisedInScreen = () => {
   const raised = useSyncExternalStore(raisedStore.subscribe, raisedStore.get);
-  const isCovered = useSyncExternalStore(openStore.subscribe, () => openStore.get().length > 0);
+  const isCovered = useSyncExternalStore(openStore.subscribe, isOverlayOpen);
   return !isCovered && raised && <Top pointerEvents="none">{raised}</Top>;
 };
 

@@ -16,7 +16,7 @@ import Text, { MostEnlarged } from './Text';
 const LETTER_WIDTH = 14;
 const BUTTON_WIDTH = 56;
 
-/** What every home screen shows above its content, such as work waiting to sync. */
+/** What screens show above their content, such as work waiting to sync: `home` on the home screens, and `inner` on the others. */
 export const Banners = createContext(null);
 
 /**
@@ -66,7 +66,7 @@ const Screen = ({ title, subtitle, actions = [], crest, header, footer, onBack, 
           </Header>
         </MostEnlarged>
         <Sheet style={[sides, { paddingBottom: aboveTabBar ? 0 : bottom }]}>
-          {aboveTabBar && banners}
+          {aboveTabBar ? banners.home : banners?.inner}
           <Stack grow gap={0}>
             {children}
             {!isCovered && <RaisedInScreen />}

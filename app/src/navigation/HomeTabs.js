@@ -8,13 +8,14 @@ import { SIDE_BAR_WIDTH, textSize } from '../utils/theme';
 import useWide from '../utils/useWide';
 import Brand, { BRAND_HEIGHT } from './Brand';
 import { features, screensFor } from './features';
+import RoleWatcher from './RoleWatcher';
 import ScreenStack from './ScreenStack';
 import { tabs } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 const LABEL = { fontFamily: 'System', fontWeight: '700' };
 const mount = (part) => features.map(({ [part]: Part }, index) => Part && <Part key={index} />);
-const banners = mount('Banner');
+const banners = { home: mount('Banner'), inner: mount('InnerBanner') };
 const watchers = mount('Watcher');
 
 // Each tab's stack holds every screen, so a case opened from the dashboard leads back to the dashboard.
@@ -52,6 +53,7 @@ const HomeTabs = ({ role }) => {
         ))}
       </Tabs.Navigator>
       {watchers}
+      <RoleWatcher role={role} />
     </Banners>
   );
 };

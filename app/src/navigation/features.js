@@ -1,5 +1,5 @@
 // A feature lists its `screens`, each `{ name, path, component, roles? }`. It may add a `Watcher`, mounted once while a member is
-// signed in, and a `Banner` for the home screens.
+// signed in, a `Banner` for the home screens, and an `InnerBanner` for all others.
 import account from '../scenes/Account/feature';
 import activity from '../scenes/Activity/feature';
 import alerts from '../scenes/Alerts/feature';

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
+import { byUrgency } from '#rules/alerts';
 import { MAX_PAGE } from '#rules/input';
 import { api } from '../services/api';
 import { emitTestAlert, feedStore, onAcknowledged, onAlert } from '../services/alerts/feed';
 import { newAlerts, readinessStore, takeLaunchingTap, tapStore } from '../services/alerts/receiver';
 import { atomOfStore } from './mirror';
 import { reloadShown, send, useServerData, useServerList } from './server';
+import { useMember } from './session';
 
 export { openBatterySettings } from '../services/alerts/notifications';
 export { allowNotifications } from '../services/alerts/receiver';
@@ -13,10 +15,27 @@ export { allowNotifications } from '../services/alerts/receiver';
 const feedState = atomOfStore('alert feed', feedStore);
 const readinessState = atomOfStore('alert readiness', readinessStore);
 
-export const useAlerts = () => useServerList('/alerts', { keep: true });
+const OPEN = { state: 'open', limit: MAX_PAGE };
 
-/** The newest of the member's alerts that still need acknowledging. */
-export const useOpenAlerts = () => useServerData('/alerts', { params: { state: 'open', limit: MAX_PAGE }, keep: true }).data ?? [];
+const withOthers = (first, others) => [...first, ...others.filter(({ id }) => !first.some((alert) => alert.id === id))];
+
+/** The critical alerts that a director has yet to acknowledge. They are asked for apart, so that no flood of lesser ones hides them. */
+export const useCriticalAlerts = () => {
+  const path = useMember()?.role === 'director' ? '/alerts' : null;
+  return useServerData(path, { params: { ...OPEN, cause: 'critical' }, keep: true }).data ?? [];
+};
+
+/** The alerts that the member has yet to acknowledge, most urgent first. */
+export const useOpenAlerts = () => {
+  const newest = useServerData('/alerts', { params: OPEN, keep: true }).data ?? [];
+  return byUrgency(withOthers(useCriticalAlerts(), newest));
+};
+
+/** The member's alerts as a source for List: the open ones by urgency, then the rest, newest first. */
+export const useAlerts = () => {
+  const source = useServerList('/alerts', { keep: true });
+  return { ...source, items: withOthers(useOpenAlerts(), source.items) };
+};
 
 /** Each time that a case raised alerts, newest first. */
 export const useAlertRounds = ({ id, number }) => useServerData(number ? `/incidents/${id}/alerts` : null, { keep: true }).data ?? [];

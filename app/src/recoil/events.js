@@ -1,10 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { sharedZone } from '#rules/events/sites';
+import { CASE_ROLES } from '#rules/vocabulary';
 import { deviceZone } from '../services/clock';
 import { syncDrafts } from '../services/drafts/sync';
 import { useSites } from './organization';
 import { reloadShown, useServerData, useServerList } from './server';
+import { useMember } from './session';
 
 // A draft deleted on this device frees its event only once the server has heard of it.
 const useDraftsSent = () =>
@@ -19,6 +21,9 @@ export const useInbox = (state) => {
   useDraftsSent();
   return useServerList('/events', { params: { state, payloads: false } });
 };
+
+/** How many new events wait, for those who have an inbox. */
+export const useInboxCount = () => useServerData(CASE_ROLES.includes(useMember()?.role) ? '/inbox' : null).data?.new ?? 0;
 
 export const useEvent = (id) => {
   useDraftsSent();

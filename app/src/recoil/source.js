@@ -1,8 +1,10 @@
 // The one way a screen reads from the server: what is kept shows at once, and is replaced when the server answers.
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { selectorFamily, useRecoilValue } from 'recoil';
-import { cacheStore, forget, recall, remember } from '../services/cache';
+import { onChanged } from '../services/alerts/feed';
+import { cacheStore, emptiedStore, forget, recall, remember } from '../services/cache';
 import { setbacks } from '../services/courier';
 import { onDelivered } from '../services/outbox';
 import { createSignal } from '../services/store';
@@ -10,6 +12,7 @@ import { onChanceToSync } from '../services/triggers';
 import { atomOfStore } from './mirror';
 
 const cacheState = atomOfStore('cache', cacheStore);
+const emptiedState = atomOfStore('cache emptied', emptiedStore);
 
 const keptState = selectorFamily({
   key: 'kept',
@@ -32,6 +35,8 @@ export const reloadShown = () => staleness.emit();
 onChanceToSync(reloadShown);
 onDelivered(reloadShown);
 setbacks.subscribe(reloadShown);
+// An app that is out of sight loads again when it comes to the front.
+onChanged(() => AppState.currentState === 'background' || reloadShown());
 
 /** Calls `reload` now, when the screen comes into view, and when its data may have changed. `reload` must be stable. */
 export const useReloads = (reload) => {
@@ -50,13 +55,14 @@ export const useReloads = (reload) => {
 
 // Loads of one key run one at a time, and any number of requests made meanwhile become one more.
 const createLoader = (key, keep, load, report) => {
+  const emptied = emptiedStore.get();
   let data;
   let last = Promise.resolve();
   let queued = null;
   const run = async (step) => {
     try {
       data = await step(keep ? cacheStore.get().get(key) : data);
-      if (keep) remember(key, data);
+      if (keep && emptied === emptiedStore.get()) remember(key, data);
       report({ data, error: null });
     } catch (error) {
       const isGone = [403, 404].includes(error.status);
@@ -81,6 +87,7 @@ const createLoader = (key, keep, load, report) => {
 export const useSource = (key, load, keep) => {
   const [state, setState] = useState({});
   const kept = useKept(keep ? key : null);
+  const emptied = useRecoilValue(emptiedState);
   const loader = useRef(null);
   const latestLoad = useRef(load);
 
@@ -92,17 +99,18 @@ export const useSource = (key, load, keep) => {
     if (key === null) return undefined;
     // A load that starts after its screen has gone could run as the next member.
     const loadIfShown = (shown) => (loader.current === own ? latestLoad.current(shown) : new Promise(() => {}));
-    const own = createLoader(key, keep, loadIfShown, (result) => loader.current === own && setState({ key, ...result }));
+    const own = createLoader(key, keep, loadIfShown, (result) => loader.current === own && setState({ key, emptied, ...result }));
     loader.current = own;
     if (keep) recall(key);
     return () => (loader.current = null);
-  }, [key, keep]);
+  }, [key, keep, emptied]);
 
   const refresh = useCallback(async () => (key === null ? undefined : loader.current?.refresh()), [key]);
   const extend = useCallback(async (step) => loader.current?.then(step), []);
   useReloads(refresh);
+  useEffect(() => void (emptied > 0 && refresh()), [emptied, refresh]);
 
-  const { data: loaded, error = null } = state.key === key ? state : {};
+  const { data: loaded, error = null } = state.key === key && state.emptied === emptied ? state : {};
   const data = [403, 404].includes(error?.status) ? undefined : (kept ?? loaded);
   return { data, loading: key !== null && data === undefined && !error, error, refresh, extend };
 };

@@ -1,7 +1,7 @@
 // What the server last said, for use offline. The organization's settings stay. Of everything else, the most recently used groups
 // stay: a group is one case with its tabs, or one list.
 import { now } from './clock';
-import { currentAccount, onSessionEnd } from './session';
+import { currentAccount, onDemotion, onSessionEnd } from './session';
 import { createStore } from './store';
 
 export const MAX_RECENT = 100;
@@ -9,10 +9,23 @@ export const MAX_RECENT = 100;
 const SETTING = /^\/(types|workflows|sites|members|statuses)\b/;
 const CASE = /^\/incidents\/[0-9a-f-]{36}/;
 
+// The cache is only a copy, so a full disk must not turn a good reply into an error.
+const ignore = () => null;
+
 /** A Map from key to data, for the present member. */
 export const cacheStore = createStore(new Map());
 
 onSessionEnd(() => cacheStore.set(new Map()));
+
+/** Counts the times that all but the settings was dropped. What was asked for before the last of them must not be kept or shown. */
+export const emptiedStore = createStore(0);
+
+onDemotion((account) => {
+  account.recent.clear();
+  account.emptying = account.storage.removeAll('recent/').catch(ignore);
+  cacheStore.set((cache) => new Map([...cache].filter(([key]) => SETTING.test(key))));
+  emptiedStore.set((count) => count + 1);
+});
 
 /** The key of a GET: its path, and those parameters that have a value. */
 export const keyOf = (path, params) => {
@@ -29,9 +42,6 @@ const groupOf = (key) => key.match(CASE)?.[0] ?? key;
 const folderOf = (group) => `recent/data/${group} `;
 const placeOf = (key) => (SETTING.test(key) ? `settings/${key}` : folderOf(groupOf(key)) + key);
 const show = (key, data) => cacheStore.set((cache) => new Map(cache).set(key, data));
-
-// The cache is only a copy, so a full disk must not turn a good reply into an error.
-const ignore = () => null;
 
 /** What a member's storage keeps under a key, or null. */
 export const readKept = (storage, key) => storage.get(placeOf(key)).catch(ignore);
@@ -67,8 +77,10 @@ export const recall = async (key) => {
   const account = currentAccount();
   if (!account) return undefined;
   if (cacheStore.get().has(key)) return cacheStore.get().get(key);
+  const emptied = emptiedStore.get();
+  await account.emptying;
   const data = await readKept(account.storage, key);
-  if (account !== currentAccount()) return undefined;
+  if (account !== currentAccount() || emptied !== emptiedStore.get()) return undefined;
   if (data !== null && !cacheStore.get().has(key)) show(key, data);
   return cacheStore.get().get(key);
 };

@@ -2,6 +2,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { Problem } from '#rules/problem';
+import { ROLES } from '#rules/vocabulary';
 import { FIXED_SERVER } from './device';
 import { deviceStorage, storageUnder } from './disk';
 import { forgetRefreshToken, saveRefreshToken } from './keychain';
@@ -15,9 +16,13 @@ export const SESSION_LOCK = 'session';
 
 let current = null;
 const endings = createSignal();
+const demotions = createSignal();
 
 /** Calls the listener as a member stops being signed in, before anyone else can be. */
 export const onSessionEnd = endings.subscribe;
+
+/** Calls the listener with the account when its member is given a role that reads less, before any screen hears of it. */
+export const onDemotion = demotions.subscribe;
 
 export const storageOf = (serverUrl, memberId) => {
   const server = bytesToHex(sha256(Uint8Array.from(encodeURI(serverUrl), (letter) => letter.charCodeAt(0)))).slice(0, 16);
@@ -35,10 +40,13 @@ export const requireAccount = (account = current) => {
 
 export const isAccountOf = (account, saved) => account?.serverUrl === saved?.serverUrl && account?.memberId === saved?.member.id;
 
+const rankOf = ({ role }) => ROLES.indexOf(role);
+
 export const showSession = (account, changes) => {
   const before = current;
   current = account;
   if (before && !account) endings.emit();
+  if (account && account === before && rankOf(changes.member) < rankOf(sessionStore.get().member)) demotions.emit(account);
   const next = { ...sessionStore.get(), ready: true, member: null, organization: null, endedBecause: null, ...changes };
   if (JSON.stringify(next) !== JSON.stringify(sessionStore.get())) sessionStore.set(next);
 };

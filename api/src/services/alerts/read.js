@@ -20,9 +20,9 @@ const viewOf = ({ orgId, reporterId, assigneeId, role, ...alert }) => ({
 const findAlerts = async (rest) => (await rows(selectAlerts(rest))).map(viewOf);
 
 /** A member's alerts, newest first, with one row more than `limit`. Test alerts are left out. */
-export const listAlerts = (actor, { state, cursor, limit }) =>
+export const listAlerts = (actor, { state, cause, cursor, limit }) =>
   findAlerts(
-    sql`WHERE a."memberId" = ${actor.id} AND a.cause <> 'test' ${state ? sql`AND ${IS_OPEN}` : empty}
+    sql`WHERE a."memberId" = ${actor.id} AND a.cause <> 'test' ${state ? sql`AND ${IS_OPEN}` : empty} ${cause ? sql`AND a.cause = ${cause}` : empty}
         ${cursor === undefined ? empty : sql`AND a.seq < ${cursor}`} ORDER BY a.seq DESC LIMIT ${limit + 1}`
   );
 

@@ -51,6 +51,8 @@ export const createSwitchboard = () => {
   const dismiss = (devices) => devices.forEach(({ socket }) => socket.close(SIGNED_OUT_CODE));
 
   return {
+    devicesOf,
+
     countOf: ({ orgId, id }) => devicesOf(orgId).filter(({ memberId }) => memberId === id).length,
 
     add(device) {

@@ -24,6 +24,7 @@ export default {
     },
   },
 
+  'GET /inbox': { who: EVERY_CASE_WORKER },
   'GET /events': { who: EVERY_CASE_WORKER, request: () => ({ query: { state: 'new' } }) },
   'GET /events/:id': { who: ITS_CASE_WORKERS, request: on('event') },
   'POST /events/:id/convert': { who: ITS_CASE_WORKERS, request: on('event', (s) => ({ id: newId(), typeId: s.form.id })) },

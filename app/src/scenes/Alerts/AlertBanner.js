@@ -1,25 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
-import { byUrgency, wordAlert } from '#rules/alerts';
+import { useRoute } from '@react-navigation/native';
+import { wordAlert } from '#rules/alerts';
 import Banner from '../../components/Banner';
-import { useOpenAlerts } from '../../recoil/alerts';
+import { useCriticalAlerts, useOpenAlerts } from '../../recoil/alerts';
+import useOpenAlert from './useOpenAlert';
 
-/** The most urgent alert that this member has not acknowledged. It is kept to one row, since it stays until they have. */
-const AlertBanner = () => {
-  const navigation = useNavigation();
-  const [first, ...others] = byUrgency(useOpenAlerts());
+// It is kept to one row, since it stays until the member has acknowledged it.
+const MostUrgent = ({ alerts: [first, ...others] }) => {
+  const open = useOpenAlert();
   if (!first) return null;
   const { title, body } = wordAlert(first);
-  const open = () => (first.canOpen && others.length === 0 ? navigation.navigate('Case', { id: first.incidentId }) : navigation.navigate('Alerts'));
+  const isCritical = first.cause === 'critical';
+  const leadsToCase = first.canOpen && (isCritical || others.length === 0);
   return (
     <Banner
-      tone={first.cause === 'critical' ? 'accent' : 'warning'}
+      tone={isCritical ? 'accent' : 'warning'}
       icon="bell-ring-outline"
       title={title}
       detail={others.length > 0 ? `And ${others.length} more to acknowledge` : body}
-      onPress={open}
+      onPress={() => open(leadsToCase ? first : {})}
       testID="alert-banner"
     />
   );
+};
+
+/** The most urgent alert that this member has not acknowledged. */
+const AlertBanner = () => <MostUrgent alerts={useOpenAlerts()} />;
+
+/** The same for critical alerts alone. A case's Details have its alert and the button to acknowledge it, so there it makes way. */
+export const CriticalBanner = () => {
+  const { name, params } = useRoute();
+  const isShownBelow = ({ incidentId }) => name === 'Case' && params.id === incidentId && (params.tab ?? 'details') === 'details';
+  return <MostUrgent alerts={useCriticalAlerts().filter((alert) => !isShownBelow(alert))} />;
 };
 
 export default AlertBanner;

@@ -8,6 +8,7 @@ import List from '../../components/List';
 import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
 import { useDraftCount } from '../../recoil/drafts';
+import { useInboxCount } from '../../recoil/events';
 import { useIncidentList } from '../../recoil/incidents';
 import { useSession } from '../../recoil/session';
 import useNow from '../../utils/useNow';
@@ -27,6 +28,7 @@ const IncidentList = () => {
   const { params } = useRoute();
   const { member, organization } = useSession();
   const draftCount = useDraftCount();
+  const inboxCount = useInboxCount();
   const now = useNow();
   // The filters are part of the address, so a reload or a bookmark keeps them.
   const chosen = useMemo(() => filtersIn(params), [params]);
@@ -47,7 +49,12 @@ const IncidentList = () => {
   };
 
   const actions = [
-    CASE_ROLES.includes(member?.role) && { icon: 'inbox-arrow-down-outline', label: 'Inbox', onPress: () => navigation.navigate('Inbox') },
+    CASE_ROLES.includes(member?.role) && {
+      icon: 'inbox-arrow-down-outline',
+      label: 'Inbox',
+      count: inboxCount,
+      onPress: () => navigation.navigate('Inbox'),
+    },
     { icon: 'file-edit-outline', label: 'Drafts', onPress: openDrafts },
     { icon: 'tray-arrow-up', label: 'Export', onPress: () => setExporting(true) },
   ];

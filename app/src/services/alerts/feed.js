@@ -14,6 +14,7 @@ const SILENCE_MS = 2.5 * BEAT_MS;
 
 const arrivals = createSignal();
 const acknowledgements = createSignal();
+const changes = createSignal();
 
 /** `state` is 'connecting', 'connected' or 'offline'. `byEmail` says whether the server also e-mails alerts, once it has said. */
 export const feedStore = createStore({ state: 'connecting' });
@@ -23,6 +24,9 @@ export const onAlert = arrivals.subscribe;
 
 /** Calls the listener with an alert's id, when this member acknowledges it anywhere or a colleague does so for a report of theirs. */
 export const onAcknowledged = acknowledgements.subscribe;
+
+/** Calls the listener when something that this member may see has changed, with whether the organization's settings are among it. */
+export const onChanged = changes.subscribe;
 
 /** The local version of the feed: a test alert that needs no server. */
 export const emitTestAlert = () => arrivals.emit([{ id: newId(), cause: 'test', local: true }]);
@@ -47,11 +51,12 @@ const converse = (serverUrl, greeting, signal, onReady) =>
     socket.onmessage = ({ data }) => {
       clearTimeout(silence);
       silence = setTimeout(end, SILENCE_MS);
-      const { type, alerts, alertId, byEmail } = JSON.parse(data);
+      const { type, alerts, alertId, byEmail, settings } = JSON.parse(data);
       admitted ||= type === 'ready';
       if (type === 'ready') onReady(byEmail);
       if (type === 'alerts') arrivals.emit(alerts);
       if (type === 'acknowledged') acknowledgements.emit(alertId);
+      if (type === 'changed') changes.emit(settings);
     };
   });
 
@@ -63,6 +68,8 @@ export const registerDevice = (lastAlertId) => {
   const ready = (byEmail) => {
     pause = FIRST_PAUSE;
     feedStore.set({ state: 'connected', byEmail });
+    // Nothing says what changed while there was no connection.
+    changes.emit(true);
   };
 
   const hangUp = () => {

@@ -1,12 +1,13 @@
 // Shows each alert once on this device. It follows the session and not the screens, which Android removes while the app lives on.
 import { byUrgency, wordAlert } from '#rules/alerts';
 import { countOf } from '#rules/text';
+import { loadOrganization } from '../organization';
 import { currentAccount, sessionStore } from '../session';
 import { startSession } from '../signIn';
 import { createSignal, createStore } from '../store';
 import { exclusively } from '../tabs';
 import { onChanceToSync } from '../triggers';
-import { feedStore, onAcknowledged, onAlert, registerDevice } from './feed';
+import { feedStore, onAcknowledged, onAlert, onChanged, registerDevice } from './feed';
 import * as notifications from './notifications';
 
 const KEY = 'alerts/shown';
@@ -30,7 +31,8 @@ const notificationsFor = (alerts) => {
   const singly = byUrgency(alerts).slice(0, SHOWN_SINGLY);
   const rest = alerts.length - singly.length;
   const summary = rest > 0 ? [{ id: 'more', title: countOf(rest, 'more alert'), body: 'Open the list to see them all.', data: {} }] : [];
-  const single = (alert) => ({ id: alert.id, ...wordAlert(alert), data: alert.canOpen ? { incidentId: alert.incidentId } : {} });
+  const dataOf = ({ cause, canOpen, incidentId }) => (canOpen ? { cause, incidentId } : { cause });
+  const single = (alert) => ({ id: alert.id, ...wordAlert(alert), data: dataOf(alert) });
   // The most urgent comes last, and so ends up on top.
   return [...summary, ...singly.reverse().map(single)];
 };
@@ -64,6 +66,7 @@ const receiveAs = (account) => {
   const stops = [
     onAlert((alerts) => present(account, alerts)),
     onAcknowledged(notifications.withdraw),
+    onChanged((settings) => settings && loadOrganization()),
     onChanceToSync(reviewDevice),
     registerDevice(async () => (await readShown(account)).pop()),
   ];

@@ -1,3 +1,4 @@
+import { withoutSendersSecrets } from '#rules/events/payload';
 import { historyQuery, trailQuery } from '#rules/history/requests';
 import { ROLES } from '#rules/vocabulary';
 import { join, row, sql } from '../db/query.js';
@@ -12,7 +13,8 @@ const pageOf = async ({ orgId }, { limit, words }, conditions, order) => {
   const where = join([sql`"orgId" = ${orgId}`, ...conditions.filter(Boolean)], ' AND ');
   const { events, isFull } = await readPage(where, { order, limit: limit + 1 });
   const shown = events.slice(0, limit);
-  const page = new Page(words === 'true' ? await withWords(orgId, shown) : shown, limit);
+  const described = words === 'true' ? await withWords(orgId, shown) : shown;
+  const page = new Page(described.map(withoutSendersSecrets), limit);
   // Large events end a page before its limit.
   return Object.assign(page, { next: isFull ? String(shown.at(-1).seq) : null });
 };

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createOrganization } from '../api/test/support/organization.js';
 import { tamper } from '../api/test/support/record.js';
 import { startServer } from '../api/test/support/server.js';
+import { press } from './support/controls.js';
 import { expect, test as base } from './support/fixtures.js';
 
 // The journey leaves a broken record behind, so it has a server of its own.
@@ -35,7 +36,8 @@ test('a rewrite signed again with the server’s own key is caught by phones, an
   await test.step('both phones verify the record, and the director saves a checkpoint', async () => {
     for (const page of [director, phone]) {
       await openRecord(page);
-      await expect(page.getByText('Record verified')).toBeVisible();
+      await press(page, 'Check now');
+      await expect(page.getByText('No fault found')).toBeVisible();
       await expect(page.getByText(/^([0-9A-F]{4}\s){7}[0-9A-F]{4}$/)).toBeVisible();
     }
     const [download] = await Promise.all([director.waitForEvent('download'), director.getByRole('button', { name: 'Save checkpoint' }).click()]);
@@ -43,9 +45,14 @@ test('a rewrite signed again with the server’s own key is caught by phones, an
     expect((await server.run(['verify', '--checkpoint', saved])).code).toBe(0);
   });
 
-  await test.step('the director runs the full check after a row was edited, and is told which', async () => {
+  await test.step('after a row was edited, the officer’s check finds it, and only the director is told which', async () => {
     await tamper(server, `UPDATE incidents SET title = 'Nothing happened' WHERE id = '${incident.id}'`);
-    await director.getByRole('button', { name: 'Run the full check' }).click();
+    await press(phone, 'Check now');
+    await expect(phone.getByRole('alert')).toContainText('What you read in a case may not be what was filed.');
+    await expect(phone.getByText('No fault found')).toHaveCount(0);
+    await phone.goto('/');
+    await expect(phone.getByRole('button', { name: 'See what happened' })).toContainText("The record failed the server's check");
+    await director.reload();
     await expect(director.getByRole('alert')).toContainText('(#1) differs from the log in title');
   });
 
@@ -73,7 +80,8 @@ test('a rewrite signed again with the server’s own key is caught by phones, an
     await director.getByRole('button', { name: 'Acknowledge the change' }).click();
     await director.getByRole('textbox', { name: 'Reason' }).fill('Restored after the disk failed');
     await director.getByRole('button', { name: 'Acknowledge', exact: true }).click();
-    await expect(director.getByText('Record verified')).toBeVisible();
+    await press(director, 'Check now');
+    await expect(director.getByText('No fault found')).toBeVisible();
 
     await phone.goto('/');
     await expect(phone.getByText("The record's history was changed")).toBeVisible();

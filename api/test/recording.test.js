@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { NEW_PASSWORD } from './support/accounts.js';
 import { requestFor, ROUTES, send } from './support/examples/index.js';
 import { PASSWORD } from './support/organization.js';
-import { leavesOf } from './support/record.js';
+import { eventsOf, leavesOf } from './support/record.js';
 import { createScene, startStage } from './support/scene.js';
 import { faultsFoundIn } from './support/traffic.js';
 
@@ -18,7 +18,7 @@ const secrets = new Set([PASSWORD, NEW_PASSWORD, scene.words.draft, director.acc
 const resendable = [];
 
 const logSize = async () => (await director.get('/audit?limit=1'))[0].seq + 1;
-const eventsSince = async (size, reader = director) => (await leavesOf(reader, `?from=${size}`)).map((leaf) => JSON.parse(leaf));
+const eventsSince = (size, reader = director) => eventsOf(reader, size);
 
 const sendWatched = async (route, request) => {
   const size = await logSize();
@@ -33,7 +33,7 @@ const sendWatched = async (route, request) => {
 
 const assertRecorded = async (route, { data, size }) => {
   // A new organization has a log of its own.
-  const [from, reader] = route.records === 'organization' ? [0, server.client(data.accessToken)] : [size, director];
+  const [from, reader] = route.name === 'POST /orgs' ? [0, server.client(data.accessToken)] : [size, director];
   const event = (await eventsSince(from, reader)).find(({ entity }) => entity === route.records);
   assert.ok(event, `no ${route.records} event was appended`);
   if (route.who.signedOut === 401 && !route.who.source) assert.deepEqual([typeof event.actorId, event.device], ['string', DEVICE]);

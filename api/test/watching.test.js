@@ -90,14 +90,12 @@ test('the server finds a rewritten past by itself, and a change that is put back
   assert.equal((await eventsOf(org.director)).at(-1).action, 'recover');
 });
 
-test('only a director can run the check, read its outcome or acknowledge a break', async () => {
+test('a director reads the counts of a check, and only a director can acknowledge a break', async () => {
   const org = await createFiledOrganization(server);
   const investigator = await org.invite('investigator');
   const { checked, alarm } = await runCheck(org);
   assert.deepEqual([checked.faults, checked.files, alarm], [0, 1, null]);
-  for (const route of ['post /record/checks', 'get /record/status', 'post /record/acknowledgements']) {
-    assert.equal((await investigator.send(...route.split(' '))).status, 403, route);
-  }
+  assert.equal((await investigator.send('post', '/record/acknowledgements')).status, 403);
   const { error } = await org.director.send('post', '/record/acknowledgements', { reason: 'Why not', checkpoint: 'not one' });
   assert.deepEqual(error.fields, { checkpoint: 'This is not a signed note.' });
 });

@@ -1,5 +1,5 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Problem } from '#rules/problem';
 import { checkpointText, originOf } from '#rules/proof/checkpoint';
 import { fingerprintOf, signNote, verifierKeyOf } from '#rules/proof/note';
@@ -12,6 +12,8 @@ import { checkRecord } from '../src/services/witness';
 import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';
 
+const PASSED = { startedAt: '2026-03-02T12:00:00.000Z', at: '2026-03-04T12:00:00.000Z', passed: true };
+
 // An officer whose phone has seen a log of nine entries. `log.size` is what the server signs from then on.
 const witnessed = async () => {
   const org = await signInToStandIn('officer');
@@ -19,7 +21,9 @@ const witnessed = async () => {
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const key = verifierKeyOf(origin, Buffer.from(publicKey.export({ format: 'jwk' }).x, 'base64url'));
   const log = { size: 9 };
+  const status = { alarm: null, checked: PASSED, checking: null };
   Object.assign(org.standIn.routes, {
+    'GET /record/status': () => status,
     'GET /record/key': () => ({ key }),
     'GET /record/breaks': () => [],
     'GET /record/checkpoint': () => ({
@@ -27,7 +31,7 @@ const witnessed = async () => {
     }),
   });
   await act(checkRecord);
-  return { ...org, key, log };
+  return { ...org, key, log, status };
 };
 
 const tryCheck = () => act(() => checkRecord().catch(() => {}));
@@ -38,7 +42,23 @@ test('offline, the screen still shows the pinned key and says that it could not 
   renderInApp(<Record />);
   expect(await screen.findByText('Not checked just now')).toBeTruthy();
   expect(screen.getByText(fingerprintOf(key))).toBeTruthy();
-  expect(screen.getByText('Record verified')).toBeTruthy();
+  expect(screen.getByText('Cases not checked yet')).toBeTruthy();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test("opening the screen clears nothing: it dates the server's last check by its start", async () => {
+  await witnessed();
+  renderInApp(<Record />);
+  expect(await screen.findByText(/^Last checked .*\b2 Mar 2026/)).toBeTruthy();
+  expect(screen.queryByText('No fault found')).toBeNull();
+});
+
+test('a check that the server began and did not finish is no all-clear', async () => {
+  const { standIn, status } = await witnessed();
+  standIn.routes['POST /record/checks'] = ({ now }) => ({ ...status, askedAt: now });
+  renderInApp(<Record />);
+  fireEvent.press(await screen.findByText('Check now'));
+  expect(await screen.findByText("The server's check did not finish")).toBeTruthy();
 });
 
 test('the last checkpoint outlasts a sign-out, so a restore that signs everyone out is still noticed', async () => {

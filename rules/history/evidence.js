@@ -21,6 +21,11 @@ const csv = ({ after: { rows, filters } }, { types, sites }) => {
   return { sentence: `${countOf(rows, 'case')} exported as a spreadsheet`, details: [used.length > 0 && `Filters: ${used.join(', ')}`] };
 };
 
+const log = ({ after: { from, to } }) => ({
+  sentence: from === 0 ? 'The whole log downloaded' : 'Part of the log downloaded',
+  details: [`Entries ${from} to ${to}`],
+});
+
 export default {
   note: {
     label: 'Notes',
@@ -40,5 +45,5 @@ export default {
       seal: aboutFile('sealed'),
     },
   },
-  export: { label: 'Exports', noun: 'Export', icon: 'tray-arrow-up', actions: { csv, bundle: () => 'Case bundle exported' } },
+  export: { label: 'Exports', noun: 'Export', icon: 'tray-arrow-up', actions: { csv, log, bundle: () => 'Case bundle exported' } },
 };

@@ -8,9 +8,10 @@ import { createRouter } from '../middleware/router.js';
 import { alarmOf, readState } from '../record/alarm.js';
 import { breaksOf } from '../record/breaks.js';
 import { noted } from '../record/changes.js';
-import { leafLines } from '../record/entries.js';
+import { holdsMoreThanDownloads, leafLines } from '../record/entries.js';
 import { leafOf } from '../record/event.js';
 import { verifierKey } from '../record/keys.js';
+import { logSize } from '../record/log.js';
 import { currentCheckpoint, signedSoFar } from '../record/signer.js';
 import { consistencyProof, inclusionProof } from '../record/tree.js';
 import { askForCheck, checkUnderWay } from '../record/watch.js';
@@ -52,34 +53,44 @@ router.get(
 
 router.get(
   '/record/entries',
-  { summary: "Stream the log, one leaf's exact bytes a line", roles: ['director'], query: entriesQuery, media: 'application/x-ndjson' },
-  async ({ actor, query, res }) => {
+  {
+    summary: "Stream the log, one leaf's exact bytes a line",
+    roles: ['director'],
+    query: entriesQuery,
+    media: 'application/x-ndjson',
+    records: 'export',
+  },
+  async ({ actor, query, write, res }) => {
+    // It ends before its own entry, so it matches a checkpoint that was fetched just before.
+    const size = await logSize(actor.orgId);
+    if (await holdsMoreThanDownloads(actor.orgId, query.from, size)) await write(() => [noted('export', 'log', { from: query.from, to: size - 1 })]);
     res.type('application/x-ndjson');
-    await pipeline(leafLines(actor.orgId, query.from), res).catch((error) => {
+    await pipeline(leafLines(actor.orgId, query.from, size), res).catch((error) => {
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });
   }
 );
 
-const statusOf = (orgId) => {
+// A fault names cases and entries that only a director may read.
+const statusFor = ({ orgId, role }) => {
+  const details = (values) => role === 'director' && values;
   const alarm = alarmOf(orgId);
+  const checked = readState(orgId, 'checked');
   return {
-    alarm: alarm && !alarm.gone ? { since: alarm.since, stopped: alarm.stopped, count: alarm.count, faults: alarm.faults } : null,
-    checked: readState(orgId, 'checked'),
+    alarm: alarm && !alarm.gone ? { since: alarm.since, stopped: alarm.stopped, ...details({ count: alarm.count, faults: alarm.faults }) } : null,
+    checked: checked && { startedAt: checked.startedAt ?? checked.at, at: checked.at, passed: checked.faults === 0, ...details(checked) },
     checking: checkUnderWay(orgId),
   };
 };
 
-router.get('/record/status', { summary: "Get what the server's own checks of the record have found", roles: ['director'] }, ({ actor }) =>
-  statusOf(actor.orgId)
-);
+router.get('/record/status', { summary: "Get what the server's own checks of the record have found", roles: ROLES }, ({ actor }) => statusFor(actor));
 
 router.post(
   '/record/checks',
-  { summary: 'Start a check of the whole record', roles: ['director'], unrecorded: 'A check only reads the record.' },
-  ({ actor }) => {
+  { summary: 'Ask for a check of the whole record', roles: ROLES, unrecorded: 'A check only reads the record.' },
+  ({ actor, now }) => {
     askForCheck(actor.orgId);
-    return statusOf(actor.orgId);
+    return { ...statusFor(actor), askedAt: now };
   }
 );
 

@@ -1,4 +1,4 @@
-// Checks that run inside a serving process: the background round, and those that directors ask for.
+// Checks that run inside a serving process: the background round, and those that members ask for.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { logError } from '../errors.js';
 import { alarmOf, clearState, logAlarm, readState, writeState } from './alarm.js';
@@ -11,8 +11,13 @@ const WORK_MS = 10;
 // A small record is checked in less than this, with no rest at all.
 const FREE_MS = 500;
 
+// Any member may ask, so an organization's next check waits this many times as long as its last one took.
+const REST_AFTER_ASKED = 4;
+
 const stopping = new AbortController();
-let asked = Promise.resolve();
+const restsUntil = new Map();
+const answering = new Set();
+let lastTurn = Promise.resolve();
 
 /** Runs a check that rests `restFactor` times as long as it works. It ends early, and quietly, when the server stops. */
 export const checkAtPace = async (restFactor, { only, onProgress } = {}) => {
@@ -36,35 +41,65 @@ export const checkAtPace = async (restFactor, { only, onProgress } = {}) => {
   }
 };
 
-/** How far the check that a director asked for has come, `{ stage, done, total }`, or null. Any process may be running it. */
+/** How far the check that a member asked for has come, `{ stage, done, total }`, or null. Any process may be running it. */
 export const checkUnderWay = (orgId) => {
   const { at, ...progress } = readState(orgId, 'checking') ?? {};
-  return Date.now() - at < ABANDONED_MS ? progress : null;
+  return Math.abs(Date.now() - at) < ABANDONED_MS ? progress : null;
 };
 
-/** Starts a check of one organization, unless one is under way. Such checks take turns, and leave half the time to filing. */
-export const askForCheck = (orgId) => {
-  if (checkUnderWay(orgId)) return;
+// Organizations take turns, and leave half the time to filing. One that must rest does so outside the queue.
+const checkInTurn = async (orgId, onProgress) => {
+  await sleep(Math.max(0, (restsUntil.get(orgId) ?? 0) - performance.now()), null, { signal: stopping.signal });
+  const turn = lastTurn.then(async () => {
+    const startedAt = performance.now();
+    clearState(orgId, 'asked');
+    try {
+      await checkAtPace(1, { only: orgId, onProgress });
+    } finally {
+      restsUntil.set(orgId, performance.now() + (performance.now() - startedAt) * REST_AFTER_ASKED);
+    }
+  });
+  lastTurn = turn.catch(() => {});
+  await turn;
+};
+
+const answerRequest = async (orgId) => {
   let progress = { stage: 'waiting', done: 0 };
   const beat = () => writeState(orgId, 'checking', { ...progress, at: Date.now() });
-  const onProgress = ({ stage, done, total }) => (progress = { stage, done, total });
   beat();
   const heart = setInterval(() => {
     Promise.resolve()
       .then(beat)
       .catch((error) => logError('checking', error));
   }, HEARTBEAT_MS);
-  asked = asked
-    .then(() => checkAtPace(1, { only: orgId, onProgress }))
-    .catch((error) => logError('checking', error))
-    .finally(() => {
-      clearInterval(heart);
-      clearState(orgId, 'checking');
-    });
+  try {
+    await checkInTurn(orgId, ({ stage, done, total }) => (progress = { stage, done, total }));
+  } finally {
+    clearInterval(heart);
+    clearState(orgId, 'checking');
+  }
+};
+
+const answerRequests = async (orgId) => {
+  try {
+    while (readState(orgId, 'asked') && !checkUnderWay(orgId)) await answerRequest(orgId);
+  } catch (error) {
+    if (!stopping.signal.aborted) logError('checking', error);
+  }
+};
+
+/**
+ * Has one organization checked. A check that is under way may be past what the asker has just seen, so the answer is always one
+ * that begins after the asking. All who ask until then share it.
+ */
+export const askForCheck = (orgId) => {
+  if (!readState(orgId, 'asked')) writeState(orgId, 'asked', true);
+  const answer = answerRequests(orgId).finally(() => answering.delete(answer));
+  answering.add(answer);
 };
 
 /** Ends every check of this process. */
 export const stopChecks = () => {
   stopping.abort();
-  return asked;
+  return Promise.all(answering);
 };

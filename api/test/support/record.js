@@ -13,11 +13,21 @@ export const checkpointOf = async (member) => {
 export const follows = async (member, older, newer) =>
   merkle.verifyConsistency(older, newer, decodeProof((await member.get(`/record/consistency?from=${older.size}&to=${newer.size}`)).proof));
 
-/** The log's leaves, as text. */
+/** The log's leaves, as text. The download is itself recorded. */
 export const leavesOf = async (director, query = '') =>
   (await director.send('get', `/record/entries${query}`, undefined, { responseType: 'text' })).body.split('\n').slice(0, -1);
 
-export const eventsOf = async (director) => (await leavesOf(director)).map((leaf) => JSON.parse(leaf));
+/** The log's events from a `seq` on. It reads the audit trail, since a download would add to the log. */
+export const eventsOf = async (director, from = 0) => {
+  const events = [];
+  let cursor = '';
+  do {
+    const { data, next } = (await director.send('get', `/audit?limit=200&cursor=${cursor}`)).body;
+    events.push(...data.filter(({ seq }) => seq >= from));
+    cursor = next;
+  } while (cursor && Number(cursor) > from);
+  return events.reverse();
+};
 
 /** An organization with a signed `incident`, `note` and `photo`, its `checkpoint` and `size`, and the `seq` of the first two. */
 export const createFiledOrganization = async (server) => {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useRecoilValue } from 'recoil';
 import { MINUTE } from '#rules/time/clock';
 import { onDelivered } from '../services/outbox';
@@ -6,10 +6,9 @@ import { currentAccount } from '../services/session';
 import { onChanceToSync } from '../services/triggers';
 import { checkRecord, witnessStore } from '../services/witness';
 import { atomOfStore } from './mirror';
-import { useServerData } from './server';
-import { useMember } from './session';
+import { send, useServerData } from './server';
 
-export { acknowledgeChange, checkRecord, markChangesRead } from '../services/witness';
+export { acknowledgeChange, markChangesRead } from '../services/witness';
 
 const SOON = 500;
 // Long enough for a queue of writes to share one check.
@@ -46,9 +45,9 @@ export const useWitnessing = () =>
     };
   }, []);
 
-/** For a director, what the server's own checks have found: a source of `{ alarm, checked, checking }` that follows a running check. */
+/** What the server's own checks have found: a source of `{ alarm, checked, checking }` that follows a running check. */
 export const useServerChecks = () => {
-  const source = useServerData(useMember()?.role === 'director' ? '/record/status' : null, { keep: true });
+  const source = useServerData('/record/status', { keep: true });
   const { data, error, refresh } = source;
   const pause = data?.checking && !error ? POLL : MINUTE;
   useEffect(() => {
@@ -56,4 +55,25 @@ export const useServerChecks = () => {
     return () => clearInterval(timer);
   }, [pause, refresh]);
   return source;
+};
+
+/**
+ * Both checks, for the Record screen. `look` runs this device's and reads the last of the server's; `checkBoth` also has the server
+ * check afresh. `asked` is then 'answered' once it has, or 'unanswered' if it stopped short.
+ */
+export const useRecordChecks = () => {
+  const { data: status, error, refresh } = useServerChecks();
+  const [askedAt, setAskedAt] = useState(null);
+  const look = () => Promise.all([checkRecord(), refresh()]);
+  const askServer = async () => {
+    setAskedAt(null);
+    const reply = await send('post', '/record/checks');
+    await refresh();
+    setAskedAt(reply.askedAt);
+  };
+  const isOver = Boolean(askedAt) && !status?.checking && !error;
+  const asked = isOver && (status?.checked?.at >= askedAt ? 'answered' : 'unanswered');
+  // What was kept of a running check says nothing once the server is out of reach.
+  const checking = error ? null : status?.checking;
+  return { server: { ...status, checking, asked, error }, look, checkBoth: () => Promise.all([checkRecord(), askServer()]) };
 };

@@ -63,7 +63,7 @@ export const checkRecord = async ({ only, saved, onProgress, onFault } = {}) => 
     const count = findings.count + database.length;
     if (count > 0) raiseAlarm(orgId, lookedAt, [...findings.faults, ...database], count);
     else lowerAlarm(orgId, lookedAt);
-    writeState(orgId, 'checked', { at: new Date().toISOString(), events: size, files, faults: count });
+    writeState(orgId, 'checked', { startedAt: lookedAt, at: new Date().toISOString(), events: size, files, faults: count });
   }
   return { database, organizations: [...results.values()] };
 };

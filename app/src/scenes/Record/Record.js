@@ -10,7 +10,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { acknowledgeChange, checkRecord, useServerChecks, useWitness } from '../../recoil/record';
+import { acknowledgeChange, useRecordChecks, useWitness } from '../../recoil/record';
 import { useMember } from '../../recoil/session';
 import useForm from '../../utils/useForm';
 import Breaks from './Breaks';
@@ -28,40 +28,54 @@ const inTwoLines = (fingerprint) => fingerprint.replace(/^(.{19}) /, '$1\n');
 const Record = () => {
   const isDirector = useMember()?.role === 'director';
   const witness = useWitness();
-  const server = useServerChecks();
+  const { server, look, checkBoth } = useRecordChecks();
   const [acknowledging, setAcknowledging] = useState(false);
-  const check = useForm({ onSubmit: () => Promise.all([checkRecord(), server.refresh()]) });
+  const [hasAsked, setHasAsked] = useState(false);
+  const opening = useForm({ onSubmit: look });
+  const check = useForm({ onSubmit: checkBoth });
+  const problem = (hasAsked ? check.error : opening.error) ?? server.error?.message;
+  const checkNow = () => {
+    setHasAsked(true);
+    return check.submit();
+  };
   const [last] = witness?.seen ?? [];
   const canAcknowledge = isDirector && Boolean(last) && !witness.stopped;
   const isAwaited = canAcknowledge && (Boolean(witness.failure) || unacknowledged(witness.breaks).length > 0);
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- Once, on opening.
-  useEffect(() => void check.submit(), []);
+  useEffect(() => void opening.submit(), []);
 
   const footer = (
-    <Button label="Check now" icon="shield-sync-outline" kind={isAwaited ? 'secondary' : 'primary'} busy={check.busy} onPress={check.submit} />
+    <Button
+      label="Check now"
+      icon="shield-sync-outline"
+      kind={isAwaited ? 'secondary' : 'primary'}
+      busy={check.busy || (hasAsked && Boolean(server.checking))}
+      onPress={checkNow}
+    />
   );
   return (
-    <Screen title="Record" subtitle="Proof that nothing was altered" footer={footer}>
-      <ScrollBody gap={20} onRefresh={check.submit}>
-        <Verdict witness={witness} alarm={server.data?.alarm} isDirector={isDirector} />
-        {Boolean(check.error) && <Notice tone="warning" title="Not checked just now" message={check.error} />}
+    <Screen title="Record" subtitle="What was checked, and when" footer={footer}>
+      <ScrollBody gap={20} onRefresh={checkNow}>
+        <Verdict witness={witness} server={server} isDirector={isDirector} />
+        {Boolean(problem) && <Notice tone="warning" title="Not checked just now" message={problem} />}
         {isAwaited && <Button label="Acknowledge the change" icon="draw-pen" onPress={() => setAcknowledging(true)} />}
         {witness?.changes.length > 0 && <Changes changes={witness.changes} />}
         {witness?.breaks.length > 0 && <Breaks breaks={witness.breaks} />}
-        <Section title="On this device">
+        <ServerCheck checked={server.checked} />
+        <Section title="Checked by this device">
           <Text tone="muted">
-            This device keeps a signed summary of the record. Each time it syncs, the server must prove that entries were only added.
+            This device keeps a signed summary of the record. Each time it syncs, the server must prove that entries were only added to it. That says
+            nothing of what a case shows on screen.
           </Text>
           {last && (
             <Card gap={12}>
-              <LabelledValue label="Last verified" value={when(witness.verifiedAt)} />
+              <LabelledValue label="Last passed" value={when(witness.verifiedAt)} />
               <LabelledValue label="Entries" value={last.size.toLocaleString()} />
               <LabelledValue label="Key fingerprint" value={inTwoLines(fingerprintOf(witness.key))} />
             </Card>
           )}
         </Section>
-        {isDirector && <ServerCheck source={server} />}
         {last && (isDirector || witness.failure) && <SaveProof checkpoint={last} verifierKey={witness.key} />}
         {canAcknowledge && !isAwaited && <Button kind="quiet" label="Acknowledge a restore" onPress={() => setAcknowledging(true)} />}
       </ScrollBody>

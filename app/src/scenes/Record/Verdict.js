@@ -3,7 +3,8 @@ import { countOf } from '#rules/text';
 import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { isWithheld, when } from './wording';
+import CheckProgress from './CheckProgress';
+import { checkedAsOf, isWithheld, when } from './wording';
 
 const FAULTS_SHOWN = 3;
 
@@ -18,21 +19,45 @@ const Failure = ({ failure, isDirector }) => (
   </Notice>
 );
 
-const Alarm = ({ alarm: { since, stopped, count, faults } }) => (
-  <Notice tone="danger" icon="database-alert-outline" title="The record failed the server's check">
+const Faults = ({ count, faults }) => (
+  <>
     {faults.slice(0, FAULTS_SHOWN).map(({ message }) => (
       <Text key={message} selectable>
         {message}
       </Text>
     ))}
     {count > FAULTS_SHOWN && <Text>{`And ${countOf(count - FAULTS_SHOWN, 'more fault')}.`}</Text>}
-    <Text bold>{`Reports are still taken${stopped ? ', but not signed' : ''}. Ask whoever runs the server to run “sims verify”.`}</Text>
-    <Text variant="caption" tone="muted">{`First noticed ${when(since)}`}</Text>
-  </Notice>
+  </>
 );
 
-const standingOf = (witness, isDirector) => {
-  if (!witness?.verifiedAt) return { title: 'Not verified yet', message: 'This device checks the record as soon as it reaches the server.' };
+const Alarm = ({ alarm, isDirector }) => {
+  const nextStep = isDirector ? 'Ask whoever runs the server to run “sims verify”.' : 'Tell a director in person.';
+  return (
+    <Notice tone="danger" icon="database-alert-outline" title="The record failed the server's check">
+      {isDirector && alarm.faults ? <Faults {...alarm} /> : <Text>What you read in a case may not be what was filed.</Text>}
+      <Text bold>{`Reports are still taken${alarm.stopped ? ', but not signed' : ''}. ${nextStep}`}</Text>
+      <Text variant="caption" tone="muted">{`First noticed ${when(alarm.since)}`}</Text>
+    </Notice>
+  );
+};
+
+// Only the server's check reads the cases, so only it can clear them, and only up to the time that it ran.
+const serversWord = ({ checked, asked }) => {
+  if (asked === 'unanswered') return { tone: 'warning', title: "The server's check did not finish", message: 'Choose Check now to try again.' };
+  if (!checked?.passed) return { title: 'Cases not checked yet', message: 'Choose Check now to have the server check every case and file.' };
+  if (asked === 'answered') {
+    const message = `On ${checkedAsOf(checked)}, the server found every case and file as it had signed them.`;
+    return { tone: 'primary', icon: 'shield-check-outline', title: 'No fault found', message };
+  }
+  return {
+    icon: 'history',
+    title: `Last checked ${checkedAsOf(checked)}`,
+    message: 'The server found no fault then. Choose Check now to rule out a change made since.',
+  };
+};
+
+const standingOf = (witness, server, isDirector) => {
+  if (!witness?.verifiedAt) return { title: 'Not checked yet', message: 'This device checks the record as soon as it reaches the server.' };
   if (witness.stopped)
     return { tone: 'warning', title: 'New entries are not being signed', message: 'The server found a fault and has told the directors.' };
   if (isWithheld(witness)) {
@@ -45,17 +70,20 @@ const standingOf = (witness, isDirector) => {
       message: 'Phones that saw the earlier history keep warning until you acknowledge it.',
     };
   }
-  const since = witness.changes.length > 0 ? 'the change below' : 'this device first saw it';
-  return { tone: 'primary', icon: 'shield-check-outline', title: 'Record verified', message: `Entries have only been added since ${since}.` };
+  return serversWord(server);
 };
 
-/** How the record stands, in a word: by this device's check and, for a director, by the server's own. */
-const Verdict = ({ witness, alarm, isDirector }) => (
-  <Stack>
-    {witness?.failure && <Failure failure={witness.failure} isDirector={isDirector} />}
-    {alarm && <Alarm alarm={alarm} />}
-    {!witness?.failure && !alarm && <Notice {...standingOf(witness, isDirector)} />}
-  </Stack>
-);
+/** How the record stands, by this device's check and by the server's own. */
+const Verdict = ({ witness, server, isDirector }) => {
+  const { alarm, checking } = server;
+  return (
+    <Stack>
+      {witness?.failure && <Failure failure={witness.failure} isDirector={isDirector} />}
+      {alarm && <Alarm alarm={alarm} isDirector={isDirector} />}
+      {!witness?.failure && !alarm && <Notice {...standingOf(witness, server, isDirector)} />}
+      {checking && <CheckProgress {...checking} />}
+    </Stack>
+  );
+};
 
 export default Verdict;

@@ -4,6 +4,9 @@ import { deviceZone, now } from '../../services/clock';
 
 export const when = (time) => formatDateTime(time, deviceZone());
 
+/** The time that a check speaks for: its start, since a change made while it ran may lie behind it. */
+export const checkedAsOf = ({ startedAt, at }) => when(startedAt ?? at);
+
 /** Whether the server has been withholding its proofs for too long to be a passing fault. */
 export const isWithheld = (witness) => now() - Date.parse(witness?.refusedSince) > DAY;
 

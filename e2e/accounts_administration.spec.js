@@ -1,6 +1,6 @@
 import { NEW_PASSWORD, newAddress } from '../api/test/support/accounts.js';
 import { PASSWORD } from '../api/test/support/organization.js';
-import { fill, openSettings, press, pressRow } from './support/controls.js';
+import { fill, openSettings, press, pressRow, sheetOf } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
 
 const openMember = async (page, name) => {
@@ -91,6 +91,38 @@ test('a director revokes an invite, and adds a site by searching for its zone', 
   await desk.getByRole('radio', { name: 'Asia/Tokyo' }).click();
   await press(desk, 'Save');
   await expect(desk.getByRole('button', { name: 'Shinagawa depot' })).toContainText('JST');
+});
+
+test('a director renames the organization and retires a site, which officers are then not offered', async ({ org, device }) => {
+  const officer = await org.invite('officer');
+  const [dock] = await Promise.all(['Dock', 'Yard'].map((name) => org.director.post('/sites', { name, timeZone: 'UTC' })));
+  const desk = await device(org.director);
+  await openSettings(desk);
+  await press(desk, 'Rename the organization');
+  await fill(desk, 'Name', 'Port Authority');
+  await press(desk, 'Save');
+  await expect(desk.getByText('Port Authority').filter({ visible: true })).toBeVisible();
+
+  await test.step('retiring keeps a name that another director has changed meanwhile', async () => {
+    await pressRow(desk, 'Sites');
+    await pressRow(desk, 'Dock');
+    await org.director.put(`/sites/${dock.id}`, { name: 'Old dock' });
+    await desk.getByRole('checkbox', { name: 'Retired' }).click();
+    await press(desk, 'Save');
+    await expect(desk.getByRole('button', { name: 'Old dock' })).toContainText('Retired');
+  });
+
+  const phone = await device(officer);
+  const offered = async () => {
+    await pressRow(phone, 'Site:');
+    await expect(sheetOf(phone).getByRole('radio')).toHaveText([/^Main site/, /^Yard/]);
+  };
+  await press(phone, 'New incident');
+  await press(phone, 'Theft');
+  await offered();
+  await phone.goto('/activity');
+  await press(phone, 'Start shift');
+  await offered();
 });
 
 test('a member changes their name and password, and stays signed in', async ({ org, device }) => {

@@ -25,6 +25,8 @@ export const organizationInput = z.object({
   setupCode: text(100).transform(readCode).optional(),
 });
 
+export const organizationChangeInput = z.object({ name });
+
 export const signInInput = z.object({ email, password });
 
 export const refreshInput = z.object({ refreshToken: requiredText(2000) });
@@ -50,3 +52,6 @@ export const memberChangeInput = z
 export const siteInput = z.object({ name, timeZone });
 
 export const newSiteInput = siteInput.extend({ id: id.optional() });
+
+/** A change to a site. What it leaves out stays as it is. */
+export const siteChangeInput = siteInput.extend({ archived: z.boolean('Give true or false.') }).partial();

@@ -1,3 +1,4 @@
+import { sitesInUse } from '../accounts/sites.js';
 import { MAX_TITLE } from '../cases/content.js';
 import { shorten } from '../forms/values.js';
 import { capitalize } from '../text.js';
@@ -13,10 +14,11 @@ export const titleOf = ({ eventType }) => {
 /** The content of the report that an event begins. A place that is no known site becomes its location. */
 export const reportFrom = (event, type, sites) => {
   const site = sites.find(({ id }) => id === event.siteId) ?? matchSite(sites, event.siteName);
+  const inUse = sitesInUse(sites);
   return {
     typeId: type.id,
     title: shorten(titleOf(event), MAX_TITLE),
-    siteId: (site ?? (sites.length === 1 ? sites[0] : undefined))?.id,
+    siteId: (site ?? (inUse.length === 1 ? inUse[0] : undefined))?.id,
     severity: type.defaultSeverity,
     location: site ? '' : event.siteName,
     occurredAt: event.occurredAt,

@@ -15,6 +15,7 @@ const memberUpdate = ({ before, after }, { subject: { displayName } }) =>
 const siteUpdate = ({ before, after }, { subject: { name } }) =>
   firstOf([
     'name' in after && `Site ${quote(before.name)} renamed to ${quote(after.name)}`,
+    'archived' in after && `Site ${quote(name)} ${after.archived ? 'retired' : 'brought back into use'}`,
     'timeZone' in after && `Time zone of ${quote(name)} changed from ${before.timeZone} to ${after.timeZone}`,
   ]);
 
@@ -28,7 +29,10 @@ export default {
     label: 'Organization',
     noun: 'Organization',
     icon: 'domain',
-    actions: { create: ({ after }) => `Organization ${quote(after.name)} created` },
+    actions: {
+      create: ({ after }) => `Organization ${quote(after.name)} created`,
+      update: ({ before, after }) => `Organization ${quote(before.name)} renamed to ${quote(after.name)}`,
+    },
   },
   member: {
     label: 'Members',

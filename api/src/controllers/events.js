@@ -10,8 +10,9 @@ import { Type } from '../models/type.js';
 import { updated } from '../record/changes.js';
 import { caseView, fileOf, findIncident } from '../services/cases.js';
 import { draftView, findDraft, saveDraft, unknownType } from '../services/drafts.js';
-import { derivedId, readEvent, returned, sitesOf, untieDrafts } from '../services/events.js';
+import { derivedId, readEvent, returned, untieDrafts } from '../services/events.js';
 import { readMember } from '../services/members.js';
+import { sitesOf } from '../services/sites.js';
 
 const router = createRouter();
 const roles = CASE_ROLES;

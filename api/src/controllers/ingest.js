@@ -6,7 +6,8 @@ import { plainEvent } from '#rules/events/inputs';
 import { keptPayload, MAX_DELIVERY_KB, parsePayload, sampleOf, secretsIn } from '#rules/events/payload';
 import { Problem } from '#rules/problem';
 import { createRouter, PUBLIC } from '../middleware/router.js';
-import { receiveEvents, sitesOf } from '../services/events.js';
+import { receiveEvents } from '../services/events.js';
+import { sitesOf } from '../services/sites.js';
 import { findSender, isSecretOf, noteDelivery } from '../services/sources.js';
 
 const MOST_SECRETS_TRIED = 10;

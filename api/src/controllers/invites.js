@@ -14,6 +14,13 @@ import { roster, rosterQuery } from '../services/roster.js';
 const LIFE = 7 * DAY;
 const REMEDY = 'ask your director for a new one';
 
+// Whoever holds the code hears this before filling in the form. The inviting director is not told who belongs to other organizations.
+const assertAddressFree = async ({ email }) => {
+  if (!(await memberByEmail(email))) return;
+  const message = `${email} already has an account with another organization on this server. Ask your director to invite another address of yours.`;
+  throw new Problem('conflict', message, { fields: { code: message } });
+};
+
 const router = createRouter();
 const roles = ['director'];
 
@@ -21,21 +28,26 @@ router.get('/invites', { summary: 'List the invites that can still be accepted',
   roster('invites', actor.orgId, query, { where: sql`state = 'pending' AND "expiresAt" > now()` })
 );
 
-router.post('/invites', { summary: 'Invite a member', roles, body: inviteInput, records: 'invite' }, async ({ actor, body, now, writeId, write }) => {
-  const terms = { id: writeId, orgId: actor.orgId, email: body.email, role: body.role, issuedBy: actor.id };
-  const invite = { ...terms, state: 'pending', createdAt: now, expiresAt: toIso(Date.parse(now) + LIFE) };
-  const decide = async () => {
-    await assertStillDirects(actor);
-    const member = await memberByEmail(body.email);
-    if (member?.orgId === actor.orgId) {
-      const message = `${member.displayName} has this address${member.active ? ' already.' : '. Reactivate that account instead.'}`;
-      throw new Problem('conflict', message, { fields: { email: message } });
-    }
-    return { changes: [created('invite', invite)], alongside: () => storeCode(invite) };
-  };
-  await write(decide, { locked: true });
-  return withCode(await findGrant('invite', writeId));
-});
+router.post(
+  '/invites',
+  { summary: 'Invite a member, in place of any earlier invite to that address', roles, body: inviteInput, records: 'invite' },
+  async ({ actor, body, now, writeId, write }) => {
+    const terms = { id: writeId, orgId: actor.orgId, email: body.email, role: body.role, issuedBy: actor.id };
+    const invite = { ...terms, state: 'pending', createdAt: now, expiresAt: toIso(Date.parse(now) + LIFE) };
+    const decide = async () => {
+      await assertStillDirects(actor);
+      const member = await memberByEmail(body.email);
+      if (member?.orgId === actor.orgId) {
+        const message = `${member.displayName} has this address${member.active ? ' already.' : '. Reactivate that account instead.'}`;
+        throw new Problem('conflict', message, { fields: { email: message } });
+      }
+      const earlier = await revokeGrants('invite', actor.orgId, sql`email = ${body.email}`);
+      return { changes: [created('invite', invite), ...earlier], alongside: () => storeCode(invite) };
+    };
+    await write(decide, { locked: true });
+    return withCode(await findGrant('invite', writeId));
+  }
+);
 
 router.post('/invites/:id/revoke', { summary: 'Revoke an invite', roles, records: 'invite' }, async ({ actor, params, write }) => {
   await write(async () => {
@@ -53,6 +65,7 @@ router.post(
   async ({ req, body, now }) => {
     const invite = await tryCode(req, 'invite', body.code);
     assertUsable(invite, now, REMEDY);
+    await assertAddressFree(invite);
     return { email: invite.email, role: invite.role, organizationName: (await Organization.findByPk(invite.orgId)).name };
   }
 );
@@ -62,6 +75,7 @@ router.post('/invites/accept', { summary: 'Accept an invite, and sign in', roles
   const decide = async (joining) => {
     const invite = await findGrant('invite', id);
     assertUsable(invite, request.now, REMEDY);
+    await assertAddressFree(invite);
     return [joining, used('invite', invite), ...(await revokeGrants('invite', orgId, sql`email = ${email} AND id <> ${id}`))];
   };
   return enrol(request, { orgId, email, role, takenField: 'code', decide });

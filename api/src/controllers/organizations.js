@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { organizationInput } from '#rules/accounts/inputs';
+import { organizationChangeInput, organizationInput } from '#rules/accounts/inputs';
 import { createRouter, PUBLIC } from '../middleware/router.js';
 import { Member } from '../models/member.js';
-import { created } from '../record/changes.js';
+import { Organization } from '../models/organization.js';
+import { created, updated } from '../record/changes.js';
 import { starterChanges } from '../services/definitions.js';
 import { limitCodes, limitNewOrganizations } from '../services/limits.js';
 import { enrol } from '../services/members.js';
@@ -43,6 +44,15 @@ router.post(
     });
     await printSetupLink(req.app.locals.origin);
     return session;
+  }
+);
+
+router.patch(
+  '/organization',
+  { summary: "Rename the caller's organization", roles: ['director'], body: organizationChangeInput, records: 'organization' },
+  async ({ actor, body, write }) => {
+    await write(async () => [updated('organization', await Organization.findByPk(actor.orgId), body)]);
+    return Organization.findByPk(actor.orgId);
   }
 );
 

@@ -1,10 +1,12 @@
-import { newSiteInput, siteInput } from '#rules/accounts/inputs';
+import { newSiteInput, siteChangeInput } from '#rules/accounts/inputs';
+import { assertCanRetire } from '#rules/accounts/sites';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { Site } from '../models/site.js';
 import { created, updated } from '../record/changes.js';
 import { roster, rosterQuery } from '../services/roster.js';
+import { sitesOf } from '../services/sites.js';
 
 const router = createRouter();
 const roles = ['director'];
@@ -18,15 +20,20 @@ const readSite = async (actor, id) => {
 router.get('/sites', { summary: 'List the sites', roles: ROLES, query: rosterQuery }, ({ actor, query }) => roster('sites', actor.orgId, query));
 
 router.post('/sites', { summary: 'Add a site', roles, body: newSiteInput, records: 'site' }, async ({ actor, body, now, writeId, write }) => {
-  await write(() => [created('site', { ...body, id: writeId, orgId: actor.orgId, createdAt: now })]);
+  await write(() => [created('site', { ...body, archived: false, id: writeId, orgId: actor.orgId, createdAt: now })]);
   return readSite(actor, writeId);
 });
 
 router.put(
   '/sites/:id',
-  { summary: "Change a site's name or time zone", roles, body: siteInput, records: 'site' },
+  { summary: "Change a site's name or time zone, or retire it or bring it back", roles, body: siteChangeInput, records: 'site' },
   async ({ actor, params, body, write }) => {
-    await write(async () => [updated('site', await readSite(actor, params.id), body)]);
+    const decide = async () => {
+      const site = await readSite(actor, params.id);
+      if (body.archived) assertCanRetire(site, await sitesOf(actor.orgId));
+      return [updated('site', site, body)];
+    };
+    await write(decide, { locked: true });
     return readSite(actor, params.id);
   }
 );

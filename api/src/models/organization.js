@@ -4,7 +4,7 @@ import { defineRecorded } from './define.js';
 const { DATE, TEXT } = DataTypes;
 
 const columns = {
-  name: TEXT,
+  name: { type: TEXT, changeable: true },
   createdAt: DATE,
 };
 

@@ -1,11 +1,12 @@
 import { DataTypes } from 'sequelize';
 import { defineRecorded } from './define.js';
 
-const { DATE, TEXT } = DataTypes;
+const { BOOLEAN, DATE, TEXT } = DataTypes;
 
 const columns = {
   name: { type: TEXT, changeable: true },
   timeZone: { type: TEXT, changeable: true },
+  archived: { type: BOOLEAN, changeable: true, defaultValue: false },
   createdAt: DATE,
 };
 

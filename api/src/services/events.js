@@ -14,8 +14,6 @@ export const derivedId = (purpose, text) =>
     .toString('hex')
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 
-export const sitesOf = (orgId) => rows(sql`SELECT id, name, "timeZone" FROM sites WHERE "orgId" = ${orgId}`);
-
 // What `asFiring` asks of the stored events among some ids, by id.
 const timesOf = async (ids, timePath = '') => {
   const sentTime = sql`left(payload #>> ${timePath.split('.')}::text[], 100)`;

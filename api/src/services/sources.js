@@ -4,8 +4,8 @@ import { keptPayload, SECRET_BYTES, SECRET_PREFIX } from '#rules/events/payload'
 import { isSame } from '#rules/forms/values';
 import { Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
-import { sitesOf } from './events.js';
 import { keyedHash, sameHash } from './secrets.js';
+import { sitesOf } from './sites.js';
 
 // Bound to the source and its count of rotations, so a hash copied from another row or from an older backup opens nothing.
 const hashOf = ({ orgId, id, rotations }, secret) => keyedHash('source', JSON.stringify([orgId, id, rotations, secret]));

@@ -38,6 +38,8 @@ export default {
     again: 401,
   },
 
+  'PATCH /organization': { who: EVERY_DIRECTOR, request: (s) => ({ body: { name: s.typed() } }) },
+
   'GET /invites': { who: EVERY_DIRECTOR },
   'POST /invites': { who: EVERY_DIRECTOR, request: () => ({ body: { id: newId(), email: newAddress(), role: 'investigator' } }) },
   'POST /invites/:id/revoke': { who: ITS_DIRECTORS, request: async (s) => ({ path: [(await s.make.invite()).id] }) },

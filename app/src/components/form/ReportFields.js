@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { siteOptions } from '#rules/accounts/sites';
 import { MAX_PERSONS } from '#rules/cases/content';
 import { capitalize } from '#rules/text';
 import { SEVERITIES } from '#rules/vocabulary';
@@ -24,7 +25,7 @@ const Part = memo(({ as: Input, name, onSet, ...input }) => (
   </Anchor>
 ));
 
-const SiteField = (input) => <SelectField options={useSites().map(({ id, name }) => ({ value: id, label: name }))} {...input} />;
+const SiteField = (input) => <SelectField options={siteOptions(useSites(), input.value)} {...input} />;
 
 const Persons = ({ persons, onChange, errors }) => (
   <Rows
@@ -64,7 +65,9 @@ const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity
     <Stack gap={28}>
       <Stack gap={20}>
         <Part as={ChoiceField} label="Severity" options={SEVERITY_OPTIONS} {...part('severity')} value={severity} />
-        {(sites.length > 1 || !site || Boolean(errors.siteId)) && <Part as={SiteField} label="Site" {...part('siteId')} />}
+        {(siteOptions(sites, content.siteId).length > 1 || !site || Boolean(errors.siteId)) && (
+          <Part as={SiteField} label="Site" {...part('siteId')} />
+        )}
         <AnswerFields
           fields={type.fields}
           answers={content.answers}

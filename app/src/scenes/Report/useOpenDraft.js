@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { sitesInUse } from '#rules/accounts/sites';
 import { suggestTitle } from '#rules/cases/content';
 import { contentOf } from '#rules/drafts';
 import { toIso } from '#rules/time/clock';
@@ -41,7 +42,7 @@ const useOpenDraft = (id, typeId) => {
     if (kept) return kept;
     if (queued) return { id, content: contentOf(queued.body) };
     if (stored) return null;
-    if (type) return { id, content: blankContent(type, likelySite(sites, habits)) };
+    if (type) return { id, content: blankContent(type, likelySite(sitesInUse(sites), habits)) };
     return source.data?.draft ? fromServer(source.data) : null;
   };
   const draft = opened ? kept || opened : find();

@@ -16,7 +16,7 @@ const InviteSheet = ({ onInvited, onClose }) => {
   });
   return (
     <FormSheet title="Invite a member" form={form} submitLabel="Create invite" onClose={onClose}>
-      <EmailField help="They will sign in with this address." autoComplete="off" {...form.field('email')} />
+      <EmailField help="They will sign in with this address. Any earlier invite to it stops working." autoComplete="off" {...form.field('email')} />
       <RoleField {...form.field('role')} />
     </FormSheet>
   );

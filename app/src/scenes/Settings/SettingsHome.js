@@ -1,4 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
+import { useState } from 'react';
 import LinkRow from '../../components/LinkRow';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
@@ -6,6 +7,7 @@ import Section from '../../components/Section';
 import { useSession } from '../../recoil/session';
 import SignOut from '../Account/SignOut';
 import MemberRow from './MemberRow';
+import OrganizationSheet from './OrganizationSheet';
 
 const GROUPS = [
   {
@@ -41,8 +43,10 @@ const SettingsHome = ({ navigation }) => {
   const groups = GROUPS.map((group) => ({ ...group, links: group.links.filter(({ to }) => open.includes(to)) })).filter(
     ({ links }) => links.length > 0
   );
+  const [renaming, setRenaming] = useState(false);
+  const rename = { icon: 'pencil-outline', label: 'Rename the organization', caption: 'Rename', onPress: () => setRenaming(true) };
   return (
-    <Screen title="Settings" subtitle={organization.name}>
+    <Screen title="Settings" subtitle={organization.name} actions={member.role === 'director' ? [rename] : []}>
       <ScrollBody gap={24}>
         <MemberRow member={member} aria-label={`Account: ${member.displayName}`} onPress={() => navigation.navigate('Account')} />
         {groups.map(({ title, links }) => (
@@ -54,6 +58,7 @@ const SettingsHome = ({ navigation }) => {
         ))}
         <SignOut />
       </ScrollBody>
+      {renaming && <OrganizationSheet organization={organization} onClose={() => setRenaming(false)} />}
     </Screen>
   );
 };

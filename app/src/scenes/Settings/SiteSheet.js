@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { siteInput } from '#rules/accounts/inputs';
+import { siteChangeInput, siteInput } from '#rules/accounts/inputs';
+import { sitesInUse } from '#rules/accounts/sites';
 import { fold } from '#rules/text';
+import CheckField from '../../components/CheckField';
 import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
@@ -10,20 +12,30 @@ import { deviceZone } from '../../services/clock';
 import { newId } from '../../services/ids';
 import useForm from '../../utils/useForm';
 
+// Only these are sent, so that what another director has changed meanwhile stays.
+const changesTo = (site, values) => Object.fromEntries(Object.entries(values).filter(([key, value]) => value !== site[key]));
+
 /** Edits `site`, or adds one if it has no id yet. */
 const SiteSheet = ({ site, sites, onClose }) => {
   const [id] = useState(newId);
   const form = useForm({
-    schema: siteInput,
+    schema: site.id ? siteChangeInput : siteInput,
     initial: { timeZone: deviceZone(), ...site },
-    onSubmit: (values) => (site.id ? send('put', `/sites/${site.id}`, values) : send('post', '/sites', { ...values, id })),
+    onSubmit: (values) => (site.id ? send('put', `/sites/${site.id}`, changesTo(site, values)) : send('post', '/sites', { ...values, id })),
   });
-  const hasNamesake = sites.some((other) => other.id !== (site.id ?? id) && fold(other.name) === fold(form.values.name ?? ''));
+  const hasNamesake = sitesInUse(sites).some((other) => other.id !== (site.id ?? id) && fold(other.name) === fold(form.values.name ?? ''));
   return (
     <FormSheet title={site.id ? 'Edit site' : 'New site'} form={form} onClose={onClose}>
       <TextField label="Name" autoCapitalize="words" {...form.field('name')} />
       {hasNamesake && <Notice tone="warning" message="Another site has this name. Officers will not be able to tell them apart." />}
       <ZoneField help="Every time at this site is shown in it, past incidents included." {...form.field('timeZone')} />
+      {Boolean(site.id) && (
+        <CheckField
+          label="Retired"
+          help="It is no longer offered for new reports and shifts. Its cases stay as they are."
+          {...form.field('archived')}
+        />
+      )}
     </FormSheet>
   );
 };

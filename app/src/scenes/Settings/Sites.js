@@ -4,6 +4,7 @@ import LinkRow from '../../components/LinkRow';
 import List from '../../components/List';
 import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
+import Tag from '../../components/Tag';
 import { zoneInWords } from '../../components/ZoneField';
 import { useServerList } from '../../recoil/server';
 import { now } from '../../services/clock';
@@ -12,14 +13,15 @@ import SiteSheet from './SiteSheet';
 const Sites = () => {
   const sites = useServerList('/sites', { keep: true });
   const [editing, setEditing] = useState(null);
-  const items = [...sites.items].sort((a, b) => a.name.localeCompare(b.name));
+  const items = [...sites.items].sort((a, b) => Boolean(a.archived) - Boolean(b.archived) || a.name.localeCompare(b.name));
   const renderSite = (site) => (
     <LinkRow
       icon="map-marker-outline"
       label={site.name}
       detail={`${zoneInWords(site.timeZone)} · ${formatTime(now(), site.timeZone)}`}
-      onPress={() => setEditing(site)}
-    />
+      onPress={() => setEditing(site)}>
+      {Boolean(site.archived) && <Tag label="Retired" />}
+    </LinkRow>
   );
   return (
     <Screen title="Sites">

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { sitesInUse } from '#rules/accounts/sites';
 import { firingAutomations } from '#rules/cases/automations';
 import { checkReport } from '#rules/cases/content';
 import { describeEffects } from '#rules/editing/automations';
@@ -15,7 +16,7 @@ import Bullets from '../Bullets';
 /** The officer's own form for a type, to try out. It tells which automations the answers would set off. */
 const Preview = ({ type }) => {
   const [sites, members] = [useSites(), useMembers()];
-  const [content, setContent] = useState(() => ({ siteId: sites[0]?.id, occurredAt: toIso(now()), answers: {}, persons: [] }));
+  const [content, setContent] = useState(() => ({ siteId: sitesInUse(sites)[0]?.id, occurredAt: toIso(now()), answers: {}, persons: [] }));
   const [checking, setChecking] = useState(false);
   const { content: read, fields } = checkReport(content, { type, now: toIso(now()), mediaCount: 1 });
   const { typeId: _none, ...errors } = fields;

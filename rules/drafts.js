@@ -3,8 +3,11 @@ import { draftInput } from './cases/content.js';
 import { isAnswered, isMap, isSame, own, withoutEmpty } from './forms/values.js';
 import { fold } from './text.js';
 
+/** What the server keeps of one member's drafts: their number, the bytes of their content, and those of their uploads. */
+export const DRAFT_LIMITS = { count: 500, bytes: 20 * 2 ** 20, mediaBytes: 10 * 2 ** 30 };
+
 const KEYS = Object.keys(draftInput.shape);
-const PLAIN_KEYS = KEYS.filter((key) => !['answers', 'media'].includes(key));
+const PLAIN_KEYS = KEYS.filter((key) => !['answers', 'media', 'removedMedia'].includes(key));
 
 /** Just the content of a draft or a queued report, in one form, so that two can be compared. */
 export const contentOf = (draft) => ({

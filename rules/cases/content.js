@@ -3,7 +3,7 @@ import { checkAnswers, REQUIRED } from '../forms/answers.js';
 import { compileForm } from '../forms/compile.js';
 import { formatAnswer } from '../forms/format.js';
 import { MAX_FIELDS, MAX_LINE, MAX_TEXT } from '../forms/limits.js';
-import { optionalList, orElse } from '../forms/schema.js';
+import { boundedList, optionalList, orElse } from '../forms/schema.js';
 import { settle } from '../forms/settle.js';
 import { isAnswered, isMap, own, shorten, unstorable } from '../forms/values.js';
 import { check, id, oneOf, requiredText, text, time } from '../input.js';
@@ -35,6 +35,11 @@ const mediaInput = optionalList(announcedMedia, MAX_MEDIA, TOO_MUCH_MEDIA).refin
   'The same attachment is listed twice.'
 );
 
+export const MAX_REMOVED_MEDIA = 1000;
+
+// A device that never saw an attachment also leaves it out, so only naming one here removes it from the draft.
+const removedMediaInput = boundedList(id, MAX_REMOVED_MEDIA, `Name at most ${MAX_REMOVED_MEDIA} removed attachments.`).nullish();
+
 const personInput = z.object({ name: requiredText(MAX_LINE), role: oneOf(PERSON_ROLES), contact: orElse(text(MAX_LINE), () => '') });
 
 /** A report's content, as submitted. */
@@ -49,6 +54,7 @@ export const reportInput = z.object({
   answers: orElse(answersInput, () => ({})),
   persons: optionalList(personInput, MAX_PERSONS, TOO_MANY_PERSONS),
   media: mediaInput,
+  removedMedia: removedMediaInput,
 });
 
 const typed = z.string('This must be text.').max(MAX_TEXT, `Use at most ${MAX_TEXT} characters.`).nullish();
@@ -66,6 +72,7 @@ export const draftInput = z.object({
   answers: reportInput.shape.answers,
   persons: optionalList(z.object({ name: typed, role: typed, contact: typed }), MAX_PERSONS, TOO_MANY_PERSONS),
   media: mediaInput,
+  removedMedia: removedMediaInput,
 });
 
 /** Why a time cannot be when an incident occurred, or undefined. */

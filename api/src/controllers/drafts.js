@@ -5,14 +5,16 @@ import { paging, time } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
+import { detachDraftMedia } from '../services/attachments.js';
 import { findIncident } from '../services/cases.js';
-import { draftView, findDraft, listDrafts, removeDraft, saveDraft } from '../services/drafts.js';
+import { draftView, findDraft, listDrafts, removeDraft, saveDraft, savedElsewhere } from '../services/drafts.js';
 import { eventOfDraft, returned } from '../services/events.js';
 import { sweepDraftMedia } from '../services/evidence.js';
 import { assertOwnSite } from '../services/sites.js';
 
 const router = createRouter();
 const unrecorded = 'a draft is private scratch, and never enters the log';
+const replacing = z.object({ replaces: time.optional() });
 
 const refuseIfSubmitted = async (actor, id, message) => {
   const incident = await findIncident(actor, id);
@@ -23,32 +25,39 @@ router.get(
   '/drafts',
   { summary: "List the caller's own drafts", roles: ROLES, query: z.object({ ...paging, cursor: idCursor }) },
   async ({ actor, query }) => {
-    const drafts = await listDrafts(actor, query.cursor, query.limit + 1);
-    return new Page(drafts.map(draftView), query.limit, ({ id }) => id);
+    const { drafts, next } = await listDrafts(actor, query.cursor, query.limit);
+    return Object.assign(new Page(drafts.map(draftView), query.limit), { next });
   }
 );
 
 router.put(
   '/incidents/:id',
-  { summary: 'Save a draft, which may be incomplete', roles: ROLES, query: z.object({ replaces: time.optional() }), body: draftInput, unrecorded },
+  { summary: 'Save a draft, which may be incomplete', roles: ROLES, query: replacing, body: draftInput, unrecorded },
   async ({ actor, params, query, body }) => {
     await refuseIfSubmitted(actor, params.id, 'This report has been submitted, so it cannot be overwritten. Make a correction instead.');
     if (body.siteId) await assertOwnSite(actor, body.siteId);
-    return draftView(await saveDraft(actor, params.id, body, query));
+    const saved = await saveDraft(actor, params.id, body, query);
+    if (await detachDraftMedia(params.id, body.removedMedia)) await sweepDraftMedia();
+    return draftView(saved);
   }
 );
 
 router.delete(
   '/incidents/:id',
-  { summary: 'Delete a draft; a submitted incident answers 403', roles: ROLES, unrecorded },
-  async ({ actor, params, write }) => {
+  { summary: 'Delete a draft; a submitted incident answers 403', roles: ROLES, query: replacing, unrecorded },
+  async ({ actor, params, query, write }) => {
     await write(async () => {
       await refuseIfSubmitted(actor, params.id, 'A submitted incident cannot be deleted.');
       const draft = await findDraft(actor, params.id);
       if (!draft) throw new Problem('not_found');
       // The log gets nothing of the draft, only that the event it was begun from is back in the inbox.
       const event = await eventOfDraft(draft);
-      return { changes: [event && returned(event, 'its draft was deleted')], alongside: () => removeDraft(actor, params.id) };
+      // The row is judged as it is removed, so that a save cannot slip in between. A refusal rolls the removal back.
+      const remove = async () => {
+        const removed = await removeDraft(actor, params.id);
+        if (removed && query.replaces && Date.parse(query.replaces) !== new Date(removed.updatedAt).getTime()) throw savedElsewhere(removed);
+      };
+      return { changes: [event && returned(event, 'its draft was deleted')], alongside: remove };
     });
     await sweepDraftMedia();
   }

@@ -12,6 +12,7 @@ import { hashFile, inspect, settleIncoming, store } from '../services/evidence.j
 
 const router = createRouter();
 const fields = z.object({ id: id.default(randomUUID) });
+const uploadQuery = z.object({ announced: z.stringbool('Give true or false.').optional() });
 const listRecorded = listEntries('media', 'media');
 
 router.get(
@@ -34,20 +35,26 @@ router.get(
   }
 );
 
-const accept = async ({ actor, params, write, req }, received) => {
+const accept = async ({ actor, params, query, write, req }, received) => {
   const file = { ...parse(fields, { ...req.body }), sha256: await hashFile(received.path) };
   const facts = await inspect(received).catch(async (problem) => {
     if (problem instanceof Problem) await write(() => decideRefusal(actor, params.id, file));
     throw problem;
   });
   const stored = { ...file, ...facts, storageKey: await store(received.filename) };
-  await write(() => decideUpload(actor, params.id, stored, new Date().toISOString()), { locked: true });
+  await write(() => decideUpload(actor, params.id, stored, new Date().toISOString(), query), { locked: true });
   return findMedia(file.id);
 };
 
 router.post(
   '/incidents/:id/media',
-  { summary: "Upload a photo or video to a case, or to one's own draft", roles: ROLES, upload: fields.extend({ file: z.file() }), records: 'media' },
+  {
+    summary: "Upload a photo or video to a case, or to one's own draft",
+    roles: ROLES,
+    query: uploadQuery,
+    upload: fields.extend({ file: z.file() }),
+    records: 'media',
+  },
   async (request) => {
     await isDraftTarget(request.actor, request.params.id);
     const received = await receiveFile(request.req, request.res);

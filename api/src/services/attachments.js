@@ -3,7 +3,7 @@ import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
-import { findDraft } from './drafts.js';
+import { assertRoomForUpload, findDraft } from './drafts.js';
 import { incidentToAddTo, knownIncident } from './late-work.js';
 
 // The SQLSTATE on which the write path decides again.
@@ -23,12 +23,16 @@ const newItem = (actor, incidentId, item, now) => ({
 
 const isSameFile = (a, b) => a.sha256 === b.sha256 && a.sizeBytes === b.sizeBytes && a.kind === b.kind;
 
-const assertRoom = async (incidentId, wanted, field) => {
+const roomIn = async (incidentId) => {
   const { held } = await row(
     sql`SELECT ((SELECT count(*) FROM media WHERE "incidentId" = ${incidentId} AND "uploadState" <> 'failed')
           + (SELECT count(*) FROM draft_media WHERE "incidentId" = ${incidentId}))::integer AS held`
   );
-  if (held + wanted > MAX_MEDIA) throw invalid({ [field]: TOO_MUCH_MEDIA });
+  return Math.max(MAX_MEDIA - held, 0);
+};
+
+const assertRoom = async (incidentId, wanted, field) => {
+  if (wanted > (await roomIn(incidentId))) throw invalid({ [field]: TOO_MUCH_MEDIA });
 };
 
 /** An item on the record, or one uploaded to a draft (marked `draft`), whoever may see it. */
@@ -41,6 +45,20 @@ export const draftMediaOf = (draftId) => rows(sql`SELECT * FROM draft_media WHER
 export const announce = async (actor, incidentId, list, now, field = 'media') => {
   if (list.length > 0) await assertRoom(incidentId, list.length, field);
   return list.map((item) => created('media', newItem(actor, incidentId, item, now)));
+};
+
+/** As `announce`, for those files that the case lacks. Those that do not fit are left out, so that they cannot hold up an alert. */
+export const announceMissing = async (actor, incidentId, list, now) => {
+  const missing = [];
+  for (const item of list) if ((await findMedia(item.id))?.incidentId !== incidentId) missing.push(item);
+  return announce(actor, incidentId, missing.slice(0, await roomIn(incidentId)), now);
+};
+
+/** Takes uploads out of a draft, for the sweep to remove, and tells whether there were any. */
+export const detachDraftMedia = async (draftId, ids) => {
+  if (!ids?.length) return false;
+  const detached = await rows(sql`UPDATE draft_media SET "incidentId" = NULL WHERE "incidentId" = ${draftId} AND id = ANY(${ids}) RETURNING id`);
+  return detached.length > 0;
 };
 
 /** The changes that give a new incident its media: what was uploaded to its draft, and what its report announces. */
@@ -73,8 +91,11 @@ const ownMedia = async (actor, incidentId, id) => {
   return item;
 };
 
-/** Decides what a stored `file` changes. The organization must be locked, so that the count holds and a draft cannot be submitted meanwhile. */
-export const decideUpload = async (actor, incidentId, file, now) => {
+/**
+ * Decides what a stored `file` changes. The organization must be locked, so that the count holds and a draft cannot be submitted meanwhile.
+ * With `announced`, the file is taken only if its draft lists it or its case awaits it.
+ */
+export const decideUpload = async (actor, incidentId, file, now, { announced = false } = {}) => {
   const toDraft = await isDraftTarget(actor, incidentId);
   const known = await ownMedia(actor, incidentId, file.id);
   if (known && !isSameFile(known, file)) {
@@ -85,9 +106,13 @@ export const decideUpload = async (actor, incidentId, file, now) => {
 
   // A file that was announced is part of the case already, so only a new one depends on when it was added.
   if (!toDraft) await incidentToAddTo(actor, incidentId);
+  if (announced && !(await findDraft(actor, incidentId))?.content.media?.some(({ id }) => id === file.id)) {
+    throw new Problem('conflict', 'This file is no longer part of the report, so it was not stored.');
+  }
   await assertRoom(incidentId, 1, 'file');
   const item = newItem(actor, incidentId, { ...file, uploadState: 'uploaded' }, now);
   if (!toDraft) return [created('media', item)];
+  await assertRoomForUpload(actor, file.sizeBytes);
   return {
     changes: [],
     alongside: () => rows(sql`INSERT INTO draft_media SELECT * FROM jsonb_populate_record(NULL::draft_media, ${JSON.stringify(item)})`),

@@ -2,7 +2,7 @@ import { decideSubmit } from '#rules/cases/submit';
 import { invalid, Problem } from '#rules/problem';
 import { rowFinder } from '../db/batches.js';
 import { sql } from '../db/query.js';
-import { draftMediaOf, mediaAtSubmit, takeDraftMedia } from './attachments.js';
+import { detachDraftMedia, draftMediaOf, mediaAtSubmit, takeDraftMedia } from './attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion } from './definitions.js';
 import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
@@ -32,7 +32,9 @@ export const prepareSubmit = async (actor, id, content, now) => {
 
   const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
   const createdAt = draft && new Date(draft.createdAt).toISOString();
-  const uploaded = draft ? await draftMediaOf(id) : [];
+  const removed = [...(content.removedMedia ?? []), ...(draft?.content.removedMedia ?? [])];
+  const isWanted = (item) => !removed.includes(item.id);
+  const uploaded = draft ? (await draftMediaOf(id)).filter(isWanted) : [];
   const event = draft && (await eventOfDraft(draft));
   const decision = decideSubmit(
     file,
@@ -40,9 +42,11 @@ export const prepareSubmit = async (actor, id, content, now) => {
     { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: event?.id },
     now
   );
-  const { changes, alongside: alert } = decisionChanges(decision, [...mediaAtSubmit(actor, id, content.media, uploaded, now), event && filed(event)]);
+  const media = mediaAtSubmit(actor, id, content.media.filter(isWanted), uploaded, now);
+  const { changes, alongside: alert } = decisionChanges(decision, [...media, event && filed(event)]);
   const alertAndClear = async () => {
     await alert?.();
+    await detachDraftMedia(id, removed);
     await takeDraftMedia(id, uploaded, await removeDraft(actor, id));
   };
   return { file: { ...file, incident: decision.incident }, changes, alongside: draft ? alertAndClear : alert };

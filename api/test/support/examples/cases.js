@@ -53,6 +53,13 @@ export default {
     who: ITS_CONTRIBUTORS,
     request: (s) => ({ ...ofCase(s), body: { id: newId(), text: s.typed(), amendsId: s.note.id } }),
   },
+  'POST /incidents/:id/addenda': {
+    who: ITS_CONTRIBUTORS,
+    request: async (s) => ({
+      path: [(await s.make.incident()).id],
+      body: { id: newId(), text: s.typed(), severity: 'high', critical: false, media: [announcing(await makePhoto())] },
+    }),
+  },
 
   'GET /incidents/:id/media': { who: ITS_READERS, request: ofCase },
   'GET /incidents/:id/media/:mediaId': { who: ITS_AUTHOR, request: (s) => ({ path: [s.incident.id, s.photo.id] }) },

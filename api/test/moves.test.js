@@ -86,6 +86,27 @@ test('cases of a type that has switched to another workflow can follow it', asyn
   assert.deepEqual([moved.workflowId, moved.status, moved.typeVersion], [id, 'Logged', 1]);
 });
 
+test('cases whose form could never meet the new guard are counted before a move, can be left out of it, and say why if moved', async () => {
+  const { director, type, file, fileIn, path, move, read, workflow } = await setUp();
+  const old = await fileIn('Open');
+  await director.put(`/types/${type.id}`, { ...type, fields: [...type.fields, { key: 'towed', label: 'Towed?', kind: 'yesno' }] });
+  const recent = await file(director);
+  const when = { fieldKey: 'towed', equals: true };
+  const transitions = [{ from: 'Open', to: 'Closed', label: 'Close', roles: ['director'], when }];
+  await director.put(`/workflows/${workflow.id}`, { name: 'Fleet', version: 1, statuses: ['Open', 'Closed'], transitions });
+  assert.deepEqual((await director.get(path)).statuses, [
+    { status: 'Open', count: 2, suggested: 'Open', stranded: [{ status: 'Open', count: 1, transitions: [0] }] },
+  ]);
+
+  assert.deepEqual((await move({ statusMap: { Open: 'open' }, skipStranded: true })).data, { moved: 1, remaining: 0 });
+  assert.deepEqual([(await read(old)).workflowVersion, (await read(recent)).workflowVersion], [1, 2]);
+
+  await move({ statusMap: { Open: 'Open' } });
+  const { actions, blockedActions } = await read(old);
+  assert.deepEqual([actions, blockedActions.map(({ label }) => label)], [[], ['Close']]);
+  assert.match(blockedActions[0].reason, /form does not ask/);
+});
+
 test('very many cases move in batches, each exactly once even when two requests race, and the record still verifies', async () => {
   const { director, file, renameOpen, move } = await setUp();
   for (let round = 0; round < 15; round++) await Promise.all(Array.from({ length: 28 }, () => file(director)));

@@ -38,6 +38,7 @@ export const decideSubmit = (file, actor, request, now) => {
     filedAt,
     submittedAt: now,
     ...enterStatus(workflow, workflow.statuses[0], now),
+    transitionLabel: null,
     sourceEventId: request.sourceEventId ?? null,
     revisions: {},
   };

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { REQUIRED } from '../forms/answers.js';
 import { MAX_TEXT } from '../forms/limits.js';
-import { isAnswered, isMap, isSame, own } from '../forms/values.js';
+import { isAnswered, isMap, isSame, own, quote } from '../forms/values.js';
 import { id, text } from '../input.js';
 import { invalid, Problem } from '../problem.js';
 import { fold } from '../text.js';
-import { barrier, byEffort, missingAnswers, needsOf, transitionsFor } from '../workflows/actions.js';
-import { findStatus, statusName } from '../workflows/definition.js';
+import { barrier, byEffort, hasSeveralButtonsTo, labelOf, missingAnswers, needsOf, transitionsFor } from '../workflows/actions.js';
+import { findStatus, statusName, transitionLabel } from '../workflows/definition.js';
 import { assertReads, permissionsFor } from './access.js';
 import { runAutomations } from './automations.js';
 import { answersInput } from './content.js';
@@ -18,6 +18,7 @@ export const transitionInput = z.object({
   id: id.optional(),
   from: statusName.min(1, REQUIRED),
   to: statusName.min(1, REQUIRED),
+  label: transitionLabel.nullish(),
   answers: answersInput.nullish(),
   note: text(MAX_TEXT).nullish(),
 });
@@ -29,13 +30,16 @@ const unbarred = (transitions, file, actor) => {
   return transitions.filter((_, index) => !barriers[index]);
 };
 
-const listedTransitions = (file, actor, to) => {
+// A request that names no button may take any transition to its status.
+const listedTransitions = (file, actor, { to, label }) => {
   const { incident, workflow } = file;
   const status = findStatus(workflow, to);
-  const listed = transitionsFor(file, actor).filter((transition) => transition.to === status);
+  const isMeant = (transition) => transition.to === status && (!label || labelOf(transition) === label);
+  const listed = transitionsFor(file, actor).filter(isMeant);
   if (listed.length) return listed;
-  const exists = workflow.transitions.some((transition) => transition.from === incident.status && transition.to === status);
-  throw new Problem('refused', `${exists ? `As ${actor.role}, you` : 'The workflow'} cannot move a case from ${incident.status} to ${status ?? to}.`);
+  const exists = workflow.transitions.some((transition) => transition.from === incident.status && isMeant(transition));
+  const move = `move a case from ${incident.status} to ${status ?? to}${label ? ` by ${quote(label)}` : ''}`;
+  throw new Problem('refused', `${exists ? `As ${actor.role}, you` : 'The workflow'} cannot ${move}.`);
 };
 
 // Filling a gap in a repeat's row, or adding a row, leaves everything that was reported as it was.
@@ -55,21 +59,25 @@ const unmet = ({ transition, needs }, type, settled, note) => ({
   ...(needs.risk && { risk: 'Assess the risk first.' }),
 });
 
-/** Moves a case to another status, taking any answers that it needs in the same step. Changing an earlier answer is a correction. */
+/**
+ * Moves a case to another status, taking any answers that it needs in the same step. Changing an earlier answer is a correction.
+ * Where the two statuses do not tell which button was pressed, the step records its words.
+ */
 export const decideTransition = (file, actor, request, now) => {
   const { incident, type, workflow } = file;
   assertReads(incident, actor);
   if (fold(request.from) !== fold(incident.status)) {
     throw new Problem('conflict', `Someone else moved this case first. It is now ${incident.status}.`, { current: incident });
   }
-  const offered = unbarred(listedTransitions(file, actor, request.to), file, actor);
+  const offered = unbarred(listedTransitions(file, actor, request), file, actor);
   const { to } = offered[0];
   const note = isAnswered(request.note) ? request.note.trim() : null;
 
   const { answers, fields } = checkChangedAnswers(type, incident, request.answers);
   const revise = (corrected) => withRevisions(incident, { answers }, { writeId: request.id, corrected });
-  const moved = enterStatus(workflow, to, now, incident.closedAt);
-  const options = { reason: note, always: ['status'] };
+  const pressed = request.label && hasSeveralButtonsTo(file, to) ? request.label : null;
+  const moved = { ...enterStatus(workflow, to, now, incident.closedAt), transitionLabel: pressed };
+  const options = { reason: note, always: pressed ? ['status', 'transitionLabel'] : ['status'] };
   let decision = begin(incident);
   if (onlyAdds(incident.answers, answers)) {
     decision = addStep(decision, 'transition', { ...moved, ...revise(false) }, options);

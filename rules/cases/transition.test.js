@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ask, is } from '../starters/parts.js';
-import { actionsFor } from '../workflows/actions.js';
+import { actionsFor, stepsFor } from '../workflows/actions.js';
 import { decideAssignment } from './assign.js';
 import { isOverdue } from './due.js';
 import { colleague, director, filed, INJURED, investigator, LATER, NOW, refusalOf, reporter, step, decided, uuid } from './fixtures.js';
@@ -10,6 +10,7 @@ import { decideTransition } from './transition.js';
 const go = (file, actor, to, more, now) => decided(file, decideTransition, actor, { id: uuid(60), from: file.incident.status, to, ...more }, now);
 const refused = (...move) => refusalOf(() => go(...move));
 const offered = (file, actor) => actionsFor(file, actor).map((action) => action.to);
+const blockedActionsFor = (file, actor) => stepsFor(file, actor).blockedActions;
 const closing = (rules, setup) => filed({ workflow: { transitions: [step('Open', 'Closed', rules)] }, ...setup });
 
 test('Acceptance 4: a transition limited to other roles is neither offered nor accepted', () => {
@@ -147,16 +148,85 @@ test('second-person approval shuts out the reporter, and an assignee who has sin
   assert.equal(refused(handedOn, investigator, 'Closed').status, 403);
 });
 
-test('of two transitions to one status, the less demanding is offered and either will do', () => {
-  const transitions = [
-    step('Open', 'Closed', { label: 'Close', requires: ['risk'] }),
-    step('Open', 'Closed', { label: 'Dismiss', requires: ['note'] }),
-  ];
-  const file = filed({ workflow: { transitions } });
+const twoWays = (first, second) => filed({ workflow: { transitions: [step('Open', 'Closed', first), step('Open', 'Closed', second)] } });
+
+test('two transitions to one status are two buttons, and the one that was pressed is the one taken', () => {
+  const file = twoWays({ label: 'Quick close' }, { label: 'False alarm', requires: ['note'] });
   assert.deepEqual(
-    actionsFor(file, director).map((action) => action.label),
-    ['Dismiss']
+    actionsFor(file, director).map(({ label, needs }) => [label, needs.note]),
+    [
+      ['Quick close', false],
+      ['False alarm', true],
+    ]
   );
+  assert.deepEqual(Object.keys(refused(file, director, 'Closed', { label: 'False alarm' }).fields), ['note']);
+  assert.equal(go(file, director, 'Closed', { label: 'False alarm', note: 'A cat' }).incident.status, 'Closed');
+});
+
+test("a button that is not this member's, or not there, is refused although another leads to the same status", () => {
+  const file = twoWays({ label: 'Close' }, { label: 'Write off', roles: ['director'] });
+  assert.equal(
+    refused(file, investigator, 'Closed', { label: 'Write off' }).message,
+    'As investigator, you cannot move a case from Open to Closed by "Write off".'
+  );
+  assert.equal(refused(file, director, 'Closed', { label: 'Dismiss' }).status, 403);
+});
+
+test('the record says which button was pressed wherever two lead to one status, each time', () => {
+  const transitions = [
+    step('Open', 'Open', { label: 'Remind' }),
+    step('Open', 'Open', { label: 'Chase' }),
+    step('Open', 'Closed', { label: 'Close' }),
+  ];
+  const chased = go(go(filed({ workflow: { transitions } }), director, 'Open', { label: 'Chase' }), director, 'Open', { label: 'Chase' });
+  assert.equal(chased.steps[0].after.transitionLabel, 'Chase');
+  assert.equal(go(chased, director, 'Closed', { label: 'Close' }).incident.transitionLabel, null);
+});
+
+test('a request that names no button may take either transition', () => {
+  const file = twoWays({ label: 'Close', requires: ['risk'] }, { label: 'Dismiss', requires: ['note'] });
   assert.deepEqual(Object.keys(refused(file, director, 'Closed').fields), ['note']);
   assert.equal(go({ ...file, riskLevel: 'low' }, director, 'Closed').incident.status, 'Closed');
+});
+
+test('two transitions under the same words are one button, which asks for the least', () => {
+  const file = twoWays({ label: 'Close', requires: ['risk'] }, { label: 'Close', requires: ['note'] });
+  assert.deepEqual(actionsFor(file, director), [{ to: 'Closed', label: 'Close', needs: { fields: [], note: true, assignee: false, risk: false } }]);
+  assert.deepEqual(blockedActionsFor(file, director), []);
+});
+
+test('each step that is not offered says why', () => {
+  const transitions = [
+    step('Open', 'Closed', { label: 'Approve', roles: ['investigator'] }),
+    step('Open', 'Closed', { label: 'Sign off', notBy: ['reporter'] }),
+    step('Open', 'Closed', { label: 'Injured', when: is('injury') }),
+    step('Open', 'Closed', { label: 'Towed', when: is('towed') }),
+    step('Open', 'Working'),
+  ];
+  const file = filed({ workflow: { transitions }, by: director });
+  const blocked = blockedActionsFor(file, director);
+  assert.deepEqual(
+    blocked.map(({ label, forRole, when }) => [label, forRole, when]),
+    [
+      ['Approve', false, null],
+      ['Sign off', true, null],
+      ['Injured', true, is('injury')],
+      ['Towed', true, is('towed')],
+    ]
+  );
+  [/is for investigators/, /second person/, /does not meet the conditions/, /form does not ask/].forEach((words, index) =>
+    assert.match(blocked[index].reason, words)
+  );
+  assert.equal(refused(file, director, 'Closed', { label: 'Towed' }).message, blocked[3].reason);
+  assert.deepEqual(blockedActionsFor(file, colleague), []);
+});
+
+test("a rule that names types reads its question only in those, and takes another type's as not asked", () => {
+  const isOffered = (when) => offered(closing({ when }), director).length > 0;
+  const [ours, theirs] = [{ typeIds: [uuid(10)] }, { typeIds: [uuid(11)] }];
+  assert.deepEqual([isOffered({ ...is('injury', false), ...ours }), isOffered({ ...is('injury', false), ...theirs })], [true, false]);
+  assert.equal(isOffered({ fieldKey: 'injury', answered: false, ...theirs }), true);
+
+  const needed = ({ typeIds }) => actionsFor(closing({ requiresFields: ['cause'], requiresFieldsOf: { cause: typeIds } }), director)[0].needs.fields;
+  assert.deepEqual([needed(ours), needed(theirs)], [['cause'], []]);
 });

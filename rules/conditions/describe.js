@@ -1,17 +1,38 @@
 import { formatAnswer, optionLabel } from '../forms/format.js';
 import { findOption } from '../forms/kinds.js';
+import { quote } from '../forms/values.js';
 import { fold, listOf } from '../text.js';
 import { FACTS } from './facts.js';
-import { partsOf, testOf } from './shape.js';
+import { deniedTestOf, partsOf, testOf } from './shape.js';
 
-const WORDS = { equals: 'is', notEquals: 'is not', oneOf: 'is', gt: 'is more than', gte: 'is at least', lt: 'is less than', lte: 'is at most' };
+// `lacks` is a denied `equals`, which also holds for no answer. `notEquals` needs an answer, and its words say so.
+const WORDS = {
+  equals: 'is',
+  oneOf: 'is',
+  lacks: 'is not',
+  lacksAll: 'is neither',
+  notEquals: 'is answered but is not',
+  gt: 'is more than',
+  gte: 'is at least',
+  lt: 'is less than',
+  lte: 'is at most',
+};
 const WORDS_BY_KIND = {
   date: { gt: 'is after', gte: 'is on or after', lt: 'is before', lte: 'is on or before' },
-  multi: { equals: 'includes', notEquals: 'does not include', oneOf: 'includes' },
+  multi: {
+    equals: 'includes',
+    oneOf: 'includes',
+    lacks: 'does not include',
+    lacksAll: 'includes neither',
+    notEquals: 'is answered but does not include',
+  },
 };
 
 /** How a test on a field reads, such as "is at least". */
-export const testWords = (field, test) => WORDS_BY_KIND[field?.kind]?.[test] ?? WORDS[test];
+export const testWords = (field, test) => {
+  if (test === 'notEquals' && field?.isAlwaysKnown) return WORDS.lacks;
+  return WORDS_BY_KIND[field?.kind]?.[test] ?? WORDS[test];
+};
 
 /** Every key that a condition looks at, once each. */
 export const keysOf = (condition) => {
@@ -27,24 +48,50 @@ const valueWords = (field, value, sites) => {
   return field ? formatAnswer(field, value) : String(value);
 };
 
-/** A condition as words: "Injury is Yes and Severity is High or Critical". `repeatKey` names the repeat that it sits in. */
-export const describeCondition = (condition, { form, questions = form?.questions, sites = [], repeatKey = null } = {}) => {
-  const describe = (part, within, nested) => {
-    const bracket = (words) => (nested ? `(${words})` : words);
-    if (part.not) return `not (${describe(part.not, within, false)})`;
-    const parts = partsOf(part);
-    if (parts?.length === 1) return describe(parts[0], within, nested);
-    if (parts) return bracket(parts.map((inner) => describe(inner, within, true)).join(part.all ? ' and ' : ' or '));
+/** The scope in which a test's key is looked up: that of the types it names, if it names any. */
+export const scopeOf = ({ typeIds }, scope) => (typeIds && scope.narrow ? { ...scope, ...scope.narrow(typeIds) } : scope);
 
-    const key = part.fieldKey;
-    const field = FACTS.get(key) ?? (questions?.get(`${within}.${key}`) ?? questions?.get(key))?.field;
-    const name = field?.label?.replace(/[\s?:]+$/, '') || key;
-    const test = testOf(part);
-    if (test === 'some') return bracket(`for some ${name}, ${describe(part.some, key, true)}`);
-    if (test === 'answered') return `${name} is ${part.answered ? '' : 'not '}answered`;
+const findQuestion = (test, scope) => {
+  const { form, repeatKey, removed = [], absence = 'removed', whose } = scopeOf(test, scope);
+  const key = test.fieldKey;
+  const asked = FACTS.get(key) ?? (form?.questions.get(`${repeatKey}.${key}`) ?? form?.questions.get(key))?.field;
+  if (asked) return { field: asked, remark: test.typeIds && whose && `in ${whose}` };
+  return { field: removed.find(({ field }) => field.key === key)?.field, remark: absence };
+};
+
+const nameOf = ({ field, remark }, write) => {
+  if (!field) return 'a removed question';
+  return remark ? `${write(field.label)} (${remark})` : write(field.label);
+};
+
+/** The question that `{ fieldKey, typeIds }` means, by its label and never its key: `"Root cause"`, or `"Cause" (in Injury)`. */
+export const nameQuestion = (reference, scope, write = quote) => nameOf(findQuestion(reference, scope), write);
+
+const withoutMark = (label) => label.replace(/[\s?:]+$/, '') || 'a question with no label';
+
+/**
+ * A condition as words: "Injury is Yes and Severity is High or Critical". The scope is `{ form, sites, repeatKey?, removed? }`, where
+ * `repeatKey` names the repeat that it sits in, and `removed` lists `{ field }` for questions that are gone. A guard's is `scopeOfTypes`.
+ */
+export const describeCondition = (condition, outermost = {}) => {
+  const describe = (part, scope, nested) => {
+    const bracket = (words) => (nested ? `(${words})` : words);
+    const denied = deniedTestOf(part);
+    if (part.not && !denied) return `not (${describe(part.not, scope, false)})`;
+    const parts = denied ? undefined : partsOf(part);
+    if (parts?.length === 1) return describe(parts[0], scope, nested);
+    if (parts) return bracket(parts.map((inner) => describe(inner, scope, true)).join(part.all ? ' and ' : ' or '));
+
+    const made = denied ?? part;
+    const question = findQuestion(made, scope);
+    const name = nameOf(question, withoutMark);
+    const test = testOf(made);
+    if (test === 'some') return bracket(`for some ${name}, ${describe(made.some, { ...scopeOf(made, scope), repeatKey: made.fieldKey }, true)}`);
+    if (test === 'answered') return `${name} is ${made.answered ? '' : 'not '}answered`;
     if (!test) return name;
-    const values = [part[test]].flat().map((value) => valueWords(field, value, sites));
-    return `${name} ${testWords(field, test)} ${listOf(values, 'or')}`;
+    const values = [made[test]].flat().map((value) => valueWords(question.field, value, scope.sites ?? []));
+    if (!denied) return `${name} ${testWords(question.field, test)} ${listOf(values, 'or')}`;
+    return `${name} ${testWords(question.field, values.length > 1 ? 'lacksAll' : 'lacks')} ${listOf(values, 'nor')}`;
   };
-  return condition ? describe(condition, repeatKey, false) : '';
+  return condition ? describe(condition, outermost, false) : '';
 };

@@ -58,6 +58,7 @@ test('F6: a rule still fires after its option is reworded, and reads in the new 
 
 test('a rule reads back as a sentence', () => {
   const sites = [{ id: uuid(1), name: 'Depot' }];
+  const removed = [{ field: ask('kit', 'Kit worn?', 'choice', { options: ['Hat'], optionLabels: { Hat: 'Helmet' } }) }];
   const cases = [
     [{ all: [is('injury'), { fieldKey: '$severity', oneOf: ['high', 'critical'] }] }, 'Injury is Yes and Severity is High or Critical'],
     [
@@ -67,9 +68,15 @@ test('a rule reads back as a sentence', () => {
     [{ not: { fieldKey: 'day', gte: '2027-01-06' } }, 'not (Last seen is on or after 6 Jan 2027)'],
     [{ fieldKey: 'people', some: { fieldKey: 'loss', gt: 3 } }, 'for some Injured person, Days off is more than 3'],
     [{ any: [{ fieldKey: 'people', some: is('loss', 1) }, is('loss', 2)] }, '(for some Injured person, Days off is 1) or Loss is 2'],
-    [{ fieldKey: 'gone', answered: false }, 'gone is not answered'],
+    [{ not: is('parts', 'Arm') }, 'Body parts does not include Arm'],
+    [{ not: { fieldKey: 'parts', oneOf: ['Head', 'Arm'] } }, 'Body parts includes neither Head nor Arm'],
+    [{ fieldKey: 'parts', notEquals: 'Arm' }, 'Body parts is answered but does not include Arm'],
+    [{ fieldKey: 'care', notEquals: 'First aid' }, 'Care given is answered but is not First aid'],
+    [{ fieldKey: '$severity', notEquals: 'low' }, 'Severity is not Low'],
+    [{ fieldKey: 'gone', answered: false }, 'a removed question is not answered'],
+    [is('kit', 'Hat'), 'Kit worn (removed) is Helmet'],
   ];
-  for (const [condition, words] of cases) assert.equal(describeCondition(condition, { form, sites }), words);
+  for (const [condition, words] of cases) assert.equal(describeCondition(condition, { form, sites, removed }), words);
 });
 
 test('a rule lists each key that it looks at once', () => {

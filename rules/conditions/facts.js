@@ -14,8 +14,8 @@ const scale = (key, label, fact, options) => ({
 
 export const FACTS = new Map(
   [
-    scale('$severity', 'Severity', 'severity', SEVERITIES),
-    { key: '$siteId', label: 'Site', fact: 'siteId', kind: 'text' },
+    { ...scale('$severity', 'Severity', 'severity', SEVERITIES), isAlwaysKnown: true },
+    { key: '$siteId', label: 'Site', fact: 'siteId', kind: 'text', isAlwaysKnown: true },
     scale('$riskLevel', 'Risk level', 'riskLevel', RISK_LEVELS),
   ].map((field) => [field.key, field])
 );

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { MAX_KEY_LENGTH, MAX_OPTIONS, MAX_TEXT } from '../forms/limits.js';
-import { isMap, quote } from '../forms/values.js';
+import { isMap, isSame, quote } from '../forms/values.js';
+import { check, id } from '../input.js';
 import { listOf } from '../text.js';
 
 const MAX_CONDITION_DEPTH = 10;
 const MAX_CONDITION_PARTS = 1000;
 export const MAX_PARTS_IN_ALL = 10_000;
+const MAX_TYPES = 200;
 
 export const ORDER_TESTS = ['gt', 'gte', 'lt', 'lte'];
 const TESTS = ['equals', 'notEquals', 'oneOf', ...ORDER_TESTS, 'answered', 'some'];
@@ -15,6 +17,31 @@ export const testOf = (condition) => TESTS.find((test) => condition[test] !== un
 
 /** The conditions that `all`, `any` or `not` joins; undefined for a condition on one field. */
 export const partsOf = (condition) => condition.all ?? condition.any ?? (condition.not ? [condition.not] : undefined);
+
+/** The `equals` or `oneOf` test that a condition denies, as "does not include Helmet" does; undefined for any other condition. */
+export const deniedTestOf = ({ not }) => (not && ['equals', 'oneOf'].includes(testOf(not)) ? not : undefined);
+
+/** A condition with each part that names a field passed through `change`. */
+export const mapTests = (condition, change) => {
+  if (!condition) return condition;
+  if (condition.not) return { not: mapTests(condition.not, change) };
+  if (condition.all) return { all: condition.all.map((part) => mapTests(part, change)) };
+  if (condition.any) return { any: condition.any.map((part) => mapTests(part, change)) };
+  return change(condition.some ? { ...condition, some: mapTests(condition.some, change) } : condition);
+};
+
+/** The types whose question a workflow means, where its key is another question in others. */
+export const typeIdsInput = z
+  .array(id, 'Give a list of type ids.')
+  .min(1, 'Name at least one type.')
+  .max(MAX_TYPES, `Name at most ${MAX_TYPES} types.`);
+
+const typeIdsProblem = ({ fieldKey, typeIds }) => {
+  if (typeIds === undefined) return undefined;
+  if (fieldKey.startsWith('$')) return `${quote(fieldKey)} is the same in every type, so it takes no "typeIds".`;
+  const { data } = check(typeIdsInput, typeIds);
+  return isSame(data, typeIds) && data ? undefined : `"typeIds" takes a list of 1 to ${MAX_TYPES} type ids, in lower case.`;
+};
 
 /** How many tests and groups some well-formed conditions hold in all. */
 export const countParts = (conditions) =>
@@ -45,11 +72,12 @@ export const shapeProblem = (root) => {
     }
     if (typeof condition.fieldKey !== 'string' || condition.fieldKey === '') return 'Choose the question that this rule looks at.';
     if (condition.fieldKey.length > MAX_KEY_LENGTH) return `A key has at most ${MAX_KEY_LENGTH} characters.`;
-    const tests = keys.filter((key) => key !== 'fieldKey');
+    const tests = keys.filter((key) => key !== 'fieldKey' && key !== 'typeIds');
     const unknown = tests.find((test) => !TESTS.includes(test));
     if (unknown !== undefined) return `${quote(unknown)} is not a test. Use ${listOf(TESTS, 'or')}.`;
     if (tests.length !== 1) return tests.length ? 'A rule makes one test. Join several with "all" or "any".' : 'Choose a value to compare with.';
-    return tests[0] === 'some' ? visit(condition.some, depth + 1) : testProblem(tests[0], condition[tests[0]]);
+    const [test] = tests;
+    return typeIdsProblem(condition) ?? (test === 'some' ? visit(condition.some, depth + 1) : testProblem(test, condition[test]));
   };
   return visit(root, 1);
 };

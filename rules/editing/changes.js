@@ -3,14 +3,15 @@ import { describeCondition } from '../conditions/describe.js';
 import { compileForm } from '../forms/compile.js';
 import { quote } from '../forms/values.js';
 import { capitalize } from '../text.js';
+import { scopeOfTypes } from '../workflows/questions.js';
 import { nameRoles } from './automations.js';
-import { pooledFields } from './conditions.js';
 import { typeContent, workflowContent } from './content.js';
 import { describeFieldChanges } from './field-changes.js';
 import { differs, isReordered } from './lists.js';
 import { automationsOf, transitionsOf } from './outline.js';
+import { findRenames } from './renames.js';
 import { describeAutomation, describeExclusions, describeNeeds, describeTransition } from './words.js';
-import { findRenames, formatHours, nameTransition, renameStatuses, statusSettings } from './workflow.js';
+import { formatHours, nameTransition, renameStatuses, statusSettings } from './workflow.js';
 
 const onlyIn = (one, other) => [...one].filter(([identity]) => !other.has(identity)).map(([, item]) => item);
 const inBoth = (was, is) => [...is].filter(([identity]) => was.has(identity)).map(([identity, item]) => [was.get(identity), item]);
@@ -38,6 +39,7 @@ const automationChanges = (before, after, context) => {
 export const describeTypeChanges = (earlier, later, { sites = [], members = [], workflows = [] } = {}) => {
   const [before, after] = [typeContent(earlier), typeContent(later)];
   const workflow = workflows.find(({ id }) => id === after.workflowId);
+  const scope = { form: compileForm(after.fields), removed: compileForm(before.fields).nodes, sites, members };
   return [
     before.name !== after.name &&
       (earlier ? `Renamed the type from ${quote(before.name)} to ${quote(after.name)}.` : `Created the type ${quote(after.name)}.`),
@@ -46,8 +48,8 @@ export const describeTypeChanges = (earlier, later, { sites = [], members = [], 
     (!earlier || before.defaultSeverity !== after.defaultSeverity) && `New reports start with ${capitalize(after.defaultSeverity)} severity.`,
     before.workflowId !== after.workflowId &&
       (workflow ? `New cases follow the workflow ${quote(workflow.name)}.` : earlier && 'New cases follow another workflow.'),
-    ...describeFieldChanges(before, after, sites),
-    ...automationChanges(before, after, { form: compileForm(after.fields), sites, members }),
+    ...describeFieldChanges(before, after, scope),
+    ...automationChanges(before, after, scope),
   ].filter(Boolean);
 };
 
@@ -72,23 +74,24 @@ const statusChanges = (before, after) => {
 const transitionEdits = (old, transition, context) => {
   const name = capitalize(nameTransition(transition));
   const changed = (...keys) => keys.some((key) => differs(old[key], transition[key]));
-  const [needs, excluded] = [describeNeeds(transition, context.form), describeExclusions(transition)];
+  const [needs, excluded] = [describeNeeds(transition, context), describeExclusions(transition)];
   return [
     changed('label') && `The button of ${nameTransition(old)} now reads ${quote(transition.label || transition.to)}.`,
     changed('roles') && `${name} is now open to ${nameRoles(transition.roles) || 'nobody'}, and was to ${nameRoles(old.roles) || 'nobody'}.`,
     changed('notBy') && `${name} ${excluded ? `now needs a second person: not ${excluded}` : 'no longer needs a second person'}.`,
     changed('when') &&
       `${name} ${transition.when ? `is now offered only when ${describeCondition(transition.when, context)}` : 'no longer has a rule'}.`,
-    changed('requiresFields', 'requires') && `${name} ${needs ? `now needs ${needs}` : `no longer needs ${describeNeeds(old, context.form)}`}.`,
+    changed('requiresFields', 'requiresFieldsOf', 'requires') &&
+      `${name} ${needs ? `now needs ${needs}` : `no longer needs ${describeNeeds(old, context)}`}.`,
   ];
 };
 
-/** The differences between two versions of a workflow, a sentence each. `types` and `sites` give names to the keys and ids in its rules. */
-export const describeWorkflowChanges = (earlier, later, { types = [], sites = [] } = {}) => {
+/** The differences between two versions of a workflow, a sentence each. Its rules are worded in a `scope`, or else by `types` and `sites`. */
+export const describeWorkflowChanges = (earlier, later, { types = [], sites, scope } = {}) => {
   const after = workflowContent(later);
   const renames = findRenames(workflowContent(earlier), after);
   const before = renameStatuses(workflowContent(earlier), renames);
-  const context = { form: compileForm(pooledFields(types)), sites };
+  const context = scope ?? scopeOfTypes(types, { sites });
   const [was, is] = [transitionsOf(before), transitionsOf(after)];
   return [
     before.name !== after.name &&

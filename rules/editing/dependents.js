@@ -3,6 +3,7 @@ import { optionLabel } from '../forms/format.js';
 import { findOption } from '../forms/kinds.js';
 import { quote } from '../forms/values.js';
 import { capitalize } from '../text.js';
+import { guardFor, requiredKeysFor } from '../workflows/demands.js';
 import { testsIn, valuesOf } from './conditions.js';
 import { isWithin, nodeAt } from './fields.js';
 import { nameTransition } from './workflow.js';
@@ -37,16 +38,19 @@ const rulesNeeding = (rules, form, target, option) => {
     .map((rule) => rule.name);
 };
 
-const transitionsNeeding = (workflow, form, target, option) => {
+const transitionsNeeding = (workflow, type, target, option) => {
+  const form = compileForm(type.fields);
+  const guards = rulesOfWorkflow({ transitions: workflow.transitions.map((transition) => ({ ...transition, when: guardFor(transition, type) })) });
   const keys = new Set(option === undefined ? form.nodes.filter((node) => isWithin(node, target)).map((node) => node.key) : []);
-  const requiring = workflow.transitions.filter((transition) => transition.requiresFields?.some((key) => keys.has(key)));
-  return [...rulesNeeding(rulesOfWorkflow(workflow), form, target, option), ...requiring.map(nameTransition)];
+  const requiring = workflow.transitions.filter((transition) => requiredKeysFor(transition, type).some((key) => keys.has(key)));
+  return [...rulesNeeding(guards, form, target, option), ...requiring.map(nameTransition)];
 };
 
 /** What needs the field at a place, or one `option` of it: a phrase for each rule, automation and transition. */
 export const dependentsOf = ({ type, workflow }, at, option) => {
-  const sought = [compileForm(type.fields), nodeAt(type, at), option];
-  return [...rulesNeeding(rulesOfType(type), ...sought), ...(workflow ? transitionsNeeding(workflow, ...sought) : [])].map(capitalize);
+  const target = nodeAt(type, at);
+  const rules = rulesNeeding(rulesOfType(type), compileForm(type.fields), target, option);
+  return [...rules, ...(workflow ? transitionsNeeding(workflow, type, target, option) : [])].map(capitalize);
 };
 
 /** What a workflow asks of a type's published version that the edited one no longer has: a sentence each. */
@@ -54,7 +58,8 @@ export const lostToWorkflow = (before, after, workflow) => {
   const form = compileForm(before.fields);
   const { questions } = compileForm(after.fields);
   return form.nodes.flatMap((node) => {
-    const warn = (name, option) => transitionsNeeding(workflow, form, node, option).map((dependent) => `${name} is gone, but ${dependent} needs it.`);
+    const warn = (name, option) =>
+      transitionsNeeding(workflow, before, node, option).map((dependent) => `${name} is gone, but ${dependent} needs it.`);
     const { field } = node;
     const kept = questions.get(field.key)?.field;
     if (!kept) return field.kind === 'section' ? [] : warn(quote(field.label));

@@ -1,5 +1,4 @@
 import { describeCondition } from '../conditions/describe.js';
-import { compileForm } from '../forms/compile.js';
 import { formatAnswer, optionLabel } from '../forms/format.js';
 import { quote } from '../forms/values.js';
 import { listOf } from '../text.js';
@@ -50,13 +49,12 @@ const added = (field, holder, say) =>
     .filter(Boolean)
     .join(', ') + '.';
 
-/** What changed in a type's fields, a sentence each. */
-export const describeFieldChanges = (before, after, sites) => {
+/** What changed in a type's fields, a sentence each. Its rules are worded in `scope`. */
+export const describeFieldChanges = (before, after, scope) => {
   const [was, is] = outlinesOf(before, after);
-  const form = compileForm(after.fields);
 
   const edits = [...is].flatMap(([identity, { field, parent, repeatKey }]) => {
-    const say = (condition) => describeCondition(condition, { form, sites, repeatKey });
+    const say = (condition) => describeCondition(condition, { ...scope, repeatKey });
     const holder = is.get(parent)?.field;
     if (!was.has(identity)) return added(field, holder, say);
     const { field: old, parent: oldParent } = was.get(identity);

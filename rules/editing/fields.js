@@ -1,9 +1,9 @@
 // Edits of a type's fields. A place is written like a problem's path: `fields.2.fields.0`. Each edit returns a new type.
+import { mapTests } from '../conditions/shape.js';
 import { compileForm } from '../forms/compile.js';
 import { MAX_FIELD_DEPTH } from '../forms/limits.js';
 import { shorten } from '../forms/values.js';
-import { mapTests } from './conditions.js';
-import { keyFor, takenKeys } from './keys.js';
+import { keyAmong, keyFor, takenKeys } from './keys.js';
 import { moveTo, patch, replaceAt } from './lists.js';
 import { addOptions, hasOptions } from './options.js';
 
@@ -53,9 +53,13 @@ const blankField = (key, label, kind) => ({
   ...(holdsFields({ kind }) && { fields: [] }),
 });
 
-/** Adds a field at the end of the form, or of the section or repeat at `inside`. `publishedKeys` are those of every earlier version. */
-export const addField = (type, { label, kind, options = [], required = false }, { inside = null, publishedKeys = [] } = {}) => {
-  const field = { ...blankField(keyFor(label, takenKeys(type, publishedKeys)), label.trim(), kind), required: required && kind !== 'section' };
+/**
+ * Adds a field at the end of the form, or of the section or repeat at `inside`. `publishedKeys` are those of every earlier version,
+ * and `otherTypes` the rest of the organization's.
+ */
+export const addField = (type, { label, kind, options = [], required = false }, { inside = null, publishedKeys = [], otherTypes = [] } = {}) => {
+  const key = keyAmong({ label, kind }, takenKeys(type, publishedKeys), otherTypes);
+  const field = { ...blankField(key, label.trim(), kind), required: required && kind !== 'section' };
   return append(type, inside, hasOptions(field) ? addOptions(field, options) : field);
 };
 
@@ -115,10 +119,11 @@ export const withFreshKeys = (type, nodes, taken) => {
 };
 
 /** Puts a copy after a field. All in the copy gets a new key, and its rules look at the copy's own questions. Gives `{ type, at }`. */
-export const duplicateField = (type, at, { publishedKeys = [] } = {}) => {
+export const duplicateField = (type, at, { publishedKeys = [], otherTypes = [] } = {}) => {
   const { field } = nodeAt(type, at);
   const alone = { fields: [field], automations: [] };
-  const [copy] = withFreshKeys(alone, compileForm(alone.fields).nodes, takenKeys(type, publishedKeys)).fields;
+  const elsewhere = otherTypes.flatMap(({ fields }) => compileForm(fields).nodes.map(({ key }) => key));
+  const [copy] = withFreshKeys(alone, compileForm(alone.fields).nodes, takenKeys(type, [...publishedKeys, ...elsewhere])).fields;
   const twin = { ...copy, label: `${shorten(field.label, 490)} (copy)` };
   return {
     type: changeAt(type, at, (list, index) => replaceAt(list, index, list[index], twin)),

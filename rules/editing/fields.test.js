@@ -45,6 +45,14 @@ test('a new question takes no key that the form has, that a rule still names, or
   assert.equal(add(type, 'Weather', { publishedKeys: ['weather', 'weather2'] }), 'weather3');
 });
 
+test('a new question shares its key with the same question in another type, and never with a different one', () => {
+  const vehicle = { fields: [ask('wasTheVehicleLeftIn', 'Was the vehicle left in a safe state?', 'yesno'), ask('weather', 'Weather', 'text')] };
+  const keyOf = (label, kind) => addField(type, { label, kind }, { otherTypes: [vehicle] }).fields.at(-1).key;
+  assert.equal(keyOf('Was the vehicle left in gear?', 'yesno'), 'wasTheVehicleLeftInGear');
+  assert.equal(keyOf('was the vehicle left in a safe state', 'yesno'), 'wasTheVehicleLeftIn');
+  assert.equal(keyOf('Weather', 'yesno'), 'weather2');
+});
+
 test('editing never changes a key, keeps 0, and drops what was cleared', () => {
   const edited = editField(type, 'fields.1.fields.0', { key: 'other', label: 'Drop', help: '', showIf: null, min: undefined, max: 0 });
   assert.deepEqual(nodeAt(edited, 'fields.1.fields.0').field, ask('height', 'Drop', 'number', { max: 0 }));

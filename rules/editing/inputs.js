@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { versionInput } from '../cases/content.js';
 import { FIELD_KINDS } from '../forms/kinds.js';
 import { MAX_LINE, MAX_OPTIONS } from '../forms/limits.js';
-import { boundedMap, fieldLabel } from '../forms/schema.js';
+import { boundedMap, fieldLabel, flag } from '../forms/schema.js';
 import { id, oneOf, requiredText } from '../input.js';
 import { fold } from '../text.js';
 import { dueHoursInput, statusName } from '../workflows/definition.js';
@@ -39,10 +39,14 @@ export const statusInput = (taken) =>
     dueHours: dueHoursInput.optional(),
   });
 
-/** Moves open cases to a workflow's `version`. Only cases in a status that `statusMap` names are moved. */
+/**
+ * Moves open cases to a workflow's `version`.
+ * Only cases in a status that `statusMap` names are moved; with `skipStranded`, only those that could close from there.
+ */
 export const moveInput = z.object({
   id: id.optional(),
   version: versionInput,
+  skipStranded: flag.optional(),
   statusMap: boundedMap(statusName, MAX_OPTIONS, `Name at most ${MAX_OPTIONS} old statuses.`).refine(
     (map) => Object.keys(map).length > 0,
     'Choose the new status for at least one old one.'

@@ -2,12 +2,13 @@
 import { keysOf } from '../conditions/describe.js';
 import { compileForm } from '../forms/compile.js';
 import { capitalize } from '../text.js';
+import { meaningOf } from '../workflows/questions.js';
 import { freeName } from './lists.js';
 
-const KEY_WORDS = 5;
-const KEY_LENGTH = 40;
+// In characters, of which one may take two of the 100 places that a key has.
+const KEY_LENGTH = 48;
 
-/** A key for a label, such as `whatHappened`, that is none of `taken`. One label gives one key, so a workflow can require it of several types. */
+/** A key for a label, such as `whatHappened`, that is none of `taken`. */
 export const keyFor = (label, taken) => {
   const plain = label
     .normalize('NFD')
@@ -15,8 +16,19 @@ export const keyFor = (label, taken) => {
     .normalize('NFC')
     .toLowerCase();
   const words = plain.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
-  const camelCase = words.slice(0, KEY_WORDS).map((word, index) => (index ? capitalize(word) : word));
+  const camelCase = words.map((word, index) => (index ? capitalize(word) : word));
   return freeName([...camelCase.join('')].slice(0, KEY_LENGTH).join('') || 'question', taken, '');
+};
+
+/**
+ * A key for a new field that is none of `taken`. A workflow's rules find a question by its key in every type, so the field shares
+ * a key with the same question in `otherTypes`, and never with a different one.
+ */
+export const keyAmong = (field, taken, otherTypes) => {
+  const others = otherTypes.flatMap(({ fields }) => compileForm(fields).nodes);
+  const isAlike = (node) => meaningOf(node.field) === meaningOf(field);
+  const unfit = new Set([...taken, ...others.filter((node) => !isAlike(node)).map(({ key }) => key)]);
+  return others.find((node) => isAlike(node) && !unfit.has(node.key))?.key ?? keyFor(field.label, unfit);
 };
 
 /** The keys that a new question must avoid: those ever published, those in the form, and those that its rules still look at. */

@@ -8,8 +8,9 @@ import { holdsFields, withFreshKeys } from './fields.js';
 import { takenKeys } from './keys.js';
 import { differs, isReordered } from './lists.js';
 import { automationsOf, outlinesOf, transitionsOf } from './outline.js';
+import { findRenames, idOf, idsWith } from './renames.js';
 import { nounFor } from './words.js';
-import { findRenames, nameTransition, renameStatuses } from './workflow.js';
+import { nameTransition, renameStatuses } from './workflow.js';
 
 // Each merge takes `sides`, which is [base, mine, theirs], and `clash()`, which notes a clash and says whether theirs is kept.
 const mergeValue = ([base, mine, theirs], clash) => {
@@ -119,7 +120,7 @@ const alignStatuses = ([base, mine, theirs], clashOn) => {
   return [base, mine, theirs].map((side, index) => renameStatuses(side, new Map(agreed.map(([names, name]) => [names[index], name]))));
 };
 
-const TRANSITION_LISTS = { roles: mergeSet, requiresFields: mergeSet, requires: mergeSet, notBy: mergeSet };
+const TRANSITION_LISTS = { roles: mergeSet, requiresFields: mergeSet, requiresFieldsOf: mergeRecord, requires: mergeSet, notBy: mergeSet };
 
 /** Both sets of edits to a workflow, in the same shape as `mergeTypes`. */
 export const mergeWorkflows = (base, mine, theirs, keepTheirs = []) =>
@@ -136,9 +137,11 @@ export const mergeWorkflows = (base, mine, theirs, keepTheirs = []) =>
         sides.map((side) => own(side.dueHours, status)),
         () => clashOn(`dueHours.${status}`, `The time allowed in ${quote(status)}`)
       );
+    const idAmong = (status) => idOf(sides.findLast((side) => side.statuses.includes(status)) ?? {}, status);
     return {
       name: mergeSetting(sides, 'name', clashOn),
       statuses,
+      statusIds: idsWith(statuses.map((status) => [status, idAmong(status)])),
       transitions,
       closedStatuses: mergeSet(sides.map(closedStatusesOf)).filter((status) => wanted.has(status)),
       dueHours: Object.fromEntries(statuses.map((status) => [status, hoursOf(status)]).filter(([, hours]) => hours)),

@@ -1,13 +1,15 @@
 // What the builders hold against unpublished edits: the engine's checks, and those that need the organization's sites and members.
 import { compileForm } from '../forms/compile.js';
-import { checkType, typeInput } from '../forms/definition.js';
+import { checkType, nameTakenProblem, typeInput } from '../forms/definition.js';
 import { quote } from '../forms/values.js';
 import { check } from '../input.js';
 import { fold } from '../text.js';
 import { checkWorkflow, warningsForWorkflow, workflowInput } from '../workflows/definition.js';
+import { scopeOfTypes } from '../workflows/questions.js';
 import { describeEffects } from './automations.js';
 import { testsIn, valuesOf } from './conditions.js';
 import { lostToWorkflow, rulesOfType, rulesOfWorkflow } from './dependents.js';
+import { misfitsOf, publishFirstWarning } from './fit.js';
 
 const NO_FORM = compileForm([]);
 
@@ -22,7 +24,10 @@ const strangeSites = (rules, sites) =>
       .map(({ path }) => [path, 'This rule names a site that is not one of yours. Choose the site again.'])
   );
 
-const nameProblem = (schema, { name }) => check(schema.pick({ name: true }), { name }).fields;
+const nameProblem = (schema, { name }, published, others) => {
+  const taken = nameTakenProblem(name, published?.name, others);
+  return taken ? { name: taken } : check(schema.pick({ name: true }), { name }).fields;
+};
 
 const automationWarnings = ({ automations }, members) =>
   automations.flatMap((automation, index) => {
@@ -31,25 +36,58 @@ const automationWarnings = ({ automations }, members) =>
     return describeEffects(automation) ? [] : [[`automations.${index}`, `${quote(automation.name)} does nothing yet.`]];
   });
 
-/** `{ problems, warnings }` of a type, each a sentence by path. Only problems stop it from being published. */
-export const reviewType = (type, { published, workflow, sites, members }) => {
-  const lost = published && workflow ? lostToWorkflow(published, type, workflow) : [];
-  return {
-    problems: {
-      ...nameProblem(typeInput, type),
-      ...(!workflow && { workflowId: 'Choose a workflow.' }),
-      ...strangeSites(rulesOfType(type), sites),
-      ...checkType(type),
-    },
-    warnings: Object.fromEntries([...automationWarnings(type, members), ...lost.map((sentence, index) => [`workflowId.${index}`, sentence])]),
-  };
+const workflowWarnings = (type, { published, workflow, others, sites, removed }) => {
+  const users = [type, ...others.filter(({ workflowId }) => workflowId === type.workflowId)];
+  const scope = scopeOfTypes(users, { types: [type, ...others], removed, sites });
+  const misfits = misfitsOf(workflow, users, scope).filter(({ owners }) => owners.includes(type));
+  const sentences = [...misfits.map(({ sentence }) => sentence), ...(published ? lostToWorkflow(published, type, workflow) : [])];
+  return [...new Set(sentences)].map((sentence, index) => [`workflowId.${index}`, sentence]);
 };
 
-/** The same for a workflow. `types` are those that use it. */
-export const reviewWorkflow = (workflow, { types, sites }) => ({
-  problems: { ...nameProblem(workflowInput, workflow), ...strangeSites(rulesOfWorkflow(workflow), sites), ...checkWorkflow(workflow, types) },
-  warnings: warningsForWorkflow(workflow, types),
+/**
+ * `{ problems, warnings }` of a type, each a sentence by path. Only problems stop it from being published. `others` are the
+ * organization's other types as they are in use, and `removed` this type's removed questions.
+ */
+export const reviewType = (type, { published, workflow, sites, members, others = [], removed = [] }) => ({
+  problems: {
+    ...nameProblem(typeInput, type, published, others),
+    ...(!workflow && { workflowId: 'Choose a workflow.' }),
+    ...strangeSites(rulesOfType(type), sites),
+    ...checkType(type, { removed }),
+  },
+  warnings: Object.fromEntries([
+    ...(workflow ? workflowWarnings(type, { published, workflow, others, sites, removed }) : []),
+    ...automationWarnings(type, members),
+  ]),
 });
+
+// Reports are filed on a type's published version, whatever its director has edited since.
+const orderWarnings = (workflow, types, typesInUse, scope) =>
+  typesInUse.flatMap((published) => {
+    const edited = types.find(({ id }) => id === published.id);
+    const sentence = edited && publishFirstWarning(workflow, { published, edited }, scope);
+    return sentence ? [[`types.${published.id}`, sentence]] : [];
+  });
+
+/**
+ * The same for a workflow. `types` are those that use it, with their unpublished edits, and `typesInUse` those that use it as
+ * published. `others` are the other workflows, and `scope` is from `scopeOfTypes`.
+ */
+export const reviewWorkflow = (workflow, { published, types, typesInUse = [], others = [], scope }) => {
+  const leaving = typesInUse.filter((type) => !types.some(({ id }) => id === type.id));
+  const misfits = misfitsOf(workflow, [...types, ...leaving], scope);
+  const at = (path) => [...new Set(misfits.filter((misfit) => misfit.path === path).map(({ sentence }) => sentence))].join(' ');
+  const urgent = Object.fromEntries([...orderWarnings(workflow, types, typesInUse, scope), ...misfits.map(({ path }) => [path, at(path)])]);
+  const lesser = Object.entries(warningsForWorkflow(workflow, types, scope)).filter(([path]) => !urgent[path]);
+  return {
+    problems: {
+      ...nameProblem(workflowInput, workflow, published, others),
+      ...strangeSites(rulesOfWorkflow(workflow), scope.sites),
+      ...checkWorkflow(workflow, types),
+    },
+    warnings: { ...urgent, ...Object.fromEntries(lesser) },
+  };
+};
 
 /** The sentences about one part, such as `fields.2`, by the setting that each concerns. Those about fields inside it are left out. */
 export const findingsAt = (findings, at) =>

@@ -1,13 +1,13 @@
 // A type with its workflow as a JSON file. Ids mean nothing in another organization, so the file also holds the names behind them.
 import { z } from 'zod';
-import { testOf } from '../conditions/shape.js';
+import { mapTests, testOf } from '../conditions/shape.js';
 import { typeInput } from '../forms/definition.js';
 import { isMap, own, quote } from '../forms/values.js';
 import { assertStorable, check } from '../input.js';
 import { invalid } from '../problem.js';
 import { fold } from '../text.js';
 import { workflowInput } from '../workflows/definition.js';
-import { mapTests } from './conditions.js';
+import { appliesTo } from '../workflows/demands.js';
 import { typeContent, workflowContent } from './content.js';
 import { rulesOfType, rulesOfWorkflow } from './dependents.js';
 import { patch } from './lists.js';
@@ -22,6 +22,13 @@ const fileInput = z.object({ type: typeInput.omit({ workflowId: true }), workflo
 
 const namesOf = (list, ids, key) => Object.fromEntries(list.filter(({ id }) => ids.includes(id)).map((item) => [item.id, item[key]]));
 
+// The imported type gets a new id, so a rule that names this type must find its question by key alone.
+const withoutOwnId = (transition, type) => {
+  const inTest = ({ typeIds, ...test }) => (appliesTo({ typeIds }, type) ? test : { ...test, typeIds });
+  const ofOthers = Object.entries(transition.requiresFieldsOf ?? {}).filter(([, typeIds]) => !appliesTo({ typeIds }, type));
+  return patch(transition, { when: mapTests(transition.when, inTest), requiresFieldsOf: Object.fromEntries(ofOthers) }, []);
+};
+
 /** The text of a type's file. */
 export const exportType = (type, workflow, { sites, members }) => {
   const { workflowId, archived, ...content } = typeContent(type);
@@ -30,7 +37,7 @@ export const exportType = (type, workflow, { sites, members }) => {
   const file = {
     format: FORMAT,
     type: content,
-    workflow: workflowContent(workflow),
+    workflow: workflowContent({ ...workflow, transitions: workflow.transitions.map((transition) => withoutOwnId(transition, type)) }),
     sites: namesOf(sites, siteIds, 'name'),
     members: namesOf(members, assignees, 'displayName'),
   };

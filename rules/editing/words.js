@@ -1,7 +1,7 @@
 // How the builders, the review before publishing and the audit trail word the parts of a type or workflow.
-import { describeCondition } from '../conditions/describe.js';
-import { quote } from '../forms/values.js';
+import { describeCondition, nameQuestion } from '../conditions/describe.js';
 import { capitalize, listOf } from '../text.js';
+import { requiredQuestionsOf } from '../workflows/demands.js';
 import { describeEffects, nameRoles } from './automations.js';
 
 export const KIND_NAMES = {
@@ -27,10 +27,10 @@ export const describeAutomation = (automation, context) =>
   `${automation.when ? `When ${describeCondition(automation.when, context)}` : 'On every report'}: ${describeEffects(automation, context.members) || 'do nothing'}.`;
 
 /** What a transition asks for before it can be taken, such as `"Root cause" and a note`; empty if nothing. */
-export const describeNeeds = ({ requiresFields, requires }, form) =>
+export const describeNeeds = (transition, context) =>
   listOf([
-    ...(requiresFields ?? []).map((key) => quote(form.questions.get(key)?.field.label ?? key)),
-    ...(requires ?? []).map((requirement) => REQUIREMENT_NAMES[requirement]),
+    ...requiredQuestionsOf(transition).map((question) => nameQuestion(question, context)),
+    ...(transition.requires ?? []).map((requirement) => REQUIREMENT_NAMES[requirement]),
   ]);
 
 /** Who is kept from a transition so that a second person must take it; empty if nobody. */
@@ -42,7 +42,7 @@ export const describeExclusions = ({ notBy }) =>
 
 /** A transition's policy in short sentences: who, when, and with what. */
 export const describeTransition = (transition, context) => {
-  const [needs, excluded] = [describeNeeds(transition, context.form), describeExclusions(transition)];
+  const [needs, excluded] = [describeNeeds(transition, context), describeExclusions(transition)];
   return [
     `${capitalize(nameRoles(transition.roles) || 'nobody')}${excluded && `, but not ${excluded}`}.`,
     transition.when && `Only when ${describeCondition(transition.when, context)}.`,

@@ -3,16 +3,15 @@ import { own, quote } from '../forms/values.js';
 import { countOf } from '../text.js';
 import { CASE_ROLES } from '../vocabulary.js';
 import { closedStatusesOf } from '../workflows/definition.js';
+import { appliesTo, requiredQuestionsOf } from '../workflows/demands.js';
 import { moveTo, patch, replaceAt } from './lists.js';
+import { idOf, idsWith, newStatusId, touches } from './renames.js';
 
 /** A transition as a sentence names it. */
 export const nameTransition = ({ from, to, label }) => `the transition ${label ? `${quote(label)} ` : ''}from ${from} to ${to}`;
 
 /** Due hours as "4 hours", or as "7 days" where they are whole days beyond the first. */
 export const formatHours = (hours) => (hours > 24 && hours % 24 === 0 ? countOf(hours / 24, 'day') : countOf(hours, 'hour'));
-
-/** Whether a transition touches a status. */
-export const touches = (transition, status) => transition.from === status || transition.to === status;
 
 /** A workflow with statuses renamed everywhere at once. `names` is a Map from old name to new. */
 export const renameStatuses = (workflow, names) => {
@@ -21,6 +20,7 @@ export const renameStatuses = (workflow, names) => {
   return {
     ...workflow,
     statuses: workflow.statuses.map(rename),
+    statusIds: idsWith(workflow.statuses.map((status) => [rename(status), idOf(workflow, status)])),
     // Written out, since a status that closed cases only by being named "Closed" must go on closing them.
     closedStatuses: closedStatusesOf(workflow).map(rename),
     dueHours: Object.fromEntries(Object.entries(workflow.dueHours).map(([status, hours]) => [rename(status), hours])),
@@ -58,7 +58,8 @@ export const addStatus = (workflow, settings) => {
   const firstClosed = workflow.statuses.findIndex((status) => closedStatusesOf(workflow).includes(status));
   const last = workflow.statuses.length;
   const statuses = moveTo([...workflow.statuses, settings.name], last, settings.closes || firstClosed < 0 ? last : firstClosed);
-  return withSettings({ ...workflow, statuses }, settings);
+  const statusIds = { ...workflow.statusIds, [settings.name]: newStatusId(workflow, settings.name) };
+  return withSettings({ ...workflow, statuses, statusIds }, settings);
 };
 
 /** Changes a status's settings. A new name follows it into every transition. */
@@ -69,6 +70,7 @@ export const editStatus = (workflow, name, settings) =>
 export const removeStatus = (workflow, name) => ({
   ...withSettings(workflow, { name }),
   statuses: workflow.statuses.filter((status) => status !== name),
+  statusIds: idsWith(Object.entries(workflow.statusIds ?? {}).filter(([status]) => status !== name)),
   transitions: workflow.transitions.filter((transition) => !touches(transition, name)),
 });
 
@@ -90,37 +92,24 @@ export const editTransition = (workflow, index, changes) => ({
   transitions: replaceAt(workflow.transitions, index, patch(workflow.transitions[index], changes, ['from', 'to', 'roles', 'requiresFields'])),
 });
 
+const requiring = (questions) => ({
+  requiresFields: questions.map(({ fieldKey }) => fieldKey),
+  requiresFieldsOf: Object.fromEntries(questions.filter(({ typeIds }) => typeIds).map(({ fieldKey, typeIds }) => [fieldKey, typeIds])),
+});
+
+/** Whether a transition requires one of `pickableQuestions` in every type that asks it. */
+export const isRequiredBy = (transition, { field, owners }) =>
+  requiredQuestionsOf(transition).some((required) => required.fieldKey === field.key && owners.every((type) => appliesTo(required, type)));
+
+/** The settings with which a transition no longer requires a key. */
+export const withoutRequired = (transition, key) => requiring(requiredQuestionsOf(transition).filter(({ fieldKey }) => fieldKey !== key));
+
+/** The settings with which a transition also requires one of `pickableQuestions`. */
+export const withRequired = (transition, { field, typeIds }) => {
+  const others = requiredQuestionsOf(withoutRequired(transition, field.key));
+  const earlier = own(transition.requiresFieldsOf, field.key) ?? [];
+  return requiring([...others, { fieldKey: field.key, typeIds: typeIds && [...new Set([...earlier, ...typeIds])] }]);
+};
+
 /** A workflow without one transition. */
 export const removeTransition = (workflow, index) => ({ ...workflow, transitions: replaceAt(workflow.transitions, index) });
-
-const linksOf = (workflow, status, rename = (name) => name) =>
-  new Set(
-    workflow.transitions
-      .filter((transition) => touches(transition, status))
-      .map(({ from, to }) => (from === status ? `>${rename(to)}` : `<${rename(from)}`))
-  );
-
-/**
- * Which statuses of one version live on in another under a new name, as a Map from old name to new. A version stores only names,
- * so a new name counts as a renaming when it has the same place or the same transitions as one that has gone.
- */
-export const findRenames = (before, after) => {
-  const gone = before.statuses.filter((status) => !after.statuses.includes(status));
-  const fresh = after.statuses.filter((status) => !before.statuses.includes(status));
-  const atSamePlace = (status) => after.statuses[before.statuses.indexOf(status)];
-  const guess = (status) => (gone.includes(status) && fresh.includes(atSamePlace(status)) ? atSamePlace(status) : status);
-
-  const pairs = gone.flatMap((old) => {
-    const oldLinks = linksOf(before, old, guess);
-    return fresh.map((name) => {
-      const links = linksOf(after, name);
-      const shared = [...links].filter((link) => oldLinks.has(link)).length / Math.max(1, links.size, oldLinks.size);
-      return { old, name, likeness: shared + (atSamePlace(old) === name ? 0.5 : 0) };
-    });
-  });
-  const renames = new Map();
-  for (const { old, name, likeness } of pairs.sort((a, b) => b.likeness - a.likeness)) {
-    if (likeness >= 0.75 && !renames.has(old) && ![...renames.values()].includes(name)) renames.set(old, name);
-  }
-  return renames;
-};

@@ -3,13 +3,16 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { STARTER_WORKFLOW } from '../starters/workflow.js';
 import { checkWorkflow, closedStatusesOf } from '../workflows/definition.js';
+import { describeWorkflowChanges } from './changes.js';
 import { newWorkflow, workflowContent } from './content.js';
 import { layOutWorkflow } from './diagram.js';
 import { successorOf } from './moves.js';
-import { addStatus, addTransition, editStatus, findRenames, removeStatus, renameStatuses, statusSettings } from './workflow.js';
+import { findRenames, touches } from './renames.js';
+import { addStatus, addTransition, editStatus, removeStatus, renameStatuses, shiftStatus, statusSettings } from './workflow.js';
 
 const standard = workflowContent(STARTER_WORKFLOW);
 const rename = (workflow, old, name) => editStatus(workflow, old, { ...statusSettings(workflow, old), name });
+const withoutIds = (workflow) => ({ ...workflow, statusIds: null });
 
 test('a new workflow can be published as it is', () => {
   assert.deepEqual(checkWorkflow(newWorkflow('Fleet')), {});
@@ -40,11 +43,27 @@ test('a removed status takes its transitions and due hours with it', () => {
   assert.equal(JSON.stringify(smaller).includes('In review'), false);
 });
 
-test('renamings are recognized, even of every status at once, and a mere replacement is not', () => {
+test('without ids renamings are still recognized, even of every status at once, and a mere replacement is not', () => {
   const names = new Map(standard.statuses.map((status) => [status, `${status} (new)`]));
-  assert.deepEqual([...findRenames(standard, renameStatuses(standard, names))].sort(), [...names].sort());
+  assert.deepEqual([...findRenames(standard, withoutIds(renameStatuses(standard, names)))].sort(), [...names].sort());
   const replaced = addTransition(addStatus(removeStatus(standard, 'In review'), { name: 'Insurance' }), 'Open', 'Insurance');
-  assert.equal(findRenames(standard, replaced).size, 0);
+  assert.equal(findRenames(standard, withoutIds(replaced)).size, 0);
+});
+
+test('a status that takes the place and the transitions of a removed one is a replacement, and its cases are not sent there', () => {
+  const added = addStatus(removeStatus(standard, 'In review'), { name: 'Legal' });
+  const links = standard.transitions.filter((transition) => touches(transition, 'In review'));
+  const inPlace = (status) => (status === 'In review' ? 'Legal' : status);
+  const replaced = links.reduce((workflow, { from, to }) => addTransition(workflow, inPlace(from), inPlace(to)), added);
+  const told = describeWorkflowChanges(standard, replaced).filter((sentence) => sentence.includes('the status'));
+  assert.deepEqual(told, ['Added the status "Legal".', 'Removed the status "In review".']);
+  assert.equal(successorOf('In review', standard, replaced), null);
+});
+
+test('a renamed status is followed through several versions, even when it is moved and loses its transitions', () => {
+  const second = rename(standard, 'On hold', 'Paused');
+  const third = { ...shiftStatus(rename(second, 'Paused', 'Waiting'), 'Waiting', -1), transitions: [] };
+  assert.deepEqual([successorOf('On hold', standard, third), successorOf('Paused', second, third)], ['Waiting', 'Waiting']);
 });
 
 test('cases are offered the status that theirs became, and never a closing one', () => {

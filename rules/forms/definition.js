@@ -25,6 +25,13 @@ export const firstRepeated = (texts) => {
   return texts.find((text) => seen.size === seen.add(fold(text)).size);
 };
 
+/** Why a type or workflow cannot take a name that one of `others` has, or undefined. One that shares its name already may keep it. */
+export const nameTakenProblem = (name, publishedName, others) => {
+  if (publishedName !== undefined && fold(name) === fold(publishedName)) return undefined;
+  const namesake = others.find((other) => fold(other.name) === fold(name));
+  return namesake && `The name ${quote(namesake.name)} is already in use${namesake.archived ? ', by an archived type' : ''}. Choose another.`;
+};
+
 const optionsProblem = (field) => {
   if (field.kind !== 'choice' && field.kind !== 'multi') return undefined;
   if (field.options.length === 0) return `Give ${quote(field.label)} at least one option.`;
@@ -66,7 +73,7 @@ const cycleProblem = (cycle, position) => {
 };
 
 /** Everything that stops a type's fields and automations from being saved: a sentence for each path, such as `fields.2.showIf`. */
-export const checkType = (type) => {
+export const checkType = (type, { removed } = {}) => {
   const { data, fields: misshapen } = check(formInput, type);
   if (misshapen) return misshapen;
   const form = compileForm(data.fields);
@@ -77,7 +84,7 @@ export const checkType = (type) => {
   const report = (path, message) => {
     if (message) problems[path] ??= message;
   };
-  const ruleProblem = (condition, repeat) => condition && conditionProblems(condition, form, { repeat })[0]?.message;
+  const ruleProblem = (condition, repeat) => condition && conditionProblems(condition, form, { repeat, removed })[0]?.message;
   const cycles = new Map(cyclesIn(form).flatMap((cycle) => cycle.map((node, position) => [node, cycleProblem(cycle, position)])));
 
   for (const node of form.nodes) {

@@ -56,8 +56,9 @@ const correct = (event, context) => {
 const transition = (event, context) => {
   const { before, after } = event;
   const reopened = before.closedAt && !after.closedAt;
+  const way = `from ${before.status} to ${after.status}${after.transitionLabel ? ` by ${quote(after.transitionLabel)}` : ''}`;
   return {
-    sentence: reopened ? `Reopened, from ${before.status} to ${after.status}` : `Moved from ${before.status} to ${after.status}`,
+    sentence: reopened ? `Reopened, ${way}` : `Moved ${way}`,
     details: [...linesOf(changesOf(event, context), 'changed'), deadline(event, context)],
   };
 };

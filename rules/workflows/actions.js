@@ -2,17 +2,18 @@ import { canRead } from '../cases/access.js';
 import { settleCase } from '../cases/form.js';
 import { compileForm } from '../forms/compile.js';
 import { isAnswered, own } from '../forms/values.js';
+import { listOf } from '../text.js';
+import { guardFor, isImpossibleFor, requiredKeysFor } from './demands.js';
 
 /** Why a transition that lists this member's role is still closed to them, or undefined. */
-export const barrier = (transition, { incident, riskLevel }, actor, settled) => {
+export const barrier = (transition, { incident, type, riskLevel }, actor, settled) => {
   if (transition.notBy?.includes('reporter') && incident.reporterId === actor.id) return 'You reported this case, so a second person must do this.';
   if (transition.notBy?.includes('assignee') && (incident.assigneeId === actor.id || incident.pastAssigneeIds.includes(actor.id))) {
     return 'This case has been assigned to you, so a second person must do this.';
   }
-  if (transition.when && !settled.holds(transition.when, { severity: incident.severity, riskLevel })) {
-    return `This case does not meet the conditions for moving to ${transition.to}.`;
-  }
-  return undefined;
+  if (!transition.when || settled.holds(guardFor(transition, type), { severity: incident.severity, riskLevel })) return undefined;
+  if (!isImpossibleFor(transition, type)) return `This case does not meet the conditions for moving to ${transition.to}.`;
+  return `This case's form does not ask what the rule for moving to ${transition.to} looks at. A director can change the workflow and move the case to it.`;
 };
 
 // A key that only repeats have is needed in each of their rows.
@@ -32,7 +33,7 @@ export const missingAnswers = (transition, type, settled) => {
   const gaps = gapsFound.get(settled) ?? gapsFound.set(settled, new Map()).get(settled);
   const find = (key) =>
     pathsOf(compileForm(type.fields), key, settled.answers).flatMap(([path, value]) => (settled.isShown(path) && !isAnswered(value) ? [path] : []));
-  return (transition.requiresFields ?? []).flatMap((key) => gaps.get(key) ?? gaps.set(key, find(key)).get(key));
+  return requiredKeysFor(transition, type).flatMap((key) => gaps.get(key) ?? gaps.set(key, find(key)).get(key));
 };
 
 /** What a transition still needs: `{ fields, note, assignee, risk }`. `fields` holds top-level keys. */
@@ -52,16 +53,57 @@ export const byEffort = (a, b) => {
   return effort(a) - effort(b);
 };
 
-/** The transitions out of a case's status that list this member's role. */
-export const transitionsFor = ({ incident, workflow }, actor) =>
-  workflow.transitions.filter((transition) => transition.from === incident.status && transition.roles.includes(actor.role));
+/** The words on a transition's button. */
+export const labelOf = (transition) => transition.label || transition.to;
 
-/** The moves open to a member on a case, as `{ to, label, needs }`. Where several transitions lead to one status, the least demanding is offered. */
-export const actionsFor = (file, actor) => {
+const exitsOf = ({ incident, workflow }) => workflow.transitions.filter((transition) => transition.from === incident.status);
+
+/** The transitions out of a case's status that list this member's role. */
+export const transitionsFor = (file, actor) => exitsOf(file).filter((transition) => transition.roles.includes(actor.role));
+
+/** Whether more than one button leads from a case's status to another. */
+export const hasSeveralButtonsTo = (file, to) =>
+  new Set(
+    exitsOf(file)
+      .filter((transition) => transition.to === to)
+      .map(labelOf)
+  ).size > 1;
+
+// Transitions to one status under the same words cannot be told apart by whoever presses them, so they are one button.
+const buttonsOf = (file, actor) => {
   if (!canRead(file.incident, actor)) return [];
   const settled = settleCase(file.type, file.incident);
-  const open = transitionsFor(file, actor)
-    .filter((transition) => !barrier(transition, file, actor, settled))
-    .map((transition) => ({ to: transition.to, label: transition.label || transition.to, needs: needsOf(transition, file, settled) }));
-  return [...new Set(open.map((action) => action.to))].map((to) => open.filter((action) => action.to === to).sort(byEffort)[0]);
+  const buttons = new Map();
+  for (const transition of exitsOf(file)) {
+    const button = { to: transition.to, label: labelOf(transition) };
+    const name = JSON.stringify(button);
+    if (!buttons.has(name)) buttons.set(name, { ...button, roles: [], open: [], barred: [] });
+    const { roles, open, barred } = buttons.get(name);
+    roles.push(...transition.roles);
+    if (!transition.roles.includes(actor.role)) continue;
+    const reason = barrier(transition, file, actor, settled);
+    if (reason) barred.push({ reason, when: transition.when ?? null });
+    else open.push({ needs: needsOf(transition, file, settled) });
+  }
+  return [...buttons.values()];
 };
+
+const offer = ({ to, label, open }) => ({ to, label, needs: open.sort(byEffort)[0].needs });
+
+const explain = ({ to, label, roles, barred }) => {
+  const forOthers = { reason: `This is for ${listOf([...new Set(roles)].map((role) => `${role}s`))}.`, when: null };
+  return { to, label, forRole: barred.length > 0, ...(barred[0] ?? forOthers) };
+};
+
+/**
+ * The ways out of a case's status, for one member. Each of `actions` is `{ to, label, needs }`: of the transitions behind one button,
+ * the least demanding. Each of `blockedActions` is `{ to, label, forRole, reason, when }`, where `forRole` says that it lists their role.
+ */
+export const stepsFor = (file, actor) => {
+  const buttons = buttonsOf(file, actor);
+  const isOpen = ({ open }) => open.length > 0;
+  return { actions: buttons.filter(isOpen).map(offer), blockedActions: buttons.filter((button) => !isOpen(button)).map(explain) };
+};
+
+/** The moves open to a member on a case. */
+export const actionsFor = (file, actor) => stepsFor(file, actor).actions;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { conditionProblems } from '../conditions/check.js';
-import { conditionInput, countParts } from '../conditions/shape.js';
+import { nameQuestion } from '../conditions/describe.js';
+import { conditionInput, countParts, typeIdsInput } from '../conditions/shape.js';
 import { compileForm } from '../forms/compile.js';
 import { firstRepeated } from '../forms/definition.js';
 import { MAX_FIELDS, MAX_LINE } from '../forms/limits.js';
@@ -8,6 +9,7 @@ import { boundedList, boundedMap, fieldKey, optionalList, orElse, roleList } fro
 import { own, quote, withoutEmpty } from '../forms/values.js';
 import { check, oneOf, requiredText, text } from '../input.js';
 import { fold } from '../text.js';
+import { appliesTo, guardFor, requiredQuestionsOf } from './demands.js';
 
 const MAX_STATUSES = 50;
 const MAX_TRANSITIONS = 2500;
@@ -17,6 +19,7 @@ export const REQUIREMENTS = ['note', 'assignee', 'risk'];
 export const EXCLUSIONS = ['reporter', 'assignee'];
 
 export const statusName = text(100);
+export const transitionLabel = text(100);
 
 const statusList = boundedList(statusName, MAX_STATUSES, `A workflow can have at most ${MAX_STATUSES} statuses.`);
 const wordList = (words) => boundedList(oneOf(words), 10, 'Name each once.').transform((list) => [...new Set(list)]);
@@ -27,7 +30,8 @@ const transitionShape = z
     to: statusName,
     roles: roleList,
     requiresFields: optionalList(fieldKey, MAX_FIELDS, `Require at most ${MAX_FIELDS} fields.`),
-    label: text(100).nullish(),
+    requiresFieldsOf: boundedMap(typeIdsInput, MAX_FIELDS, `Require at most ${MAX_FIELDS} fields.`).nullish(),
+    label: transitionLabel.nullish(),
     when: conditionInput.nullish(),
     requires: wordList(REQUIREMENTS).nullish(),
     notBy: wordList(EXCLUSIONS).nullish(),
@@ -50,7 +54,10 @@ const graphInput = z.object({
 });
 
 /** A workflow as a director saves it. `checkWorkflow` judges what it means. */
-export const workflowInput = graphInput.extend({ name: orElse(requiredText(MAX_LINE), () => 'Workflow') });
+export const workflowInput = graphInput.extend({
+  name: orElse(requiredText(MAX_LINE), () => 'Workflow'),
+  statusIds: orElse(boundedMap(requiredText(MAX_LINE), MAX_STATUSES, `Give ids for at most ${MAX_STATUSES} statuses.`), () => null),
+});
 
 /** The status that some text names, in any letter case; undefined if none. */
 export const findStatus = (workflow, name) => workflow.statuses.find((status) => fold(status) === fold(name));
@@ -58,7 +65,8 @@ export const findStatus = (workflow, name) => workflow.statuses.find((status) =>
 /** The statuses that close a case: by default, the one named "Closed". */
 export const closedStatusesOf = (workflow) => workflow.closedStatuses ?? workflow.statuses.filter((status) => fold(status) === 'closed');
 
-const reachable = (starts, transitions, near, far) => {
+/** The statuses that transitions lead to from some starts, going from the `near` end of each to its `far` one. */
+export const reachable = (starts, transitions, near, far) => {
   const reached = new Set(starts);
   for (const status of reached) for (const transition of transitions) if (transition[near] === status) reached.add(transition[far]);
   return reached;
@@ -72,9 +80,11 @@ const unknownStatus = (workflow, name) => {
 
 const NO_FORM = { fields: [] };
 
+const guardProblemsFor = (transition, type) => conditionProblems(guardFor(transition, type), compileForm(type.fields), { isGuard: true });
+
 // Types share a workflow and need not ask the same questions, so a guard is wrong only if it is wrong for every type.
-const guardProblem = (when, types) => {
-  const found = (types.length ? types : [NO_FORM]).map((type) => conditionProblems(when, compileForm(type.fields), { isGuard: true }));
+const guardProblem = (transition, types) => {
+  const found = (types.length ? types : [NO_FORM]).map((type) => guardProblemsFor(transition, type));
   const firstFaults = found.map((problems) => problems.find((problem) => !problem.unknown));
   return found.every((problems) => problems.length > 0) ? firstFaults.find(Boolean)?.message : undefined;
 };
@@ -105,11 +115,14 @@ export const checkWorkflow = (given, types = []) => {
   for (const status of closed) report('closedStatuses', unknownStatus(workflow, status));
   for (const status of Object.keys(workflow.dueHours)) report(`dueHours.${status}`, unknownStatus(workflow, status));
 
-  transitions.forEach(({ from, to, roles, when }, index) => {
+  transitions.forEach((transition, index) => {
+    const { from, to, roles, when, requiresFields, requiresFieldsOf = {} } = transition;
+    const stray = Object.keys(requiresFieldsOf).find((key) => !requiresFields.includes(key));
+    if (stray !== undefined) report(`transitions.${index}.requiresFieldsOf`, `${quote(stray)} is not among "requiresFields".`);
     report(`transitions.${index}.from`, unknownStatus(workflow, from));
     report(`transitions.${index}.to`, unknownStatus(workflow, to));
     if (roles.length === 0) report(`transitions.${index}.roles`, `No role may move a case from ${quote(from)} to ${quote(to)}. Choose at least one.`);
-    if (when) report(`transitions.${index}.when`, guardProblem(when, types));
+    if (when) report(`transitions.${index}.when`, guardProblem(transition, types));
   });
 
   const known = transitions.filter(({ from, to }) => statuses.includes(from) && statuses.includes(to));
@@ -125,23 +138,24 @@ export const checkWorkflow = (given, types = []) => {
 
 /**
  * What a director should know before saving a workflow that `checkWorkflow` accepts, by path. None of it blocks a save,
- * because a workflow is saved before the types that use it.
+ * because a workflow is saved before the types that use it. `scope` gives names to its questions.
  */
-export const warningsForWorkflow = (given, types = []) => {
+export const warningsForWorkflow = (given, types = [], scope = {}) => {
   const { data: workflow } = check(graphInput, given);
   if (!workflow) return {};
   const warnings = {};
-  const forms = types.map((type) => compileForm(type.fields));
   const closed = closedStatusesOf(workflow);
 
   if (closed.includes(workflow.statuses[0])) warnings['statuses.0'] = 'Every report will be closed as soon as it is filed.';
   for (const status of closed) if (own(workflow.dueHours, status)) warnings[`dueHours.${status}`] = 'A closed case is never overdue.';
-  if (forms.length === 0) return warnings;
+  if (types.length === 0) return warnings;
 
-  workflow.transitions.forEach(({ requiresFields, when }, index) => {
-    const unasked = requiresFields.find((key) => !forms.some((form) => form.questions.has(key)));
-    if (unasked) warnings[`transitions.${index}.requiresFields`] = `No type with this workflow asks ${quote(unasked)}, so it is skipped.`;
-    const lacking = when ? types.find((_, at) => conditionProblems(when, forms[at], { isGuard: true }).length > 0) : undefined;
+  const isAsked = (question) => types.some((type) => appliesTo(question, type) && compileForm(type.fields).questions.has(question.fieldKey));
+  workflow.transitions.forEach((transition, index) => {
+    const unasked = requiredQuestionsOf(transition).find((question) => !isAsked(question));
+    if (unasked)
+      warnings[`transitions.${index}.requiresFields`] = `No type with this workflow asks ${nameQuestion(unasked, scope)}, so it is skipped.`;
+    const lacking = transition.when && types.find((type) => guardProblemsFor(transition, type).length > 0);
     if (lacking)
       warnings[`transitions.${index}.when`] = `${quote(lacking.name)} does not ask what this rule looks at, so there it counts as unanswered.`;
   });

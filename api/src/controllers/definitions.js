@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { versionInput } from '#rules/cases/content';
-import { checkType, typeInput } from '#rules/forms/definition';
+import { checkType, nameTakenProblem, typeInput } from '#rules/forms/definition';
 import { id, numberInQuery, paging } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
@@ -16,8 +16,12 @@ import { roster, rosterQuery } from '../services/roster.js';
 
 const router = createRouter();
 
-const typeProblems = async (type, orgId) => {
+const typeProblems = async (type, orgId, typeId) => {
   const problems = checkType(type);
+  const types = await Type.findAll({ where: { orgId }, attributes: ['id', 'name', 'archived'] });
+  const others = types.filter((other) => other.id !== typeId);
+  const taken = nameTakenProblem(type.name, types.find((other) => other.id === typeId)?.name, others);
+  if (taken) problems.name = taken;
   if (!(await Workflow.findOne({ where: { id: type.workflowId, orgId } }))) problems.workflowId = "Choose one of your organization's workflows.";
   const members = new Set((await Member.findAll({ where: { orgId }, attributes: ['id'] })).map((member) => member.id));
   type.automations.forEach(({ assignTo }, index) => {
@@ -27,6 +31,9 @@ const typeProblems = async (type, orgId) => {
 };
 
 const workflowProblems = async (workflow, orgId, workflowId) => checkWorkflow(workflow, await Type.findAll({ where: { orgId, workflowId } }));
+
+// A name is judged against every other type's, so two publishes must not be decided at once.
+const AMONG_OTHERS = { locked: true };
 
 const KINDS = [
   { entity: 'type', path: '/types', Model: Type, input: typeInput, problemsOf: typeProblems },
@@ -42,6 +49,15 @@ for (const { entity, path, Model, input, problemsOf } of KINDS) {
     return stored;
   };
 
+  const overtaken = async (actor, current) => {
+    const [{ publishedBy }] = await versionHistory(entity, actor.orgId, current.id, current.version + 1, 1);
+    const message =
+      publishedBy === actor.id
+        ? `You have published version ${current.version} already.`
+        : `Someone else published version ${current.version} first.`;
+    return new Problem('conflict', message, { current });
+  };
+
   const assertSound = async (...args) => {
     const problems = await problemsOf(...args);
     if (Object.keys(problems).length > 0) throw invalid(problems);
@@ -55,10 +71,11 @@ for (const { entity, path, Model, input, problemsOf } of KINDS) {
     path,
     { summary: `Create a ${entity}`, ...publishing, body: input.extend({ id: id.optional() }) },
     async ({ actor, body, writeId, write }) => {
-      await write(async () => {
+      const create = async () => {
         await assertSound(body, actor.orgId, writeId);
         return [firstVersion(entity, writeId, actor.orgId, body)];
-      });
+      };
+      await write(create, AMONG_OTHERS);
       return find(actor, writeId);
     }
   );
@@ -67,12 +84,13 @@ for (const { entity, path, Model, input, problemsOf } of KINDS) {
     `${path}/:id`,
     { summary: `Publish the next version of a ${entity}`, ...publishing, body: input.extend({ version: versionInput }) },
     async ({ actor, params, body, write }) => {
-      await write(async () => {
+      const publish = async () => {
         const current = await find(actor, params.id);
-        if (current.version !== body.version) throw new Problem('conflict', `Someone else published version ${current.version} first.`, { current });
+        if (current.version !== body.version) throw await overtaken(actor, current);
         await assertSound(body, actor.orgId, params.id);
         return [nextVersion(entity, current, body)];
-      });
+      };
+      await write(publish, AMONG_OTHERS);
       return definitionVersion(entity, actor.orgId, params.id, body.version + 1);
     }
   );

@@ -1,8 +1,9 @@
 import { decideMove } from '#rules/cases/move';
 import { moveInput } from '#rules/editing/inputs';
-import { openStatusesOf, successorOf } from '#rules/editing/moves';
+import { isStrandedIn, openStatusesOf, successorOf, summarizeMove } from '#rules/editing/moves';
 import { quote } from '#rules/forms/values';
 import { invalid, Problem } from '#rules/problem';
+import { deadEndsOf } from '#rules/workflows/dead-ends';
 import { findStatus } from '#rules/workflows/definition';
 import { row, rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
@@ -29,6 +30,27 @@ const leftBehind = (actor, { id, version }) => sql`
 
 const workflowOf = ({ orgId }, { workflowId, workflowVersion }) => definitionVersion('workflow', orgId, workflowId, workflowVersion);
 
+// The cases of a group have one status, one form and one workflow, so a move does the same to them all.
+const GROUP = sql`concat_ws(' ', i."typeId", i."typeVersion", i.status)`;
+
+const groupsLeftBehind = async (actor, workflow) => {
+  const groups = await rows(
+    sql`SELECT status, "typeId", "typeVersion", "workflowId", "workflowVersion", ${GROUP} AS name, count(*)::int AS count
+        ${leftBehind(actor, workflow)} GROUP BY 1, 2, 3, 4, 5 ORDER BY "workflowVersion" DESC, status`
+  );
+  for (const group of groups) {
+    group.suggested = successorOf(group.status, await workflowOf(actor, group), workflow);
+    group.deadEnds = deadEndsOf(workflow, await definitionVersion('type', actor.orgId, group.typeId, group.typeVersion));
+  }
+  return groups;
+};
+
+const casesToMove = async (actor, workflow, { statusMap, skipStranded }) => {
+  const groups = skipStranded ? await groupsLeftBehind(actor, workflow) : [];
+  const skipped = groups.filter((group) => isStrandedIn(group, workflow, statusMap)).map(({ name }) => name);
+  return sql`${leftBehind(actor, workflow)} AND i.status = ANY (${Object.keys(statusMap)}) AND ${GROUP} <> ALL (${skipped}::text[])`;
+};
+
 const assertMappable = (workflow, statusMap) => {
   const unusable = Object.entries(statusMap).filter(([, status]) => !openStatusesOf(workflow).includes(findStatus(workflow, status)));
   if (unusable.length === 0) return;
@@ -42,17 +64,7 @@ router.get(
   { summary: 'Count, by status, the open cases that could be moved to the newest version of a workflow', roles: ['director'] },
   async ({ actor, params }) => {
     const workflow = await findWorkflow(actor, params.id);
-    const groups = await rows(
-      sql`SELECT status, "workflowId", "workflowVersion", count(*)::int AS count ${leftBehind(actor, workflow)}
-          GROUP BY 1, 2, 3 ORDER BY "workflowVersion" DESC, status`
-    );
-    const byStatus = new Map();
-    for (const group of groups) {
-      const { status, count } = group;
-      if (byStatus.has(status)) byStatus.get(status).count += count;
-      else byStatus.set(status, { status, count, suggested: successorOf(status, await workflowOf(actor, group), workflow) });
-    }
-    return { version: workflow.version, statuses: [...byStatus.values()] };
+    return { version: workflow.version, statuses: summarizeMove(await groupsLeftBehind(actor, workflow)) };
   }
 );
 
@@ -64,12 +76,13 @@ router.post(
     records: 'incident',
     body: moveInput,
   },
-  async ({ actor, params, body: { version, statusMap }, now, write }) => {
-    const chosen = sql`${leftBehind(actor, { id: params.id, version })} AND i.status = ANY (${Object.keys(statusMap)})`;
+  async ({ actor, params, body, now, write }) => {
+    const { version, statusMap } = body;
     const { events } = await write(async () => {
       const workflow = await findWorkflow(actor, params.id);
       if (workflow.version !== version) throw new Problem('conflict', `The newest version is now ${workflow.version}.`, { current: workflow });
       assertMappable(workflow, statusMap);
+      const chosen = await casesToMove(actor, workflow, body);
       const changes = [];
       for (const incident of await rows(sql`SELECT i.* ${chosen} ORDER BY i.number LIMIT ${BATCH}`)) {
         const file = { incident, workflow: await workflowOf(actor, incident) };
@@ -77,7 +90,8 @@ router.post(
       }
       return changes;
     });
-    return { moved: events.length, ...(await row(sql`SELECT count(*)::int AS remaining ${chosen}`)) };
+    const remaining = await casesToMove(actor, await definitionVersion('workflow', actor.orgId, params.id, version), body);
+    return { moved: events.length, ...(await row(sql`SELECT count(*)::int AS remaining ${remaining}`)) };
   }
 );
 

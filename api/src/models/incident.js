@@ -15,6 +15,7 @@ const columns = {
   severity: { type: TEXT, changeable: true },
   reportedSeverity: TEXT,
   status: { type: TEXT, changeable: true },
+  transitionLabel: { type: TEXT, changeable: true },
   answers: { type: JSONB, changeable: true, loggedInParts: true },
   location: { type: TEXT, changeable: true },
   occurredAt: { type: DATE, changeable: true },

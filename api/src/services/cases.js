@@ -3,7 +3,7 @@ import { canAddTo, canRead } from '#rules/cases/access';
 import { isOverdue } from '#rules/cases/due';
 import { Problem } from '#rules/problem';
 import { applyEvent } from '#rules/record/fold';
-import { actionsFor } from '#rules/workflows/actions';
+import { stepsFor } from '#rules/workflows/actions';
 import { raw, row, sql } from '../db/query.js';
 import { Member } from '../models/member.js';
 import { eventsWhere } from '../record/pages.js';
@@ -55,7 +55,7 @@ export const fileOf = async (incident, assigneeId) => {
 export const caseView = (file, actor, now) => {
   const { incident, riskLevel } = file;
   if (!canRead(incident, actor)) return { id: incident.id, number: incident.number };
-  return { ...incident, draft: false, riskLevel, overdue: isOverdue(incident, now), actions: actionsFor(file, actor) };
+  return { ...incident, draft: false, riskLevel, overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
 };
 
 const STEPS = raw(`seq, at, CASE WHEN entity = 'incident' THEN before END AS before, CASE WHEN entity = 'incident' THEN after END AS after`);
@@ -70,7 +70,7 @@ export const caseAsOf = async (id, moment) => {
   }
   if (!incident) throw new Problem('not_found', 'This case had not been submitted by then.');
   const overdue = isOverdue(incident, typeof moment === 'number' ? at : moment);
-  return { ...incident, draft: false, riskLevel: await riskLevelOf(id, seq), overdue, actions: [], asOf: { seq, at } };
+  return { ...incident, draft: false, riskLevel: await riskLevelOf(id, seq), overdue, actions: [], blockedActions: [], asOf: { seq, at } };
 };
 
 /** What `write` must do for a decision: an event for each step, then `more`, with any alerts stored in the same transaction. */

@@ -23,6 +23,13 @@ export const definitionVersion = async (entity, orgId, id, version) => {
   return versions.get(key);
 };
 
+/** Every version of a 'type' or 'workflow' before the given one, oldest first. */
+export const olderVersions = async (entity, { orgId, id, version }) => {
+  const found = [];
+  for (let older = 1; older < version; older++) found.push(await definitionVersion(entity, orgId, id, older));
+  return found;
+};
+
 /** Who published each version and when, newest first, from below version `before`. */
 export const versionHistory = (entity, orgId, id, before, limit) =>
   rows(

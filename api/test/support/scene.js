@@ -55,7 +55,7 @@ const subjectsOf = (server, org, officer, formerAssignee) => {
     invite: () => director.post('/invites', { email: newAddress(), role: 'officer' }),
     site: () => director.post('/sites', { name: org.word, timeZone: 'Asia/Tokyo' }),
     workflow: () => director.post('/workflows', { name: org.word, ...oneStepFrom('Open') }),
-    type: (workflow = org.workflow) => director.post('/types', { name: org.word, workflowId: workflow.id, fields: FIELDS }),
+    type: (workflow = org.workflow) => director.post('/types', { name: `${org.word} ${randomUUID()}`, workflowId: workflow.id, fields: FIELDS }),
     source: () => director.post('/sources', { name: org.word }),
     event: async () => {
       const source = await make.source();

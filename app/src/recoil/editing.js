@@ -1,20 +1,20 @@
 // Unpublished edits of types and workflows. Each is a copy, `{ kind, id, base, value }`, kept on this device until it is published.
+// Once a publish was tried it also holds what was `sent`, by which it knows its own version if the reply never came.
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { typeContent, workflowContent } from '#rules/editing/content';
+import { contentOf, isPublishedAs } from '#rules/editing/content';
 import { isSame } from '#rules/forms/values';
 import { newId } from '../services/ids';
 import { loadList } from '../services/organization';
 import { currentAccount } from '../services/session';
 import { createStore } from '../services/store';
 import { useTypes, useWorkflows } from './organization';
-import { send } from './server';
+import { fetchData, send } from './server';
 import { reloadShown, useSource } from './source';
 
 const PREFIX = 'editing/';
 const MOST_UNDONE = 50;
 const TYPING_PAUSE = 700;
-const CONTENT = { type: typeContent, workflow: workflowContent };
 
 // Not an atom: recoil applies a change a moment later, which throws the caret of a text input to its end.
 const store = createStore({ storage: null, ready: false, copies: {}, history: {} });
@@ -37,7 +37,7 @@ export const discardCopy = (id) => {
 
 /** Keeps a copy, unless it says just what its base says. */
 export const keepCopy = (copy) => {
-  if (copy.base && isSame(CONTENT[copy.kind](copy.base), copy.value)) return discardCopy(copy.id);
+  if (copy.base && isSame(contentOf(copy.kind, copy.base), copy.value)) return discardCopy(copy.id);
   update({ copies: { ...store.get().copies, [copy.id]: copy } });
   store
     .get()
@@ -52,7 +52,7 @@ export const beginCopy = (kind, value, notes) => {
   return id;
 };
 
-const copyOf = ({ kind, id, published }) => store.get().copies[id] ?? { kind, id, base: published, value: CONTENT[kind](published) };
+const copyOf = ({ kind, id, published }) => store.get().copies[id] ?? { kind, id, base: published, value: contentOf(kind, published) };
 
 // Earlier values make sense only on the base that they were edits of.
 const historyKey = ({ id, base }) => `${id} ${base?.version}`;
@@ -76,9 +76,49 @@ export const undoEdit = (entry) => {
   keepCopy({ ...copy, value: steps[steps.length - 1] });
 };
 
-/** Publishes `value` as the version after `base`. After a 409, the entry's `published` is the other director's version. */
-export const publishVersion = ({ kind, id, base, value }) =>
-  base ? send('put', `/${kind}s/${id}`, { ...value, version: base.version }) : send('post', `/${kind}s`, { ...value, id });
+/** Whether a request failed without the server's refusal, so that it may have gone through all the same. */
+export const isUnconfirmed = (problem) => problem.code === 'offline' || problem.status >= 500;
+
+/**
+ * Publishes `value` as the version after `base`. It also succeeds if that version is there already, from a try whose reply was lost.
+ * After a 409, the entry's `published` is the other director's version.
+ */
+export const publishVersion = async ({ kind, id, base, value }) => {
+  const path = `/${kind}s`;
+  try {
+    return await (base ? send('put', `${path}/${id}`, { ...value, version: base.version }) : send('post', path, { ...value, id }));
+  } catch (problem) {
+    if (problem.status !== 409 && !isUnconfirmed(problem)) throw problem;
+    const next = await fetchData(`${path}/${id}`, { version: (base?.version ?? 0) + 1 }).catch(() => null);
+    if (!next || !isPublishedAs(kind, value, next)) throw problem;
+    await loadList(path);
+    return next;
+  }
+};
+
+const sending = new Set();
+
+// Edits made since the publish carry on from its version.
+const followOwnPublish = (published) => {
+  const { sent, ...copy } = store.get().copies[published.id] ?? {};
+  if (!sent || sending.has(copy.id) || published.version <= (copy.base?.version ?? 0)) return;
+  const arrived = sent.find((value) => isPublishedAs(copy.kind, value, published));
+  if (!arrived) return;
+  if (isSame(arrived, copy.value)) discardCopy(copy.id);
+  else keepCopy({ ...copy, base: published });
+};
+
+/** Publishes an entry's edits. The caller discards its copy afterwards. */
+export const publishCopy = async (entry) => {
+  const copy = copyOf(entry);
+  keepCopy({ ...copy, sent: [...(copy.sent ?? []).filter((value) => !isSame(value, copy.value)), copy.value] });
+  sending.add(copy.id);
+  try {
+    return await publishVersion(copy);
+  } finally {
+    sending.delete(copy.id);
+  }
+};
 
 const entriesOf = (kind, listed, { copies, history }) => {
   const newest = new Map(listed.map((definition) => [definition.id, definition]));
@@ -95,7 +135,7 @@ const entriesOf = (kind, listed, { copies, history }) => {
         id,
         published,
         base,
-        value: copy?.value ?? CONTENT[kind](published),
+        value: copy?.value ?? contentOf(kind, published),
         notes: copy?.notes,
         isEdited: Boolean(copy),
         isStale,
@@ -121,6 +161,9 @@ export const useDefinitions = () => {
   const hasArrived = workflows.length > 0 && types.length > 0;
   const { error } = useSource(hasArrived ? null : 'definitions', () => Promise.all(['/types', '/workflows'].map(loadList)), false);
   const ready = isOurs && hasArrived;
+  useEffect(() => {
+    if (ready) [...types, ...workflows].forEach(followOwnPublish);
+  }, [ready, types, workflows]);
   return useMemo(
     () => ({
       source: { ready, loading: !ready && !error, error, refresh: reloadShown },
@@ -132,9 +175,9 @@ export const useDefinitions = () => {
 };
 
 /** Moves open cases to a workflow's version, batch after batch, telling `onProgress` how many so far. Resolves to how many in all. */
-export const moveCases = async ({ id, version }, statusMap, onProgress) => {
+export const moveCases = async ({ id, version }, request, onProgress) => {
   for (let total = 0; ;) {
-    const { moved, remaining } = await send('post', `/workflows/${id}/moves`, { id: newId(), version, statusMap });
+    const { moved, remaining } = await send('post', `/workflows/${id}/moves`, { id: newId(), version, ...request });
     onProgress((total += moved));
     if (remaining === 0) return total;
   }

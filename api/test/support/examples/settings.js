@@ -20,6 +20,7 @@ const typeOf = (s) => ({
 const workflowOf = (s) => ({
   name: s.typed(),
   statuses: ['New', 'Done'],
+  statusIds: { New: 'Open' },
   closedStatuses: ['Done'],
   dueHours: { New: 48 },
   transitions: [
@@ -57,6 +58,7 @@ export default {
   'GET /types/:id': { who: ITS_MEMBERS, request: (s) => ({ ...ofForm(s), query: { version: 1 } }) },
   'GET /types/:id/versions': { who: ITS_DIRECTORS, request: ofForm },
   'GET /types/:id/keys': { who: ITS_DIRECTORS, request: ofForm, whole: true },
+  'GET /removed-questions': { who: EVERY_DIRECTOR, whole: true },
 
   'GET /workflows': { who: EVERY_MEMBER },
   'POST /workflows': { who: EVERY_DIRECTOR, request: (s) => ({ body: { id: newId(), ...workflowOf(s) } }) },
@@ -74,7 +76,7 @@ export default {
       const workflow = await s.make.workflow();
       await s.make.incident({ typeId: (await s.make.type(workflow)).id });
       await s.director.put(`/workflows/${workflow.id}`, { ...workflow, ...oneStepFrom('New') });
-      return { path: [workflow.id], body: { id: newId(), version: 2, statusMap: { Open: 'New' } } };
+      return { path: [workflow.id], body: { id: newId(), version: 2, statusMap: { Open: 'New' }, skipStranded: true } };
     },
   },
   'GET /statuses': { who: EVERY_MEMBER, whole: true },

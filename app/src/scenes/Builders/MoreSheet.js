@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { showMessage } from 'react-native-flash-message';
 import { freeName } from '#rules/editing/lists';
-import { exportType } from '#rules/editing/transfer';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import LinkRow from '../../components/LinkRow';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import { beginCopy, discardCopy, keepCopy, publishVersion } from '../../recoil/editing';
-import { saveText } from '../../services/files';
+import ExportRows from './form/ExportRows';
 import NameSheet from './NameSheet';
 
 const ARCHIVE = {
@@ -56,17 +54,13 @@ const MoreSheet = ({ builder, onClose }) => {
     onClose();
     navigation.push('Versions', { id });
   };
-  const exportFile = () =>
-    saveText(`${value.name}.json`, exportType(value, builder.workflow, builder), 'application/json').then(onClose, (error) =>
-      showMessage({ message: `The file could not be saved. ${error.message}`, type: 'danger' })
-    );
 
   return (
     <Sheet title={value.name} onClose={onClose}>
       <Stack>
         {published && <LinkRow icon="history" label="Versions" detail="See or restore an earlier one" onPress={showVersions} />}
         <LinkRow icon="content-copy" label="Duplicate" detail={`Start a new ${kind} from this one`} onPress={() => setStep('duplicate')} />
-        {builder.workflow && <LinkRow icon="export-variant" label="Export" detail="A JSON file, with its workflow" onPress={exportFile} />}
+        {builder.workflow && <ExportRows builder={builder} onExported={onClose} />}
         {kind === 'type' && published && (
           <LinkRow icon={archiving.icon} label={archiving.verb} detail={archiving.effect} onPress={() => setStep('archive')} />
         )}

@@ -54,7 +54,7 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
   const form = useForm({
     initial: { answers: opened.answers },
     onSubmit: ({ answers, note, assignee }) =>
-      takeStep(file, member, { to, answers: newAnswers(answers), note, assigneeId: assignee }).catch((problem) => {
+      takeStep(file, member, { to, label, answers: newAnswers(answers), note, assigneeId: assignee }).catch((problem) => {
         const entries = Object.entries(problem.fields ?? {});
         const isAnswer = ([path]) => path.startsWith('answers.');
         setProblems(Object.fromEntries(entries.filter(isAnswer)));

@@ -10,6 +10,7 @@ import { useMemberName } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
 import { color, TOUCH_SIZE } from '../../utils/theme';
 import useNow from '../../utils/useNow';
+import BlockedActions from './BlockedActions';
 
 const Assignee = ({ file, onAssign }) => {
   const { assigneeId, closedAt } = file.incident;
@@ -41,7 +42,7 @@ const CaseHeader = ({ file, onAction, onAssign }) => {
       {incident.actions.length > 0 && (
         <Steps role="toolbar" aria-label="Actions">
           {incident.actions.map((action) => (
-            <Step key={action.to} onPress={() => onAction(action)}>
+            <Step key={`${action.to} ${action.label}`} onPress={() => onAction(action)}>
               <Text variant="label" tone="onHeader" numberOfLines={1}>
                 {action.label}
               </Text>
@@ -49,6 +50,7 @@ const CaseHeader = ({ file, onAction, onAssign }) => {
           ))}
         </Steps>
       )}
+      <BlockedActions file={file} />
     </>
   );
 };

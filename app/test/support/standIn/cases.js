@@ -12,7 +12,7 @@ import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
 import { toIso } from '#rules/time/clock';
-import { actionsFor } from '#rules/workflows/actions';
+import { stepsFor } from '#rules/workflows/actions';
 import { UNHANDLED } from './events';
 import { found, pageOf } from './lists';
 import { resourceRoutes } from './resources';
@@ -47,7 +47,7 @@ export const caseRoutes = (db) => {
     const incident = db.incidents.get(id);
     if (!canRead(incident, actor)) return { id, number: incident.number };
     const file = fileOf(incident);
-    return { ...incident, draft: false, riskLevel: file.riskLevel, overdue: isOverdue(incident, now), actions: actionsFor(file, actor) };
+    return { ...incident, draft: false, riskLevel: file.riskLevel, overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
   };
 
   const once = (writeId, { actor, path, body }, write) => {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { siteInput } from '#rules/accounts/inputs';
-import { typeInput } from '#rules/forms/definition';
+import { nameTakenProblem, typeInput } from '#rules/forms/definition';
 import { parse } from '#rules/input';
-import { Problem } from '#rules/problem';
+import { invalid, Problem } from '#rules/problem';
 import { STARTER_TYPES, STARTER_WORKFLOW } from '#rules/starters/index';
 import { workflowInput } from '#rules/workflows/definition';
+import { removedFrom } from '#rules/workflows/questions';
 
 const INPUTS = { types: typeInput, workflows: workflowInput };
 
@@ -15,8 +16,19 @@ export const versionIn = (versions, id, version) => {
   return found;
 };
 
+const newestOf = (versions) => versions.filter((row) => row === versionIn(versions, row.id));
+
+const assertNameFree = (db, name, id) => {
+  const types = newestOf(db.types);
+  const others = types.filter((type) => type.id !== id);
+  const taken = nameTakenProblem(name, types.find((type) => type.id === id)?.name, others);
+  if (taken) throw invalid({ name: taken });
+};
+
 const publish = (db, list, content, id = randomUUID(), version = 1) => {
-  db[list].push({ ...parse(INPUTS[list], content), id, orgId: db.organization.id, version });
+  const definition = parse(INPUTS[list], content);
+  if (list === 'types') assertNameFree(db, definition.name, id);
+  db[list].push({ ...definition, id, orgId: db.organization.id, version });
   return db[list].at(-1);
 };
 
@@ -32,7 +44,7 @@ export const addStarters = (db, { timeZone }) => {
 };
 
 const definitionRoutes = (db, list) => ({
-  [`GET /${list}`]: () => db[list].filter((row) => row === versionIn(db[list], row.id)).sort((a, b) => a.name.localeCompare(b.name)),
+  [`GET /${list}`]: () => newestOf(db[list]).sort((a, b) => a.name.localeCompare(b.name)),
   [`GET /${list}/:id`]: ({ id, query }) => versionIn(db[list], id, query.version),
   [`POST /${list} director`]: ({ body }) => publish(db, list, body, body.id),
   [`PUT /${list}/:id director`]: ({ id, body }) => {
@@ -46,6 +58,13 @@ export const settingRoutes = (db) => ({
   'GET /sites': () => db.sites,
   'POST /sites director': ({ body }) => addSite(db, body),
   'GET /statuses': () => [...new Set(db.workflows.flatMap(({ statuses }) => statuses))],
+  'GET /removed-questions director': () =>
+    newestOf(db.types).flatMap((type) =>
+      removedFrom(
+        db.types.filter(({ id }) => id === type.id),
+        type
+      )
+    ),
   ...definitionRoutes(db, 'types'),
   ...definitionRoutes(db, 'workflows'),
 });

@@ -33,13 +33,7 @@ const AutomationEditor = ({ builder, part: automation, params, navigation }) => 
   return (
     <PartScreen title="Automation" subtitle={builder.value.name}>
       <TextField label="Name" help="A case's History shows it by this name." {...setting('name')} />
-      <RuleField
-        label="When to act"
-        lead="Act when"
-        otherwise="It acts on every report."
-        scope={{ form: builder.form, sites: builder.sites }}
-        {...setting('when')}
-      />
+      <RuleField label="When to act" lead="Act when" otherwise="It acts on every report." scope={builder.scope} {...setting('when')} />
       <ChoiceField
         label="Raise the severity to"
         help="It is never lowered. Tap again to clear."

@@ -16,7 +16,7 @@ const AutomationsTab = ({ builder }) => {
           at={`automations.${index}`}
           icon="lightning-bolt-outline"
           title={automation.name || 'No name'}
-          detail={describeAutomation(automation, builder)}
+          detail={describeAutomation(automation, builder.scope)}
           onPress={() => navigation.push('AutomationEditor', { id: builder.id, index: String(index) })}
         />
       ))}

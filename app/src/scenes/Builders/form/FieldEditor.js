@@ -24,13 +24,13 @@ import usePublishedKeys from './usePublishedKeys';
 
 const FieldEditor = ({ builder, part: node, navigation }) => {
   const { field, at } = node;
-  const { value: type, form, sites } = builder;
+  const { value: type, otherTypes } = builder;
   const [removing, setRemoving] = useState(false);
   const { data: publishedKeys } = usePublishedKeys(builder);
   const problems = findingsAt(builder.problems, at);
   const set = (changes) => builder.edit((current) => editField(current, at, changes));
   const setting = (key) => ({ value: field[key], onChange: (value) => set({ [key]: value }), error: problems[key] });
-  const scope = { form, sites, repeatKey: node.repeat?.key, without: field };
+  const scope = { ...builder.scope, repeatKey: node.repeat?.key, without: field };
   const holders = holdersFor(type, at);
   const canChangeKind = !holdsFields(field) && publishedKeys && !publishedKeys.includes(field.key);
 
@@ -39,7 +39,7 @@ const FieldEditor = ({ builder, part: node, navigation }) => {
     navigation.setParams({ at: edited.at });
   };
   const duplicate = () => {
-    follow(duplicateField(type, at, { publishedKeys }));
+    follow(duplicateField(type, at, { publishedKeys, otherTypes }));
     showMessage({ message: 'You are now editing the copy.', type: 'success' });
   };
   const remove = () => {

@@ -19,7 +19,7 @@ const FieldRow = ({ builder, node, onOpen, onShift }) => {
   const rule = (lead, condition) =>
     condition && (
       <Text variant="caption" tone="info">
-        {`${lead} ${describeCondition(condition, { form: builder.form, sites: builder.sites, repeatKey: repeat?.key })}`}
+        {`${lead} ${describeCondition(condition, { ...builder.scope, repeatKey: repeat?.key })}`}
       </Text>
     );
   return (

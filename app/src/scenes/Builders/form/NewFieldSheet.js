@@ -22,7 +22,8 @@ const NewFieldSheet = ({ builder, holder, keys, onClose }) => {
   const form = useForm({
     schema: newFieldInput,
     initial: { kind: 'text' },
-    onSubmit: (field) => builder.edit((type) => addField(type, field, { inside: holder?.at, publishedKeys: keys.data })),
+    onSubmit: (field) =>
+      builder.edit((type) => addField(type, field, { inside: holder?.at, publishedKeys: keys.data, otherTypes: builder.otherTypes })),
   });
   const title = holder ? `Add to ${holder.field.label}` : 'Add a question';
   if (!keys.data) {

@@ -8,7 +8,7 @@ import Bullets from '../Bullets';
 
 /** Asks before a field, or one `option` of it, is removed, and names all that depends on it. */
 const RemovalSheet = ({ builder, node: { field, at }, option, ...sheet }) => {
-  const dependents = dependentsOf({ type: builder.value, workflow: builder.workflow }, at, option);
+  const dependents = dependentsOf({ type: { ...builder.value, id: builder.id }, workflow: builder.workflow }, at, option);
   const inside = option === undefined && field.fields?.length > 0 ? 'The questions inside go with it. ' : '';
   return (
     <ConfirmSheet

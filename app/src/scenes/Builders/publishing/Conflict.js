@@ -9,6 +9,7 @@ import Text from '../../../components/Text';
 import { keepCopy } from '../../../recoil/editing';
 import { useMemberName } from '../../../recoil/organization';
 import { useServerList } from '../../../recoil/server';
+import { useMember } from '../../../recoil/session';
 import Bullets from '../Bullets';
 
 const SIDES = [
@@ -16,11 +17,13 @@ const SIDES = [
   { value: true, label: 'Keep theirs' },
 ];
 
-/** Shown in place of the review when someone else published first. It joins both sets of edits, and publishes nothing. */
+/** Shown in place of the review when another version was published first. It joins both sets of edits, and publishes nothing. */
 const Conflict = ({ builder: { kind, id, base, value, published, merge, describeChanges } }) => {
   const [keepTheirs, setKeepTheirs] = useState([]);
   const nameOf = useMemberName();
   const author = useServerList(`/${kind}s/${id}/versions`).items.find(({ version }) => version === published.version)?.publishedBy;
+  const isMine = author === useMember().id;
+  const theirChanges = isMine ? 'What that version changed' : 'What they changed';
   const { merged, clashes } = merge(base, value, published, keepTheirs);
   const choose = (clash, theirs) => setKeepTheirs([...keepTheirs.filter((other) => other !== clash.id), ...(theirs ? [clash.id] : [])]);
   const combine = () => keepCopy({ kind, id, base: published, value: merged });
@@ -30,11 +33,11 @@ const Conflict = ({ builder: { kind, id, base, value, published, merge, describe
       <ScrollBody gap={24}>
         <Notice
           tone="warning"
-          title={`${author ? nameOf(author) : 'Another director'} published version ${published.version} first`}
+          title={`${isMine ? 'You' : (nameOf(author) ?? 'A director')} published version ${published.version} ${isMine ? 'meanwhile' : 'first'}`}
           message="Your edits are safe, and not yet published. Combine them with that version, then review the result."
         />
-        <Section title="What they changed">
-          <Bullets label="What they changed" items={describeChanges(base, published)} />
+        <Section title={theirChanges}>
+          <Bullets label={theirChanges} items={describeChanges(base, published)} />
         </Section>
         <Section title="What you changed">
           <Bullets label="What you changed" items={describeChanges(base, value)} />

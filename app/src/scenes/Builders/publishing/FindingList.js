@@ -9,12 +9,13 @@ import Icon from '../../../icons/Icon';
 import { Finding } from '../Findings';
 
 /** What a path is about, and the screen on which it is mended. */
-const placeOf = ({ id, kind, value, form, screen }, path) => {
+const placeOf = ({ id, kind, value, form, screen, types }, path) => {
   const [part, index] = path.split('.');
   const node = kind === 'type' && form.nodes.findLast(({ at }) => path.startsWith(`${at}.`));
   if (node) return [node.field.label || 'A question with no label', 'FieldEditor', { id, at: node.at }];
   if (part === 'automations' && index) return [value.automations[index].name || 'An automation', 'AutomationEditor', { id, index }];
   if (part === 'transitions' && index) return [capitalize(nameTransition(value.transitions[index])), 'TransitionEditor', { id, index }];
+  if (part === 'types') return [types.find((type) => type.id === index).value.name, 'Review', { id: index }];
   if (part === 'workflowId' && index) return ['Its workflow', 'WorkflowBuilder', { id: value.workflowId }];
   if (part === 'name' || part === 'workflowId') return ['Settings', screen, { id, tab: 'settings' }];
   return [(part === 'statuses' && value.statuses[index]) || value.name, screen, { id }];

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
+import { describeObstacles } from '#rules/editing/fit';
 import { openStatusesOf } from '#rules/editing/moves';
 import { countOf } from '#rules/text';
 import Button from '../../../components/Button';
+import CheckField from '../../../components/CheckField';
 import EmptyState from '../../../components/EmptyState';
 import LoadState from '../../../components/LoadState';
 import Notice from '../../../components/Notice';
@@ -18,21 +20,26 @@ import withBuilder from '../withBuilder';
 
 const STAY = { value: null, label: 'Leave them as they are' };
 
-const MoveCases = ({ builder: { id, value, published }, navigation }) => {
+const countAll = (groups) => groups.reduce((sum, { count }) => sum + count, 0);
+
+const MoveCases = ({ builder: { id, value, published, scope }, navigation }) => {
   const source = useServerData(`/workflows/${id}/moves`);
   const [chosen, setChosen] = useState(new Map());
   const [moved, setMoved] = useState(0);
-  const groups = (source.data?.statuses ?? []).map((group) => ({
-    ...group,
-    to: chosen.has(group.status) ? chosen.get(group.status) : group.suggested,
-  }));
+  const [movesStranded, setMovesStranded] = useState(false);
+  const groups = (source.data?.statuses ?? []).map((group) => {
+    const to = chosen.has(group.status) ? chosen.get(group.status) : group.suggested;
+    return { ...group, to, stranded: group.stranded?.find(({ status }) => status === to) };
+  });
   const moving = groups.filter(({ to }) => to);
-  const count = moving.reduce((sum, group) => sum + group.count, 0);
+  const stranded = countAll(moving.flatMap((group) => group.stranded ?? []));
+  const count = countAll(moving) - (movesStranded ? 0 : stranded);
 
   const form = useForm({
     onSubmit: async () => {
       setMoved(0);
-      const total = await moveCases(published, Object.fromEntries(moving.map(({ status, to }) => [status, to])), setMoved);
+      const statusMap = Object.fromEntries(moving.map(({ status, to }) => [status, to]));
+      const total = await moveCases(published, { statusMap, skipStranded: !movesStranded }, setMoved);
       showMessage({ message: `Moved ${countOf(total, 'case')} to version ${published.version}.`, type: 'success' });
       navigation.goBack();
     },
@@ -70,15 +77,31 @@ const MoveCases = ({ builder: { id, value, published }, navigation }) => {
             Every move is recorded in the case's History.
           </Text>
         )}
-        {groups.map(({ status, count: size, to }) => (
-          <SelectField
-            key={status}
-            label={`${countOf(size, 'case')} in ${status}`}
-            options={options}
-            value={to}
-            onChange={(next) => setChosen(new Map([...chosen, [status, next]]))}
-          />
+        {groups.map((group) => (
+          <Stack key={group.status}>
+            <SelectField
+              label={`${countOf(group.count, 'case')} in ${group.status}`}
+              options={options}
+              value={group.to}
+              onChange={(next) => setChosen(new Map([...chosen, [group.status, next]]))}
+            />
+            {Boolean(group.stranded) && source.data.version === published.version && (
+              <Notice
+                tone="warning"
+                title={`${countOf(group.stranded.count, 'case')} could never be closed from ${group.to}`}
+                message={`A case keeps the form that it was filed with, which here ${describeObstacles(published, group.stranded.transitions, scope)}.`}
+              />
+            )}
+          </Stack>
         ))}
+        {stranded > 0 && (
+          <CheckField
+            label={`Also move the ${countOf(stranded, 'case')} that could never be closed`}
+            help="Otherwise they stay under their own version, and can finish there."
+            value={movesStranded}
+            onChange={setMovesStranded}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
 import { countOf } from '#rules/text';
 import Button from '../../../components/Button';
@@ -7,7 +8,7 @@ import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import Section from '../../../components/Section';
 import Stack from '../../../components/Stack';
-import { discardCopy, publishVersion } from '../../../recoil/editing';
+import { discardCopy, isUnconfirmed, publishCopy } from '../../../recoil/editing';
 import { fetchData } from '../../../recoil/server';
 import useForm from '../../../utils/useForm';
 import Bullets from '../Bullets';
@@ -19,6 +20,11 @@ import FindingList from './FindingList';
 const SAFETY = {
   type: 'Cases that are already filed, and drafts already begun, keep the version they have.',
   workflow: 'Open cases keep the version they have. You can move them to this one afterwards.',
+};
+
+const UNCONFIRMED = {
+  title: 'Not confirmed',
+  message: 'The server did not answer, so this may or may not be published. Check your connection and try again. It is never published twice.',
 };
 
 // The workflow's screen makes the same offer, so a failed look-up costs nothing.
@@ -37,12 +43,15 @@ const Review = ({ builder, navigation }) => {
   const changes = builder.describeChanges(base, value);
   const next = (base?.version ?? 0) + 1;
 
+  const [unconfirmed, setUnconfirmed] = useState(false);
+
   const form = useForm({
     onSubmit: async () => {
       try {
-        if (parts.length > 1) await publishVersion(workflow).then(() => discardCopy(workflow.id));
-        await publishVersion(builder);
+        if (parts.length > 1) await publishCopy(workflow).then(() => discardCopy(workflow.id));
+        await publishCopy(builder);
       } catch (problem) {
+        setUnconfirmed(isUnconfirmed(problem));
         // The other director's version has made the builder stale, and that is shown in full.
         if (problem.current) return showMessage({ message: problem.message, type: 'warning' });
         throw problem;
@@ -60,7 +69,8 @@ const Review = ({ builder, navigation }) => {
 
   const footer = changes.length > 0 && (
     <Stack>
-      {Boolean(form.error) && <Notice tone="danger" title="Not published" message={form.error} />}
+      {Boolean(form.error) &&
+        (unconfirmed ? <Notice tone="warning" {...UNCONFIRMED} /> : <Notice tone="danger" title="Not published" message={form.error} />)}
       <Button
         label={problems ? `${countOf(problems, 'problem')} to fix first` : `Publish version ${next}`}
         disabled={problems > 0}

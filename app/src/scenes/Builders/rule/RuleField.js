@@ -7,7 +7,7 @@ import RuleGroup from './RuleGroup';
 
 /**
  * A condition that is picked part by part, and read back as a sentence that starts with `lead`. `otherwise` says what holds
- * without one. `scope` is `{ form, sites, repeatKey?, without?, isGuard? }`: what the rule can look at.
+ * without one. `scope` is a builder's, perhaps with `repeatKey` and `without`: what the rule can look at.
  */
 const RuleField = ({ label, lead, otherwise, value, onChange, scope, error }) => {
   const [refusal, setRefusal] = useState(null);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { describeCondition } from '#rules/conditions/describe';
+import { describeCondition, nameQuestion, scopeOf } from '#rules/conditions/describe';
 import { isSingleTest, readGroup, writeGroup } from '#rules/editing/conditions';
 import { replaceAt } from '#rules/editing/lists';
 import Button from '../../../components/Button';
@@ -27,7 +27,7 @@ const Part = ({ part, name, scope, onChange, onEdit }) => {
       </Nest>
     );
   }
-  const title = `For some ${scope.form.questions.get(part.fieldKey)?.field.label ?? part.fieldKey}`;
+  const title = `For some ${nameQuestion(part, scope, String)}`;
   return (
     <Nest role="group" aria-label={title}>
       <Text variant="label">{title}</Text>
@@ -35,7 +35,7 @@ const Part = ({ part, name, scope, onChange, onEdit }) => {
         outermost
         condition={part.some}
         name={name}
-        scope={{ ...scope, repeatKey: part.fieldKey }}
+        scope={{ ...scopeOf(part, scope), repeatKey: part.fieldKey }}
         onChange={(some) => onChange(some && { ...part, some })}
       />
     </Nest>

@@ -1,4 +1,4 @@
-import { comparisonsFor, readTest, takesValue, testProblem, writeTest } from '#rules/editing/comparisons';
+import { comparisonsFor, findSubject, holdsUnanswered, readTest, takesSeveral, takesValue, testProblem, writeTest } from '#rules/editing/comparisons';
 import { subjectsFor } from '#rules/editing/conditions';
 import { KIND_NAMES } from '#rules/editing/words';
 import { invalid } from '#rules/problem';
@@ -6,16 +6,19 @@ import ChoiceField from '../../../components/ChoiceField';
 import FormSheet from '../../../components/FormSheet';
 import SelectField from '../../../components/SelectField';
 import useForm from '../../../utils/useForm';
+import { whoAsks } from '../choices';
 import ValueField from './ValueField';
 
-const choiceOf = ({ field, within }, index) => ({
-  value: index,
-  label: field.label,
-  detail: field.fact ? 'About the case' : [KIND_NAMES[field.kind], within && `for some ${within.label}`].filter(Boolean).join(', '),
-});
+const detailOf = ({ field, within, owners }) => {
+  if (field.fact) return 'About the case';
+  const kind = [KIND_NAMES[field.kind], within && `for some ${within.label}`].filter(Boolean).join(', ');
+  return owners ? `${kind} · ${whoAsks(owners)}` : kind;
+};
+
+const choiceOf = (subject, index) => ({ value: index, label: subject.field.label, detail: detailOf(subject) });
 
 const valuesFrom = (test, subjects) => {
-  const subject = subjects.findIndex(({ field, within }) => !within && field.key === test?.fieldKey);
+  const subject = test ? findSubject(subjects, test) : -1;
   return subject < 0 ? {} : { subject, ...readTest(test, subjects[subject].field) };
 };
 
@@ -27,13 +30,13 @@ const TestSheet = ({ title, test, scope, onPick, onClose }) => {
     onSubmit: (picked) => {
       if (!subjects[picked.subject]) throw invalid({ subject: 'Choose the question that this rule looks at.' });
       const condition = writeTest(subjects[picked.subject], picked);
-      const problem = testProblem(condition, scope.form, scope);
+      const problem = testProblem(condition, scope, subjects[picked.subject]);
       if (problem) throw invalid({ values: problem });
       onPick(condition);
     },
   });
   const { subject, comparison, values } = form.values;
-  const field = subjects[subject]?.field;
+  const { field, owners } = subjects[subject] ?? {};
 
   const chooseSubject = (index) => {
     form.set('subject', index);
@@ -42,15 +45,29 @@ const TestSheet = ({ title, test, scope, onPick, onClose }) => {
   };
   const chooseComparison = (next) => {
     form.set('comparison', next);
-    form.set('values', values.slice(0, 1));
+    form.set('values', takesSeveral(next) ? values : values.slice(0, 1));
   };
 
   return (
     <FormSheet title={title} form={form} submitLabel="Use this condition" onClose={onClose}>
-      <SelectField label="Question" options={subjects.map(choiceOf)} {...form.field('subject')} onChange={chooseSubject} />
-      {field && <ChoiceField label="Comparison" options={comparisonsFor(field)} value={comparison} onChange={chooseComparison} />}
+      <SelectField
+        label="Question"
+        help={owners && `${whoAsks(owners)}.`}
+        options={subjects.map(choiceOf)}
+        {...form.field('subject')}
+        onChange={chooseSubject}
+      />
+      {field && (
+        <ChoiceField
+          label="Comparison"
+          help={holdsUnanswered(field, comparison) ? 'This is also true while the question is unanswered or hidden.' : undefined}
+          options={comparisonsFor(field)}
+          value={comparison}
+          onChange={chooseComparison}
+        />
+      )}
       {field && takesValue(comparison) && (
-        <ValueField key={subject} field={field} sites={scope.sites} several={comparison === 'equals'} {...form.field('values')} />
+        <ValueField key={subject} field={field} sites={scope.sites} several={takesSeveral(comparison)} {...form.field('values')} />
       )}
     </FormSheet>
   );

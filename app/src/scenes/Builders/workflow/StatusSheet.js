@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { statusInput } from '#rules/editing/inputs';
-import { addStatus, editStatus, formatHours, nameTransition, removeStatus, statusSettings, touches } from '#rules/editing/workflow';
+import { touches } from '#rules/editing/renames';
+import { addStatus, editStatus, formatHours, nameTransition, removeStatus, statusSettings } from '#rules/editing/workflow';
 import { quote } from '#rules/forms/values';
 import { capitalize } from '#rules/text';
 import Button from '../../../components/Button';

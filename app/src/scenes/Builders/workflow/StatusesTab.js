@@ -47,7 +47,7 @@ const StatusesTab = ({ builder, onEditStatus }) => {
             at={`transitions.${index}`}
             icon="arrow-right-bottom"
             title={transition.label ? `${transition.label} → ${transition.to}` : transition.to}
-            detail={describeTransition(transition, builder)}
+            detail={describeTransition(transition, builder.scope)}
             onPress={() => openTransition(index)}
           />
         )

@@ -19,14 +19,11 @@ const REQUIREMENTS = Object.entries(REQUIREMENT_NAMES).map(([value, name]) => ({
 
 const TransitionEditor = ({ builder, part: transition, params, navigation }) => {
   const index = Number(params.index);
-  const { form, sites, value: workflow } = builder;
+  const { scope, value: workflow } = builder;
   const [removing, setRemoving] = useState(false);
   const problems = findingsAt({ ...builder.warnings, ...builder.problems }, `transitions.${index}`);
-  const setting = (key) => ({
-    value: transition[key],
-    onChange: (value) => builder.edit((current) => editTransition(current, index, { [key]: value })),
-    error: problems[key],
-  });
+  const set = (changes) => builder.edit((current) => editTransition(current, index, changes));
+  const setting = (key) => ({ value: transition[key], onChange: (value) => set({ [key]: value }), error: problems[key] });
   const statuses = workflow.statuses.map((status) => ({ value: status, label: status }));
   const remove = () => {
     navigation.goBack();
@@ -45,14 +42,8 @@ const TransitionEditor = ({ builder, part: transition, params, navigation }) => 
         {...setting('notBy')}
       />
       <ChoiceField label="The case needs" multiple options={REQUIREMENTS} {...setting('requires')} />
-      <RequiredAnswers form={form} {...setting('requiresFields')} />
-      <RuleField
-        label="When to offer it"
-        lead="Offer when"
-        otherwise="It is offered on every case."
-        scope={{ form, sites, isGuard: true }}
-        {...setting('when')}
-      />
+      <RequiredAnswers transition={transition} scope={scope} onChange={set} error={problems.requiresFields} />
+      <RuleField label="When to offer it" lead="Offer when" otherwise="It is offered on every case." scope={scope} {...setting('when')} />
       <SelectField label="From" options={statuses} {...setting('from')} />
       <SelectField label="To" options={statuses} {...setting('to')} />
       <Button kind="danger" icon="trash-can-outline" label="Remove" onPress={() => setRemoving(true)} />

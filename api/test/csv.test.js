@@ -119,6 +119,18 @@ test('every question of any form version among the rows has one column, under it
   );
 });
 
+test('the cases of a renamed type all go under its present name', async () => {
+  const org = await createOrganization(server);
+  const type = await publish(org, 'Access', [ask('heading', 'Title', 'text')]);
+  await org.file(org.director, { typeId: type.id });
+  const renamed = await org.director.put(`/types/${type.id}`, { ...type, name: 'Trespass' });
+  await org.file(org.director, { typeId: type.id });
+  await org.director.put(`/types/${type.id}`, { ...renamed, name: 'Intrusion' });
+
+  const { headings, rows } = await exported(org.director);
+  assert.deepEqual([rows.map((row) => row.Type), headings.at(-1)], [['Intrusion', 'Intrusion'], 'Title (Intrusion)']);
+});
+
 test('a repeat has a count and a column for each of its questions, with a numbered line for each entry', async () => {
   const org = await createOrganization(server);
   const type = await publish(org, 'Theft', [

@@ -28,9 +28,9 @@ const questionsOf = (type) =>
     .nodes.filter(({ field }) => field.kind !== 'section')
     .map(questionOf);
 
-const unusedHeading = (label, type, taken) => {
+const unusedHeading = (label, typeName, taken) => {
   let heading = label;
-  for (let nth = 1; taken.has(fold(heading)); nth++) heading = `${label} (${type.name}${nth > 1 ? ` ${nth}` : ''})`;
+  for (let nth = 1; taken.has(fold(heading)); nth++) heading = `${label} (${typeName}${nth > 1 ? ` ${nth}` : ''})`;
   taken.add(fold(heading));
   return heading;
 };
@@ -44,10 +44,11 @@ const writerOf = (placed, width) => {
 };
 
 /**
- * `{ headings, writers }` for some type versions. `writers` maps each version to a function from answers to the rest of a row.
+ * `{ headings, writers }` for some type versions, given each type's present name by id.
+ * `writers` maps each version to a function from answers to the rest of a row.
  * A question keeps one column through rewordings, under its newest label, and types share a column if key and label agree.
  */
-export const answerColumns = (versions, otherHeadings) => {
+export const answerColumns = (versions, nameOf, otherHeadings) => {
   const taken = new Set(otherHeadings.map(fold));
   const headings = [];
   const [byQuestion, byWording] = [new Map(), new Map()];
@@ -55,13 +56,12 @@ export const answerColumns = (versions, otherHeadings) => {
   const columnOf = (type, { path, label }) => {
     const [question, wording] = [`${type.id} ${path}`, `${path} ${label}`];
     if (!byQuestion.has(question)) {
-      if (!byWording.has(wording)) byWording.set(wording, headings.push(unusedHeading(label, type, taken)) - 1);
+      if (!byWording.has(wording)) byWording.set(wording, headings.push(unusedHeading(label, nameOf.get(type.id), taken)) - 1);
       byQuestion.set(question, byWording.get(wording));
     }
     return byQuestion.get(question);
   };
 
-  const nameOf = new Map(versions.toSorted((a, b) => a.version - b.version).map(({ id, name }) => [id, name]));
   const placements = versions
     .toSorted((a, b) => nameOf.get(a.id).localeCompare(nameOf.get(b.id)) || a.id.localeCompare(b.id) || b.version - a.version)
     .map((type) => [type, questionsOf(type).map((question) => ({ read: question.read, column: columnOf(type, question) }))]);

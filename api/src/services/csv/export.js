@@ -3,6 +3,7 @@ import { formatAnswer } from '#rules/forms/format';
 import { MINUTE } from '#rules/time/clock';
 import { zoneStateAt } from '#rules/time/zones';
 import { raw, row, rows, sql } from '../../db/query.js';
+import { Type } from '../../models/type.js';
 import { definitionVersion } from '../definitions.js';
 import { filtersOf, findIncidents } from '../listing.js';
 import { visibleTo } from '../visibility.js';
@@ -26,7 +27,7 @@ const onSiteClock = (time, { timeZone }) => new Date(time + zoneStateAt(timeZone
 const COLUMNS = [
   ['Number', (incident) => incident.number],
   ['Title', (incident) => incident.title],
-  ['Type', (_incident, { type }) => type.name],
+  ['Type', (incident, { typeNames }) => typeNames.get(incident.typeId)],
   ['Severity', (incident) => incident.severity],
   ['Status', (incident) => incident.status],
   ['Site', (_incident, { site }) => site.name],
@@ -68,7 +69,12 @@ export const surveyExport = async (actor, filters) => {
 const lookups = async (orgId) => {
   const sites = await rows(sql`SELECT id, name, "timeZone" FROM sites WHERE "orgId" = ${orgId}`);
   const members = await rows(sql`SELECT id, "displayName" FROM members WHERE "orgId" = ${orgId}`);
-  return { sites: new Map(sites.map((site) => [site.id, site])), names: new Map(members.map(({ id, displayName }) => [id, displayName])) };
+  const types = await Type.findAll({ where: { orgId }, attributes: ['id', 'name'] });
+  return {
+    sites: new Map(sites.map((site) => [site.id, site])),
+    names: new Map(members.map(({ id, displayName }) => [id, displayName])),
+    typeNames: new Map(types.map(({ id, name }) => [id, name])),
+  };
 };
 
 // The database reads the next page while this one is written out.
@@ -87,16 +93,16 @@ async function* pagesOf(actor, filters, newest) {
 
 /** The text of a surveyed export, a page at a time. */
 export async function* csvChunks(actor, filters, { newest, versions }) {
-  const { headings, writers } = answerColumns([...versions.values()], HEADINGS);
+  let known = await lookups(actor.orgId);
+  const { headings, writers } = answerColumns([...versions.values()], known.typeNames, HEADINGS);
   yield BYTE_ORDER_MARK + [...HEADINGS, ...headings].map(cell).join() + END_OF_ROW;
 
-  let known = await lookups(actor.orgId);
   const isKnown = ({ siteId, assigneeId }) => known.sites.has(siteId) && (!assigneeId || known.names.has(assigneeId));
   const lineOf = (incident) => {
     const type = versions.get(`${incident.typeId} ${incident.typeVersion}`);
     // This case came to match the filters after the export began, and its answers have no columns.
     if (!type) return '';
-    const around = { type, site: known.sites.get(incident.siteId), names: known.names };
+    const around = { site: known.sites.get(incident.siteId), names: known.names, typeNames: known.typeNames };
     return COLUMNS.map(([, read]) => cell(read(incident, around))).join() + writers.get(type)(incident.answers) + END_OF_ROW;
   };
   for await (const page of pagesOf(actor, filters, newest)) {

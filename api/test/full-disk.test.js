@@ -4,8 +4,9 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { filesIn, makePhoto, upload } from './support/media.js';
+import { beginUpload, filesIn, makePhoto, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';
 import { onPostgres, startServer } from './support/server.js';
 import { createTraffic, faultsFoundIn, UNHARMED } from './support/traffic.js';
@@ -32,6 +33,33 @@ test('uploads leave the last 64 MB to reports', async (t) => {
   claimFree(t, 64);
   assert.match((await upload(org.director, incident.id, await makePhoto())).error.message, /disk is full/);
   assert.equal((await org.file(org.director)).number, 2);
+});
+
+// Starts uploads that each declare a size and then stall, and gives the statuses of those that are refused.
+const refusedAmong = async (t, { count, megabytes }) => {
+  const headers = { 'Content-Length': megabytes * 1024 * 1024 };
+  const uploads = Array.from({ length: count }, () => beginUpload(server, org.director, incident.id, headers));
+  const statuses = [];
+  for (const { request, status } of uploads) {
+    request.write(Buffer.alloc(1000));
+    status.then((code) => statuses.push(code));
+  }
+  t.after(async () => {
+    for (const { request } of uploads) request.destroy();
+    while (filesIn(server, 'incoming').length > 0) await setTimeout(10);
+  });
+  while (statuses.length + filesIn(server, 'incoming').length < count) await setTimeout(10);
+  return statuses;
+};
+
+test('uploads that come at once cannot all count on the same free space', { timeout: 60_000 }, async (t) => {
+  claimFree(t, 64 + 150);
+  assert.deepEqual(await refusedAmong(t, { count: 3, megabytes: 100 }), [503, 503]);
+});
+
+test('room is given back when an upload ends, and one member cannot hold all of it', { timeout: 60_000 }, async (t) => {
+  claimFree(t, 64 + 2250);
+  assert.deepEqual(await refusedAmong(t, { count: 11, megabytes: 199 }), [429]);
 });
 
 test('an upload that runs out of room is refused with the cause, and leaves no file', (t) => {

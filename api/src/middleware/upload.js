@@ -6,11 +6,9 @@ import multer from 'multer';
 import { formatSize, MAX_BYTES } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
 import { INCOMING } from '../services/evidence.js';
-import { freeBytes, makeFolder } from '../utils/files.js';
+import { withRoom } from '../services/upload-room.js';
 
 const FORM_BYTES = 64 * 1024;
-// Room that no upload may take, so that a video never keeps a report from being stored.
-const SPARE_BYTES = 64 * 1024 * 1024;
 const ONE_FILE = 'Send one photo or video, as the part "file" of a multipart form.';
 
 const readForm = promisify(
@@ -34,16 +32,17 @@ const toProblem = (error) => {
 
 /** Streams a form's `file` into incoming/ and syncs it, leaving the other fields in `req.body`. If it fails, no file is left. */
 export const receiveFile = async (req, res) => {
-  if (req.get('Content-Length') > MAX_BYTES.video + FORM_BYTES) throw tooLarge();
-  makeFolder(INCOMING);
-  if (freeBytes(INCOMING) < Number(req.get('Content-Length') ?? 0) + SPARE_BYTES)
-    throw Object.assign(new Error('No room for an upload.'), { code: 'ENOSPC' });
+  const declared = Number(req.get('Content-Length') ?? MAX_BYTES.video);
+  if (declared > MAX_BYTES.video + FORM_BYTES) throw tooLarge();
   req.incomingName = randomBytes(16).toString('hex');
-  await readForm(req, res).catch(async (error) => {
-    // Multer leaves the file behind when it is the writing that failed.
-    await fs.promises.rm(path.join(INCOMING, req.incomingName), { force: true });
-    throw toProblem(error);
-  });
+  const upload = { memberId: req.member.id, file: path.join(INCOMING, req.incomingName), bytes: declared };
+  await withRoom(upload, () =>
+    readForm(req, res).catch(async (error) => {
+      // Multer leaves the file behind when it is the writing that failed.
+      await fs.promises.rm(upload.file, { force: true });
+      throw toProblem(error);
+    })
+  );
   if (!req.file) throw invalid({ file: ONE_FILE });
   return req.file;
 };

@@ -48,6 +48,7 @@ export const settings = z.object({
     .transform((word) => word === 'true')
     .describe('true lets anyone create more organizations, without the set-up link (false)'),
   ACCESS_TOKEN_SECONDS: z.coerce.number('Give a number.').int().min(1).max(3600).default(900).describe('life of an access token (900)'),
+  EXPORT_SECONDS: z.coerce.number('Give a number.').int().min(1).max(3600).default(50).describe('time allowed for making a case bundle (50)'),
 });
 
 const given = Object.fromEntries(Object.keys(settings.shape).map((name) => [name, process.env[name]?.trim() || undefined]));

@@ -100,6 +100,21 @@ test("a sealed photo, and any second copy of it, is only a hash in a bundle, eve
   assertSays(output, `${sha256(photo)} is sealed`);
 });
 
+test('a copy of a photo that was sealed in another case is only a hash too, and the bundle proves why', async () => {
+  const org = await createOrganization(server);
+  const photo = await makePhoto();
+  const [first, second] = [await org.file(org.director), await org.file(org.director)];
+  const { data: item } = await upload(org.director, first.id, photo);
+  await upload(org.director, second.id, photo);
+  await org.director.post(`/media/${item.id}/seal`, { reason: 'Shows a patient' });
+
+  const { zip, files, text } = await exportCase(org.director, second.id);
+  assert.deepEqual([[...files.keys()].filter((name) => name.startsWith('media/')), picturesIn(files.get('case.pdf'))], [[], 0]);
+  assertSays(text, 'Sealed by a director', 'It is the same file as one that a director sealed');
+  for (const held of [text, files.get('events.jsonl')]) assert.doesNotMatch(String(held), /patient/);
+  assert.equal((await verify(zip)).code, 0);
+});
+
 test('R1, R2, R5: markup stays text, names in any script stay whole, an emoji shows its code point, and a leaver is named', async () => {
   const org = await createOrganization(server);
   const officer = await org.invite('officer');

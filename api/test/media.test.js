@@ -108,3 +108,26 @@ test('a photo sealed before it arrives is stored sealed', async () => {
   assert.equal((await upload(officer, incident.id, bytes, announced)).data.uploadState, 'uploaded');
   assert.deepEqual(await statuses([officer, director], `/media/${announced.id}`), [403, 200]);
 });
+
+test('an identical copy of a sealed photo is sealed too, in any case or draft of the organization and whenever it was added', async () => {
+  const bytes = await makePhoto();
+  const [original, earlier] = [await filed(bytes), await filed(bytes)];
+  await fetchFile(officer, `/media/${earlier.id}/thumbnail`);
+  await director.post(`/media/${original.id}/seal`, { reason: 'Shows a patient' });
+  const draftId = randomUUID();
+  await officer.put(`/incidents/${draftId}`, org.report());
+  const copies = [earlier, await filed(bytes)];
+  for (const home of [original.incidentId, draftId]) copies.push((await upload(officer, home, bytes)).data);
+
+  for (const { id, incidentId } of copies) {
+    for (const url of [`/media/${id}`, `/media/${id}/thumbnail`]) assert.deepEqual(await statuses([officer], url), [403]);
+    const listed = (await officer.get(`/incidents/${incidentId}/media`)).find((item) => item.id === id);
+    assert.deepEqual([listed.sealedBy, listed.sealReason], [director.id, 'It is the same file as one that a director sealed.']);
+  }
+  assert.ok(!filesIn(server, 'cache').some((file) => file.includes(earlier.storageKey)));
+  assert.deepEqual(await statuses([investigator, director], `/media/${earlier.id}`), [403, 200]);
+
+  const elsewhere = await createOrganization(server);
+  const { data: theirs } = await upload(elsewhere.director, (await elsewhere.file(elsewhere.director)).id, bytes);
+  assert.deepEqual(await statuses([elsewhere.director], `/media/${theirs.id}/thumbnail`), [200]);
+});

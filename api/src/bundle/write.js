@@ -4,7 +4,6 @@ import { fingerprintOf } from '#rules/proof/note';
 import { leafOf } from '../record/event.js';
 import { signFor } from '../record/keys.js';
 import { FILES, FORMAT, sha256Of, signedTextOf } from './format.js';
-import { casePdfApart } from './pdf/apart.js';
 
 const json = (value) => `${JSON.stringify(value, null, 2)}\n`;
 
@@ -27,17 +26,17 @@ anyone can sign a forgery with a key of their own. Its fingerprint should be
 ${fingerprintOf(key)}.
 `;
 
-/** The bundle of a gathered case, as a stream. Media are read from disk one at a time, as the stream is taken. */
-export const bundleStream = async (gathered) => {
+/** The bundle of a gathered case and its PDF, as a stream. Media are read from disk one at a time, as the stream is taken. */
+export const bundleStream = (gathered, pdf) => {
   const { organization, incident, exported, key, events, proofs, checkpoint, breaks, members, sites, media } = gathered;
   const contents = [
+    [FILES.pdf, pdf],
     [FILES.readme, readme(gathered)],
     [FILES.checkpoint, checkpoint.note],
     [FILES.events, events.map((event) => `${leafOf(event)}\n`).join('')],
     [FILES.proofs, json(proofs)],
-  ].map(([path, text]) => ({ path, bytes: Buffer.from(text) }));
+  ].map(([path, content]) => ({ path, bytes: Buffer.from(content) }));
   const listed = ({ path, bytes }) => ({ path, size: bytes.length, sha256: sha256Of(bytes) });
-  contents.unshift({ path: FILES.pdf, bytes: await casePdfApart({ ...gathered, files: contents.map(listed) }) });
 
   const enclosed = media.filter(({ path }) => path);
   const manifest = Buffer.from(

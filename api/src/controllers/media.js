@@ -5,11 +5,13 @@ import { ROLES } from '#rules/vocabulary';
 import { dataPath } from '../config.js';
 import { rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
+import { copiesOf } from '../models/media.js';
 import { updated } from '../record/changes.js';
 import { findMedia } from '../services/attachments.js';
 import { readIncident } from '../services/cases.js';
 import { findDraft } from '../services/drafts.js';
 import { sweepDraftMedia } from '../services/evidence.js';
+import { withSeals } from '../services/seals.js';
 import { forgetThumbnail, thumbnailOf } from '../services/thumbnails.js';
 
 const router = createRouter();
@@ -23,6 +25,8 @@ const readMedia = async (actor, id) => {
   if (!home) throw new Problem('not_found');
   return item;
 };
+
+const readWithSeal = async (actor, id) => (await withSeals(actor.orgId, [await readMedia(actor, id)]))[0];
 
 const whyClosed = ({ sealedAt, kind, sha256 }) =>
   sealedAt
@@ -55,16 +59,16 @@ router.get(
   '/media/:id',
   { summary: 'Fetch a photo or video, or with Range a part of it', roles: ROLES, media: '*/*' },
   async ({ actor, params, res }) => {
-    const item = await readMedia(actor, params.id);
+    const item = await readWithSeal(actor, params.id);
     if (!canOpenMedia(item, actor)) throw whyClosed(item);
     await sendStored(res, item);
   }
 );
 
 router.get('/media/:id/thumbnail', { summary: "Fetch a photo's thumbnail", roles: ROLES, media: 'image/jpeg' }, async ({ actor, params, res }) => {
-  const item = await readMedia(actor, params.id);
+  const item = await readWithSeal(actor, params.id);
   if (item.sealedAt || !item.storageKey) throw whyClosed(item);
-  const thumbnail = item.kind === 'photo' && (await thumbnailOf(item));
+  const thumbnail = item.kind === 'photo' && (await thumbnailOf(item, actor.id));
   if (!thumbnail) throw new Problem('not_found', 'This file has no thumbnail.');
   res.set(INERT).type('jpeg').send(thumbnail);
 });
@@ -80,7 +84,7 @@ router.post(
       return [updated('media', item, { sealedAt: now, sealedBy: actor.id, sealReason: reason }, { action: 'seal', reason })];
     });
     const item = await findMedia(params.id);
-    await forgetThumbnail(item);
+    await Promise.all((await copiesOf(item)).map(forgetThumbnail));
     return item;
   }
 );

@@ -9,19 +9,22 @@ import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } f
 import { findDraft } from '../services/drafts.js';
 import { entriesQuery, listEntries } from '../services/entries.js';
 import { hashFile, inspect, settleIncoming, store } from '../services/evidence.js';
+import { withSeals } from '../services/seals.js';
 
 const router = createRouter();
 const fields = z.object({ id: id.default(randomUUID) });
 const uploadQuery = z.object({ announced: z.stringbool('Give true or false.').optional() });
 const listRecorded = listEntries('media', 'media');
+const listDrafted = async ({ params, query: { cursor, limit } }) =>
+  new Page((await draftMediaOf(params.id)).slice(cursor), limit, () => cursor + limit);
 
 router.get(
   '/incidents/:id/media',
   { summary: "List the photos and videos of a case, or of one's own draft", roles: ROLES, query: entriesQuery },
   async (request) => {
-    const { actor, params, query } = request;
-    if (!(await findDraft(actor, params.id))) return listRecorded(request);
-    return new Page((await draftMediaOf(params.id)).slice(query.cursor), query.limit, () => query.cursor + query.limit);
+    const page = await ((await findDraft(request.actor, request.params.id)) ? listDrafted : listRecorded)(request);
+    page.data = await withSeals(request.actor.orgId, page.data);
+    return page;
   }
 );
 

@@ -1,4 +1,4 @@
-import { DataTypes } from 'sequelize';
+import { DataTypes, Op } from 'sequelize';
 import { defineRecorded } from './define.js';
 
 const { DATE, INTEGER, TEXT, UUID } = DataTypes;
@@ -20,3 +20,10 @@ const columns = {
 };
 
 export const Media = defineRecorded('media', 'media', columns);
+
+/** The organization's sealed items that have the same bytes as any of these, the earliest seal first. */
+export const sealsOn = (orgId, items) =>
+  Media.findAll({ where: { orgId, sha256: items.map(({ sha256 }) => sha256), sealedAt: { [Op.ne]: null } }, order: ['sealedAt'] });
+
+/** Every item on the organization's record that has this one's bytes, itself included. */
+export const copiesOf = ({ orgId, sha256 }) => Media.findAll({ where: { orgId, sha256 } });

@@ -8,7 +8,7 @@ import { expenses, risk, time } from './resources.js';
 // Each takes the gathered case, with `nameOf(id)` and `when(time)`, and gives rows.
 const SECTIONS = [cover, answers, persons, corrections, photosAndVideos, notes, time, expenses, risk, history, proof];
 
-/** A gathered case as a PDF for people. `files` are the bundle's other files, each `{ path, sha256 }`. */
+/** A gathered case as a PDF for people. */
 export const casePdf = async (gathered) => {
   const { incident, organization, exported, members, zone } = gathered;
   const file = {

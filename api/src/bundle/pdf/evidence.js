@@ -1,7 +1,7 @@
 import { threadsOf } from '#rules/cases/threads';
 import { formatLength, formatSize, mediaTitle } from '#rules/media';
 import { foldRows } from '#rules/record/fold';
-import { loadSharp } from '../../services/images.js';
+import { reducePhoto } from '../../services/images.js';
 import { entry, label, picture, remark, section, small, strong, warning } from './blocks.js';
 
 const LONGEST_SIDE = 1400;
@@ -14,17 +14,11 @@ const WITHHELD = {
   damaged: () => warning('The stored file no longer matches its hash. It is left out, and so this bundle will not verify.'),
 };
 
-// Some formats that are stored, such as HEIC, cannot be decoded here. Their originals are in the bundle all the same.
-const previewOf = async (file) =>
-  (await loadSharp())(file, { autoOrient: true })
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: '#ffffff' })
-    .jpeg({ quality: 82 })
-    .toBuffer({ resolveWithObject: true })
-    .then(
-      ({ data, info: { width, height } }) => ({ data, width, height }),
-      () => null
-    );
+// The original is in the bundle all the same.
+const UNSHOWN = {
+  format: 'This format cannot be shown here. Open the original file.',
+  size: 'This picture has too many pixels to be shown here. Open the original file.',
+};
 
 /** "Photo 2": what each of a case's media is called, by id. */
 export const mediaNames = (media) => new Map(media.map((item, index) => [item.id, mediaTitle(item, index)]));
@@ -34,15 +28,15 @@ export const photosAndVideos = async ({ media, nameOf, when }) => {
   const rows = [];
   for (const item of media) {
     const isPhoto = item.file && item.kind === 'photo';
-    const preview = isPhoto && (await previewOf(item.file));
+    const { obstacle, ...preview } = isPhoto ? await reducePhoto(item.file, { side: LONGEST_SIDE, fit: 'inside' }) : {};
     const size = [formatSize(item.sizeBytes), item.durationSeconds != null && formatLength(item.durationSeconds)].filter(Boolean).join(', ');
-    if (preview) rows.push(picture(preview));
+    if (preview.data) rows.push(picture(preview));
     rows.push(
       entry(
         [label(names.get(item.id)), small(size)],
         `Attached by ${nameOf(item.memberId)} on ${when(item.createdAt)}`,
         item.withheld ? WITHHELD[item.withheld](item) : small(item.path),
-        isPhoto && !preview && remark('This format cannot be shown here. Open the original file.'),
+        remark(UNSHOWN[obstacle]),
         small(`SHA-256 ${item.sha256}`)
       )
     );

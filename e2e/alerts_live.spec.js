@@ -68,6 +68,7 @@ test('a changed role reaches the open app, and what the member may no longer rea
 
   await org.director.patch(`/members/${member.id}`, { role: 'officer' });
   await expect(shown(page, 'Your role is now Officer.')).toBeVisible();
+  await expect(shown(page, 'Not available')).toBeVisible();
   await expect(page.getByText(/Theft from a locker|Complaint about a guard/)).toHaveCount(0);
   await press(page, 'Back');
   await expect(shown(page, 'My own report')).toBeVisible();

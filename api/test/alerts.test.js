@@ -87,6 +87,30 @@ test('an acknowledgement is recorded once, and the reporter hears of it', async 
   assert.equal((await org.director.send('delete', `/alerts/${alert.id}`)).status, 403);
 });
 
+test("closing a case acknowledges the closer's own alert on the record, and leaves a colleague's open", async () => {
+  const org = await createOrganization(server);
+  const second = await org.invite('director');
+  const { id, status } = await org.file(second, CRITICAL);
+  const close = { id: randomUUID(), from: status, to: 'Closed', note: 'False alarm' };
+  for (let sent = 0; sent < 2; sent++) await org.director.post(`/incidents/${id}/transitions`, close);
+  assert.deepEqual([numbersOf(await org.director.get('/alerts?state=open')), numbersOf(await second.get('/alerts?state=open'))], [[], [1]]);
+  const [{ acknowledgements }] = await second.get(`/incidents/${id}/alerts`);
+  assert.deepEqual(
+    acknowledgements.map(({ memberId }) => memberId),
+    [org.director.id]
+  );
+});
+
+test('a closing that waited on a phone does not acknowledge an alert raised meanwhile', async () => {
+  const org = await createOrganization(server);
+  const { id, status } = await org.file(org.director, CRITICAL);
+  const headers = { 'Sims-Device': encodeURIComponent(JSON.stringify({ madeAt: new Date(Date.now() - 60_000).toISOString() })) };
+  const closed = await org.director.send('post', `/incidents/${id}/transitions`, { from: status, to: 'Closed', note: 'Nothing found' }, { headers });
+  assert.equal(closed.data.status, 'Closed');
+  assert.deepEqual(numbersOf(await org.director.get('/alerts?state=open&cause=critical')), [1]);
+  assert.deepEqual(await org.director.get('/alerts?cause=overdue'), []);
+});
+
 test('a device that was away gets what it missed, in order, over more than one page and while more arrive', async () => {
   const org = await createOrganization(server);
   const fileMany = (count) => Promise.all(Array.from({ length: count }, () => org.file(org.director, CRITICAL)));

@@ -57,6 +57,12 @@ test("the inbox, a member's shift and an invite are each told to those who may s
   assert.deepEqual(await toldOf(() => director.post('/invites', { email: 'new@example.com', role: 'officer' })), ['director']);
 });
 
+test("a source's refused delivery is told to directors alone", async () => {
+  const { director, toldOf } = await createTeam();
+  const source = await createSource(server, director);
+  assert.deepEqual(await toldOf(() => source.deliver('not JSON')), ['director']);
+});
+
 test('a member who is demoted while connected is told so, and from then on only what the new role reads', async () => {
   const org = await createOrganization(server);
   const member = await org.invite('investigator');

@@ -10,6 +10,7 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { raw } from '../db/query.js';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
+import { acknowledgingToo } from '../services/alerts/acknowledge.js';
 import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, readIncident } from '../services/cases.js';
 import { draftView, findDraft } from '../services/drafts.js';
 import { knownIncident } from '../services/late-work.js';
@@ -78,7 +79,9 @@ const work = (step, summary, input, decide, more) =>
       const file = await fileOf(await knownIncident(actor, params.id), body.assigneeId);
       try {
         const decision = decide(file, actor, { ...body, id: writeId }, now);
-        return decisionChanges(decision, await more?.(request, decision.incident));
+        const written = decisionChanges(decision, await more?.(request, decision.incident));
+        const closes = decision.incident.closedAt && !file.incident.closedAt;
+        return closes ? await acknowledgingToo(written, actor, file.incident, now) : written;
       } catch (problem) {
         if (problem.current) problem.current = caseView(file, actor, now);
         throw problem;

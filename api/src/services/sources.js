@@ -4,6 +4,7 @@ import { keptPayload, SECRET_BYTES, SECRET_PREFIX } from '#rules/events/payload'
 import { isSame } from '#rules/forms/values';
 import { Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
+import { announce } from './alerts/raise.js';
 import { keyedHash, sameHash } from './secrets.js';
 import { sitesOf } from './sites.js';
 
@@ -55,7 +56,7 @@ export const forgetRefusal = ({ id }) => rows(sql`UPDATE source_links SET "lastR
 const lastNoted = new Map();
 
 /** Keeps how a delivery fared, for the director. A run of deliveries that fare alike is written once a second. */
-export const noteDelivery = async ({ id: sourceId, isRefusalKept }, { at, problem, sample }) => {
+export const noteDelivery = async ({ id: sourceId, orgId, isRefusalKept }, { at, problem, sample }) => {
   const outcome = `${at.slice(0, 19)} ${problem?.message}`;
   if (lastNoted.get(sourceId) === outcome && (!problem || isRefusalKept)) return;
   lastNoted.set(sourceId, outcome);
@@ -65,4 +66,5 @@ export const noteDelivery = async ({ id: sourceId, isRefusalKept }, { at, proble
   await rows(
     sql`UPDATE source_links SET ${result}, sample = coalesce(${JSON.stringify(sample) ?? null}::jsonb, sample) WHERE "sourceId" = ${sourceId}`
   );
+  await announce({ orgId, change: { entity: 'source' } });
 };

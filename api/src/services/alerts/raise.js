@@ -9,7 +9,7 @@ const OVERDUE_BATCH = 50;
 const TESTS_A_MINUTE = 5;
 const FIRST_MAIL = sql`CASE WHEN ${canMail} THEN now() END`;
 
-/** Tells every process, once the transaction commits. News that holds only `orgId` means that there are new alerts. */
+/** Tells every process, once the transaction commits. News that holds only `orgId` means that there are new alerts. `change` is one that the log lacks. */
 export const announce = (news) => rows(sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(news)})`);
 
 const raiseUnderLock = (orgId, store) =>

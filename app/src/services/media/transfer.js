@@ -3,7 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 import { api } from '../api';
 import { download } from '../download';
 import { newId } from '../ids';
-import { onSessionEnd } from '../session';
+import { onDemotion, onSessionEnd } from '../session';
 import { dropFile, showFile } from './files';
 
 const { fs } = BlobUtil;
@@ -15,8 +15,8 @@ const forgetPhotos = async () => {
   await Promise.all(viewed.map((name) => dropFile(`${fs.dirs.CacheDir}/${name}`)));
 };
 
-// Like the cases that they belong to, these copies do not outlast a sign-in.
-onSessionEnd(() => forgetPhotos().catch(() => {}));
+// Like the cases that they belong to, these copies do not outlast a sign-in or a higher role.
+for (const onEnd of [onSessionEnd, onDemotion]) onEnd(() => forgetPhotos().catch(() => {}));
 
 const until = (signal, task) => {
   signal.addEventListener('abort', () => task.cancel());

@@ -11,9 +11,10 @@ const readsOrDid = ({ incident, formerAssigneeId }, member) =>
 /**
  * Whether a member may see a change `{ entity, incident?, formerAssigneeId?, ownerId? }` in their organization. `ownerId` is the member
  * whose shift or account it is about. An entity that is not named here is for directors alone, who read the whole audit trail.
+ * How an e-mail fared is in no trail, and is for its addressee alone.
  */
 export const maySee = (change, member) =>
-  member.role === 'director' ||
+  (member.role === 'director' && change.entity !== 'mail') ||
   member.id === change.ownerId ||
   [...SETTINGS, 'dashboard'].includes(change.entity) ||
   (change.entity === 'event' && CASE_ROLES.includes(member.role)) ||

@@ -2,6 +2,7 @@ import { acknowledgeInput, alertsQuery } from '#rules/alerts';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, Page } from '../middleware/router.js';
 import { acknowledging } from '../services/alerts/acknowledge.js';
+import { latestAlertMail } from '../services/alerts/mail.js';
 import { raiseTestAlert } from '../services/alerts/raise.js';
 import { listAlerts, readAlert, roundsOfAlerts } from '../services/alerts/read.js';
 import { findIncident, readIncident } from '../services/cases.js';
@@ -11,6 +12,10 @@ const router = createRouter();
 router.get('/alerts', { summary: "List the caller's alerts, newest first", roles: ROLES, query: alertsQuery }, async ({ actor, query }) => {
   return new Page(await listAlerts(actor, query), query.limit, ({ seq }) => seq);
 });
+
+router.get('/alerts/mail', { summary: "Read how the e-mail of the caller's latest alert fared", roles: ROLES }, ({ actor }) =>
+  latestAlertMail(actor)
+);
 
 router.post('/alerts/test', { summary: 'Send the caller a test alert', roles: ROLES, unrecorded: 'A test alert is about no case.' }, ({ actor }) =>
   raiseTestAlert(actor)

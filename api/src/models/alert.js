@@ -17,6 +17,7 @@ const columns = {
   acknowledgedAt: DATE,
   mailAt: DATE,
   mailTries: INTEGER,
+  mailOutcome: TEXT,
 };
 
 export const Alert = defineUnrecorded('alerts', columns);

@@ -1,8 +1,12 @@
 import nodemailer from 'nodemailer';
+import { MINUTE } from '#rules/time/clock';
 import { config } from '../config.js';
 import { isLoopback } from '../utils/loopback.js';
 
-const PATIENCE_MS = 15_000;
+const CONNECT_MS = 15_000;
+const GREETING_MS = 2 * MINUTE;
+// RFC 5321's figure. A relay may be scanning a message that it has taken already, so hanging up early delivers it twice.
+const ANSWER_MS = 10 * MINUTE;
 
 /** Whether the operator has named a mail server. */
 export const canMail = Boolean(config.SMTP_URL);
@@ -12,12 +16,18 @@ const createTransport = (url) =>
   nodemailer.createTransport({
     url,
     requireTLS: !isLoopback(new URL(url).hostname),
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    connectionTimeout: CONNECT_MS,
+    greetingTimeout: GREETING_MS,
+    socketTimeout: ANSWER_MS,
   });
 
 const transport = canMail && createTransport(config.SMTP_URL);
 
-/** Sends plain text to one address, and rejects if the mail server does not take it. Never call it inside a transaction. */
-export const sendMail = ({ to, subject, text }) => transport.sendMail({ from: config.MAIL_FROM, to: { name: '', address: to }, subject, text });
+const domain = config.MAIL_FROM.match(/@([\w.-]+)/)?.[1] ?? 'localhost';
+
+/** Sends plain text to one address, and rejects if the mail server does not take it. With the same `id`, a mailbox knows a second copy. */
+export const sendMail = ({ id, to, subject, text }) =>
+  transport.sendMail({ messageId: `<${id}@${domain}>`, from: config.MAIL_FROM, to: { name: '', address: to }, subject, text });
+
+/** Whether the mail server refused this very message for good. A wrong password or a failed handshake can be mended, so it is not that. */
+export const isRefusedForGood = ({ code, responseCode }) => ['EENVELOPE', 'EMESSAGE'].includes(code) && responseCode >= 500;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, toIso } from '#rules/time/clock';
 import { rows, sql } from '../db/query.js';
+import { queueResetMail, ResetMail } from '../models/reset-mail.js';
 import { created, noted } from '../record/changes.js';
 import { record } from '../record/write.js';
 import { openGrants, revokeGrants, storeCode, withCode } from './codes.js';
-import { sendMail } from './mail.js';
 import { memberByEmail } from './members.js';
 import { isSealed, storePassword } from './credentials.js';
 import { endSessionsOf } from './sessions.js';
@@ -42,30 +42,41 @@ export const replacePassword = async (member, passwordHash, change = noted('pass
 });
 
 /**
- * E-mails a code if the address has an active account. Anyone can ask, so asking signs nobody out and cancels no code,
+ * Queues the e-mail of a code if the address has an active account. Anyone can ask, so asking signs nobody out and cancels no code,
  * and asking again sends the same code: a stranger can neither lock an officer out nor fill the log. Nothing that the caller
  * says of their device is kept, since it would be shown to the member.
  */
 export const mailReset = async (email) => {
   const member = await memberByEmail(email);
   if (!member?.active || !(await isSealed(member))) return;
-  let reset;
   const decide = async () => {
     const mailed = sql`"memberId" = ${member.id} AND via = 'email' AND "expiresAt" > ${toIso(Date.now() + WORTH_RESENDING)}`;
-    [reset] = await openGrants('reset', member.orgId, mailed);
-    if (reset) return [];
-    reset = newReset(member, { via: 'email' });
-    return { changes: [issued(reset)], alongside: () => storeCode(reset) };
+    const [open] = await openGrants('reset', member.orgId, mailed);
+    if (open) return { changes: [], alongside: () => queueResetMail(open) };
+    const reset = newReset(member, { via: 'email' });
+    const alongside = async () => {
+      await storeCode(reset);
+      await queueResetMail(reset);
+    };
+    return { changes: [issued(reset)], alongside };
   };
   await record({ orgId: member.orgId }, decide, { locked: true });
-  const minutes = Math.round((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
+};
+
+const letterOf = async ({ orgId, resetId }) => {
+  const [reset] = await openGrants('reset', orgId, sql`id = ${resetId}`);
+  if (!reset) return null;
+  const minutes = Math.ceil((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
   const text = [
     `Your code is ${withCode(reset).code}`,
     `On the Sign in screen of SIMS, choose "Forgot your password?", then "I have a code", and enter it within ${minutes} minutes.`,
     'If you did not ask for it, do nothing: your password has not changed.',
   ].join('\n\n');
-  await sendMail({ to: member.email, subject: 'Your SIMS password reset code', text });
+  return { subject: 'Your SIMS password reset code', text };
 };
+
+/** The mail queue of reset codes. One that was used, withdrawn or has expired meanwhile is not sent. */
+export const resetMail = { name: 'reset e-mail', model: ResetMail, letterOf };
 
 /** Each time a reset code for a member was issued or used, or their password changed, newest first. Read from the log itself. */
 export const noticesOf = (member) =>

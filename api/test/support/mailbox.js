@@ -4,20 +4,27 @@ import { SMTPServer } from 'smtp-server';
 
 /**
  * A real SMTP server on loopback. `url` is for SMTP_URL, and `next(address)` waits for that address's next unread message.
- * Set `refusing` to have it answer 451.
+ * Set `refusing` to a code such as 451 to have it answer that, and `scan` to a function that it awaits before it says that it has a message.
+ * `asked` lists every recipient that it was ever offered.
  */
 export const startMailbox = async () => {
   const unread = [];
+  const asked = [];
   const arrivals = new EventEmitter();
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onRcptTo: (_address, _session, done) => done(mailbox.refusing && Object.assign(new Error('Try again later'), { responseCode: 451 })),
+    onRcptTo: ({ address }, _session, done) => {
+      asked.push(address);
+      done(mailbox.refusing && Object.assign(new Error('Not taken'), { responseCode: mailbox.refusing }));
+    },
     onData: async (stream, { envelope }, done) => {
       unread.push({ to: envelope.rcptTo.map(({ address }) => address), raw: (await text(stream)).replaceAll('=\r\n', '') });
+      const scanning = mailbox.scan?.();
       arrivals.emit('message');
+      await scanning;
       done();
     },
   });
@@ -31,6 +38,12 @@ export const startMailbox = async () => {
     await once(arrivals, 'message');
     return next(address);
   };
-  const mailbox = { url: `smtp://127.0.0.1:${smtp.server.address().port}`, unread, next, close: () => new Promise((resolve) => smtp.close(resolve)) };
+  const mailbox = {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    unread,
+    asked,
+    next,
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  };
   return mailbox;
 };

@@ -43,6 +43,9 @@ export const useAlertRounds = ({ id, number }) => useServerData(number ? `/incid
 /** `{ state, byEmail, permission, background, batteryLimited }`: all that decides whether an alert reaches this device. */
 export const useReception = () => ({ ...useRecoilValue(feedState), ...useRecoilValue(readinessState) });
 
+/** How the e-mail of the member's latest alert fared, as `{ cause, outcome }`, on a server that sends any. */
+export const useLatestAlertMail = (byEmail) => useServerData(byEmail ? '/alerts/mail' : null).data;
+
 /** Never queued: an acknowledgement tells the reporter that someone knows now. */
 export const acknowledgeAlert = (id) => send('POST', `/alerts/${id}/ack`);
 

@@ -39,6 +39,7 @@ export default {
   },
 
   'GET /alerts': { who: EVERY_MEMBER, caller: 'director' },
+  'GET /alerts/mail': { who: EVERY_MEMBER },
   'POST /alerts/test': { who: EVERY_MEMBER },
   'POST /alerts/:id/ack': { who: { ...ITS_AUTHOR, director: 200, officer: 404 }, request: on('alert', () => ({ id: newId() })) },
   'GET /incidents/:id/alerts': { who: ITS_READERS, request: ofCase, whole: true },

@@ -10,6 +10,7 @@ import Text from '../../components/Text';
 import { sendTestAlert, useAlerts, useReception } from '../../recoil/alerts';
 import { useMember } from '../../recoil/session';
 import AlertRow from './AlertRow';
+import MailStatus from './MailStatus';
 import { noticesAbout } from './reception';
 
 const ThisDevice = () => {
@@ -32,16 +33,18 @@ const ThisDevice = () => {
     setBusy(false);
   };
 
-  const byEmail = reception.byEmail ? `Alerts are also e-mailed to ${member.email}.` : 'This server sends no e-mail.';
   return (
     <Stack gap={10}>
       {noticesAbout(reception, member.role).map((notice) => (
         <Notice key={notice.title} {...notice} />
       ))}
       <Button kind="secondary" icon="bell-outline" label="Send a test alert" busy={busy} onPress={test} />
-      <Text variant="caption" tone="muted" aria-live="polite">
-        {[outcome, reception.byEmail !== undefined && byEmail].filter(Boolean).join(' ')}
-      </Text>
+      {Boolean(outcome) && (
+        <Text variant="caption" tone="muted" aria-live="polite">
+          {outcome}
+        </Text>
+      )}
+      {reception.byEmail !== undefined && <MailStatus byEmail={reception.byEmail} />}
       <Text variant="heading" style={{ marginTop: 6 }}>
         Your alerts
       </Text>

@@ -44,3 +44,16 @@ test('a director reorders, filters and removes widgets, and changes the date ran
   await press(page, 'Show');
   await expect(widgets.first()).toHaveText('Incidents by typehigh severityGeneral2');
 });
+
+test('two directors who arrange at once both keep their changes', async ({ org, device }) => {
+  const page = await device(org.director);
+  await openDashboard(page);
+  await press(page, 'Arrange widgets');
+  await expect(page.getByRole('button', { name: 'Remove Open vs closed' })).toBeVisible();
+  const colleague = await org.invite('director', 'Dee Deputy');
+  await colleague.put('/dashboard', { widgets: [{ kind: 'open_vs_closed' }, { kind: 'hours_by_officer', filter: { severity: 'high' } }] });
+  await press(page, 'Remove Open vs closed');
+  await expect.poll(async () => (await colleague.get('/dashboard')).widgets).toMatchObject([{ filter: { severity: 'high' } }]);
+  await press(page, 'Back');
+  await expect(page.getByTestId('widget')).toHaveText([/^Hours by officerhigh severityBooked time only/]);
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
+import { madeAt } from './support/device.js';
 import { createOrganization } from './support/organization.js';
 import { startServer } from './support/server.js';
 
@@ -116,7 +117,7 @@ test("the figures match an independent count, by each site's own days and within
 test("shift hours are cut at the site's midnight, never counted twice, and private to each officer", async () => {
   const [officer, colleague] = officers;
   for (const start of ['2026-10-24T22:00+09:00', '2026-10-25T01:00+09:00']) {
-    const { id } = await officer.post('/shifts', { siteId: org.site.id, start });
+    const { id } = await officer.post('/shifts', { siteId: org.site.id, start }, madeAt(start));
     await officer.post(`/shifts/${id}/end`, { end: '2026-10-25T06:00+09:00' });
   }
   const span = 'from=2026-10-25&to=2026-10-25';
@@ -135,4 +136,31 @@ test('a director arranges and filters widgets, and nobody else can', async () =>
     [[types[1].id]]
   );
   assert.equal((await org.director.send('get', '/dashboard/data?from=2026-02-01&to=2026-01-01')).status, 422);
+});
+
+test("a director's change to a layout that has moved on is refused with the new one, and a resend is not", async () => {
+  const { version } = await org.director.get('/dashboard');
+  const arrange = (kind) => org.director.send('put', '/dashboard', { version, widgets: [{ kind }] });
+  const { data: first } = await arrange('open_vs_closed');
+  const { status, error } = await arrange('expenses_by_month');
+  assert.deepEqual([first.version, status, error.current], [version + 1, 409, first]);
+  assert.deepEqual((await arrange('open_vs_closed')).data, first);
+});
+
+test('hours that are filtered by type or severity leave out shifts, which have neither', async () => {
+  const filters = [{ siteId: org.site.id }, { typeId: types[0].id }, { severity: 'high' }];
+  await org.director.put('/dashboard', { widgets: filters.map((filter) => ({ kind: 'hours_by_officer', filter })) });
+  const { widgets } = await org.director.get('/dashboard/data?from=2026-10-01&to=2026-12-31');
+  const onShift = widgets.map(({ rows }) => rows.find(({ memberId }) => memberId === officers[0].id).shiftMinutes);
+  assert.deepEqual(onShift, [480, null, null]);
+});
+
+test("the last 7 days end on each site's own today", async () => {
+  // These two are 25 hours apart, so they never share a date.
+  const far = await createOrganization(server, { timeZone: 'Pacific/Kiritimati' });
+  for (const site of [far.site, await far.director.post('/sites', { name: 'Wharf', timeZone: 'Pacific/Pago_Pago' })]) {
+    const first = moment.tz(site.timeZone).subtract(6, 'days').startOf('day');
+    for (const time of [first - 1, +first]) await far.file(far.director, { siteId: site.id, occurredAt: new Date(time).toISOString() });
+  }
+  assert.deepEqual((await figuresFor(far.director, 'days=7')).incidents_by_type, [{ typeId: far.type.id, count: 2 }]);
 });

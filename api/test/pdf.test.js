@@ -91,12 +91,12 @@ test('totals of time and money are exact, by currency, and leave out what was vo
   const voided = (entity, entityId) => ({ entity, entityId, after: { voidedAt: 'dusk', voidedBy: 'Dana', voidReason: 'entered twice' } });
   const spent = (id, amount, currency) => created('expense', id, { amount, currency, date: '2027-01-05' });
   const history = [
-    ...[45, 50, 600].map((minutes, index) => created('time', index, { minutes })),
+    ...[45, 50, 600].map((minutes, index) => created('time', index, { minutes, workedAt: '2027-01-05T12:00:00.000Z' })),
     ...[spent(3, '0.10', 'EUR'), spent(4, '0.20', 'EUR'), spent(5, '900', 'JPY'), spent(6, '7.00', 'EUR')],
     ...[voided('time', 2), voided('expense', 6)],
     created('risk', 7, { likelihood: 4, impact: 5, score: 20, level: 'extreme', mitigation: 'Fit bollards', assessedBy: 'Ivo', assessedAt: 'noon' }),
   ];
-  const file = { history, media: [], nameOf: (name) => name, when: (moment) => moment };
+  const file = { history, zone: 'UTC', media: [], nameOf: (name) => name, when: (moment) => moment };
   const text = await printed([time, expenses, risk].flatMap((rowsOf) => rowsOf(file)));
   for (const phrase of ['Total 1 h 35 min', 'Total in EUR 0.30 EUR', 'Total in JPY 900 JPY', 'Dana, dusk: entered twice', '7.00 EUR']) {
     assert.ok(text.includes(phrase), `"${phrase}" is not in: ${text}`);

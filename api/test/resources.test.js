@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { addDays, dateInZone, formatDate } from '#rules/time/clock';
+import { exportCase } from './support/bundle.js';
 import { announcing, makePhoto, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';
 import { startServer } from './support/server.js';
@@ -12,6 +14,7 @@ const org = await createOrganization(server);
 const [officer, colleague, investigator] = await Promise.all([org.invite('officer'), org.invite('officer'), org.invite('investigator')]);
 const open = async () => `/incidents/${(await org.file(officer)).id}`;
 const refusedOn = async (reply) => Object.keys((await reply).error.fields);
+const daysFromToday = (days) => addDays(dateInZone(Date.now(), org.site.timeZone), days);
 const TAXI = { amount: '12.5', currency: 'eur', category: 'Travel', date: '2027-01-01' };
 
 test('0 or 1500 minutes are refused on their field, and nothing is saved', async () => {
@@ -48,6 +51,26 @@ test('an expense keeps its exact amount and day (T4), and announces its receipt'
   assert.deepEqual(await refusedOn(officer.send('post', `${await open()}/expenses`, { ...TAXI, receiptMediaId })), ['receiptMediaId']);
 });
 
+test('time that is typed in counts on the day that it names, in the dashboard, the history and the PDF', async () => {
+  const { id } = await org.file(colleague);
+  const date = daysFromToday(-40);
+  await colleague.post(`/incidents/${id}/time`, { minutes: 50, category: 'Court', date });
+  const { widgets } = await colleague.get(`/dashboard/data?from=${date}&to=${date}`);
+  assert.equal(widgets.find(({ kind }) => kind === 'hours_by_officer').rows[0].caseMinutes, 50);
+  assert.deepEqual((await colleague.get(`/incidents/${id}/audit?words=true`)).at(-1).words.details, [`Worked on ${formatDate(date)}`]);
+  assert.ok((await exportCase(colleague, id)).text.includes(`${formatDate(date)} Olu Officer Court`));
+});
+
+test('time and expenses cannot be dated in the future', async () => {
+  const path = await open();
+  const date = daysFromToday(2);
+  const time = { minutes: 5, category: 'Travel' };
+  assert.deepEqual(await refusedOn(officer.send('post', `${path}/expenses`, { ...TAXI, date })), ['date']);
+  assert.deepEqual(await refusedOn(officer.send('post', `${path}/time`, { ...time, date })), ['date']);
+  assert.deepEqual(await refusedOn(officer.send('post', `${path}/time`, { ...time, startedAt: `${date}T00:00Z` })), ['startedAt']);
+  await officer.post(`${path}/expenses`, { ...TAXI, date: daysFromToday(0) });
+});
+
 test('investigators assess risk, the server scores it, and the latest assessment governs', async () => {
   const path = await open();
   assert.equal((await officer.send('post', `${path}/risk`, { likelihood: 1, impact: 1 })).status, 403);
@@ -70,7 +93,7 @@ test('of several shifts started at once one opens, and the others are told why n
 });
 
 test('entries fall inside their shift, and a shift cannot end before its entries', async () => {
-  const at = (clock) => `2026-10-24T${clock}:00Z`;
+  const at = (clock) => `${daysFromToday(-3)}T${clock}:00Z`;
   const path = `/shifts/${(await officer.post('/shifts', { siteId: org.site.id, start: at('08:00') })).id}`;
   const log = (start, end, more) => officer.send('post', `${path}/activity`, { kind: 'Patrol', start: at(start), end: end && at(end), ...more });
   assert.deepEqual(await refusedOn(log('07:59')), ['start']);

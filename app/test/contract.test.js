@@ -163,7 +163,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
   });
 
   test('a member has one open shift, and its entries fall inside it', async () => {
-    const start = '2026-10-24T20:00:00.000Z';
+    const start = new Date(Date.now() - 60_000).toISOString();
     const path = `/shifts/${(await officer.post('/shifts', { siteId: org.site.id, start })).id}`;
     expect(await statusOf(officer.post('/shifts', { siteId: org.site.id }))).toBe(409);
     expect(await statusOf(officer.post(`${path}/activity`, { kind: 'post', start: '2026-10-24T19:00:00Z' }))).toBe(422);
@@ -211,8 +211,9 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     expect([(await cancel()).voidReason, await statusOf(cancel())]).toEqual(['Typo', 409]);
     await colleague.post(`${path}/time`, { minutes: 45, category: 'Travel', startedAt: '2025-03-01T00:00:00Z' });
     await investigator.post(`${path}/risk`, { likelihood: 4, impact: 5 });
-    const shift = await colleague.post('/shifts', { siteId, start: '2025-02-28T14:00:00Z' });
-    await colleague.post(`/shifts/${shift.id}/end`, { end: '2025-02-28T17:00:00Z' });
+    const shift = await colleague.post('/shifts', { siteId });
+    const changes = { start: '2025-02-28T14:00:00Z', end: '2025-02-28T17:00:00Z' };
+    await colleague.post(`/shifts/${shift.id}/corrections`, { changes, reason: 'From the paper log' });
 
     const layout = { widgets: (await officer.get('/dashboard')).widgets.map(({ kind }) => ({ kind, filter: { siteId } })) };
     expect([await statusOf(officer.put('/dashboard', layout)), await statusOf(org.director.put('/dashboard', layout))]).toEqual([403, 200]);

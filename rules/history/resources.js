@@ -1,13 +1,14 @@
+import { ACTIVITY_LABELS } from '../resources/activity.js';
+import { formatWorkedAt } from '../resources/costs.js';
 import { WIDGET_TITLES } from '../resources/dashboard.js';
 import { formatMoney } from '../resources/money.js';
-import { ACTIVITY_LABELS } from '../resources/shifts.js';
 import { formatDate, formatDateTime, formatDuration, minutesBetween } from '../time/clock.js';
 
 const aboutTime =
   (verb) =>
   (_event, { subject, zone }) => ({
     sentence: `${formatDuration(subject.minutes)} ${verb} (${subject.category})`,
-    details: [subject.startedAt && `From ${formatDateTime(subject.startedAt, zone)}`],
+    details: [`${subject.startedAt ? 'From' : 'Worked on'} ${formatWorkedAt(subject, zone)}`],
   });
 
 const aboutExpense =
@@ -22,20 +23,45 @@ const assess = ({ after: { likelihood, impact, score, level, mitigation } }) => 
   details: [`Likelihood ${likelihood} × impact ${impact} = ${score}`, mitigation && `Mitigation: ${mitigation}`],
 });
 
-const aboutShift =
-  (verb) =>
-  (_event, { subject: { memberId, siteId, start, end }, sites, zone, nameOf }) => {
-    const { name = 'a site', timeZone = zone } = sites.find(({ id }) => id === siteId) ?? {};
-    const until = end ? ` to ${formatDateTime(end, timeZone)}, ${formatDuration(minutesBetween(start, end))}` : '';
-    return { sentence: `Shift of ${nameOf(memberId)} at ${name} ${verb}`, details: [`From ${formatDateTime(start, timeZone)}${until}`] };
-  };
+const placeOf = ({ siteId }, { sites, zone }) => ({ name: 'a site', timeZone: zone, ...sites.find(({ id }) => id === siteId) });
 
-const logActivity = ({ after: { kind, start, end, note } }, { zone }) => ({
-  sentence: `Activity logged: ${ACTIVITY_LABELS[kind]}`,
-  details: [`${formatDateTime(start, zone)}${end ? `, for ${formatDuration(minutesBetween(start, end))}` : ''}`, note],
+const spanOfShift = (shift, context) => {
+  const { start, end } = shift;
+  const { timeZone } = placeOf(shift, context);
+  const until = end ? ` to ${formatDateTime(end, timeZone)}, ${formatDuration(minutesBetween(start, end))}` : '';
+  return `${formatDateTime(start, timeZone)}${until}`;
+};
+
+const nameOfShift = (context) => `Shift of ${context.nameOf(context.subject.memberId)} at ${placeOf(context.subject, context).name}`;
+
+const aboutShift = (verb) => (_event, context) => ({
+  sentence: `${nameOfShift(context)} ${verb}`,
+  details: [`From ${spanOfShift(context.subject, context)}`],
 });
 
-const arrange = ({ after: { widgets } }) => ({
+const beforeAndAfter = ({ before }, { subject }, describe) => [`Before: ${describe({ ...subject, ...before })}`, `After: ${describe(subject)}`];
+
+const correctShift = (event, context) => ({
+  sentence: `${nameOfShift(context)} corrected`,
+  details: beforeAndAfter(event, context, (shift) => `${placeOf(shift, context).name}, from ${spanOfShift(shift, context)}`),
+});
+
+const spanOfActivity = ({ start, end }, { zone }) =>
+  `${formatDateTime(start, zone)}${end ? `, for ${formatDuration(minutesBetween(start, end))}` : ''}`;
+
+const aboutActivity = (sentenceFor) => (_event, context) => ({
+  sentence: sentenceFor(ACTIVITY_LABELS[context.subject.kind]),
+  details: [spanOfActivity(context.subject, context), context.subject.note],
+});
+
+const correctActivity = (event, context) => ({
+  sentence: `Activity corrected (${ACTIVITY_LABELS[context.subject.kind]})`,
+  details: beforeAndAfter(event, context, (entry) =>
+    [ACTIVITY_LABELS[entry.kind], spanOfActivity(entry, context), entry.note].filter(Boolean).join('. ')
+  ),
+});
+
+const arrange = (_event, { subject: { widgets } }) => ({
   sentence: 'Dashboard arranged',
   details: [
     widgets.map(({ kind, filter }) => `${WIDGET_TITLES[kind]}${Object.keys(filter).length > 0 ? ' (filtered)' : ''}`).join(', ') || 'No widgets',
@@ -51,7 +77,23 @@ export default {
     actions: { create: aboutExpense('added'), void: aboutExpense('voided') },
   },
   risk: { label: 'Risk assessments', noun: 'Risk', icon: 'shield-alert-outline', actions: { create: assess } },
-  shift: { label: 'Shifts', noun: 'Shift', icon: 'clock-outline', actions: { create: aboutShift('started'), end: aboutShift('ended') } },
-  activity: { label: 'Activity entries', noun: 'Activity', icon: 'walk', actions: { create: logActivity } },
+  shift: {
+    label: 'Shifts',
+    noun: 'Shift',
+    icon: 'clock-outline',
+    actions: { create: aboutShift('started'), end: aboutShift('ended'), correct: correctShift, void: aboutShift('voided') },
+  },
+  activity: {
+    label: 'Activity entries',
+    noun: 'Activity',
+    icon: 'walk',
+    actions: {
+      create: aboutActivity((kind) => `Activity logged: ${kind}`),
+      correct: correctActivity,
+      void: aboutActivity((kind) => `Activity voided (${kind})`),
+      link: aboutActivity((kind) => `Activity linked to the case: ${kind}`),
+      unlink: aboutActivity((kind) => `Activity unlinked from the case: ${kind}`),
+    },
+  },
   dashboard: { label: 'Dashboard', noun: 'Dashboard', icon: 'chart-bar', actions: { create: arrange, update: arrange } },
 };

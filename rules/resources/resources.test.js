@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { check } from '../input.js';
+import { reportFromEntry } from './activity.js';
+import { moveWidget, replaceWidget } from './arranging.js';
 import { expenseInput, timeEntryInput, timerMinutes } from './costs.js';
 import { layoutInput } from './dashboard.js';
 import { formatMoney, readAmount, totalsByCurrency } from './money.js';
-import { rateRisk } from './risk.js';
-import { touchesDay } from './shifts.js';
+import { rateRisk, riskAfter } from './risk.js';
+import { isShiftOnDay, latestTimeOnDay, touchesDay } from './shifts.js';
 
 test('an amount takes the decimals of its currency, however it was spelled', () => {
   const cases = [
@@ -92,4 +94,38 @@ test('widgets are ordered by position and numbered from 0', () => {
     widgets.map(({ kind, position }) => `${position} ${kind}`),
     ['0 hours_by_officer', '1 open_vs_closed']
   );
+});
+
+test('an open shift lies on the days up to now, and a missed entry starts out on the day that is shown', () => {
+  const shift = { start: '2027-01-05T13:00:00.000Z', end: null };
+  const clock = { now: '2027-01-05T16:00:00.000Z', zone: 'Asia/Tokyo' };
+  const days = ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07'].filter((day) => isShiftOnDay(shift, day, clock));
+  assert.deepEqual(days, ['2027-01-05', '2027-01-06']);
+  assert.deepEqual(
+    days.map((day) => latestTimeOnDay(shift, day, clock)),
+    ['2027-01-05T14:59:00.000Z', clock.now]
+  );
+});
+
+test("a report takes an entry's site and time, and its note as the first long answer or else as the title", () => {
+  const entry = { start: '2027-01-05T13:00:00.000Z', note: 'Fence cut\nat gate 3' };
+  const story = { key: 'story', label: 'Story', kind: 'text', multiline: true };
+  const reportWith = (...fields) => reportFromEntry({ name: 'Damage', fields }, { siteId: 'pier' }, entry);
+  const { siteId, occurredAt, answers, title } = reportWith({ key: 'plate', label: 'Plate', kind: 'text' }, story);
+  assert.deepEqual([siteId, occurredAt, answers, title], ['pier', entry.start, { story: entry.note }, 'Damage']);
+  assert.equal(reportWith({ ...story, maxLength: 5 }).title, 'Fence cut at gate 3');
+});
+
+test('a queued assessment shows on its case only if none is newer', () => {
+  const risk = { riskLevel: 'extreme', riskAssessedAt: '2027-01-05T13:00:00.000Z' };
+  assert.deepEqual(riskAfter(risk, { level: 'low', assessedAt: '2027-01-05T12:00:00.000Z' }), risk);
+  assert.equal(riskAfter(risk, { level: 'low', assessedAt: '2027-01-05T14:00:00.000Z' }).riskLevel, 'low');
+});
+
+test("a change finds its widget in a colleague's layout, or says that it is gone", () => {
+  const [a, b, c] = ['a', 'b', 'c'].map((kind, position) => ({ kind, position, filter: {} }));
+  assert.deepEqual(moveWidget([c, a, b], a, 1), [c, b, a]);
+  assert.deepEqual(moveWidget([c, a, b], c, -1), [c, a, b]);
+  assert.deepEqual(replaceWidget([b, c], b), [c]);
+  assert.throws(() => replaceWidget([a, { ...b, filter: { severity: 'high' } }], b), /changed or removed/);
 });

@@ -1,23 +1,26 @@
 import { reasonInput } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
-import { canVoid, expenseInput, timeEntryInput } from '#rules/resources/costs';
+import { decideVoid, NOT_VOIDED } from '#rules/resources/amend';
+import { canVoid, checkExpenseDate, decideWorkedAt, expenseInput, timeEntryInput } from '#rules/resources/costs';
 import { ROLES } from '#rules/vocabulary';
 import { raw, row, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { created, updated } from '../record/changes.js';
 import { announce, findMedia } from '../services/attachments.js';
 import { readIncident } from '../services/cases.js';
+import { clockAt } from '../services/clock.js';
 import { entriesQuery, listEntries } from '../services/entries.js';
 import { incidentToAddTo } from '../services/late-work.js';
 
 const router = createRouter();
 
-const bookTime = async ({ actor, body: { minutes, category, startedAt = null }, now }) => {
-  const madeAt = actor.device?.madeAt < now ? actor.device.madeAt : now;
-  return { columns: { minutes, category, startedAt, workedAt: startedAt ?? madeAt }, more: [] };
+const bookTime = ({ body }, clock) => {
+  const { minutes, category, startedAt = null } = body;
+  return { columns: { minutes, category, startedAt, workedAt: decideWorkedAt(body, clock) }, more: [] };
 };
 
-const bookExpense = async ({ actor, params, body: { amount, currency, category, date, receipt, receiptMediaId = null }, now }) => {
+const bookExpense = async ({ actor, params, body: { amount, currency, category, date, receipt, receiptMediaId = null }, now }, clock) => {
+  checkExpenseDate({ date }, clock);
   if (!receipt && receiptMediaId && (await findMedia(receiptMediaId))?.incidentId !== params.id) {
     throw invalid({ receiptMediaId: 'This case has no such photo. Upload it first, or announce it as "receipt".' });
   }
@@ -42,10 +45,10 @@ for (const { entity, table, path, noun, input, book } of KINDS) {
   router.post(path, { summary: `Add ${noun} to a case`, roles: ROLES, body: input, records: entity }, async (request) => {
     const { actor, params, body, now, writeId, write } = request;
     const decide = async () => {
-      await incidentToAddTo(actor, params.id, { startedAt: body.startedAt });
-      const { columns, more } = await book(request);
+      const incident = await incidentToAddTo(actor, params.id, { startedAt: body.startedAt });
+      const { columns, more } = await book(request, await clockAt(incident, request));
       const common = { id: writeId, orgId: actor.orgId, incidentId: params.id, memberId: actor.id, createdAt: now };
-      return [created(entity, { ...common, ...columns, voidedAt: null, voidedBy: null, voidReason: null }), ...more];
+      return [created(entity, { ...common, ...columns, ...NOT_VOIDED }), ...more];
     };
     await write(decide, { locked: Boolean(body.receipt) });
     return find(params.id, writeId);
@@ -60,8 +63,7 @@ for (const { entity, table, path, noun, input, book } of KINDS) {
         await (entry?.memberId === actor.id ? incidentToAddTo : readIncident)(actor, params.id);
         if (!entry) throw new Problem('not_found');
         if (!canVoid(entry, actor)) throw new Problem('refused', 'Only its author, an investigator or a director can void this.');
-        if (entry.voidedAt) throw new Problem('conflict', 'This was voided already.', { current: entry });
-        return [updated(entity, entry, { voidedAt: now, voidedBy: actor.id, voidReason: reason }, { action: 'void', reason })];
+        return [updated(entity, entry, decideVoid(entry, actor, { reason }, now), { action: 'void', reason })];
       });
       return find(params.id, params.entryId);
     }

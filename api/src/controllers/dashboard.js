@@ -1,17 +1,14 @@
 import { invalid } from '#rules/problem';
-import { FIRST_WIDGETS, layoutInput, spanInput } from '#rules/resources/dashboard';
+import { decideLayout, layoutInput, spanInput } from '#rules/resources/dashboard';
 import { ROLES } from '#rules/vocabulary';
-import { row, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
+import { readLayout } from '../models/dashboard.js';
 import { Site } from '../models/site.js';
 import { Type } from '../models/type.js';
 import { created, updated } from '../record/changes.js';
 import { withFigures } from '../services/figures.js';
 
 const router = createRouter();
-
-const readLayout = async ({ orgId }) =>
-  (await row(sql`SELECT * FROM dashboards WHERE "orgId" = ${orgId}`)) ?? { id: null, orgId, widgets: FIRST_WIDGETS };
 
 const assertOwnFilters = async ({ orgId }, widgets) => {
   for (const [key, Model] of Object.entries({ siteId: Site, typeId: Type })) {
@@ -25,12 +22,13 @@ router.get('/dashboard', { summary: "Read the dashboard's layout", roles: ROLES 
 
 router.put(
   '/dashboard',
-  { summary: 'Arrange the dashboard', roles: ['director'], body: layoutInput, records: 'dashboard' },
+  { summary: 'Arrange the dashboard; 409 if its version has moved on', roles: ['director'], body: layoutInput, records: 'dashboard' },
   async ({ actor, body, writeId, write }) => {
     const decide = async () => {
       await assertOwnFilters(actor, body.widgets);
       const layout = await readLayout(actor);
-      return [layout.id ? updated('dashboard', layout, body) : created('dashboard', { ...body, id: writeId, orgId: actor.orgId })];
+      const columns = decideLayout(layout, body);
+      return [layout.id ? updated('dashboard', layout, columns) : created('dashboard', { ...columns, id: writeId, orgId: actor.orgId })];
     };
     await write(decide, { locked: true });
     return readLayout(actor);

@@ -1,16 +1,19 @@
-import { rateRisk, riskInput } from '#rules/resources/risk';
+import { rateRisk, replaces, riskInput } from '#rules/resources/risk';
+import { timeMade } from '#rules/resources/times';
 import { CASE_ROLES, ROLES } from '#rules/vocabulary';
-import { row, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
+import { findAssessment, nextOrdinal, riskOf } from '../models/risk-assessment.js';
 import { created } from '../record/changes.js';
 import { readIncident } from '../services/cases.js';
 import { entriesQuery, listEntries } from '../services/entries.js';
 
 const router = createRouter();
 
+const OVERTAKEN = 'It arrived after a newer assessment, which still governs';
+
 router.get(
   '/incidents/:id/risk',
-  { summary: "List a case's risk assessments; the last one governs", roles: ROLES, query: entriesQuery },
+  { summary: "List a case's risk assessments as they arrived; the one made last governs", roles: ROLES, query: entriesQuery },
   listEntries('risk', 'risk_assessments')
 );
 
@@ -20,12 +23,13 @@ router.post(
   async ({ actor, params, body, now, writeId, write }) => {
     const decide = async () => {
       await readIncident(actor, params.id);
-      const { ordinal } = await row(sql`SELECT count(*) + 1 AS ordinal FROM risk_assessments WHERE "incidentId" = ${params.id}`);
-      const place = { id: writeId, orgId: actor.orgId, incidentId: params.id, ordinal };
-      return [created('risk', { ...body, ...rateRisk(body), ...place, assessedBy: actor.id, assessedAt: now })];
+      const place = { id: writeId, orgId: actor.orgId, incidentId: params.id, ordinal: await nextOrdinal(params.id) };
+      const assessment = { ...body, ...rateRisk(body), ...place, assessedBy: actor.id, assessedAt: timeMade(actor.device, now) };
+      const { riskAssessedAt } = await riskOf(params.id);
+      return [created('risk', assessment, { reason: replaces(assessment, { assessedAt: riskAssessedAt }) ? null : OVERTAKEN })];
     };
     await write(decide, { locked: true });
-    return row(sql`SELECT * FROM risk_assessments WHERE id = ${writeId}`);
+    return findAssessment(params.id, writeId);
   }
 );
 

@@ -1,4 +1,5 @@
 import { DataTypes } from 'sequelize';
+import { voidColumns } from './amendments.js';
 import { defineRecorded } from './define.js';
 
 const { DATE, DATEONLY, DECIMAL, TEXT, UUID } = DataTypes;
@@ -12,9 +13,7 @@ const columns = {
   date: DATEONLY,
   receiptMediaId: UUID,
   createdAt: DATE,
-  voidedAt: { type: DATE, changeable: true },
-  voidedBy: { type: UUID, changeable: true },
-  voidReason: { type: TEXT, changeable: true },
+  ...voidColumns(),
 };
 
 export const Expense = defineRecorded('expense', 'expenses', columns);

@@ -1,4 +1,5 @@
 import { DataTypes } from 'sequelize';
+import { voidColumns } from './amendments.js';
 import { defineRecorded } from './define.js';
 
 const { DATE, INTEGER, TEXT, UUID } = DataTypes;
@@ -11,9 +12,7 @@ const columns = {
   startedAt: DATE,
   workedAt: DATE,
   createdAt: DATE,
-  voidedAt: { type: DATE, changeable: true },
-  voidedBy: { type: UUID, changeable: true },
-  voidReason: { type: TEXT, changeable: true },
+  ...voidColumns(),
 };
 
 export const TimeEntry = defineRecorded('time', 'time_entries', columns);

@@ -1,11 +1,13 @@
 // The dashboard's figures. Each site counts its own days, so a span is a different stretch of time at each.
-import { spanAt } from '#rules/resources/dashboard';
+import { appliesToShifts, spanAt } from '#rules/resources/dashboard';
 import { seesAllShifts } from '#rules/resources/shifts';
 import { SEVERITIES } from '#rules/vocabulary';
 import { rows, sql } from '../db/query.js';
+import { governingOf } from '../models/risk-assessment.js';
+import { shiftsVisibleTo } from '../models/shift.js';
 import { Site } from '../models/site.js';
 import { filtersOf } from './listing.js';
-import { seesEveryCase, shiftsVisibleTo, visibleTo } from './visibility.js';
+import { seesEveryCase, visibleTo } from './visibility.js';
 
 const HIGH_RISK_SHOWN = 20;
 
@@ -58,7 +60,7 @@ const shiftMinutes = ({ actor, filter, span: { start, end }, now }) => {
   return rows(
     sql`SELECT "memberId", (SELECT round(extract(epoch FROM sum(upper(part) - lower(part))) / 60)::integer FROM unnest(parts) part) AS minutes
         FROM (SELECT "memberId", range_agg(${counted}) AS parts
-              FROM shifts s WHERE ${shiftsVisibleTo(actor)} AND ("end" IS NULL OR "end" > ${start.least}) AND start < ${end.most}
+              FROM shifts s WHERE ${shiftsVisibleTo(actor)} AND "voidedAt" IS NULL AND ("end" IS NULL OR "end" > ${start.least}) AND start < ${end.most}
                 AND "siteId" = coalesce(${filter.siteId ?? null}, "siteId") GROUP BY 1) merged WHERE NOT isempty(parts)`
   );
 };
@@ -69,10 +71,11 @@ const caseMinutes = (context) => {
 };
 
 const hoursByOfficer = async (context) => {
-  const [onShift, onCases] = (await Promise.all([shiftMinutes(context), caseMinutes(context)])).map(
+  const countsShifts = appliesToShifts(context.filter);
+  const [onShift, onCases] = (await Promise.all([countsShifts ? shiftMinutes(context) : [], caseMinutes(context)])).map(
     (sums) => new Map(sums.map(({ memberId, minutes }) => [memberId, minutes]))
   );
-  const unknownOrNone = (memberId) => (seesAllShifts(context.actor) || memberId === context.actor.id ? 0 : null);
+  const unknownOrNone = (memberId) => (countsShifts && (seesAllShifts(context.actor) || memberId === context.actor.id) ? 0 : null);
   return [...new Set([...onShift.keys(), ...onCases.keys()])]
     .map((memberId) => ({ memberId, shiftMinutes: onShift.get(memberId) ?? unknownOrNone(memberId), caseMinutes: onCases.get(memberId) ?? 0 }))
     .sort((a, b) => b.shiftMinutes - a.shiftMinutes || b.caseMinutes - a.caseMinutes);
@@ -94,7 +97,7 @@ const highRiskOpenCases = async ({ actor, cases, span: { end } }) => {
           SELECT i.id, number, score, level, count(*) OVER () AS total FROM risk_assessments r JOIN incidents i ON i.id = r."incidentId"
           WHERE r."orgId" = ${actor.orgId} AND level IN ('high', 'extreme') AND ${cases} AND "closedAt" IS NULL
             AND ("occurredAt" < ${end.least} OR "occurredAt" < ${end.at(sql`i."siteId"`)})
-            AND NOT EXISTS (SELECT FROM risk_assessments later WHERE later."incidentId" = r."incidentId" AND later.ordinal = r.ordinal + 1)
+            AND r.ordinal = (SELECT ordinal FROM ${governingOf(sql`i.id`)} governing)
           ORDER BY score DESC, number DESC LIMIT ${HIGH_RISK_SHOWN}) worst USING (id)
         ORDER BY score DESC, number DESC`
   );

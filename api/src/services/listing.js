@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, oneOf, text } from '#rules/input';
 import { SEVERITIES } from '#rules/vocabulary';
 import { empty, join, rows, sql } from '../db/query.js';
+import { governingOf } from '../models/risk-assessment.js';
 import { scopesOf } from './visibility.js';
 
 /** The filters that the list and its export share. */
@@ -42,14 +43,19 @@ export const filtersOf = (actor, { status, typeId, siteId, severity, assignee, o
   return conditions.length > 0 ? join(conditions, ' AND ', ' AND ') : empty;
 };
 
-/** Up to `limit` matching incidents that the member may see, newest first, with numbers below `before`. `columns` must include the number. */
+/** Up to `limit` matching incidents that the member may see, newest first, with numbers below `before`. `columns` must include the id and number. Each also gets its risk. */
 export const findIncidents = async (actor, { q, ...others }, { columns, before, limit }) => {
   const newest = (sourceOf) => {
     const parts = scopesOf(actor).map((scope) => {
       const source = sourceOf(sql`incidents i WHERE ${scope} AND i.number < ${before} ${filtersOf(actor, others)}`);
       return sql`(SELECT ${columns} FROM ${source} ORDER BY i.number DESC LIMIT ${limit})`;
     });
-    return rows(sql`SELECT * FROM (${join(parts, ' UNION ALL ')}) found ORDER BY number DESC LIMIT ${limit}`);
+    // The risk is looked up once the page is cut, so it costs the same however many cases there are.
+    return rows(
+      sql`SELECT page.*, risk.level AS "riskLevel", risk."assessedAt" AS "riskAssessedAt"
+          FROM (SELECT * FROM (${join(parts, ' UNION ALL ')}) found ORDER BY number DESC LIMIT ${limit}) page
+          LEFT JOIN LATERAL ${governingOf(sql`page.id`)} risk ON true ORDER BY number DESC`
+    );
   };
   if (!q) return newest((cases) => cases);
 

@@ -1,7 +1,6 @@
 // The one read path: every list, search, count, export and file is limited by these conditions on `incidents i`.
-import { seesAllShifts } from '#rules/resources/shifts';
 import { CASE_ROLES } from '#rules/vocabulary';
-import { empty, join, sql } from '../db/query.js';
+import { join, sql } from '../db/query.js';
 
 export const seesEveryCase = ({ role }) => CASE_ROLES.includes(role);
 
@@ -13,6 +12,3 @@ export const scopesOf = ({ id, orgId, role }) =>
 
 /** The same as one condition. */
 export const visibleTo = (actor) => join(scopesOf(actor), ') OR (', '((', '))');
-
-/** The shifts that a member may see, as a condition on `shifts s`. */
-export const shiftsVisibleTo = (actor) => sql`s."orgId" = ${actor.orgId} ${seesAllShifts(actor) ? empty : sql`AND s."memberId" = ${actor.id}`}`;

@@ -13,13 +13,14 @@ import Touchable from './Touchable';
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 50;
 
-const OptionSheet = ({ title, options, value, onChoose, onClose }) => {
-  const [search, setSearch] = useState('');
-  const matches = options.filter((option) => fold(`${option.label} ${option.detail ?? ''}`).includes(fold(search)));
+const OptionSheet = ({ title, options, value, lookup, onChoose, onClose }) => {
+  const [typed, setTyped] = useState('');
+  const { search = typed, onSearch = setTyped, status } = lookup ?? {};
+  const matches = lookup ? options : options.filter((option) => fold(`${option.label} ${option.detail ?? ''}`).includes(fold(search)));
   return (
     <Sheet title={title} onClose={onClose}>
-      {options.length >= SEARCH_FROM && (
-        <TextField aria-label="Search" placeholder="Search" value={search} onChange={setSearch} autoCorrect={false} />
+      {(Boolean(lookup) || options.length >= SEARCH_FROM) && (
+        <TextField aria-label="Search" placeholder="Search" value={search} onChange={onSearch} autoCorrect={false} />
       )}
       <Stack role="radiogroup" aria-label={title}>
         {matches.slice(0, MOST_SHOWN).map((option) => (
@@ -36,16 +37,19 @@ const OptionSheet = ({ title, options, value, onChoose, onClose }) => {
           </Card>
         ))}
       </Stack>
-      {matches.length === 0 && <Text tone="muted">Nothing matches.</Text>}
-      {matches.length > MOST_SHOWN && <Text tone="muted">{`Search to find the other ${matches.length - MOST_SHOWN}.`}</Text>}
+      {status || (matches.length === 0 && <Text tone="muted">Nothing matches.</Text>)}
+      {matches.length > MOST_SHOWN && <Text tone="muted">{`Search to find the ${lookup ? 'others' : `other ${matches.length - MOST_SHOWN}`}.`}</Text>}
     </Sheet>
   );
 };
 
-/** One of many `options`, each `{ value, label, detail? }`, picked from a sheet that can be searched. */
-const SelectField = ({ options, value, onChange, placeholder = 'Choose', ...field }) => {
+/**
+ * One of many `options`, each `{ value, label, detail? }`, picked from a sheet that can be searched. With `lookup`, which is
+ * `{ search, onSearch, status, label }`, the caller does the searching, and gives the `label` of the value, which may not be among the results.
+ */
+const SelectField = ({ options, value, onChange, lookup, placeholder = 'Choose', ...field }) => {
   const [open, setOpen] = useState(false);
-  const shown = options.find((option) => option.value === value)?.label;
+  const shown = lookup?.label ?? options.find((option) => option.value === value)?.label;
   const choose = (chosen) => {
     setOpen(false);
     onChange(chosen);
@@ -56,7 +60,7 @@ const SelectField = ({ options, value, onChange, placeholder = 'Choose', ...fiel
         <Text tone={shown ? 'text' : 'muted'}>{shown ?? placeholder}</Text>
         <Icon name="chevron-down" />
       </Box>
-      {open && <OptionSheet title={field.label} options={options} value={value} onChoose={choose} onClose={() => setOpen(false)} />}
+      {open && <OptionSheet title={field.label} options={options} value={value} lookup={lookup} onChoose={choose} onClose={() => setOpen(false)} />}
     </Field>
   );
 };

@@ -5,6 +5,7 @@ import activity from '../scenes/Activity/feature';
 import alerts from '../scenes/Alerts/feature';
 import builders from '../scenes/Builders/feature';
 import caseFile from '../scenes/Case/feature';
+import costs from '../scenes/Costs/feature';
 import dashboard from '../scenes/Dashboard/feature';
 import events from '../scenes/Events/feature';
 import history from '../scenes/History/feature';
@@ -15,6 +16,22 @@ import report from '../scenes/Report/feature';
 import settings from '../scenes/Settings/feature';
 import sync from '../scenes/Sync/feature';
 
-export const features = [account, activity, alerts, builders, caseFile, dashboard, events, history, media, notFound, record, report, settings, sync];
+export const features = [
+  account,
+  activity,
+  alerts,
+  builders,
+  caseFile,
+  costs,
+  dashboard,
+  events,
+  history,
+  media,
+  notFound,
+  record,
+  report,
+  settings,
+  sync,
+];
 
 export const screensFor = (role) => features.flatMap(({ screens }) => screens).filter(({ roles }) => !roles || roles.includes(role));

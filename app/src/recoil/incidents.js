@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { isOverdue } from '#rules/cases/due';
 import { MAX_PAGE } from '#rules/input';
 import { Problem } from '#rules/problem';
+import { riskAfter } from '#rules/resources/risk';
 import { fold } from '#rules/text';
 import { toIso } from '#rules/time/clock';
 import { actionsFor } from '#rules/workflows/actions';
@@ -48,7 +49,8 @@ const matches = (row, { status, typeId, siteId, severity, assignee, overdue, q }
     .split(' ')
     .every((word) => fold(`#${row.number ?? ''} ${row.title} ${row.location}`).includes(word));
 
-const sketch = (row, { kind, body }) => {
+const sketch = (row, { kind, body, preview }) => {
+  if (kind === 'risk') return { ...row, ...riskAfter(row, preview) };
   if (kind === 'transition') return { ...row, status: body.to, overdue: false };
   if (kind === 'assignment') return { ...row, assigneeId: body.assigneeId };
   return kind === 'correction' ? { ...row, ...body.changes } : row;
@@ -104,7 +106,13 @@ export const useCase = (id) => {
 
   const judged = useMemo(() => {
     if (!member || !stored || !type.data || !workflow.data) return undefined;
-    const confirmed = { incident: stored, type: type.data, workflow: workflow.data, riskLevel: stored.riskLevel ?? null };
+    const confirmed = {
+      incident: stored,
+      type: type.data,
+      workflow: workflow.data,
+      riskLevel: stored.riskLevel ?? null,
+      riskAssessedAt: stored.riskAssessedAt,
+    };
     const file = withQueued({ ...confirmed, isActiveMember: activeAmong(members) }, member, queued);
     const own = queued.filter((write) => caseOf(write) === id);
     const sync = { pending: own.length > 0, refused: own.some(({ problem }) => problem) };

@@ -1,4 +1,5 @@
 // Time, expenses and risk on a case. Every write goes through the outbox.
+import { checkExpenseDate, decideWorkedAt, formatWorkedAt } from '#rules/resources/costs';
 import { formatMoney } from '#rules/resources/money';
 import { rateRisk } from '#rules/resources/risk';
 import { formatDate, formatDuration, toIso } from '#rules/time/clock';
@@ -9,10 +10,12 @@ import { onDelivered } from '../services/outbox';
 import { sessionStore } from '../services/session';
 import { queueAndWait, useEntries, useQueued } from './outbox';
 import { listKey } from './server';
+import { useKept } from './source';
 import { queueUploads } from './uploads';
 
 const pathOf = (file, list) => `/incidents/${file.incident.id}/${list}`;
 const myId = () => sessionStore.get().member.id;
+const clockOf = (file) => ({ now: toIso(now()), zone: file.site.timeZone });
 
 const queueOn = (file, list, kind, entry, { summary, text = summary, shown }) => {
   const body = { ...entry, id: newId() };
@@ -28,21 +31,27 @@ onDelivered(({ kind, path }, voided) => {
   amend(key, ({ items, next }) => ({ items: items.map((entry) => (entry.id === voided.id ? voided : entry)), next }));
 });
 
-/** A case's 'time', 'expenses' or 'risk' as a source, newest first, with this member's queued entries and voids. */
+/** A case's 'time', 'expenses' or 'risk' as a source, newest first, with this member's queued entries and voids. Unless it `isWhole`, some may be missing. */
 export const useCaseEntries = (file, list) => {
   const source = useEntries(pathOf(file, list));
+  const isKept = useKept(listKey(pathOf(file, list))) !== undefined;
   const voids = useQueued({ kind: 'void', lane: file.incident.id }).filter(({ problem }) => !problem);
   const items = source.items.map((entry) => {
     const write = voids.find(({ path }) => path.includes(entry.id));
     return write ? { ...entry, voidedAt: write.stamp.madeAt, voidedBy: myId(), voidReason: write.body.reason, pending: true } : entry;
   });
-  return { ...source, items: items.reverse() };
+  return { ...source, items: items.reverse(), isWhole: isKept || !(source.loading || source.error) };
 };
 
-export const bookTime = (file, entry) =>
-  queueOn(file, 'time', 'time', entry, { summary: `${formatDuration(entry.minutes)} (${entry.category})`, shown: {} });
+export const bookTime = async (file, entry) => {
+  const workedAt = decideWorkedAt(entry, clockOf(file));
+  const summary = `${formatDuration(entry.minutes)} (${entry.category})`;
+  const text = `${summary}, ${formatWorkedAt({ ...entry, workedAt }, file.site.timeZone)}`;
+  return queueOn(file, 'time', 'time', entry, { summary, text, shown: { workedAt } });
+};
 
 export const bookExpense = async (file, expense) => {
+  checkExpenseDate(expense, clockOf(file));
   const summary = `${formatMoney(expense)} (${expense.category})`;
   await queueUploads(file.incident.id, expense.receipt ? [expense.receipt] : []);
   const details = { summary, text: `${summary}, ${formatDate(expense.date)}`, shown: { receiptMediaId: expense.receipt?.id } };

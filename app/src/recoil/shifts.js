@@ -1,88 +1,70 @@
-import { ACTIVITY_LABELS, checkActivity, checkShiftEnd, checkShiftStart, shiftAlreadyOpen } from '#rules/resources/shifts';
-import { formatDateTime, toIso } from '#rules/time/clock';
+import { useEffect } from 'react';
+import { useRecoilValue } from 'recoil';
+import { addDays } from '#rules/time/clock';
 import { amend } from '../services/cache';
-import { now } from '../services/clock';
-import { noteHabits } from '../services/drafts/habits';
-import { newId } from '../services/ids';
+import { entryReports, watchEntryReports } from '../services/entryReports';
 import { onDelivered } from '../services/outbox';
-import { memberStorage } from '../services/storage';
-import { queueAndWait, useEntries, useQueued } from './outbox';
+import { withQueuedChanges } from '../services/shifts';
+import { useDraft } from './drafts';
+import { atomOfStore } from './mirror';
+import { useEntries, useQueued } from './outbox';
 import { listKey, send, useServerList } from './server';
 import { useMember } from './session';
 
-// The server's answer takes the place of the queued write at once, so the shift never seems to vanish or reopen.
-onDelivered(({ kind }, shift) => {
-  if (kind !== 'shift' && kind !== 'shift end') return;
-  amend(listKey('/shifts', { memberId: shift.memberId }), ({ items, next }) => ({
-    items: [shift, ...items.filter(({ id }) => id !== shift.id)],
+export { linkToChosenCase, startReportFrom } from '../services/entryReports';
+export { correctActivity, correctShift, endShift, logActivity, startShift, voidActivity, voidShift } from '../services/shifts';
+
+const entryReportsState = atomOfStore('entryReports', entryReports.store);
+
+const keepIn = (key, row) =>
+  amend(key, ({ items, next }) => ({
+    items: items.some(({ id }) => id === row.id) ? items.map((other) => (other.id === row.id ? row : other)) : [row, ...items],
     next,
   }));
+
+// The server's answer takes the place of the queued write at once, so a shift never seems to vanish or reopen.
+onDelivered(({ kind }, row) => {
+  if (['shift', 'shift end', 'shift change'].includes(kind)) keepIn(listKey('/shifts', { memberId: row.memberId }), row);
+  if (kind === 'activity change') keepIn(listKey(`/shifts/${row.shiftId}/activity`), row);
 });
 
-/** This member's recent shifts as a source, with queued starts and ends applied, and the `open` one. */
+/** This member's recent shifts as a source, with queued starts and changes applied, and the `open` one. */
 export const useOwnShifts = () => {
   const memberId = useMember()?.id;
   const source = useServerList('/shifts', { params: { memberId }, keep: true });
-  const starts = useQueued({ kind: 'shift' }).filter(({ id }) => !source.items.some((shift) => shift.id === id));
-  const ends = useQueued({ kind: 'shift end' }).filter(({ problem }) => !problem);
-  const items = [
-    ...starts.map(({ body, problem }) => ({ ...body, memberId, end: null, pending: true, refused: Boolean(problem) })),
-    ...source.items,
-  ].map((shift) => {
-    const ending = ends.find(({ lanes }) => lanes.includes(shift.id));
-    return ending ? { ...shift, end: ending.body.end, pending: true } : shift;
-  });
-  return { ...source, items, open: items.find(({ end, refused }) => !end && !refused) };
+  const queued = useQueued();
+  const starts = queued
+    .filter(({ id, kind }) => kind === 'shift' && !source.items.some((shift) => shift.id === id))
+    .map(({ body, problem }) => ({ ...body, memberId, end: null, pending: true, refused: Boolean(problem) }));
+  const items = [...starts, ...source.items].map((shift) => withQueuedChanges(shift, queued));
+  return { ...source, items, open: items.find(({ end, voidedAt, refused }) => !end && !voidedAt && !refused) };
 };
 
-/** A shift's entries as a source, earliest first, queued ones included. */
+/** As a source, the shifts around a date of one member, or else of all whom this member sees. Their own recent ones are there offline too. */
+export const useShiftsAround = (date, memberId) => {
+  // A day either side takes in that date in every zone.
+  const params = { memberId, from: `${addDays(date, -1)}T00:00Z`, to: `${addDays(date, 2)}T00:00Z` };
+  const source = useServerList('/shifts', { params, all: true });
+  const own = useOwnShifts().items.filter((shift) => shift.memberId === (memberId ?? shift.memberId));
+  const queued = useQueued();
+  const others = source.items.filter(({ id }) => !own.some((shift) => shift.id === id)).map((shift) => withQueuedChanges(shift, queued));
+  return { ...source, items: [...own, ...others] };
+};
+
+/** A shift's entries as a source, earliest first, with queued entries and changes. */
 export const useActivity = (shift) => {
-  const source = useEntries(shift ? `/shifts/${shift.id}/activity` : null);
-  return { ...source, items: [...source.items].sort((a, b) => a.start.localeCompare(b.start)) };
-};
-
-const clockAt = (site) => ({ now: toIso(now()), zone: site.timeZone });
-
-export const startShift = async (open, site, start) => {
-  if (open) throw shiftAlreadyOpen();
-  checkShiftStart(start, toIso(now()));
-  await noteHabits(memberStorage(), { siteId: site.id });
-  const body = { id: newId(), siteId: site.id, start };
-  const words = { summary: `Start of shift at ${site.name}`, text: `Shift at ${site.name} from ${formatDateTime(start, site.timeZone)}` };
-  return queueAndWait({ id: body.id, kind: 'shift', lanes: [body.id], path: '/shifts', body, zone: site.timeZone, ...words });
-};
-
-export const endShift = async (shift, site, entries, end) => {
-  checkShiftEnd(
-    shift,
-    entries.filter(({ refused }) => !refused),
-    end,
-    clockAt(site)
-  );
-  const body = { id: newId(), end };
-  const words = { summary: `End of shift at ${site.name}`, text: `Shift at ${site.name} ended ${formatDateTime(end, site.timeZone)}` };
-  return queueAndWait({ id: body.id, kind: 'shift end', lanes: [shift.id], path: `/shifts/${shift.id}/end`, body, zone: site.timeZone, ...words });
+  const source = useEntries(`/shifts/${shift.id}/activity`);
+  const queued = useQueued();
+  const items = source.items.map((entry) => withQueuedChanges(entry, queued));
+  return { ...source, items: items.sort((a, b) => a.start.localeCompare(b.start)) };
 };
 
 export const endForgottenShift = (shift, ending) => send('post', `/shifts/${shift.id}/end`, ending);
 
-export const logActivity = async (shift, site, entry) => {
-  checkActivity(shift, entry, clockAt(site));
-  const body = { ...entry, id: newId() };
-  const times = [entry.start, entry.end].filter(Boolean).map((time) => formatDateTime(time, site.timeZone));
-  const words = {
-    summary: `${ACTIVITY_LABELS[entry.kind]} at ${site.name}`,
-    text: `${ACTIVITY_LABELS[entry.kind]}, ${times.join(' to ')}\n${entry.note}`,
-  };
-  const lanes = [shift.id, entry.incidentId].filter(Boolean);
-  return queueAndWait({
-    id: body.id,
-    kind: 'activity',
-    lanes,
-    path: `/shifts/${shift.id}/activity`,
-    body,
-    preview: body,
-    zone: site.timeZone,
-    ...words,
-  });
+export const useEntryReportLinks = () => useEffect(() => watchEntryReports(), []);
+
+/** The id of the draft that was started from an entry on this device, for as long as it is one. */
+export const useEntryDraftId = (entry) => {
+  const reportId = useRecoilValue(entryReportsState)?.get(entry.id)?.reportId;
+  return useDraft(reportId)?.content ? reportId : undefined;
 };

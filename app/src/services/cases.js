@@ -7,6 +7,7 @@ import { decideSubmit } from '#rules/cases/submit';
 import { decideTransition, transitionInput } from '#rules/cases/transition';
 import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
+import { riskAfter } from '#rules/resources/risk';
 import { toIso } from '#rules/time/clock';
 import { cacheStore } from './cache';
 import { now } from './clock';
@@ -27,7 +28,7 @@ export const changesQueued = (writes) => writes.filter(({ kind }) => kind === 's
 export const withQueued = (stored, member, writes) =>
   writes.reduce((file, { kind, path, body, stamp, preview, problem }) => {
     if (problem || !path.startsWith(`/incidents/${file.incident.id}/`)) return file;
-    if (path.endsWith('/risk')) return { ...file, riskLevel: preview?.level ?? file.riskLevel };
+    if (path.endsWith('/risk')) return { ...file, ...riskAfter(file, preview) };
     try {
       return kind in DECISIONS ? { ...file, incident: DECISIONS[kind](file, member, body, stamp.madeAt).incident } : file;
     } catch (error) {

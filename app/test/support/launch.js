@@ -1,7 +1,7 @@
 // Starts the app's services afresh, as after a kill: memory is gone, while the disk, the keychain and the files remain.
 import { plugIn } from './network';
 
-const SERVICES = ['api', 'cache', 'cases', 'clock', 'http', 'leaver', 'outbox', 'queue', 'session', 'signIn', 'triggers', 'writes'];
+const SERVICES = ['api', 'cache', 'cases', 'clock', 'http', 'leaver', 'outbox', 'queue', 'session', 'shifts', 'signIn', 'triggers', 'writes'];
 const MEDIA = ['media/files', 'media/queue', 'media/uploader'];
 
 /** Stops the running copy dead: whatever it was in the middle of never finishes. */

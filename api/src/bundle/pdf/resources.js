@@ -1,5 +1,7 @@
-import { standing } from '#rules/resources/costs';
+import { standing } from '#rules/resources/amend';
+import { formatWorkedAt } from '#rules/resources/costs';
 import { formatMoney, totalsByCurrency } from '#rules/resources/money';
+import { governingAssessment } from '#rules/resources/risk';
 import { capitalize } from '#rules/text';
 import { formatDate, formatDuration } from '#rules/time/clock';
 import { foldRows } from '#rules/record/fold';
@@ -18,7 +20,7 @@ const voidMark = ({ voidedAt, voidedBy, voidReason }, { nameOf, when }) =>
 export const time = (file) => {
   const entries = foldRows(file.history, 'time');
   const rows = entries.map((spent) => [
-    file.when(spent.startedAt ?? spent.recordedAt),
+    formatWorkedAt(spent, file.zone),
     file.nameOf(spent.memberId),
     [capitalize(spent.category), ...voidMark(spent, file)],
     formatDuration(spent.minutes),
@@ -43,12 +45,14 @@ export const expenses = (file) => {
 
 export const risk = ({ history, nameOf, when }) => {
   const assessments = foldRows(history, 'risk');
-  const rows = assessments.map(({ likelihood, impact, score, level, mitigation, assessedBy, assessedAt }, index) =>
+  const governing = governingAssessment(assessments);
+  const inOrderMade = assessments.toSorted((a, b) => a.assessedAt.localeCompare(b.assessedAt));
+  const rows = inOrderMade.map(({ id, likelihood, impact, score, level, mitigation, assessedBy, assessedAt }) =>
     entry(
       [strong(nameOf(assessedBy)), small(when(assessedAt))],
       strong(`${capitalize(level)} risk: likelihood ${likelihood} × impact ${impact} = ${score}`),
       mitigation,
-      index < assessments.length - 1 && small('Replaced by a later assessment')
+      id !== governing.id && small('Replaced by a later assessment')
     )
   );
   return section('Risk', rows, 'The risk was not assessed.');

@@ -5,6 +5,7 @@ import { ofCase } from './cases.js';
 const now = () => new Date().toISOString();
 const onCase = (bodyOf) => (s) => ({ ...ofCase(s), body: { id: newId(), ...bodyOf(s) } });
 const voiding = (kind) => async (s) => ({ path: [s.incident.id, (await s.make[kind](s.incident)).id], body: { id: newId(), reason: s.typed() } });
+const onEntry = (bodyOf) => async (s) => ({ path: [s.shift.id, (await s.make.activity(s.shift)).id], body: { id: newId(), ...bodyOf(s) } });
 
 const SHIFT_READERS = { ...ITS_AUTHOR, director: 200 };
 
@@ -35,6 +36,24 @@ export default {
     who: SHIFT_READERS,
     request: async (s) => ({ path: [(await s.make.shift()).id], body: { id: newId(), end: now(), reason: s.typed() } }),
   },
+  'POST /shifts/:id/corrections': {
+    who: SHIFT_READERS,
+    request: async (s) => {
+      const { id, start } = await s.make.shift();
+      const changes = { start: new Date(Date.parse(start) - 600_000).toISOString(), siteId: s.site.id };
+      return { path: [id], body: { id: newId(), changes, was: { start }, reason: s.typed() } };
+    },
+  },
+  'POST /shifts/:id/void': {
+    who: SHIFT_READERS,
+    request: async (s) => ({ path: [(await s.make.shift()).id], body: { id: newId(), reason: s.typed() } }),
+  },
+  'POST /shifts/:id/activity/:entryId/corrections': {
+    who: SHIFT_READERS,
+    request: onEntry((s) => ({ changes: { kind: 'post', note: s.typed() }, was: { kind: 'patrol' }, reason: s.typed() })),
+  },
+  'POST /shifts/:id/activity/:entryId/void': { who: SHIFT_READERS, request: onEntry((s) => ({ reason: s.typed() })) },
+  'POST /shifts/:id/activity/:entryId/link': { who: SHIFT_READERS, request: onEntry((s) => ({ incidentId: s.incident.id })) },
   'GET /shifts/:id/activity': { who: SHIFT_READERS, request: (s) => ({ path: [s.shift.id] }) },
   'POST /shifts/:id/activity': {
     who: { ...ITS_AUTHOR, director: 403 },

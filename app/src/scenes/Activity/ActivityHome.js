@@ -42,11 +42,7 @@ const ActivityHome = ({ navigation }) => {
       <ScrollBody gap={24} onRefresh={reloadShown}>
         {member && seesAllShifts(member) && <OnShiftNow />}
         <Section title="Today">
-          <Timeline
-            source={shifts}
-            none={{ title: 'No shift today', message: 'Start one to log patrols, posts, escorts and alarm responses.' }}
-            onLateEntry={(shift) => show('entry', shift)}
-          />
+          <Timeline source={shifts} none={{ title: 'No shift today', message: 'Start one to log patrols, posts, escorts and alarm responses.' }} />
         </Section>
       </ScrollBody>
       {sheet.name === 'start' && <StartShiftSheet shifts={shifts} onClose={close} />}

@@ -18,7 +18,7 @@ const EndShiftSheet = ({ shift, onClose }) => {
   const form = useForm({
     schema: shiftEndInput.extend({ end: time, ...(!isOwn && { reason }) }),
     initial: { end: toIso(now()) },
-    onSubmit: (ending) => (isOwn ? endShift(shift, site, entries, ending.end) : endForgottenShift(shift, ending)),
+    onSubmit: (ending) => (isOwn ? endShift({ shift, site, entries }, ending) : endForgottenShift(shift, ending)),
   });
   return (
     <FormSheet title={isOwn ? 'End shift' : `End the shift of ${nameOf(shift.memberId)}`} form={form} submitLabel="End" onClose={onClose}>

@@ -1,85 +1,78 @@
-import { useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
-import { ACTIVITY_LABELS } from '#rules/resources/shifts';
-import { formatDuration, formatInZone, formatTime, minutesBetween } from '#rules/time/clock';
+import { useState } from 'react';
+import { isOverlong, touchesDay } from '#rules/resources/shifts';
+import { countOf } from '#rules/text';
+import { formatDateTime, formatDuration, minutesBetween } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
 import LoadState from '../../components/LoadState';
 import PendingTag from '../../components/PendingTag';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import { useMemberName } from '../../recoil/organization';
+import { useMember } from '../../recoil/session';
 import { useActivity } from '../../recoil/shifts';
-import { color } from '../../utils/theme';
+import Amendments, { STRUCK } from './Amendments';
+import EntryRow from './EntryRow';
+import EntrySheet from './EntrySheet';
+import ShiftActions from './ShiftActions';
 
-const Entry = ({ entry, zone }) => {
-  const navigation = useNavigation();
-  const { kind, start, end, note, incidentId, incidentNumber, pending, refused } = entry;
-  const clock = (time) => formatInZone(time, zone, 'HH:mm');
+const Heading = ({ shift, site, now, isOwn, onChange }) => {
+  const nameOf = useMemberName();
+  const [start, end] = [shift.start, shift.end].map((time) => time && formatDateTime(time, site.timeZone));
+  const length = formatDuration(Math.max(0, minutesBetween(shift.start, shift.end ?? now)));
   return (
-    <Step testID="activity-entry">
-      <Stack gap={0}>
-        <Text bold tone="primary">
-          {clock(start)}
-        </Text>
-        {Boolean(end) && (
-          <Text variant="caption" tone="muted">
-            {`to ${clock(end)}`}
+    <>
+      <Stack row align="flex-start">
+        <Stack grow gap={4} align="flex-start">
+          <Text bold style={shift.voidedAt && STRUCK}>
+            {[!isOwn && nameOf(shift.memberId), site.name, length].filter(Boolean).join(' · ')}
           </Text>
-        )}
+          <Text variant="caption" tone="muted">
+            {end ? `${start} to ${end}` : `Since ${start}`}
+          </Text>
+          {shift.pending ? <PendingTag refused={shift.refused} /> : !shift.end && <Tag label="On shift" tone="primary" />}
+        </Stack>
+        {onChange && <IconButton icon="dots-horizontal" label="Correct or void this shift" onPress={onChange} />}
       </Stack>
-      <Stack grow gap={2} align="flex-start">
-        <Text bold>{ACTIVITY_LABELS[kind]}</Text>
-        {Boolean(note) && <Text>{note}</Text>}
-        {pending && <PendingTag refused={refused} />}
-        {Boolean(incidentId) && (
-          <CaseLink
-            kind="quiet"
-            label={incidentNumber ? `Open case #${incidentNumber}` : 'Open the case'}
-            onPress={() => navigation.navigate('Case', { id: incidentId })}
-          />
-        )}
-      </Stack>
-    </Step>
+      {!shift.voidedAt && isOverlong(shift.start, shift.end ?? now) && (
+        <Text variant="caption" tone="warning" bold>
+          Longer than a day. If a time is wrong, correct the shift.
+        </Text>
+      )}
+      {Boolean(shift.endReason) && <Text variant="caption">{`Ended by ${nameOf(shift.endedBy)}: ${shift.endReason}`}</Text>}
+      <Amendments row={shift} />
+    </>
   );
 };
 
-const ShiftCard = ({ shift, site: { name, timeZone }, time, onLateEntry }) => {
+/** A shift with its entries of one `day`. Those of its other days are a tap away, or with `startsWhole` there from the start. */
+const ShiftCard = ({ shift, site, day, now, startsWhole }) => {
   const entries = useActivity(shift);
-  const nameOf = useMemberName();
-  const moment = (at) => `${formatInZone(at, timeZone, 'D MMM')} ${formatTime(at, timeZone)}`;
-  const span = shift.end ? `${moment(shift.start)} to ${moment(shift.end)}` : `Since ${moment(shift.start)}`;
+  const [isWhole, setWhole] = useState(startsWhole);
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const isOwn = shift.memberId === useMember()?.id;
+  const stands = !shift.voidedAt && !shift.refused;
+  const shown = entries.items.filter(({ start, end }) => isWhole || touchesDay({ start, end: end ?? start }, day, site.timeZone));
+  const elsewhere = entries.items.length - shown.length;
   const unknown = !shift.pending && (entries.loading || (entries.error && entries.items.length === 0));
+  // An open shift's entries are added from the foot of the Activity tab.
+  const takesMissed = isOwn && stands && (Boolean(shift.end) || !startsWhole);
   return (
     <Card testID="shift">
-      <Stack row wrap justify="space-between">
-        <Text bold>{`${name} · ${formatDuration(Math.max(0, minutesBetween(shift.start, shift.end ?? time)))}`}</Text>
-        {shift.pending ? <PendingTag refused={shift.refused} /> : !shift.end && <Tag label="On shift" tone="primary" />}
-      </Stack>
-      <Text variant="caption" tone="muted">
-        {span}
-      </Text>
-      {Boolean(shift.endReason) && <Text variant="caption">{`Ended by ${nameOf(shift.endedBy)}: ${shift.endReason}`}</Text>}
-      {entries.items.map((entry) => (
-        <Entry key={entry.id} entry={entry} zone={timeZone} />
+      <Heading {...{ shift, site, now, isOwn }} onChange={stands && (() => setSheet('change'))} />
+      {shown.map((entry) => (
+        <EntryRow key={entry.id} {...{ shift, site, entry, day }} mayChange={stands} />
       ))}
       {unknown ? <LoadState source={entries} compact /> : entries.items.length === 0 && <Text tone="muted">No entries yet.</Text>}
-      {Boolean(shift.end) && onLateEntry && <Button kind="quiet" label="Add a missed entry" onPress={() => onLateEntry(shift)} />}
+      {elsewhere > 0 && <Button kind="quiet" label={`Show ${countOf(elsewhere, 'entry', 'entries')} of other days`} onPress={() => setWhole(true)} />}
+      {takesMissed && <Button kind="quiet" label="Add a missed entry" onPress={() => setSheet('entry')} />}
+      {sheet === 'entry' && <EntrySheet shift={shift} day={day} onClose={close} />}
+      {sheet === 'change' && <ShiftActions shift={shift} site={site} entries={entries.items} onClose={close} />}
     </Card>
   );
 };
-
-const Step = styled.View`
-  flex-direction: row;
-  gap: 16px;
-  padding-top: 10px;
-  border-top-width: 1px;
-  border-color: ${color('line')};
-`;
-
-const CaseLink = styled(Button)`
-  padding: 0;
-`;
 
 export default ShiftCard;

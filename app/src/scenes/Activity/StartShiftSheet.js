@@ -1,8 +1,9 @@
-import { shiftInput } from '#rules/resources/shifts';
-import { time } from '#rules/input';
-import { MINUTE, toIso } from '#rules/time/clock';
+import { isOverlong, shiftInput } from '#rules/resources/shifts';
+import { check, time } from '#rules/input';
+import { formatAge, MINUTE, toIso } from '#rules/time/clock';
 import DateTimeField from '../../components/DateTimeField';
 import FormSheet from '../../components/FormSheet';
+import Notice from '../../components/Notice';
 import SelectField from '../../components/SelectField';
 import { useSites } from '../../recoil/organization';
 import { startShift } from '../../recoil/shifts';
@@ -18,10 +19,12 @@ const StartShiftSheet = ({ shifts, onClose }) => {
     initial: { siteId: shifts.items[0]?.siteId ?? sites[0]?.id, start: toIso(Math.floor(now() / MINUTE) * MINUTE) },
     onSubmit: ({ siteId, start }) => startShift(shifts.open, siteOf(siteId), start),
   });
+  const start = check(time, form.values.start).data;
   return (
     <FormSheet title="Start shift" form={form} submitLabel="Start" onClose={onClose}>
       <SelectField label="Site" options={sites.map(({ id, name }) => ({ value: id, label: name }))} {...form.field('siteId')} />
       <DateTimeField label="Start" zone={siteOf(form.values.siteId)?.timeZone ?? 'UTC'} {...form.field('start')} />
+      {Boolean(start) && isOverlong(start, now()) && <Notice tone="warning" message={`That was ${formatAge(start, now())}. Check the date.`} />}
     </FormSheet>
   );
 };

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { standing } from '#rules/resources/costs';
+import { standing } from '#rules/resources/amend';
+import { formatWorkedAt } from '#rules/resources/costs';
 import { formatMoney, totalsByCurrency } from '#rules/resources/money';
-import { formatDate, formatDateTime, formatDuration } from '#rules/time/clock';
+import { formatDate, formatDuration } from '#rules/time/clock';
 import Button from '../../components/Button';
 import LoadState from '../../components/LoadState';
+import Notice from '../../components/Notice';
 import ScrollBody from '../../components/ScrollBody';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
@@ -14,13 +16,20 @@ import Receipt from './Receipt';
 import Timer from './Timer';
 import TimeSheet from './TimeSheet';
 
+const NOT_LOADED = 'You are offline, and earlier entries are not on this device, so there is no total.';
 const AT_RIGHT = { textAlign: 'right' };
 
+const ListState = ({ source, none }) => {
+  if (!source.isWhole && source.error?.code === 'offline') return <Notice tone="warning" message={NOT_LOADED} />;
+  if (source.error || source.loading) return <LoadState source={source} compact />;
+  return source.items.length === 0 && <Text tone="muted">{none}</Text>;
+};
+
 const Ledger = ({ title, total, source, none, controls, row }) => (
-  <Section title={title} aside={Boolean(total) && <Text bold style={AT_RIGHT}>{`Total ${total}`}</Text>}>
+  <Section title={title} aside={source.isWhole && Boolean(total) && <Text bold style={AT_RIGHT}>{`Total ${total}`}</Text>}>
     {controls}
     {source.items.map(row)}
-    {source.error || source.loading ? <LoadState source={source} compact /> : source.items.length === 0 && <Text tone="muted">{none}</Text>}
+    <ListState source={source} none={none} />
   </Section>
 );
 
@@ -48,7 +57,7 @@ const CostsTab = ({ file }) => {
             list="time"
             entry={entry}
             figure={formatDuration(entry.minutes)}
-            when={formatDateTime(entry.startedAt ?? entry.workedAt ?? entry.createdAt, zone)}
+            when={formatWorkedAt({ workedAt: entry.createdAt, ...entry }, zone)}
           />
         )}
       />

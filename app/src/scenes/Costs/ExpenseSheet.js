@@ -19,9 +19,10 @@ const UNCHOSEN = 'Choose';
 const ExpenseForm = ({ file, usualCurrency, setUsualCurrency, onClose }) => {
   const booked = useRef(false);
   const [keeping, setKeeping] = useState(false);
+  const today = dateInZone(now(), file.site.timeZone);
   const form = useForm({
     schema: expenseInput,
-    initial: { currency: usualCurrency ?? undefined, category: EXPENSE_CATEGORIES[0], date: dateInZone(now(), file.site?.timeZone ?? 'UTC') },
+    initial: { currency: usualCurrency ?? undefined, category: EXPENSE_CATEGORIES[0], date: today },
     onSubmit: async (expense) => {
       await bookExpense(file, expense);
       booked.current = true;
@@ -45,7 +46,7 @@ const ExpenseForm = ({ file, usualCurrency, setUsualCurrency, onClose }) => {
         value={currency ?? UNCHOSEN}
       />
       <PickerField label="Category" options={EXPENSE_CATEGORIES} {...form.field('category')} />
-      <DateField label="Date" {...form.field('date')} />
+      <DateField label="Date" max={today} {...form.field('date')} />
       <AttachmentsField
         label="Receipt (optional)"
         kinds={['photo']}

@@ -1,15 +1,19 @@
 import { TIME_CATEGORIES, timeEntryInput } from '#rules/resources/costs';
+import { dateInZone } from '#rules/time/clock';
+import DateField from '../../components/DateField';
 import FormSheet from '../../components/FormSheet';
 import NumberField from '../../components/NumberField';
 import PickerField from '../../components/PickerField';
 import { bookTime } from '../../recoil/resources';
+import { now } from '../../services/clock';
 import useForm from '../../utils/useForm';
 
 /** `timed` is a timer's `{ startedAt, minutes }`. */
 const TimeSheet = ({ file, timed, onBooked, onClose }) => {
+  const today = dateInZone(now(), file.site.timeZone);
   const form = useForm({
-    schema: timeEntryInput,
-    initial: { category: TIME_CATEGORIES[0], ...timed },
+    schema: timed ? timeEntryInput : timeEntryInput.required({ date: true }),
+    initial: { category: TIME_CATEGORIES[0], ...(timed ?? { date: today }) },
     onSubmit: async (entry) => {
       await bookTime(file, entry);
       await onBooked?.();
@@ -19,6 +23,7 @@ const TimeSheet = ({ file, timed, onBooked, onClose }) => {
     <FormSheet title="Add time" form={form} onClose={onClose}>
       <NumberField label="Minutes" keyboardType="number-pad" {...form.field('minutes')} />
       <PickerField label="Category" options={TIME_CATEGORIES} {...form.field('category')} />
+      {!timed && <DateField label="Date" max={today} {...form.field('date')} />}
     </FormSheet>
   );
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
+import { moveWidget, replaceWidget } from '#rules/resources/arranging';
 import { MAX_WIDGETS, WIDGET_TITLES } from '#rules/resources/dashboard';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -9,11 +10,10 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { send, useServerData } from '../../recoil/server';
+import { changeLayout } from '../../recoil/dashboard';
+import { useServerData } from '../../recoil/server';
 import useFilterWords from './useFilterWords';
 import WidgetSheet from './WidgetSheet';
-
-const spliced = (list, index, count, ...items) => [...list.slice(0, index), ...items, ...list.slice(index + count)];
 
 /** Each change is saved as it is made. */
 const ArrangeWidgets = () => {
@@ -23,28 +23,29 @@ const ArrangeWidgets = () => {
   const [busy, setBusy] = useState(false);
   const widgets = source.data?.widgets ?? [];
 
-  const save = async (next) => {
+  const save = async (change) => {
     setBusy(true);
     try {
-      await send('put', '/dashboard', { widgets: next.map(({ kind, filter }) => ({ kind, filter })) });
+      await changeLayout(source.data, change);
       await source.refresh();
     } finally {
       setBusy(false);
     }
   };
-  const change = (...splice) => save(spliced(widgets, ...splice)).catch(({ message }) => showMessage({ message, type: 'danger' }));
-  const swapWithNext = (index) => change(index, 2, widgets[index + 1], widgets[index]);
+  const saveAtOnce = (change) => save(change).catch(({ message }) => showMessage({ message, type: 'danger' }));
+  const move = (widget, step) => saveAtOnce((latest) => moveWidget(latest, widget, step));
+  const remove = (widget) => saveAtOnce((latest) => replaceWidget(latest, widget));
+  const saveEdited = (edited) => save((latest) => (editing.widget ? replaceWidget(latest, editing.widget, edited) : [...latest, edited]));
 
   return (
     <Screen
       title="Arrange widgets"
       subtitle="Everybody sees this layout"
-      footer={
-        <Button icon="plus" label="Add widget" disabled={!source.data || widgets.length >= MAX_WIDGETS} onPress={() => setEditing(widgets.length)} />
-      }>
+      footer={<Button icon="plus" label="Add widget" disabled={!source.data || widgets.length >= MAX_WIDGETS} onPress={() => setEditing({})} />}>
       <ScrollBody gap={10}>
         {!source.data && <LoadState source={source} />}
-        {widgets.map(({ kind, filter }, index) => {
+        {widgets.map((widget, index) => {
+          const { kind, filter } = widget;
           const title = WIDGET_TITLES[kind];
           return (
             <Card key={`${kind} ${widgets.slice(0, index).filter((other) => other.kind === kind).length}`} gap={0}>
@@ -55,23 +56,21 @@ const ArrangeWidgets = () => {
                     {filterWords(filter) || 'No filter'}
                   </Text>
                 </Stack>
-                <IconButton icon="arrow-up" label={`Move ${title} up`} disabled={busy || index === 0} onPress={() => swapWithNext(index - 1)} />
+                <IconButton icon="arrow-up" label={`Move ${title} up`} disabled={busy || index === 0} onPress={() => move(widget, -1)} />
                 <IconButton
                   icon="arrow-down"
                   label={`Move ${title} down`}
                   disabled={busy || index === widgets.length - 1}
-                  onPress={() => swapWithNext(index)}
+                  onPress={() => move(widget, 1)}
                 />
-                <IconButton icon="filter-outline" label={`Filter ${title}`} disabled={busy} onPress={() => setEditing(index)} />
-                <IconButton icon="close" tone="danger" label={`Remove ${title}`} disabled={busy} onPress={() => change(index, 1)} />
+                <IconButton icon="filter-outline" label={`Filter ${title}`} disabled={busy} onPress={() => setEditing({ widget })} />
+                <IconButton icon="close" tone="danger" label={`Remove ${title}`} disabled={busy} onPress={() => remove(widget)} />
               </Stack>
             </Card>
           );
         })}
       </ScrollBody>
-      {editing !== null && (
-        <WidgetSheet widget={widgets[editing]} onSave={(widget) => save(spliced(widgets, editing, 1, widget))} onClose={() => setEditing(null)} />
-      )}
+      {editing !== null && <WidgetSheet widget={editing.widget} onSave={saveEdited} onClose={() => setEditing(null)} />}
     </Screen>
   );
 };

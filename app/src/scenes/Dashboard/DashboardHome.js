@@ -47,21 +47,18 @@ const DashboardHome = ({ navigation, route }) => {
   const range = rangeIn(route.params);
   const setRange = ({ days, from, to }) => navigation.setParams({ days: days && String(days), from, to });
   const [choosing, setChoosing] = useState(false);
-  // The site that is furthest east, so that no site's today is left out.
-  const today =
-    useSites()
-      .map(({ timeZone }) => dateInZone(time, timeZone))
-      .sort()
-      .at(-1) ?? dateInZone(time, 'UTC');
+  const todays = [...new Set(useSites().map(({ timeZone }) => dateInZone(time, timeZone)))].sort();
+  const today = todays.at(-1) ?? dateInZone(time, 'UTC');
   const span = range.days ? { from: addDays(today, 1 - range.days), to: today } : range;
-  const source = useServerData('/dashboard/data', { params: span });
+  const endsDiffer = Boolean(range.days) && todays.length > 1;
+  const source = useServerData('/dashboard/data', { params: range });
   const arrange = { icon: 'tune-variant', label: 'Arrange widgets', onPress: () => navigation.navigate('ArrangeWidgets') };
 
   return (
     <ThemeProvider theme={useWide() ? TWO_COLUMNS : ONE_COLUMN}>
       <Screen
         title="Dashboard"
-        subtitle={`${formatDate(span.from)} to ${formatDate(span.to)}`}
+        subtitle={endsDiffer ? `The last ${range.days} days at each site` : `${formatDate(span.from)} to ${formatDate(span.to)}`}
         actions={[isDirector && { ...arrange, caption: 'Arrange' }]}
         header={
           <HeaderTabs tabs={RANGES} value={range.days ?? CUSTOM} onChange={(days) => (days === CUSTOM ? setChoosing(true) : setRange({ days }))} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { WIDGET_TITLES } from '#rules/resources/dashboard';
+import { appliesToShifts, WIDGET_TITLES } from '#rules/resources/dashboard';
 import { formatMoney } from '#rules/resources/money';
 import { capitalize } from '#rules/text';
 import { formatDuration, formatInZone } from '#rules/time/clock';
@@ -89,8 +89,14 @@ const KINDS = {
   high_risk_open_cases: { Chart: HighRisk, none: 'No open case is rated high or extreme.' },
 };
 
+const BOOKED_HOURS = {
+  Chart: Hours,
+  none: 'No booked time in this period.',
+  remark: 'Booked time only, since a shift has no incident type or severity.',
+};
+
 const Widget = ({ widget }) => {
-  const { Chart, none } = KINDS[widget.kind];
+  const { Chart, none, remark } = widget.kind === 'hours_by_officer' && !appliesToShifts(widget.filter) ? BOOKED_HOURS : KINDS[widget.kind];
   const filter = useFilterWords()(widget.filter);
   return (
     <Card gap={12} style={{ flex: 1 }} testID="widget">
@@ -99,6 +105,11 @@ const Widget = ({ widget }) => {
         {Boolean(filter) && (
           <Text variant="caption" tone="muted">
             {filter}
+          </Text>
+        )}
+        {Boolean(remark) && (
+          <Text variant="caption" tone="muted">
+            {remark}
           </Text>
         )}
       </Stack>

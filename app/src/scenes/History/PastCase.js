@@ -21,7 +21,6 @@ const PastState = ({ file, events }) => {
         <LabelledValue label="Where it stood">
           <CaseTags incident={incident} now={incident.asOf.at} testID="past-status" />
         </LabelledValue>
-        {Boolean(incident.riskLevel) && <LabelledValue label="Risk" value={`Assessed as ${incident.riskLevel}`} />}
         <ReportDetails file={file} />
       </Stack>
       <PastEvidence file={file} events={events} />

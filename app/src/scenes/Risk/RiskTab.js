@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { permissionsFor } from '#rules/cases/access';
-import { IMPACTS, LIKELIHOODS } from '#rules/resources/risk';
+import { governingAssessment, IMPACTS, LIKELIHOODS } from '#rules/resources/risk';
 import { formatDateTime } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -39,11 +39,12 @@ const RiskTab = ({ file }) => {
   const source = useCaseEntries(file, 'risk');
   const [assessing, setAssessing] = useState(false);
   const mayAssess = Boolean(member) && permissionsFor(file, member).assessRisk;
-  const current = source.items.find(({ refused }) => !refused);
+  const current = governingAssessment(source.items.filter(({ refused }) => !refused).reverse());
+  const items = [...source.items].sort((a, b) => b.assessedAt.localeCompare(a.assessedAt));
   return (
     <>
       <List
-        source={source}
+        source={{ ...source, items }}
         header={
           mayAssess && (
             <Button

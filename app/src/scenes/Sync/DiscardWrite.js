@@ -2,6 +2,7 @@ import { countOf } from '#rules/text';
 import FormSheet from '../../components/FormSheet';
 import Text from '../../components/Text';
 import { discardWrite, useQueued } from '../../recoil/outbox';
+import { lanesNeeded } from '../../services/lanes';
 import { useMember } from '../../recoil/session';
 import { discardAttachments } from '../../recoil/uploads';
 import { describeWrite } from '../../services/wording';
@@ -10,7 +11,7 @@ import ShareButton from './ShareButton';
 
 const DiscardWrite = ({ write, onClose }) => {
   const author = useMember()?.displayName;
-  const behind = useQueued().filter((other) => other.order > write.order && other.lanes.some((lane) => write.lanes.includes(lane)));
+  const behind = useQueued().filter((other) => other.order > write.order && lanesNeeded(other).some((lane) => write.lanes.includes(lane)));
   const media = write.body.media ?? (write.body.receipt ? [write.body.receipt] : []);
   const form = useForm({ onSubmit: () => discardWrite(write.id).then(() => discardAttachments(media)) });
   const what = media.length > 0 ? `with its ${countOf(media.length, 'attachment')} ` : '';

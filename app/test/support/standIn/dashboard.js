@@ -1,8 +1,9 @@
 import { canRead } from '#rules/cases/access';
 import { parse } from '#rules/input';
-import { standing } from '#rules/resources/costs';
-import { FIRST_WIDGETS, layoutInput, spanAt, spanInput } from '#rules/resources/dashboard';
+import { standing } from '#rules/resources/amend';
+import { appliesToShifts, decideLayout, FIRST_WIDGETS, layoutInput, spanAt, spanInput } from '#rules/resources/dashboard';
 import { totalsByCurrency } from '#rules/resources/money';
+import { governingAssessment } from '#rules/resources/risk';
 import { seesAllShifts } from '#rules/resources/shifts';
 import { minutesBetween } from '#rules/time/clock';
 import { SEVERITIES } from '#rules/vocabulary';
@@ -23,9 +24,9 @@ const figuresOf = (db, { kind, filter }, { actor, query, now }) => {
     occurred.length > 0 ? keys.map((key) => ({ [name]: key, count: occurred.filter((row) => keyOf(row) === key).length })) : [];
 
   const hoursByOfficer = () => {
-    const seesShiftsOf = (memberId) => seesAllShifts(actor) || memberId === actor.id;
-    const booked = entriesOf(db.time, (entry, span) => isWithin(entry.startedAt ?? entry.createdAt, span));
-    const worked = db.shifts
+    const seesShiftsOf = (memberId) => appliesToShifts(filter) && (seesAllShifts(actor) || memberId === actor.id);
+    const booked = entriesOf(db.time, (entry, span) => isWithin(entry.workedAt, span));
+    const worked = standing(db.shifts)
       .filter(({ memberId, siteId }) => seesShiftsOf(memberId) && siteId === (filter.siteId ?? siteId))
       .map((shift) => {
         const { start, end } = spanOf(shift);
@@ -52,7 +53,7 @@ const figuresOf = (db, { kind, filter }, { actor, query, now }) => {
     const rows = cases
       .filter((row) => !row.closedAt && new Date(row.occurredAt) < spanOf(row).end)
       .map(({ id, number, title, status }) => {
-        const { score, level } = db.risk.findLast(({ incidentId }) => incidentId === id) ?? {};
+        const { score, level } = governingAssessment(db.risk.filter(({ incidentId }) => incidentId === id)) ?? {};
         return { id, number, title, status, score, level };
       })
       .filter(({ level }) => ['high', 'extreme'].includes(level))
@@ -71,10 +72,10 @@ const figuresOf = (db, { kind, filter }, { actor, query, now }) => {
 };
 
 export const dashboardRoutes = (db) => {
-  let layout = { widgets: FIRST_WIDGETS };
+  let layout = { widgets: FIRST_WIDGETS, version: 0 };
   return {
     'GET /dashboard': () => layout,
-    'PUT /dashboard director': ({ body }) => (layout = parse(layoutInput, body)),
+    'PUT /dashboard director': ({ body }) => (layout = { ...layout, ...decideLayout(layout, parse(layoutInput, body)) }),
     'GET /dashboard/data': (request) => ({ widgets: layout.widgets.map((widget) => ({ ...widget, ...figuresOf(db, widget, request) })) }),
   };
 };

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { reasonInput } from '#rules/input';
+import { activityCorrectionInput, activityInput, activityLinkInput, decideActivity, decideActivityCorrection } from '#rules/resources/activity';
+import { assertStanding, decideVoid } from '#rules/resources/amend';
+import { ROLES } from '#rules/vocabulary';
+import { createRouter } from '../middleware/router.js';
+import { findActivity, readActivity } from '../models/activity-entry.js';
+import { nextStartAfter, readShift } from '../models/shift.js';
+import { created, updated } from '../record/changes.js';
+import { clockAt } from '../services/clock.js';
+import { assertMayLink } from '../services/late-work.js';
+import { decided, pageByStart, pagingByStart } from '../services/shifts.js';
+
+const router = createRouter();
+
+router.get(
+  '/shifts/:id/activity',
+  { summary: "List a shift's entries, earliest first", roles: ROLES, query: z.object(pagingByStart) },
+  async ({ actor, params, query: { cursor, limit } }) =>
+    pageByStart(await findActivity(await readShift(actor, params.id), { cursor, limit: limit + 1 }), limit)
+);
+
+router.post(
+  '/shifts/:id/activity',
+  { summary: "Add an entry to one's own shift", roles: ROLES, body: activityInput, records: 'activity' },
+  async (request) => {
+    const { actor, params, body, writeId, write } = request;
+    const decide = async () => {
+      const shift = await readShift(actor, params.id);
+      const { entry, extension } = decideActivity({ shift, nextStart: await nextStartAfter(shift) }, actor, body, await clockAt(shift, request));
+      if (entry.incidentId) await assertMayLink(actor, entry.incidentId);
+      return [created('activity', { id: writeId, orgId: actor.orgId, shiftId: shift.id, ...entry }), decided('shift', shift, extension)];
+    };
+    await write(decide, { locked: true });
+    return readActivity(params, writeId);
+  }
+);
+
+const change = (step, route, decideChanges) =>
+  router.post(`/shifts/:id/activity/:entryId/${step}`, { ...route, roles: ROLES, records: 'activity' }, async (request) => {
+    const { actor, params, write } = request;
+    const decide = async () => {
+      const shift = await readShift(actor, params.id);
+      return decideChanges({ shift, entry: await readActivity(shift, params.entryId) }, request);
+    };
+    await write(decide, { locked: true });
+    return readActivity(await readShift(actor, params.id), params.entryId);
+  });
+
+change('corrections', { summary: "Correct an entry's kind, times or note, with a reason", body: activityCorrectionInput }, async (place, request) => {
+  const columns = decideActivityCorrection(place, request.actor, request.body, await clockAt(place.shift, request));
+  return [decided('activity', place.entry, columns)];
+});
+
+change('void', { summary: 'Void an entry: it stays visible, with the reason', body: reasonInput }, ({ entry }, { actor, body, now }) => [
+  decided('activity', entry, decideVoid(entry, actor, body, now), 'void'),
+]);
+
+// An entry that moves leaves one case and then joins the other, so that the history of each tells its own part.
+change('link', { summary: 'Link an entry to a case, or with null unlink it', body: activityLinkInput }, async ({ entry }, { actor, body }) => {
+  const { incidentId } = body;
+  if (incidentId === entry.incidentId) return [];
+  assertStanding(entry);
+  if (incidentId) await assertMayLink(actor, incidentId);
+  return [
+    updated('activity', entry, { incidentId: null }, { action: 'unlink' }),
+    updated('activity', { ...entry, incidentId: null }, { incidentId }, { action: 'link', incidentId }),
+  ];
+});
+
+export default router;

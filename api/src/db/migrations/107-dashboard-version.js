@@ -1,0 +1,3 @@
+export default `
+ALTER TABLE dashboards ADD COLUMN version integer NOT NULL DEFAULT 1;
+`;

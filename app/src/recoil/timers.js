@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { showMessage } from 'react-native-flash-message';
+import { useRecoilValue } from 'recoil';
+import { toIso } from '#rules/time/clock';
+import { now } from '../services/clock';
+import { createSavedMap } from '../services/savedMap';
+import { atomOfStore } from './mirror';
+
+// By case id. Only a timer's start and stop are kept, so it runs on while the app is closed.
+const timers = createSavedMap('unsent/timer/');
+const timersState = atomOfStore('timers', timers.store);
+
+const warn = ({ message }) => showMessage({ message, type: 'danger' });
+
+export const useTimerLoading = () =>
+  useEffect(() => {
+    timers.load();
+  }, []);
+
+/** The member's timers on this device, or null until read. Each has its `file`: enough of its case to be booked without opening that. */
+export const useTimers = () => {
+  const saved = useRecoilValue(timersState);
+  return (
+    saved &&
+    [...saved].map(([id, { title = 'a case', zone = 'UTC', ...timer }]) => ({
+      ...timer,
+      file: { incident: { id, title }, site: { timeZone: zone } },
+    }))
+  );
+};
+
+const save = ({ incident, site }, times) => timers.set(incident.id, { ...times, title: incident.title, zone: site.timeZone }).catch(warn);
+
+export const startTimer = (file) => save(file, { startedAt: toIso(now()) });
+
+export const stopTimer = ({ file, startedAt }) => save(file, { startedAt, stoppedAt: toIso(now()) });
+
+export const dropTimer = ({ file }) => timers.remove(file.incident.id).catch(warn);

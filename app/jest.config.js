@@ -10,7 +10,7 @@ const phone = {
   },
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify|@notifee|@noble|@scure|recoil|uuid|canonicalize|standard-navigation)/)',
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify|@notifee|@noble|@scure|recoil|uuid|standard-navigation)/)',
   ],
 };
 

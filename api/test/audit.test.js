@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import canonicalize from 'canonicalize';
+import canonical from 'safe-stable-stringify';
 import { createOrganization } from './support/organization.js';
 import { startServer } from './support/server.js';
 
@@ -35,7 +35,7 @@ test("a case's history lists its own events oldest first, to those who may read 
     ['incident submit', 'note create', 'incident correct']
   );
   const leaves = (await org.director.send('get', '/record/entries', undefined, { responseType: 'text' })).body.split('\n');
-  for (const event of events) assert.equal(canonicalize(event), leaves[event.seq]);
+  for (const event of events) assert.equal(canonical(event), leaves[event.seq]);
   assert.equal((await colleague.send('get', `/incidents/${id}/audit`)).status, 404);
   assert.equal((await (await createOrganization(server)).director.send('get', `/incidents/${id}/audit`)).status, 404);
 });

@@ -1,16 +1,11 @@
 // What released versions stored. Never edit or remake a folder of formats/: add one for each release that changes a format.
 // Their keys and password guard only this fictional data.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { brotliDecompressSync } from 'node:zlib';
 import { fetchFile, sha256 } from './support/media.js';
+import { releaseFile, RELEASES, unpackRelease } from './support/releases.js';
 import { createInstall } from './support/server.js';
-
-const FORMATS = fileURLToPath(new URL('./formats', import.meta.url));
 
 // A later version may add keys to a reply, but all that was there must still be.
 const cutDownTo = (shape, value) => {
@@ -24,8 +19,8 @@ const succeeds = async (install, ...args) => {
   assert.equal(code, 0, output);
 };
 
-for (const version of fs.readdirSync(FORMATS)) {
-  const file = (name) => path.join(FORMATS, version, name);
+for (const version of RELEASES) {
+  const file = (name) => releaseFile(version, name);
   const { signIn, photo, replies } = JSON.parse(fs.readFileSync(file('expected.json')));
   const { key } = replies['/record/key'];
 
@@ -40,8 +35,7 @@ for (const version of fs.readdirSync(FORMATS)) {
   test(`a DATA_DIR written by ${version} opens whole`, async (t) => {
     const install = await createInstall({ embedded: true });
     t.after(() => install.remove());
-    fs.rmSync(path.join(install.dataDir, 'database'), { recursive: true });
-    execFileSync('tar', ['-xf', '-', '-C', install.dataDir], { input: brotliDecompressSync(fs.readFileSync(file('data.tar.br'))) });
+    unpackRelease(version, install.dataDir);
     await assertWhole(install);
   });
 

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { canonical } from '../src/record/canonical.js';
-import { quickHashOfEvent } from '../src/record/check/leaf.js';
-import { FIELDS, hashOfLeaf, leafOf } from '../src/record/event.js';
+import { FIELDS, leafOf } from '../src/record/event.js';
 
 const eventWith = (after) => ({ ...Object.fromEntries(FIELDS.map((field) => [field, null])), seq: 0, after, tag: 'not part of a leaf' });
 
@@ -16,18 +14,26 @@ test('a leaf is the RFC 8785 form of an event, without its tag', () => {
   );
 });
 
-test("verify's quick hash of any event is the signer's", () => {
-  const keys = fc.constantFrom('a', 'b', 'a1', '', '1', '10', 'toJSON', 'constructor', '"', '😀', '\uffff');
-  const values = fc.oneof(fc.jsonValue({ stringUnit: 'binary' }), fc.dictionary(keys, fc.dictionary(keys, fc.jsonValue())));
+// RFC 8785 in its own words: JSON.stringify's numbers and strings, and keys in the order of their UTF-16 code units.
+const reference = (value) => {
+  if (Array.isArray(value)) return `[${value.map(reference)}]`;
+  if (typeof value !== 'object' || value === null) return JSON.stringify(value);
+  const keys = Object.keys(value).sort();
+  return `{${keys.map((key) => `${JSON.stringify(key)}:${reference(value[key])}`)}}`;
+};
+
+test('the leaf of any event is what RFC 8785 asks for', () => {
+  const keys = fc.constantFrom('a', 'b', 'a1', '', '1', '10', 'toJSON', 'constructor', '__proto__', '"', '😀', '\uffff');
+  const wide = fc.dictionary(fc.string({ unit: 'binary', maxLength: 3 }), fc.nat(), { minKeys: 201, maxKeys: 210 });
+  const values = fc.oneof(fc.jsonValue({ stringUnit: 'binary' }), fc.dictionary(keys, fc.dictionary(keys, fc.jsonValue())), wide);
   const property = fc.property(values, (value) => {
-    const event = eventWith(JSON.parse(JSON.stringify(value)));
-    assert.deepEqual(quickHashOfEvent(event), hashOfLeaf(leafOf(event)));
+    const { tag: _tag, ...fields } = eventWith(JSON.parse(JSON.stringify(value)));
+    assert.equal(leafOf(fields), reference(fields));
   });
   fc.assert(property, { seed: 8785, numRuns: 1000 });
 });
 
-test('a value has the same canonical form before it is stored as after', () => {
+test('an event has the same leaf before it is stored as after', () => {
   const value = { b: undefined, at: new Date(0), list: [undefined, -0], inner: { gone: undefined } };
-  assert.equal(canonical(value), '{"at":"1970-01-01T00:00:00.000Z","inner":{},"list":[null,0]}');
-  assert.throws(() => canonical({ n: Infinity }), RangeError);
+  assert.ok(leafOf(eventWith(value)).includes('"after":{"at":"1970-01-01T00:00:00.000Z","inner":{},"list":[null,0]}'));
 });

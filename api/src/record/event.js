@@ -1,8 +1,7 @@
 import { hash } from 'node:crypto';
-import canonicalize from 'canonicalize';
+import canonical from 'safe-stable-stringify';
 import { raw } from '../db/query.js';
 import { keyedHash } from '../services/secrets.js';
-import { canonical } from './canonical.js';
 
 export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
 
@@ -16,12 +15,7 @@ export const STORED_COLUMNS = raw(`${EVENT_COLUMNS.text}, tag, fingerprint`);
 export const leafOf = (event) => {
   const fields = {};
   for (const field of FIELDS) fields[field] = event[field];
-  try {
-    return canonicalize(fields);
-  } catch {
-    // Only tampering stores a number such as 1e999. It counts as the null that the API serves for it.
-    return canonicalize(JSON.parse(JSON.stringify(fields)));
-  }
+  return canonical(fields);
 };
 
 /** The RFC 9162 hash of a leaf's text. */

@@ -1,6 +1,7 @@
 // The one write path. Recorded tables refuse any change that does not arrive as an event.
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import canonical from 'safe-stable-stringify';
 import { Problem } from '#rules/problem';
 import { inParts } from '#rules/record/fold';
 import { ROLES } from '#rules/vocabulary';
@@ -11,7 +12,6 @@ import { Member } from '../models/member.js';
 import { keyedHash } from '../services/secrets.js';
 import { appendEvents } from './append.js';
 import { assertAsLogged, faultAmong } from './as-logged.js';
-import { canonical } from './canonical.js';
 import { tagOf } from './event.js';
 
 const STALE = '40001';

@@ -9,7 +9,6 @@ import { PAGE } from '../pages.js';
 import { signedSoFar } from '../signer.js';
 import { Frontier, storedHashes } from '../tree.js';
 import { Findings } from './findings.js';
-import { quickHashOfEvent } from './leaf.js';
 
 const complaintAbout = async (event, signedHash) => {
   if (!isGenuine(event)) return 'was changed or forged: it is not the event that was signed.';
@@ -60,7 +59,7 @@ export const checkHistory = async (orgId, findings, { saved, advance }) => {
   let from = 0;
   for (const stop of [...new Set([signed, Math.min(saved?.size ?? 0, end), end])].sort((a, b) => a - b)) {
     for await (const page of pagesOf(orgId, from, stop, from < signed ? leavesBetween : eventsBetween)) {
-      const hashes = page.events.map(quickHashOfEvent);
+      const hashes = page.events.map(hashOfEvent);
       const added = frontier.add(hashes);
       if (page.start >= signed) inTail.addAll(await admissionFaults(orgId, page));
       else if (hashes.length !== page.end - page.start || !added.equals(storedHashes(orgId, page.start, page.end).bytes)) {

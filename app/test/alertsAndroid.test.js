@@ -49,13 +49,13 @@ test("a director's phone runs the foreground service until they are deactivated,
   await eventually(() =>
     expect(tray.shown.get('connection')?.android).toMatchObject({ asForegroundService: true, foregroundServiceTypes: [2 ** 30] })
   );
-  const service = runHeadlessTask('app.notifee.foreground-service-headless-task', { notification: tray.shown.get('connection') });
+  const { service } = tray;
   await org.fileCritical();
   await eventually(() => expect([readinessStore.get().background, titlesShown().length]).toEqual(['kept', 1]));
 
   await org.director.patch(`/members/${member.id}`, { active: false });
   await act(() => service);
-  await eventually(() => expect([sessionStore.get().member, tray.serviceStops, tray.shown.size]).toEqual([null, 1, 0]));
+  await eventually(() => expect([sessionStore.get().member, tray.serviceStops, tray.shown.size, tray.alarms.size]).toEqual([null, 1, 0, 0]));
 });
 
 test("an officer's phone is connected, with no foreground service", async () => {

@@ -33,7 +33,11 @@ const cautionOf = ({ background, batteryLimited, byEmail }) => {
   }
   if (!batteryLimited) return null;
   const action = { label: 'Open battery settings', onPress: openBatterySettings };
-  return { title: 'Battery saving may delay alerts', message: 'Let SIMS use the battery without limits.', action };
+  return {
+    title: 'Battery saving may stop alerts',
+    message: 'Let SIMS use the battery without limits, so that it can start listening again by itself.',
+    action,
+  };
 };
 
 /** What to tell a member about this device, as the props of Notices. Only a director is expected to be reachable at all hours. */

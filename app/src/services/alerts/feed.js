@@ -15,6 +15,8 @@ const SILENCE_MS = 2.5 * BEAT_MS;
 const arrivals = createSignal();
 const acknowledgements = createSignal();
 const changes = createSignal();
+const beats = createSignal();
+const doubts = createSignal();
 
 /** `state` is 'connecting', 'connected' or 'offline'. `byEmail` says whether the server also e-mails alerts, once it has said. */
 export const feedStore = createStore({ state: 'connecting' });
@@ -27,6 +29,12 @@ export const onAcknowledged = acknowledgements.subscribe;
 
 /** Calls the listener when something that this member may see has changed, with whether the organization's settings are among it. */
 export const onChanged = changes.subscribe;
+
+/** Calls the listener each time the server shows that the connection is alive. */
+export const onBeat = beats.subscribe;
+
+/** Gives up the present connection for dead, and makes another. */
+export const reconnect = doubts.emit;
 
 /** The local version of the feed: a test alert that needs no server. */
 export const emitTestAlert = () => arrivals.emit([{ id: newId(), cause: 'test', local: true }]);
@@ -56,6 +64,7 @@ const converse = (serverUrl, greeting, signal, onReady) =>
       if (type === 'ready') onReady(byEmail);
       if (type === 'alerts') arrivals.emit(alerts);
       if (type === 'acknowledged') acknowledgements.emit(alertId);
+      if (type === 'beat') beats.emit();
       if (type === 'changed') changes.emit(settings);
     };
   });
@@ -91,10 +100,15 @@ export const registerDevice = (lastAlertId) => {
     pause = Math.min(pause * 2, LONGEST_PAUSE);
   };
 
-  feedStore.set({ state: 'connecting' });
-  connect();
+  const startOver = () => {
+    pause = FIRST_PAUSE;
+    feedStore.set({ state: 'connecting' });
+    connect();
+  };
+
+  startOver();
   // A socket that slept or changed network may look open and be dead, so it is replaced. Nothing is lost by that.
-  const stops = [onChanceToSync(connect), reachableStore.subscribe((reachable) => reachable || connect())];
+  const stops = [doubts.subscribe(startOver), onChanceToSync(connect), reachableStore.subscribe((reachable) => reachable || connect())];
   return () => {
     stops.forEach((stop) => stop());
     hangUp();

@@ -1,15 +1,13 @@
-// The only file that imports notifee.
-import notifee, { AndroidForegroundServiceType, AndroidImportance, AndroidVisibility, AuthorizationStatus, EventType } from '@notifee/react-native';
+import notifee, { AndroidImportance, AndroidVisibility, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { AppState, Linking, Platform } from 'react-native';
+import { isAlarm, isConnectionNotice, isKeptRunning, keepListening, noteAlarm, onServiceStart, stopListening } from './background';
+
+export { putOffAlarm } from './background';
 
 const ALERTS = { id: 'alerts', name: 'Alerts', importance: AndroidImportance.HIGH, sound: 'default', visibility: AndroidVisibility.PUBLIC };
-const CONNECTION = { id: 'connection', name: 'Staying connected', importance: AndroidImportance.LOW };
 const COMMON = { smallIcon: 'ic_notification', pressAction: { id: 'default' } };
 
 const isAndroid = () => Platform.OS === 'android';
-
-// Ends the foreground service's task. It is set only while Android runs that task.
-let endService = null;
 
 const readPermission = async () => {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -21,11 +19,11 @@ const readPermission = async () => {
 export const readReadiness = async () => {
   const permission = await readPermission();
   if (!isAndroid()) return { permission, background: 'never' };
-  return { permission, background: endService ? 'kept' : 'stopped', batteryLimited: await notifee.isBatteryOptimizationEnabled() };
+  return { permission, background: isKeptRunning() ? 'kept' : 'stopped', batteryLimited: await notifee.isBatteryOptimizationEnabled() };
 };
 
 export const prepare = async () => {
-  await notifee.createChannels([ALERTS, CONNECTION]);
+  await notifee.createChannels([ALERTS]);
   // Android can ask only over a screen of the app's own.
   if (AppState.currentState !== 'background') await notifee.requestPermission();
 };
@@ -54,47 +52,25 @@ export const withdraw = (id) => notifee.cancelNotification(id);
 
 export const withdrawAll = () => notifee.cancelAllNotifications();
 
-/** Runs or ends Android's foreground service, which keeps the app and so its connection alive. */
-export const stayConnected = async (wanted) => {
-  if (!isAndroid() || wanted === Boolean(endService)) return;
-  if (!wanted) {
-    endService();
-    endService = null;
-    return notifee.stopForegroundService();
-  }
-  // Android refuses to start one from the background. The next time that the app is opened, it is asked again.
-  if (AppState.currentState !== 'active') return;
-  await notifee.createChannels([CONNECTION]);
-  await notifee.displayNotification({
-    id: CONNECTION.id,
-    title: 'Listening for critical incidents',
-    android: {
-      ...COMMON,
-      channelId: CONNECTION.id,
-      ongoing: true,
-      asForegroundService: true,
-      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE],
-    },
-  });
+/** On Android, keeps the app running while `wanted`, and shows the feed's `state`. */
+export const stayConnected = async (wanted, state) => {
+  if (isAndroid()) await (wanted ? keepListening(state) : stopListening());
 };
 
-const tapOf = (notification) => (notification && notification.id !== CONNECTION.id ? { ...notification.data } : null);
+const tapOf = (notification) => (notification && !isConnectionNotice(notification) ? { ...notification.data } : null);
 
-/** Sets the handlers that must exist before any screen does. `onWake` is for when Android starts the service by itself. */
-export const listen = ({ onTap, onWake, onChange }) => {
+/** Sets the handlers that must exist before any screen does. `onAlarm` is for when the server has not been heard for too long. */
+export const listen = ({ onTap, onAlarm, onChange }) => {
   const onEvent = async ({ type, detail }) => {
     const tap = type === EventType.PRESS && tapOf(detail.notification);
     if (tap) onTap(tap);
+    if (type !== EventType.DELIVERED || !isAlarm(detail.notification)) return;
+    noteAlarm();
+    await onAlarm();
   };
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
-  notifee.registerForegroundService(
-    () =>
-      new Promise((resolve) => {
-        endService = resolve;
-        onWake().then(onChange);
-      })
-  );
+  onServiceStart(onChange);
 };
 
 // On iOS the same tap also arrives as an event.

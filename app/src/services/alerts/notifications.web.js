@@ -36,6 +36,8 @@ export const show = async ({ id, title, body, data }) => {
 
 export const stayConnected = async () => {};
 
+export const putOffAlarm = async () => {};
+
 export const listen = ({ onTap, onChange }) => {
   tapped = onTap;
   // The permission is changed in the browser's own menus.

@@ -7,7 +7,7 @@ import { startSession } from '../signIn';
 import { createSignal, createStore } from '../store';
 import { exclusively } from '../tabs';
 import { onChanceToSync } from '../triggers';
-import { feedStore, onAcknowledged, onAlert, onChanged, registerDevice } from './feed';
+import { feedStore, onAcknowledged, onAlert, onBeat, onChanged, reconnect, registerDevice } from './feed';
 import * as notifications from './notifications';
 
 const KEY = 'alerts/shown';
@@ -56,7 +56,7 @@ const reviewDevice = () =>
   exclusively('alerts/device', async () => {
     const { ready, member } = sessionStore.get();
     // A service that Android refuses to start shows in the readiness.
-    if (ready) await notifications.stayConnected(member?.role === 'director').catch(() => {});
+    if (ready) await notifications.stayConnected(member?.role === 'director', feedStore.get().state).catch(() => {});
     readinessStore.set(await notifications.readReadiness());
   });
 
@@ -68,6 +68,8 @@ const receiveAs = (account) => {
     onAcknowledged(notifications.withdraw),
     onChanged((settings) => settings && loadOrganization()),
     onChanceToSync(reviewDevice),
+    feedStore.subscribe(reviewDevice),
+    onBeat(() => notifications.putOffAlarm().catch(() => {})),
     registerDevice(async () => (await readShown(account)).pop()),
   ];
   notifications.prepare().then(reviewDevice);
@@ -77,6 +79,13 @@ const receiveAs = (account) => {
     tapStore.set(null);
     notifications.withdrawAll();
   };
+};
+
+// The app may have been killed, in which case this is all that runs.
+const listenAgain = async () => {
+  reconnect();
+  await startSession();
+  await reviewDevice();
 };
 
 /** Call once, as the app's code loads. */
@@ -91,7 +100,7 @@ export const startAlerts = () => {
     }
     reviewDevice();
   });
-  notifications.listen({ onTap: tapStore.set, onWake: startSession, onChange: reviewDevice });
+  notifications.listen({ onTap: tapStore.set, onAlarm: listenAgain, onChange: reviewDevice });
 };
 
 /** Picks up the notification that launched the app, if one did. */

@@ -86,12 +86,12 @@ const transitionEdits = (old, transition, context) => {
   ];
 };
 
-/** The differences between two versions of a workflow, a sentence each. Its rules are worded in a `scope`, or else by `types` and `sites`. */
-export const describeWorkflowChanges = (earlier, later, { types = [], sites, scope } = {}) => {
+/** The differences between two versions of a workflow, a sentence each. Its rules are worded in a `scope`, or else by `types`, `sites` and `removed`. */
+export const describeWorkflowChanges = (earlier, later, { types = [], sites, removed, scope } = {}) => {
   const after = workflowContent(later);
   const renames = findRenames(workflowContent(earlier), after);
   const before = renameStatuses(workflowContent(earlier), renames);
-  const context = scope ?? scopeOfTypes(types, { sites });
+  const context = scope ?? scopeOfTypes(types, { sites, removed });
   const [was, is] = [transitionsOf(before), transitionsOf(after)];
   return [
     before.name !== after.name &&

@@ -14,8 +14,8 @@ const NO_FORM = compileForm([]);
 /** Why a case is stuck, given the indexes of the transitions in its way: `cannot meet the rule of the transition …: Towed is Yes`. */
 export const describeObstacles = (workflow, [first, ...others], scope) => {
   const transition = workflow.transitions[first];
-  const more = others.length > 0 ? ', nor that of any other way out' : '';
-  return `cannot meet the rule of ${nameTransition(transition)} (${describeCondition(transition.when, scope)})${more}`;
+  const more = others.length > 0 ? '. The other ways out are shut too' : '';
+  return `cannot meet the rule of ${nameTransition(transition)}: ${describeCondition(transition.when, scope)}${more}`;
 };
 
 // The dead end that a new case would meet last is the one whose own way out is shut.
@@ -29,7 +29,7 @@ const deadEnds = (workflow, types, scope) =>
     const deadEnd = firstDeadEnd(workflow, type);
     if (!deadEnd) return [];
     const why = describeObstacles(workflow, deadEnd.transitions, scope);
-    const sentence = `Cases of ${quote(type.name)} could never be closed from ${quote(deadEnd.status)}. Their form ${why}.`;
+    const sentence = `Cases of ${quote(type.name)} could never be closed from ${quote(deadEnd.status)}. Their form ${why}. Change the rule, or add another way out.`;
     return { path: `statuses.${workflow.statuses.indexOf(deadEnd.status)}`, owners: [type], sentence };
   });
 
@@ -47,8 +47,10 @@ const demandsOf = ({ transitions }) =>
   ]);
 
 const unclearDemands = (workflow, types) => {
-  const questions = questionsOf(types);
-  return demandsOf(workflow).flatMap(({ transition, question, path }) => {
+  const demands = demandsOf(workflow);
+  const keys = new Set(demands.map(({ question }) => question.fieldKey));
+  const questions = questionsOf(types, ({ key }) => keys.has(key));
+  return demands.flatMap(({ transition, question, path }) => {
     const read = questions.filter(({ field, owners }) => field.key === question.fieldKey && owners.some((type) => appliesTo(question, type)));
     const name = capitalize(nameTransition(transition));
     if (!question.typeIds && new Set(read.map(({ field }) => field.label)).size > 1) {

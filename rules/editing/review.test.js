@@ -39,14 +39,17 @@ test('a status is a dead end for a form that can meet no guard on the way from i
 
 test("a workflow's review names each type whose cases could never be closed", () => {
   const warnings = warningsOf(guarded, [grown, typeOf(2, 'Theft')]);
-  assert.equal(warnings['statuses.1'], `Cases of "Theft" could never be closed from "Repair". Their form ${OBSTACLE} (Towed away is Yes).`);
+  assert.equal(
+    warnings['statuses.1'],
+    `Cases of "Theft" could never be closed from "Repair". Their form ${OBSTACLE}: Towed away is Yes. Change the rule, or add another way out.`
+  );
   assert.deepEqual(warningsOf(guarded, [grown]), {});
 });
 
 test('a workflow that needs an unpublished question says to publish its type first', () => {
   const lead = 'Publish your edits to "Crash" first. Reports filed before then';
   assert.deepEqual(warningsOf(guarded, [grown], [crash]), {
-    [`types.${crash.id}`]: `${lead} could never be closed from "Repair". Their form ${OBSTACLE} (Towed away is Yes).`,
+    [`types.${crash.id}`]: `${lead} could never be closed from "Repair". Their form ${OBSTACLE}: Towed away is Yes.`,
   });
   assert.deepEqual(Object.values(warningsOf(closedBy({ requiresFields: ['towed'] }), [grown], [crash])), [
     `${lead} would lack what the transition "Close" from Repair to Closed needs of "Towed away?".`,

@@ -6,7 +6,11 @@ const MOST_NAMED = 2;
 
 const groupBy = (items, nameOf) => {
   const groups = new Map();
-  for (const item of items) groups.set(nameOf(item), [...(groups.get(nameOf(item)) ?? []), item]);
+  for (const item of items) {
+    const name = nameOf(item);
+    if (!groups.has(name)) groups.set(name, []);
+    groups.get(name).push(item);
+  }
   return [...groups.values()];
 };
 
@@ -18,7 +22,7 @@ export const meaningOf = (field) => `${field.kind} ${wordingOf(field)}`;
 const withoutSections = (fields) => fields.flatMap((field) => (field.kind === 'section' ? withoutSections(field.fields ?? []) : [field]));
 
 // Fields with one key as one field, with the options of all. Where they are worded differently, the label gives each wording.
-const pool = (alike) => ({
+const merge = (alike) => ({
   key: alike[0].key,
   label: groupBy(alike, wordingOf)
     .map(([{ label }]) => label)
@@ -29,16 +33,18 @@ const pool = (alike) => ({
   fields: pooledFields(alike),
 });
 
+const pool = (alike) => (alike.length === 1 ? alike[0] : merge(alike));
+
 /** The fields of several types as one form: each key once. */
 export const pooledFields = (types) => groupBy(withoutSections(types.flatMap(({ fields }) => fields ?? [])), ({ key }) => key).map(pool);
 
 const identify = ({ field, repeat }) => JSON.stringify([repeat?.key, repeat && meaningOf(repeat.field), field.key, meaningOf(field)]);
 
 /** Each different question of some types once, as `{ field, repeat, owners }`: the repeat that holds it, if any, and the types that ask it. */
-export const questionsOf = (types) => {
+export const questionsOf = (types, isWanted = () => true) => {
   const asked = types.flatMap((type) =>
     compileForm(type.fields)
-      .nodes.filter(({ field }) => field.kind !== 'section')
+      .nodes.filter(({ field }) => field.kind !== 'section' && isWanted(field))
       .map((node) => ({ node, type }))
   );
   return groupBy(asked, ({ node }) => identify(node)).map((alike) => ({

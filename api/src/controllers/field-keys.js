@@ -1,9 +1,8 @@
 import { Problem } from '#rules/problem';
-import { removedFrom } from '#rules/workflows/questions';
 import { rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { Type } from '../models/type.js';
-import { olderVersions } from '../services/definitions.js';
+import { removedQuestionsOf } from '../services/definitions.js';
 
 const router = createRouter();
 
@@ -23,11 +22,7 @@ router.get(
 router.get(
   '/removed-questions',
   { summary: 'List the questions that earlier versions of each type asked, so that a rule which names one can be read', roles: ['director'] },
-  async ({ actor: { orgId } }) => {
-    const removed = [];
-    for (const type of await Type.findAll({ where: { orgId }, order: ['id'] })) removed.push(...removedFrom(await olderVersions('type', type), type));
-    return removed;
-  }
+  ({ actor }) => removedQuestionsOf(actor.orgId)
 );
 
 export default router;

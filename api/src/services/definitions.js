@@ -5,7 +5,9 @@ import { typeInput } from '#rules/forms/definition';
 import { parse } from '#rules/input';
 import { STARTER_TYPES, STARTER_WORKFLOW } from '#rules/starters/index';
 import { workflowInput } from '#rules/workflows/definition';
+import { removedFrom } from '#rules/workflows/questions';
 import { row, rows, sql } from '../db/query.js';
+import { Type } from '../models/type.js';
 import { created } from '../record/changes.js';
 
 // A version never changes, and the engine compiles a form once for as long as it is handed the same object.
@@ -23,11 +25,15 @@ export const definitionVersion = async (entity, orgId, id, version) => {
   return versions.get(key);
 };
 
-/** Every version of a 'type' or 'workflow' before the given one, oldest first. */
-export const olderVersions = async (entity, { orgId, id, version }) => {
-  const found = [];
-  for (let older = 1; older < version; older++) found.push(await definitionVersion(entity, orgId, id, older));
-  return found;
+/** The questions that earlier versions of an organization's types asked and the newest do not, each `{ typeId, field }`. */
+export const removedQuestionsOf = async (orgId) => {
+  const removed = [];
+  for (const type of await Type.findAll({ where: { orgId }, order: ['id'] })) {
+    const older = [];
+    for (let version = 1; version < type.version; version++) older.push(await definitionVersion('type', orgId, type.id, version));
+    removed.push(...removedFrom(older, type));
+  }
+  return removed;
 };
 
 /** Who published each version and when, newest first, from below version `before`. */

@@ -89,7 +89,7 @@ const MoveCases = ({ builder: { id, value, published, scope }, navigation }) => 
               <Notice
                 tone="warning"
                 title={`${countOf(group.stranded.count, 'case')} could never be closed from ${group.to}`}
-                message={`A case keeps the form that it was filed with, which here ${describeObstacles(published, group.stranded.transitions, scope)}.`}
+                message={`A case keeps the form that it was filed with. That form ${describeObstacles(published, group.stranded.transitions, scope)}.`}
               />
             )}
           </Stack>
@@ -97,7 +97,7 @@ const MoveCases = ({ builder: { id, value, published, scope }, navigation }) => 
         {stranded > 0 && (
           <CheckField
             label={`Also move the ${countOf(stranded, 'case')} that could never be closed`}
-            help="Otherwise they stay under their own version, and can finish there."
+            help="Otherwise such a case stays under its own version, and can finish there."
             value={movesStranded}
             onChange={setMovesStranded}
           />

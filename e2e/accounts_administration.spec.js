@@ -1,6 +1,6 @@
 import { NEW_PASSWORD, newAddress } from '../api/test/support/accounts.js';
 import { PASSWORD } from '../api/test/support/organization.js';
-import { fill, openSettings, press, pressRow, sheetOf } from './support/controls.js';
+import { fill, openSettings, press, pressRow, sheetOf, showTab } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
 
 const openMember = async (page, name) => {
@@ -120,7 +120,8 @@ test('a director renames the organization and retires a site, which officers are
   await press(phone, 'New incident');
   await press(phone, 'Theft');
   await offered();
-  await phone.goto('/activity');
+  await phone.goto('/');
+  await showTab(phone, 'Activity');
   await press(phone, 'Start shift');
   await offered();
 });

@@ -97,6 +97,8 @@ test('a director sees why nothing arrives, and picks the mapping from the refuse
   await expect(page.getByText('2 Mar 2026, 02:00 CET')).toBeVisible();
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Waiting', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   expect(await deliver()).toBe(200);
   expect(await org.director.get('/events')).toMatchObject([{ externalId: 'c3', eventType: 'Tamper', siteId: org.site.id }]);
 });

@@ -13,6 +13,7 @@ const SECRETS = new RegExp(`${SECRET_PREFIX}[0-9a-f]{${2 * SECRET_BYTES}}`, 'gi'
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 const STRING_OR_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.eE+-]*/g;
 const SHORT_NUMBER = /^-?[\d.]{1,15}([eE][+-]?\d\d?)?$/;
+const JSON_WITH_TEXT = /^\s*[[{][^"]*"[^"]*"[^]*[\]}]\s*$/;
 const LABEL = /^(name|key|field|header|param|label)$/i;
 const LABELLED = /^(values?|val|content|data|text)$/i;
 const SENT_PARTS = ['externalId', 'eventType', 'siteName', 'payload'];
@@ -36,8 +37,9 @@ export const parsePayload = (text) => {
 };
 
 const jsonIn = (text) => {
+  if (!JSON_WITH_TEXT.test(text)) return undefined;
   try {
-    return /^\s*[[{]/.test(text) ? parsePayload(text) : undefined;
+    return JSON.parse(text) && parsePayload(text);
   } catch {
     return undefined;
   }

@@ -5,6 +5,8 @@ import { holdsSecret } from './secret-names.js';
 export const REMOVED = '[secret removed]';
 
 const MOST_DECODINGS = 3;
+// Most texts in a payload are single words, and every pattern below needs one of these.
+const WORTH_SEARCHING = /[ :=<%]|eyJ/;
 
 // A password may hold an @ or a slash, though not start like a port.
 const URL_LOGIN = /(:\\?\/\\?\/)(?:[^\s/:@"]{1,100}:(?!\d+[/?#])[^\s"]{0,200}@|[^\s/?#"]{1,500}@)/g;
@@ -56,6 +58,7 @@ const withoutEncodedSecrets = (text, decodings) =>
 
 /** A text with every password, token and key in it replaced by REMOVED. */
 export const withoutSecrets = (text, decodings = 0) => {
+  if (!WORTH_SEARCHING.test(text)) return text;
   const rest = text
     .replace(PRIVATE_KEY, REMOVED)
     .replace(URL_LOGIN, `$1${REMOVED}@`)

@@ -13,7 +13,7 @@ const outcomeOf = ({ passed, events, files, faults }) => {
 
 const ServerCheck = ({ checked }) => (
   <Section title="Checked by the server">
-    <Text tone="muted">The server holds every entry, case and file against what it signed. It does so in the background, and when you ask.</Text>
+    <Text tone="muted">The server compares every entry, case and file with what it signed. It does so in the background, and when you ask.</Text>
     <Card gap={12}>
       <LabelledValue label="Last full check" value={checked ? checkedAsOf(checked) : 'None known'} />
       {checked && <LabelledValue label="Outcome" value={outcomeOf(checked)} />}

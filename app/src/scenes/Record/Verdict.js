@@ -42,7 +42,8 @@ const Alarm = ({ alarm, isDirector }) => {
 };
 
 // Only the server's check reads the cases, so only it can clear them, and only up to the time that it ran.
-const serversWord = ({ checked, asked }) => {
+const serversWord = ({ checked, checking, asked }) => {
+  if (checking) return null;
   if (asked === 'unanswered') return { tone: 'warning', title: "The server's check did not finish", message: 'Choose Check now to try again.' };
   if (!checked?.passed) return { title: 'Cases not checked yet', message: 'Choose Check now to have the server check every case and file.' };
   if (asked === 'answered') {
@@ -76,11 +77,12 @@ const standingOf = (witness, server, isDirector) => {
 /** How the record stands, by this device's check and by the server's own. */
 const Verdict = ({ witness, server, isDirector }) => {
   const { alarm, checking } = server;
+  const standing = !witness?.failure && !alarm && standingOf(witness, server, isDirector);
   return (
     <Stack>
       {witness?.failure && <Failure failure={witness.failure} isDirector={isDirector} />}
       {alarm && <Alarm alarm={alarm} isDirector={isDirector} />}
-      {!witness?.failure && !alarm && <Notice {...standingOf(witness, server, isDirector)} />}
+      {standing && <Notice {...standing} />}
       {checking && <CheckProgress {...checking} />}
     </Stack>
   );

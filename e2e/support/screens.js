@@ -54,6 +54,7 @@ export const directorsScreens = async (server, org) => {
     ['Inbox', 'incidents/inbox', 'Inbox'],
     ['Event', `incidents/inbox/${event.id}`, 'Door forced'],
     ['NotFound', 'incidents/not-found', 'Not found'],
+    ['Timers', 'incidents/timers', 'Timers'],
     ['ActivityDay', 'activity/day', "A day's activity"],
     ['ArrangeWidgets', 'dashboard/arrange', 'Arrange widgets'],
     ['Account', 'settings/account', 'Account'],

@@ -97,7 +97,7 @@ const highRiskOpenCases = async ({ actor, cases, span: { end } }) => {
           SELECT i.id, number, score, level, count(*) OVER () AS total FROM risk_assessments r JOIN incidents i ON i.id = r."incidentId"
           WHERE r."orgId" = ${actor.orgId} AND level IN ('high', 'extreme') AND ${cases} AND "closedAt" IS NULL
             AND ("occurredAt" < ${end.least} OR "occurredAt" < ${end.at(sql`i."siteId"`)})
-            AND r.ordinal = (SELECT ordinal FROM ${governingOf(sql`i.id`)} governing)
+            AND (SELECT governing.ordinal = r.ordinal FROM ${governingOf(sql`i.id`)} governing)
           ORDER BY score DESC, number DESC LIMIT ${HIGH_RISK_SHOWN}) worst USING (id)
         ORDER BY score DESC, number DESC`
   );

@@ -24,12 +24,12 @@ const EntryRow = ({ shift, site, entry, day, mayChange }) => {
   const struck = voidedAt && STRUCK;
   return (
     <Step testID="activity-entry">
-      <Stack gap={0}>
+      <Times gap={0}>
         <Text bold tone="primary">
           {clock(start)}
         </Text>
         {Boolean(end) && <Text variant="caption" tone="muted">{`to ${clock(end)}`}</Text>}
-      </Stack>
+      </Times>
       <Stack grow gap={2} align="flex-start">
         <Text bold style={struck}>
           {ACTIVITY_LABELS[kind]}
@@ -61,6 +61,10 @@ const Step = styled.View`
   padding-top: 10px;
   border-top-width: 1px;
   border-color: ${color('line')};
+`;
+
+const Times = styled(Stack)`
+  min-width: 56px;
 `;
 
 const Link = styled(Button)`

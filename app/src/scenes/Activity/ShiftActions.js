@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
+import { siteOptions } from '#rules/accounts/sites';
 import { id, reason, time } from '#rules/input';
 import DateTimeField from '../../components/DateTimeField';
 import FormSheet from '../../components/FormSheet';
@@ -16,7 +17,7 @@ import useForm from '../../utils/useForm';
 const CorrectSheet = ({ place, onClose }) => {
   // The shift as the form began with it, so that a colleague's change meanwhile is not taken for one's own.
   const [shift] = useState(place.shift);
-  const sites = useSites().filter((site) => !site.archived || site.id === shift.siteId);
+  const sites = useSites();
   const form = useForm({
     schema: z.object({ siteId: id, start: time, reason, ...(shift.end && { end: time }) }),
     initial: shift,
@@ -25,7 +26,7 @@ const CorrectSheet = ({ place, onClose }) => {
   const zone = useSite(form.values.siteId).timeZone;
   return (
     <FormSheet title="Correct shift" form={form} onClose={onClose}>
-      <SelectField label="Site" options={sites.map((site) => ({ value: site.id, label: site.name }))} {...form.field('siteId')} />
+      <SelectField label="Site" options={siteOptions(sites, shift.siteId)} {...form.field('siteId')} />
       <DateTimeField label="Start" zone={zone} shortcuts={false} {...form.field('start')} />
       {Boolean(shift.end) && <DateTimeField label="End" zone={zone} shortcuts={false} {...form.field('end')} />}
       <TextField label="Reason" multiline {...form.field('reason')} />

@@ -1,3 +1,4 @@
+import { siteOptions, sitesInUse } from '#rules/accounts/sites';
 import { isOverlong, shiftInput } from '#rules/resources/shifts';
 import { check, time } from '#rules/input';
 import { formatAge, MINUTE, toIso } from '#rules/time/clock';
@@ -12,17 +13,19 @@ import useForm from '../../utils/useForm';
 
 const StartShiftSheet = ({ shifts, onClose }) => {
   const sites = useSites();
+  const offered = sitesInUse(sites);
+  const likelySite = offered.find(({ id }) => id === shifts.items[0]?.siteId) ?? offered[0];
   const siteOf = (siteId) => sites.find(({ id }) => id === siteId);
   const form = useForm({
     schema: shiftInput.extend({ start: time }),
     // On the minute, so that an entry typed with the same clock time is not seconds too early.
-    initial: { siteId: shifts.items[0]?.siteId ?? sites[0]?.id, start: toIso(Math.floor(now() / MINUTE) * MINUTE) },
+    initial: { siteId: likelySite?.id, start: toIso(Math.floor(now() / MINUTE) * MINUTE) },
     onSubmit: ({ siteId, start }) => startShift(shifts.open, siteOf(siteId), start),
   });
   const start = check(time, form.values.start).data;
   return (
     <FormSheet title="Start shift" form={form} submitLabel="Start" onClose={onClose}>
-      <SelectField label="Site" options={sites.map(({ id, name }) => ({ value: id, label: name }))} {...form.field('siteId')} />
+      <SelectField label="Site" options={siteOptions(sites, form.values.siteId)} {...form.field('siteId')} />
       <DateTimeField label="Start" zone={siteOf(form.values.siteId)?.timeZone ?? 'UTC'} {...form.field('start')} />
       {Boolean(start) && isOverlong(start, now()) && <Notice tone="warning" message={`That was ${formatAge(start, now())}. Check the date.`} />}
     </FormSheet>

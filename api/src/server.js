@@ -3,9 +3,9 @@ import https from 'node:https';
 import v8 from 'node:v8';
 import app, { messageClasses } from './app.js';
 import { config } from './config.js';
-import { openDatabase } from './db/open.js';
 import { prepareDrain } from './drain.js';
 import { OperatorError } from './errors.js';
+import { openInstall } from './record/pairing.js';
 import { loadCertificate } from './services/certificate.js';
 import { addressesOf } from './services/server-names.js';
 import { acceptTasks } from './tasks.js';
@@ -37,7 +37,7 @@ const listen = async ({ cert, key }) => {
  * A job that holds sockets open closes them on the server's 'stopping' event. `stop` lets requests in flight finish.
  */
 export const startServer = async () => {
-  const database = await openDatabase();
+  const database = await openInstall();
   const certificate = await loadCertificate();
   const jobs = await importFolder(new URL('./jobs/', import.meta.url));
   const server = await listen(certificate);

@@ -1,10 +1,13 @@
 // A command that needs the database exports `task(args, say)`. The embedded database admits one process,
 // so while a server holds it, the task runs inside that server and its lines come back over the lock's socket.
+import fs from 'node:fs';
 import { createInterface } from 'node:readline';
+import { config } from './config.js';
 import { connectToHolder } from './db/embedded/lock.js';
-import { openDatabase, prepareDataDir } from './db/open.js';
+import { EMBEDDED_FOLDER, prepareDataDir } from './db/open.js';
 import { isEmbedded } from './db/sequelize.js';
 import { logError, OperatorError } from './errors.js';
+import { assertMayOpen, openInstall } from './record/pairing.js';
 
 const perform = async (name, args, say) => (await import(`./commands/${name}.js`)).task(args, say);
 const send = (socket, message) => socket.write(`${JSON.stringify(message)}\n`);
@@ -39,10 +42,13 @@ const askHolder = async (holder, name, args, say) => {
 
 /** Runs a command's task wherever the database is, and returns its result. Arguments and result are JSON, so give absolute paths. */
 export const runTask = async (name, args, say = console.log) => {
+  assertMayOpen();
+  if (isEmbedded && !fs.existsSync(EMBEDDED_FOLDER))
+    throw new OperatorError(`${config.DATA_DIR} holds no database. Set DATABASE_URL to the server's.`);
   prepareDataDir();
   const holder = isEmbedded && (await connectToHolder());
   if (holder) return askHolder(holder, name, args, say);
-  const database = await openDatabase();
+  const database = await openInstall({ newKeys: args.newKeys, anyEncoding: true });
   if (database.lock) acceptTasks(database.lock);
   try {
     return await perform(name, args, say);

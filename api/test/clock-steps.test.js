@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE } from '#rules/time/clock';
 import { doorOf } from './support/accounts.js';
 import { createOnMachine } from './support/machine.js';
 import { createOrganization } from './support/organization.js';
-import { eventually } from './support/record.js';
+import { eventually, tamper } from './support/record.js';
 import { createSource, sampleEvent } from './support/sources.js';
 
 test('after the clock is set back, a source waits no longer than its allowance says', async (t) => {
@@ -52,4 +52,17 @@ test('the background check goes on after the clock steps forward and back', asyn
   server.setClock(0);
   server.passTime(DAY);
   await roundBetween(now + 2 * DAY, now + 3 * DAY);
+});
+
+test('a resume under a clock that ran ahead silences no later alarm', async (t) => {
+  const server = await (await createOnMachine(t)).start();
+  const org = await createOrganization(server);
+  const rename = (name) => tamper(server, `UPDATE sites SET name = '${name}'`);
+  await rename('First forgery');
+  server.setClock(DAY);
+  assert.equal((await server.run(['resume'])).code, 0);
+  server.setClock(0);
+  await rename('Second forgery');
+  assert.equal((await server.run(['verify'])).code, 1);
+  assert.ok((await org.director.get('/record/status')).alarm);
 });

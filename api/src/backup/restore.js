@@ -9,6 +9,7 @@ import { codeOf, OperatorError } from '../errors.js';
 import { noted } from '../record/changes.js';
 import { progressLines, reportOn } from '../record/check/report.js';
 import { checkRecord } from '../record/check/run.js';
+import { assertMayOpen, assertPaired, storePairing } from '../record/pairing.js';
 import { signNewEvents } from '../record/signer.js';
 import { record } from '../record/write.js';
 import { makeFolder, syncPath } from '../utils/files.js';
@@ -63,6 +64,7 @@ const checkAndRecord = async ({ madeAt }, keepBroken, say) => {
 
 const fill = async (file, keepBroken, say, undo) => {
   await assertEmpty();
+  await assertPaired();
   remove(UNPACKED);
   makeFolder(UNPACKED);
   undo.push(UNPACKED);
@@ -71,12 +73,15 @@ const fill = async (file, keepBroken, say, undo) => {
   await loadDatabase(UNPACKED, progressLines(say));
   undo.push(...FOLDERS.map((name) => dataPath(name)));
   moveIn();
-  return checkAndRecord(manifest, keepBroken, say);
+  const restored = await checkAndRecord(manifest, keepBroken, say);
+  await storePairing({ anew: true });
+  return restored;
 };
 
 /** Restores a backup into an empty install. Returns when it was `madeAt`, its `orgIds`, and how many `faults` were kept. */
 export const restoreBackup = async (file, { keepBroken }, say) => {
   await assertIntact(file);
+  assertMayOpen();
   const database = await openDatabase();
   const undo = [];
   try {

@@ -5,9 +5,13 @@ import { OperatorError } from '../errors.js';
 import { runOnInstall } from '../record/install.js';
 
 export const task = async ({ file }, say) => {
-  const [{ isReplaceable }, { writeBackup }, { progressLines, titleOf }] = await Promise.all(
-    ['backup/archive', 'backup/write', 'record/check/report'].map((name) => import(`../${name}.js`))
+  const [{ isReplaceable }, { writeBackup }, { progressLines, titleOf }, { logSizes }] = await Promise.all(
+    ['backup/archive', 'backup/write', 'record/check/report', 'record/log'].map((name) => import(`../${name}.js`))
   );
+  // It would take the place of an earlier backup, perhaps the only one of an install that was lost.
+  if (fs.existsSync(file) && (await logSizes()).size === 0) {
+    throw new OperatorError(`This install is empty, so ${file} was left as it is. Check DATA_DIR and DATABASE_URL.`);
+  }
   try {
     fs.accessSync(path.dirname(file), fs.constants.W_OK);
     if (!(await isReplaceable(file))) throw new OperatorError(`${file} exists and is not a backup. Choose another name.`);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { check, email } from '#rules/input';
 import { OperatorError } from '../errors.js';
+import { runOnInstall } from '../record/install.js';
 
 export const task = async ({ address }, say) => {
   const [{ record }, { findGrant, withCode }, { memberByEmail }, { issueReset }] = await Promise.all([
@@ -10,7 +11,7 @@ export const task = async ({ address }, say) => {
     import('../services/resets.js'),
   ]);
   const member = await memberByEmail(address);
-  if (!member) throw new OperatorError(`No account has the address ${address}. Check it, and that DATA_DIR and DATABASE_URL are the server's.`);
+  if (!member) throw new OperatorError(`No account has the address ${address}. Check it, and that DATA_DIR is the server's.`);
   if (!member.active) throw new OperatorError(`The account ${address} is deactivated. A director must reactivate it first.`);
   const id = randomUUID();
   await record({ orgId: member.orgId }, () => issueReset(member, { id, via: 'operator' }), { locked: true });
@@ -24,8 +25,7 @@ export const task = async ({ address }, say) => {
 const resetPassword = async (typed) => {
   const { data: address } = check(email, typed);
   if (!address) throw new OperatorError(`${JSON.stringify(typed)} is not an e-mail address.`);
-  const { runTask } = await import('../tasks.js');
-  await runTask('reset-password', { address });
+  await runOnInstall('reset-password', { address });
 };
 
 export const register = (program) =>

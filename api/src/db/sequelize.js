@@ -2,6 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { config } from '../config.js';
+import { applySettings } from './settings.js';
 
 // Rows leave the database in the API's own shapes: times as ISO 8601, counts as numbers, money and dates as text.
 const { TIMESTAMPTZ, INT8 } = pg.types.builtins;
@@ -25,7 +26,7 @@ export const isEmbedded = !config.DATABASE_URL;
 
 export const sequelize = new Sequelize(config.DATABASE_URL ?? 'postgres://postgres@embedded/postgres', {
   dialectModule: pg,
-  dialectOptions: { connectionTimeoutMillis: 10_000 },
+  dialectOptions: { connectionTimeoutMillis: 10_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 },
   databaseVersion: '15.0.0',
   logging: false,
   query: { raw: true },
@@ -33,5 +34,4 @@ export const sequelize = new Sequelize(config.DATABASE_URL ?? 'postgres://postgr
   pool: isEmbedded ? { min: 1, max: 1, acquire: 300_000 } : { min: 1, max: 10, acquire: 30_000, idle: 600_000 },
 });
 
-// Compiling a plan takes longer than any statement here runs.
-sequelize.addHook('afterConnect', (connection) => connection.query('SET jit = off'));
+sequelize.addHook('afterConnect', applySettings);

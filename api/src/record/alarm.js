@@ -25,22 +25,25 @@ export const breaksHistory = ({ kind }) => kind === 'event' || kind === 'tree';
 /** The standing alarm, `{ since, at, stopped, count, faults, gone? }`, or null. `gone` means that a later check found all well. */
 export const alarmOf = (orgId) => readState(orgId, 'alarm');
 
+// A time that has not come yet was written before the clock was set back, and so before the look began.
+const isSince = (at, lookedAt) => at >= lookedAt && at <= new Date().toISOString();
+
 /** Tells the directors and the operator what a look at the record, begun at `lookedAt`, has found. */
 export const raiseAlarm = (orgId, lookedAt, faults, count = faults.length) => {
-  if (readState(orgId, 'resumed')?.at >= lookedAt) return;
+  if (isSince(readState(orgId, 'resumed')?.at, lookedAt)) return;
   const standing = alarmOf(orgId);
   const at = new Date().toISOString();
   const stopped = faults.some((fault) => breaksHistory(fault) || fault.kind === 'mismatch');
   const kept = faults.slice(0, FAULTS_KEPT).map(({ kind, message }) => ({ kind, message }));
   // A check that began before the signer met its fault may have missed it.
-  if (standing?.stopped && !stopped && standing.at >= lookedAt) return;
+  if (standing?.stopped && !stopped && isSince(standing.at, lookedAt)) return;
   writeState(orgId, 'alarm', { since: standing?.since ?? at, at, stopped, count, faults: kept });
 };
 
 /** Marks the alarm as gone, after a whole check that began at `lookedAt` found nothing. The signer then notes it in the log. */
 export const lowerAlarm = (orgId, lookedAt) => {
   const standing = alarmOf(orgId);
-  if (standing && !standing.gone && standing.at < lookedAt) writeState(orgId, 'alarm', { ...standing, gone: true });
+  if (standing && !standing.gone && !isSince(standing.at, lookedAt)) writeState(orgId, 'alarm', { ...standing, gone: true });
 };
 
 /** The fault of a checkpoint or hash file that cannot be used. */

@@ -43,6 +43,7 @@ export const checkAtPace = async (restFactor, { only, onProgress } = {}) => {
 
 /** How far the check that a member asked for has come, `{ stage, done, total }`, or null. Any process may be running it. */
 export const checkUnderWay = (orgId) => {
+  // Processes share only the clock that can be set. A beat from far ahead is as dead as an old one, and a live check soon beats again.
   const { at, ...progress } = readState(orgId, 'checking') ?? {};
   return Math.abs(Date.now() - at) < ABANDONED_MS ? progress : null;
 };

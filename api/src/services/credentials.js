@@ -1,7 +1,7 @@
 import { randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
-import { row, rows, sql } from '../db/query.js';
+import { inTransaction, row, rows, sql } from '../db/query.js';
 import { keyedHash, sameHash } from './secrets.js';
 
 // 32 MB a hash, the least that the allocator hands back afterwards; it would keep smaller blocks, one for each thread.
@@ -38,6 +38,20 @@ const sealOf = ({ id, orgId, email, role, active }) => keyedHash('member', JSON.
 export const fitsSeal = (member, seal) => sameHash(seal, sealOf(member));
 
 export const isSealed = async (member) => fitsSeal(member, (await credentialsOf(member))?.seal ?? '');
+
+const sealedMembers = () => rows(sql`SELECT m.*, c.seal FROM members m JOIN credentials c ON c."memberId" = m.id`);
+
+/** Whether any account was sealed with the keys in DATA_DIR. */
+export const someSealFits = async () => (await sealedMembers()).some((member) => fitsSeal(member, member.seal));
+
+/** Seals every account as it stands, if the keys that sealed them were lost. Returns whether it did. Their passwords went with the keys. */
+export const resealAccounts = () =>
+  inTransaction(async () => {
+    const members = await sealedMembers();
+    if (members.length === 0 || members.some((member) => fitsSeal(member, member.seal))) return false;
+    for (const member of members) await rows(sql`UPDATE credentials SET seal = ${sealOf(member)} WHERE "memberId" = ${member.id}`);
+    return true;
+  });
 
 /** Carries the seal over a change of a member. A broken seal stays broken until the member is changed back. */
 export const moveSeal = (before, after) =>

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Image, Linking } from 'react-native';
 import { MAX_BYTES } from '#rules/media';
 import { queueUploads } from '../src/recoil/uploads';
 import AttachmentsField from '../src/scenes/Media/AttachmentsField';
@@ -60,6 +60,56 @@ test('a recording stops by itself at 2 minutes, and is kept', async () => {
   await act(async () => phone.recorder.finish('max-duration-reached'));
   expect(await screen.findByRole('button', { name: 'Video 1' })).toBeTruthy();
   expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+test('a recording that a lock or an app switch ends is kept, though iOS calls it an error', async () => {
+  await open();
+  await press('Record video');
+  await press('Start recording');
+  await act(async () => phone.recorder.finish(new Error('Error Domain=AVFoundationErrorDomain Code=-11818 "Recording Stopped"')));
+  await waitFor(() => expect([attached, keptFiles().length]).toMatchObject([[{ kind: 'video', sizeBytes: 2000 }], 1]));
+});
+
+test('a recording that fails before its first frame is reported, and nothing is attached', async () => {
+  await open();
+  await press('Record video');
+  await press('Start recording');
+  await act(async () => phone.recorder.finish(new Error('ERROR_INSUFFICIENT_STORAGE'), Buffer.alloc(0)));
+  expect(await screen.findByText(/This device is full/)).toBeTruthy();
+  expect(attached).toEqual([]);
+});
+
+test('an MKV is refused as it is picked, whatever it is called, since the server would refuse it', async () => {
+  await open();
+  chooseFromLibrary({ kind: 'video', bytes: Buffer.from('\x1aE\xdf\xa3\xa3B\x86\x81\x01B\x82\x88matroska', 'latin1') }, { kind: 'video' });
+  await press('From library');
+  expect(await screen.findByText(/This file is not a photo .* or a video/)).toBeTruthy();
+  expect([attached.length, keptFiles().length, temporaryFiles()]).toEqual([1, 1, []]);
+});
+
+test.each([
+  ['a photo that is only in iCloud', { uri: 'file:///app-1/tmp/A.jpg', fileName: 'A.jpg', width: 0 }, /If it is stored in the cloud/],
+  ['a video that is only in iCloud', { uri: 'file:///app-1/tmp/', duration: 0, width: 0 }, /If it is stored in the cloud/],
+  ['a photo that there was no room to copy', { uri: 'file:///app-1/tmp/A.jpg', fileName: 'A.jpg', width: 3200 }, /This device is full/],
+])('%s is refused with its own cause, and the rest are kept', async (_, asset, cause) => {
+  await open();
+  chooseFromLibrary({ kind: 'photo' });
+  phone.library.assets.unshift(asset);
+  await press('From library');
+  expect(await screen.findByText(cause)).toBeTruthy();
+  expect(attached).toHaveLength(1);
+});
+
+test.each([
+  [4032, 3024, 'none'],
+  [16_320, 12_240, 'scale'],
+])('a photo of %i × %i is zoomed with every pixel, unless Android could not draw so many', async (width, height, resizeMethod) => {
+  jest.spyOn(Image, 'getSize').mockImplementationOnce((_uri, onSize) => onSize(width, height));
+  await open();
+  chooseFromLibrary({ kind: 'photo' });
+  await press('From library');
+  await press('Photo 1');
+  await waitFor(() => expect(screen.getAllByLabelText('Photo 1').map(({ props }) => props.resizeMethod)).toContain(resizeMethod));
 });
 
 test('closing the camera in the middle of a recording keeps it, with or without a microphone', async () => {

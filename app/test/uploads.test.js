@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import BlobUtil from 'react-native-blob-util';
 import { submitReport, useCase } from '../src/recoil/incidents';
 import { useMember } from '../src/recoil/session';
 import { addToCase, queueUploads } from '../src/recoil/uploads';
@@ -10,7 +11,7 @@ import { queueWrite } from '../src/services/outbox';
 import { signOut } from '../src/services/signIn';
 import { syncNow } from '../src/services/triggers';
 import { plugIn } from './support/network';
-import { chooseFromLibrary, keptFiles, mediaBytes, phone, writeTemporary } from './support/phone';
+import { chooseFromLibrary, keptFiles, mediaBytes, phone, writeFile, writeTemporary } from './support/phone';
 import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';
 
@@ -51,6 +52,12 @@ const onUpload = (org, handle = (request, server) => server(request)) => {
   phone.network = (request) => (request.form ? started.push(request.form.id) && handle(request, org.standIn.handle) : org.standIn.handle(request));
   return started;
 };
+
+const stopPlayer = async () => {
+  const player = await screen.findByTestId('video');
+  await act(async () => player.props.onError({ error: { errorString: 'ExoPlaybackException' } }));
+};
+const formCopies = () => [...phone.files.keys()].filter((path) => path.includes('rnfb-form-tmp'));
 
 const never = () => new Promise(() => {});
 const refusal = (status, message) => ({ status, headers: {}, body: { ok: false, error: { code: 'x', message } } });
@@ -227,9 +234,62 @@ test('a colleague’s video streams with the token in a header; one that cannot 
     uri: `${org.standIn.url}/media/${video.id}`,
     headers: { Authorization: expect.stringMatching(/^Bearer /) },
   });
-  act(() => player.props.onError({ error: { errorString: 'ExoPlaybackException' } }));
+  await stopPlayer();
+  await stopPlayer();
   expect(screen.getByText('This device cannot show this video')).toBeTruthy();
   expect([screen.queryByRole('button', { name: 'Download' }), screen.queryByRole('button', { name: 'Seal' })]).toEqual([expect.anything(), null]);
+});
+
+test('a video whose token expires while it plays goes on from the same place with a new one, and a failure can be tried again', async () => {
+  const org = await signInToStandIn('investigator');
+  const { id } = await org.file(org.director);
+  await org.director.upload(`/incidents/${id}/media`, { id: crypto.randomUUID(), file: mediaBytes('video') });
+  show(<CaseMedia id={id} />);
+  await press('Video 1');
+  const { props: first } = await screen.findByTestId('video');
+  act(() => first.onProgress({ currentTime: 42.5 }));
+  org.standIn.accessTokens.clear();
+  await stopPlayer();
+
+  const { source } = (await screen.findByTestId('video')).props;
+  expect([source.startPosition, org.standIn.accessTokens.has(source.headers.Authorization.replace('Bearer ', ''))]).toEqual([42_500, true]);
+  await stopPlayer();
+  await press('Try again');
+  expect(await screen.findByTestId('video')).toBeTruthy();
+});
+
+test('a nearly full Android phone says what room an upload needs, sends no empty body, and goes on once there is room', async () => {
+  const org = await signInToStandIn();
+  const started = onUpload(org);
+  show();
+  const video = await capture('video');
+  writeFile(`${phone.home}/Caches/rnfb-form-tmp-left-by-a-kill`, Buffer.alloc(500));
+  Object.assign(phone, { system: 'android', freeBytes: 1000 });
+  await submit(org, [video]);
+  await screen.findByText(/This device needs 2.1 MB of free space to send this/);
+  expect([started, formCopies()]).toEqual([[], []]);
+
+  phone.freeBytes = Infinity;
+  await act(async () => syncNow());
+  await untilAllSent();
+  expect(states(org)).toEqual(['uploaded']);
+});
+
+test('if the room goes while the upload is being copied, the refusal of its empty body is not final and the leftover is removed', async () => {
+  const org = await signInToStandIn();
+  phone.network = async (request) => (request.form && !request.form.file ? refusal(400, 'The upload was cut off.') : org.standIn.handle(request));
+  show();
+  const video = await capture('video');
+  Object.assign(phone, { system: 'android', freeBytes: 1000 });
+  const df = jest.spyOn(BlobUtil.fs, 'df').mockResolvedValue({ internal_free: '9000000' });
+  await submit(org, [video]);
+  await screen.findByText(/did not leave this device whole/);
+  expect(formCopies()).toEqual([]);
+
+  df.mockRestore();
+  phone.freeBytes = Infinity;
+  await act(async () => syncNow());
+  await untilAllSent();
 });
 
 test('once a photo is sealed, the copies that viewing left on the phone are removed', async () => {

@@ -7,6 +7,11 @@ import { findZone, zoneNames } from './zones.js';
 
 process.env.TZ = 'America/Los_Angeles';
 
+test('a site in a zone that only a newer server knows has its times in UTC, and says so', () => {
+  assert.equal(formatDateTime('2027-01-06T01:00:00Z', 'America/Newtown'), '6 Jan 2027, 01:00 UTC');
+  assert.deepEqual(timesShowing('2027-01-06', '01:00', 'America/Newtown'), ['2027-01-06T01:00:00.000Z']);
+});
+
 test('T1: 01:00 UTC at a site in Tokyo reads 10:00 JST on a device in Los Angeles', () => {
   assert.equal(formatDateTime('2027-01-06T01:00:00Z', 'Asia/Tokyo'), '6 Jan 2027, 10:00 JST');
 });

@@ -38,9 +38,12 @@ export const zoneNames = () =>
     .map((zone) => zone.name)
     .sort();
 
-/** The `{ label, offset }` in force in a zone at a time in milliseconds. The offset is in minutes east of UTC. */
+/**
+ * The `{ label, offset }` in force in a zone at a time in milliseconds. The offset is in minutes east of UTC.
+ * A newer server may name a zone that this table lacks. Its times are then given in UTC, and labelled so.
+ */
 export const zoneStateAt = (name, time) => {
-  const zone = zones.get(lookupKey(name));
+  const zone = zones.get(lookupKey(name)) ?? zones.get('utc');
   zone.periods ??= decode(zone.row);
   return (zone.periods.find((period) => time < period.end) ?? zone.periods[zone.periods.length - 1]).state;
 };

@@ -3,7 +3,16 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import https from 'node:https';
 import path from 'node:path';
-import { BufferTarget, EncodedPacket, EncodedVideoPacketSource, MovOutputFormat, Mp4OutputFormat, Output, WebMOutputFormat } from 'mediabunny';
+import {
+  BufferTarget,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  MkvOutputFormat,
+  MovOutputFormat,
+  Mp4OutputFormat,
+  Output,
+  WebMOutputFormat,
+} from 'mediabunny';
 import sharp from 'sharp';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -21,6 +30,7 @@ const CONTAINERS = {
   mp4: () => new Mp4OutputFormat(),
   fragmented: () => new Mp4OutputFormat({ fastStart: 'fragmented' }),
   mov: () => new MovOutputFormat(),
+  mkv: () => new MkvOutputFormat(),
   webm: () => new WebMOutputFormat(),
   // As a browser records: written in one pass, so with no duration in its header.
   streamed: () => new WebMOutputFormat({ appendOnly: true }),

@@ -17,6 +17,8 @@ jest.mock('react-native-blob-util', () => {
     hash: async (path, algorithm) => createHash(algorithm).update(read(path)).digest('hex'),
     readFile: async (path, encoding) => read(path).toString(encoding),
     writeFile: async (path, data, encoding) => void writeFile(path, Buffer.from(data, encoding)),
+    slice: async (path, destination, start, end) => writeFile(destination, read(path).subarray(start, end)),
+    df: async () => (phone.system === 'android' ? { internal_free: String(phone.freeBytes) } : { free: phone.freeBytes }),
     unlink: async (path) => {
       if (!phone.files.delete(path)) throw new Error(`Failed to delete '${path}'`);
     },
@@ -33,13 +35,22 @@ jest.mock('react-native-blob-util', () => {
       phone.files.delete(path);
     },
   };
+  // Android copies a form into the cache first. If that does not fit, the body is empty and the part that fitted stays.
+  let copies = 0;
+  const formOf = (parts) => {
+    const form = Object.fromEntries(parts.map(({ name, filename, data }) => [name, filename ? read(data.slice(WRAPPED.length)) : data]));
+    if (phone.system !== 'android') return { form };
+    const copy = writeFile(`${fs.dirs.CacheDir}/rnfb-form-tmp${++copies}`, form.file.subarray(0, phone.freeBytes));
+    return form.file.length > phone.freeBytes ? { form: {} } : { form, copy };
+  };
   const fetchWith = (options) => (method, url, headers, parts) => {
     let cancel;
     let reportProgress;
     const exchange = async () => {
       await null;
-      const form = parts && Object.fromEntries(parts.map(({ name, filename, data }) => [name, filename ? read(data.slice(WRAPPED.length)) : data]));
+      const { form, copy } = parts ? formOf(parts) : {};
       const reply = await phone.network({ method, url, headers, form, onProgress: (sent, total) => reportProgress?.(sent, total) });
+      phone.files.delete(copy);
       const body = Buffer.from(typeof reply.body === 'string' || Buffer.isBuffer(reply.body) ? reply.body : JSON.stringify(reply.body));
       if (options.path) writeFile(options.path, body);
       const info = () => ({ status: reply.status, headers: { ...reply.headers } });
@@ -103,8 +114,9 @@ jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
 jest.mock('react-native-vision-camera', () => {
   const { createElement, useCallback, useEffect, useState } = require('react');
   const { Images } = require('react-native-nitro-image');
-  const { mediaBytes, phone, writeTemporary } = require('../support/phone');
+  const { mediaBytes, phone, writeFile, writeTemporary } = require('../support/phone');
   let attached = [];
+  let recordings = 0;
   const assertAttached = (output) => {
     if (!attached.includes(output)) throw new Error('The output is not yet attached to a Camera Session!');
   };
@@ -135,13 +147,16 @@ jest.mock('react-native-vision-camera', () => {
     assertAttached(videoOutput);
     const recorder = {
       settings,
+      filePath: `${phone.home}/tmp/recording ${++recordings}.mp4`,
       isRecording: false,
       startRecording: async (onFinished, onError) => {
         recorder.isRecording = true;
-        recorder.finish = (reason) => {
+        // iOS reports a lock or an app switch as an error, and leaves the file whole.
+        recorder.finish = (reason, bytes = mediaBytes('video')) => {
           recorder.isRecording = false;
+          writeFile(recorder.filePath, bytes);
           if (reason instanceof Error) onError(reason);
-          else onFinished(writeTemporary(mediaBytes('video'), 'mp4'), reason);
+          else onFinished(recorder.filePath, reason);
         };
       },
       stopRecording: async () => recorder.finish('stopped'),

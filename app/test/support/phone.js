@@ -3,6 +3,8 @@ const fresh = () => ({
   /** Path to bytes; a folder has null. */
   files: new Map(),
   home: '/app-1',
+  /** Whose native code blob-util acts out. */
+  system: 'ios',
   freeBytes: Infinity,
   permissions: { camera: 'not-determined', microphone: 'not-determined' },
   /** What the member answers when asked for each permission. */
@@ -44,10 +46,12 @@ export const writeFile = (path, bytes) => {
 
 export const writeTemporary = (bytes, extension) => writeFile(`${phone.home}/tmp/file ${++made}.${extension}`, bytes);
 
-/** Has the picker answer with these files next. Each is `{ kind, size?, seconds? }`. */
+/** Has the picker answer with these files next. Each is `{ kind, size?, seconds?, bytes? }`. */
 export const chooseFromLibrary = (...chosen) => {
-  const assets = chosen.map(({ kind, size, seconds = 10 }) => ({
-    uri: encodeURI(`file://${writeTemporary(mediaBytes(kind, size), kind === 'photo' ? 'jpg' : 'mov')}`),
+  const assets = chosen.map(({ kind, size, seconds = 10, bytes = mediaBytes(kind, size) }) => ({
+    fileName: 'chosen',
+    width: 3200,
+    uri: encodeURI(`file://${writeTemporary(bytes, kind === 'photo' ? 'jpg' : 'mov')}`),
     ...(kind === 'photo' ? { type: 'image/jpg' } : { type: 'video/quicktime', duration: seconds }),
   }));
   phone.library = { assets };

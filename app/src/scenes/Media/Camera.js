@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { showMessage } from 'react-native-flash-message';
 import styled from 'styled-components/native';
 import { formatLength, MAX_VIDEO_SECONDS } from '#rules/media';
 import { capitalize } from '#rules/text';
@@ -57,6 +58,7 @@ const Viewfinder = ({ kind, setKind, kinds, room, onCapture, onRetry, onClose })
   const keep = async (capture) => {
     setDoing('saving');
     await onCapture(capture);
+    if (capture.wasInterrupted) showMessage({ message: 'The recording was interrupted. What was recorded is kept.', type: 'warning' });
     setTaken((count) => count + 1);
     // Photos come in series, so the camera stays open for the next.
     if (kind === 'video' || room === 1) onClose();

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import Video from 'react-native-video';
 import { canOpenMedia, mediaTitle } from '#rules/media';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -11,6 +10,7 @@ import Text from '../../components/Text';
 import { useMediaSource } from '../../recoil/media';
 import { useMember } from '../../recoil/session';
 import Stage, { Controls, Middle } from './Stage';
+import VideoPlayer from './VideoPlayer';
 import ZoomablePhoto from './ZoomablePhoto';
 
 const whyAbsent = ({ uploadState }) => {
@@ -21,8 +21,8 @@ const whyAbsent = ({ uploadState }) => {
 
 const Content = ({ item, name }) => {
   const { source, loading, progress, error, refresh } = useMediaSource(item, 'full');
-  const [unplayable, setUnplayable] = useState(false);
-  const fail = useCallback(() => setUnplayable(true), []);
+  const [broken, setBroken] = useState(null);
+  const fail = useCallback(() => setBroken(source), [source]);
   if (error) return <LoadState source={{ error, refresh }} />;
   if (loading) {
     return (
@@ -33,15 +33,16 @@ const Content = ({ item, name }) => {
     );
   }
   if (!source) return <EmptyState icon="cloud-clock-outline" title="The file is not here" message={whyAbsent(item)} />;
-  if (unplayable) {
+  if (source === broken) {
     const message =
       item.uploadState === 'uploaded'
         ? 'The file is stored unchanged. Download it to open it in another app.'
         : 'It is saved, and is uploaded unchanged.';
-    return <EmptyState icon="file-question-outline" title={`This device cannot show this ${item.kind}`} message={message} />;
+    const retry = { label: 'Try again', onPress: refresh };
+    return <EmptyState icon="file-question-outline" title={`This device cannot show this ${item.kind}`} message={message} action={retry} />;
   }
   if (item.kind === 'photo') return <ZoomablePhoto source={source} label={name} onError={fail} />;
-  return <Video testID="video" source={source} style={FILL} controls resizeMode="contain" ignoreSilentSwitch="ignore" onError={fail} />;
+  return <VideoPlayer source={source} onRenew={refresh} onError={fail} />;
 };
 
 // Even a director is asked first, since someone may be looking over their shoulder.
@@ -78,7 +79,5 @@ const Viewer = ({ items, index, details, onOpen }) => {
     </Stage>
   );
 };
-
-const FILL = { position: 'absolute', width: '100%', height: '100%' };
 
 export default Viewer;

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Image, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -11,11 +11,24 @@ import {
 
 const MAX_SCALE = 8;
 const TAP_SCALE = 3;
+// Android refuses to draw a picture of more than 100 MB, at four bytes a pixel.
+const MAX_WHOLE_PIXELS = 25_000_000;
 
 const within = (value, low, high) => Math.min(high, Math.max(low, value));
 
+// Android reduces a large picture as it decodes it, unless the method is "none". Until the size is known, there is no method.
+const useResizeMethod = ({ uri }) => {
+  const [method, setMethod] = useState(null);
+  useEffect(() => {
+    const choose = (width, height) => setMethod(width * height <= MAX_WHOLE_PIXELS ? 'none' : 'scale');
+    Image.getSize(uri, choose, () => setMethod('scale'));
+  }, [uri]);
+  return method;
+};
+
 /** A photo to pinch, double-tap and drag, for reading a number plate or a serial number. */
 const ZoomablePhoto = ({ source, label, onError }) => {
+  const resizeMethod = useResizeMethod(source);
   const frame = useRef({ width: 0, height: 0 });
   const view = useRef({ scale: 1, x: 0, y: 0 });
   const [shown] = useState(() => ({ scale: new Animated.Value(1), x: new Animated.Value(0), y: new Animated.Value(0) }));
@@ -53,15 +66,17 @@ const ZoomablePhoto = ({ source, label, onError }) => {
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
         <View style={StyleSheet.absoluteFill} collapsable={false} onLayout={({ nativeEvent }) => (frame.current = nativeEvent.layout)}>
-          <Animated.Image
-            source={source}
-            alt={label}
-            aria-label={label}
-            resizeMode="contain"
-            resizeMethod="scale"
-            style={[StyleSheet.absoluteFill, { transform }]}
-            onError={onError}
-          />
+          {resizeMethod && (
+            <Animated.Image
+              source={source}
+              alt={label}
+              aria-label={label}
+              resizeMode="contain"
+              resizeMethod={resizeMethod}
+              style={[StyleSheet.absoluteFill, { transform }]}
+              onError={onError}
+            />
+          )}
         </View>
       </GestureDetector>
     </GestureHandlerRootView>

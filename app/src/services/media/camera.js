@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState, Linking, StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, useCameraPermission, useMicrophonePermission, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
 import { MAX_VIDEO_SECONDS } from '#rules/media';
+import { hasBytes } from './files';
 import { VIDEO_BIT_RATE } from './quality';
 
 /** How a denied permission is granted after all: what to say, and the button that leads there. */
@@ -62,8 +63,11 @@ export const useCamera = ({ kind, facing, light }) => {
     // An iPhone would choose HEVC, which many browsers cannot play. Android lists no codecs, and records H.264.
     if (videoOutput.getSupportedVideoCodecs().includes('h264')) await videoOutput.setOutputSettings({ codec: 'h264' });
     recorder.current = await videoOutput.createRecorder({ maxDuration: MAX_VIDEO_SECONDS });
-    const file = await new Promise((resolve, reject) => recorder.current.startRecording(resolve, reject).catch(reject));
-    await keep({ kind: 'video', file });
+    const { filePath: file } = recorder.current;
+    const error = await new Promise((resolve) => recorder.current.startRecording(() => resolve(), resolve).catch(resolve));
+    // On iOS a lock, a call or another app ends a recording with an error, although its file is whole.
+    if (error && !(await hasBytes(file))) throw error;
+    await keep({ kind: 'video', file, wasInterrupted: Boolean(error) });
   };
 
   const stopRecording = async () => {

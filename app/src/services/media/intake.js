@@ -34,7 +34,8 @@ const fitPhoto = async ({ file, decode = () => decodePicture(file) }) => {
 /** Checks what the camera or the library gave, `{ kind, file, seconds?, decode? }`, and keeps it. Returns it as a report announces it. */
 export const takeIn = async (capture) => {
   const { scope } = memberStorage();
-  const { kind, seconds } = capture;
+  const { kind, seconds, error } = capture;
+  if (error) throw error;
   try {
     refuse(kind ? lengthProblem(seconds) : NOT_MEDIA);
     const file = kind === 'photo' ? await fitPhoto(capture) : capture.file;

@@ -4,27 +4,23 @@ import { api } from '../api';
 import { download } from '../download';
 import { newId } from '../ids';
 import { onDemotion, onSessionEnd } from '../session';
-import { dropFile, showFile } from './files';
+import { dropCached, dropFile, showFile } from './files';
+import { withRoomToSend } from './transfer-room';
 
 const { fs } = BlobUtil;
 const VIEWED = 'evidence-';
 const cachePath = (key) => `${fs.dirs.CacheDir}/${VIEWED}${key}`;
 
-const forgetPhotos = async () => {
-  const viewed = (await fs.ls(fs.dirs.CacheDir)).filter((name) => name.startsWith(VIEWED));
-  await Promise.all(viewed.map((name) => dropFile(`${fs.dirs.CacheDir}/${name}`)));
-};
-
 // Like the cases that they belong to, these copies do not outlast a sign-in or a higher role.
-for (const onEnd of [onSessionEnd, onDemotion]) onEnd(() => forgetPhotos().catch(() => {}));
+for (const onEnd of [onSessionEnd, onDemotion]) onEnd(() => dropCached(VIEWED).catch(() => {}));
 
 const until = (signal, task) => {
   signal.addEventListener('abort', () => task.cancel());
   return task;
 };
 
-/** Posts a kept file, and resolves to the reply's `{ status, body }`. `onProgress` gets a fraction. */
-export const postFile = async ({ url, headers }, { id, file, onProgress, signal }) => {
+const postForm = async ({ url, headers }, { id, file, onProgress, signal }) => {
+  if (signal.aborted) throw new Error('The upload was called off.');
   const form = [
     { name: 'id', data: id },
     { name: 'file', filename: id, type: 'application/octet-stream', data: BlobUtil.wrap(file) },
@@ -34,6 +30,9 @@ export const postFile = async ({ url, headers }, { id, file, onProgress, signal 
   const response = await until(signal, task);
   return { status: response.info().status, body: await response.json() };
 };
+
+/** Posts a kept file, and resolves to the reply's `{ status, body }`. `onProgress` gets a fraction. */
+export const postFile = (target, upload) => withRoomToSend(upload.file, () => postForm(target, upload));
 
 /** A photo for showing. It stays under `key` in the cache that the system may empty, so it can be seen again offline. */
 export const fetchPhoto = async (path, { key, signal }) => {

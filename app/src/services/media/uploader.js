@@ -41,8 +41,9 @@ const transmit = async (storage, upload, control) => {
     noteUpload(id, { progress });
   };
   const send = async (target) => {
-    const reply = !control.signal.aborted && (await postFile(target, { id, file, onProgress, signal: control.signal }).catch(() => null));
-    if (!reply) throw new Problem('offline');
+    const reply = await postFile(target, { id, file, onProgress, signal: control.signal }).catch((error) => {
+      throw error instanceof Problem ? error : new Problem('offline');
+    });
     return readReply(reply);
   };
   onProgress(0);

@@ -236,6 +236,23 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     for (const email of [officer.email, 'nobody@example.com']) expect(await org.anonymous.post('/auth/reset', { email })).toEqual({ byEmail: false });
   });
 
+  test('a draft’s upload joins its case, and an addendum brings the words, severity and files of a version that came second', async () => {
+    const [first, second] = [3, 4]
+      .map(photoBytes)
+      .map((file) => ({ file, id: randomUUID(), kind: 'photo', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') }));
+    const listed = ({ file, ...item }) => item;
+    const path = `/incidents/${randomUUID()}`;
+    await officer.put(path, org.report({ media: [listed(first)] }));
+    expect(await officer.upload(`${path}/media?announced=true`, first)).toMatchObject({ draft: true, uploadState: 'uploaded' });
+    expect(await statusOf(officer.upload(`${path}/media?announced=true`, second))).toBe(409);
+    expect(await statusOf(officer.delete(`${path}?replaces=2020-01-01T00:00:00.000Z`))).toBe(409);
+    await officer.post(`${path}/submit`, org.report());
+    const addendum = { id: randomUUID(), text: 'Worse', severity: 'high', media: [first, second].map(listed) };
+    expect(await officer.post(`${path}/addenda`, addendum)).toMatchObject({ severity: 'high' });
+    expect(await officer.get(`${path}/notes`)).toMatchObject([{ text: 'Worse' }]);
+    expect((await officer.get(`${path}/media`)).map(({ uploadState }) => uploadState)).toEqual(['uploaded', 'pending']);
+  });
+
   test('an announced photo is pending until the very same bytes arrive', async () => {
     const file = photoBytes(1);
     const photo = { id: randomUUID(), kind: 'photo', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') };

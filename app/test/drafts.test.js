@@ -1,5 +1,6 @@
 // Drafts beneath the screens, on a phone that can be killed and started again.
 import { contentOf } from '#rules/drafts';
+import { Problem } from '#rules/problem';
 import { createOrganization, PASSWORD, plugIn } from './support/network';
 import { keptFiles, mediaBytes, phone, resetPhone, writeTemporary } from './support/phone';
 import { createStandIn } from './support/standIn/server';
@@ -13,7 +14,7 @@ const start = async () => {
   kill();
   jest.resetModules();
   const load = (...names) => Object.assign({}, ...names.map((name) => require(`../src/services/${name}`)));
-  app = load('http', 'signIn', 'outbox', 'media/intake', 'media/queue', 'storage', 'drafts/store', 'drafts/sync', 'drafts/actions');
+  app = load('http', 'signIn', 'outbox', 'media/intake', 'media/queue', 'storage', 'drafts/store', 'drafts/sync', 'drafts/actions', 'drafts/submit');
   plugIn(app.http);
   await app.startSession();
   await app.openDrafts();
@@ -27,6 +28,10 @@ const signIn = async ({ email }) => {
 
 const edit = (changes) => app.saveDraft({ id }, { content: { ...(app.findDraft(id)?.content ?? contentOf(org.report())), ...changes } });
 const editElsewhere = (changes) => officer.put(`/incidents/${id}`, { ...contentOf(standIn.drafts.get(id)), ...changes });
+const upload = () => {
+  const stop = require('../src/services/media/uploader').startUploader();
+  return jest.advanceTimersByTimeAsync(10).finally(stop);
+};
 const takePhoto = () => app.takeIn({ kind: 'photo', file: writeTemporary(mediaBytes('photo'), 'jpg') });
 const draftsOnDisk = () => [...mockPhone.disk].filter(([key]) => key.includes('/draft/')).map(([, json]) => JSON.parse(json));
 
@@ -119,10 +124,14 @@ test('a draft that was submitted is never saved to the server again', async () =
 });
 
 test('R6: a draft deleted offline leaves no words or files, is deleted on the server after a restart, and stays gone', async () => {
-  await synced({ media: [await takePhoto()] });
+  await synced();
   standIn.offline = true;
+  await edit({ media: [await takePhoto()] });
   await app.deleteDraft(app.findDraft(id));
-  expect([draftsOnDisk(), keptFiles()]).toEqual([[{ id, gone: true }], []]);
+  expect([draftsOnDisk(), keptFiles()]).toEqual([
+    [{ id, gone: true, seen: [expect.stringMatching(/^[0-9a-f]{64}$/)], files: [expect.any(Object)] }],
+    [],
+  ]);
   await start();
   standIn.offline = false;
   await app.syncDrafts();
@@ -187,7 +196,7 @@ test.each([
   ['that had not seen what was typed here stays on this one', 'A lorry', 1],
 ])('a draft submitted from another device %s', async (_, details, filedAs) => {
   await synced({ answers: { details: 'white van' } });
-  await officer.post(`/incidents/${id}/submit`, org.report({ answers: { details } }));
+  await officer.post(`/incidents/${id}/submit`, { ...app.findDraft(id).content, answers: { details } });
   await app.syncDrafts();
   expect(draftsOnDisk().map((draft) => draft.filedAs)).toEqual(filedAs ? [filedAs] : []);
 });
@@ -211,4 +220,113 @@ test("C5: the next member on the phone neither sees nor sends a colleague's draf
   await signIn(officer);
   await app.syncDrafts();
   expect(standIn.drafts.get(id).reporterId).toBe(officer.id);
+});
+
+test('a draft’s photo reaches the server, and stays on this device too until it is on the record', async () => {
+  await synced({ media: [await takePhoto()] });
+  await upload();
+  expect([standIn.draftMedia.length, keptFiles().length]).toEqual([1, 1]);
+  await officer.post(`/incidents/${id}/submit`);
+  await app.syncDrafts();
+  await upload();
+  expect([standIn.media.map(({ uploadState }) => uploadState), keptFiles(), draftsOnDisk()]).toEqual([['uploaded'], [], []]);
+});
+
+test('a photo that another device leaves out without removing it is kept, and goes back into the draft', async () => {
+  const media = [await takePhoto()];
+  await synced({ media });
+  await editElsewhere({ media: [] });
+  await app.syncDrafts();
+  expect([standIn.drafts.get(id).media, keptFiles().length]).toEqual([media, 1]);
+});
+
+test('a photo that another device removed before it submitted never reaches the record by itself', async () => {
+  const photo = await takePhoto();
+  await synced({ media: [photo] });
+  await editElsewhere({ media: [], removedMedia: [photo.id] });
+  await officer.post(`/incidents/${id}/submit`);
+  await upload();
+  await app.syncDrafts();
+  expect([standIn.media, app.findDraft(id).unsaid, keptFiles().length]).toEqual([[], ['media'], 1]);
+});
+
+test('an uploaded photo that is removed offline, just before Submit, stays off the record', async () => {
+  const photo = await takePhoto();
+  await synced({ media: [photo] });
+  await upload();
+  standIn.offline = true;
+  await app.removeFromDraft(app.findDraft(id), photo);
+  await app.submitDraft(app.findDraft(id), org.type);
+  standIn.offline = false;
+  await app.sendQueued();
+  expect([standIn.counter, standIn.media, standIn.draftMedia, keptFiles()]).toEqual([1, [], [], []]);
+});
+
+test('a draft with a photo that is deleted on another device does not come back', async () => {
+  await synced({ media: [await takePhoto()] });
+  await officer.delete(`/incidents/${id}`);
+  await app.syncDrafts();
+  expect([standIn.drafts.size, draftsOnDisk(), keptFiles(), app.uploadsStore.get()]).toEqual([0, [], [], []]);
+});
+
+test('a draft deleted offline is kept, photo and all, if another device went on with it', async () => {
+  await synced({ media: [await takePhoto()] });
+  await app.deleteDraft(app.findDraft(id));
+  await editElsewhere({ location: 'Roof' });
+  await app.syncDrafts();
+  await upload();
+  expect(app.findDraft(id)).toMatchObject({ restored: true, content: { location: 'Roof' } });
+  expect([standIn.drafts.get(id).location, standIn.draftMedia.length]).toEqual(['Roof', 1]);
+});
+
+test('deleting what is left of a draft that another device submitted does not cost the case its photo', async () => {
+  await synced({ media: [await takePhoto()] });
+  await officer.post(`/incidents/${id}/submit`);
+  await app.deleteDraft(app.findDraft(id));
+  await app.syncDrafts();
+  await upload();
+  expect([standIn.media.map(({ uploadState }) => uploadState), keptFiles()]).toEqual([['uploaded'], []]);
+});
+
+test('a critical report that came second stays urgent until it has alerted, and brings its photo', async () => {
+  await synced();
+  standIn.offline = true;
+  await edit({ severity: 'critical', answers: { details: 'He has died' }, media: [await takePhoto()] });
+  await app.submitDraft(app.findDraft(id), org.type);
+  await officer.post(`/incidents/${id}/submit`);
+  standIn.offline = false;
+  phone.network = (request) => (request.url.includes('addenda') ? Promise.reject(new Error('offline')) : standIn.handle(request));
+  await app.sendQueued();
+  expect([standIn.alerts, await app.memberStorage().get(`outbox/${id}`)]).toMatchObject([[], { urgent: true }]);
+
+  phone.network = standIn.handle;
+  await app.sendQueued();
+  await upload();
+  expect(standIn).toMatchObject({
+    alerts: [{ cause: 'critical' }],
+    notes: [{ text: expect.stringContaining('He has died') }],
+    media: [{ uploadState: 'uploaded' }],
+  });
+  expect(standIn.incidents.get(id).severity).toBe('critical');
+});
+
+test('what is added to a case from a draft raises its severity, and leaves out withdrawn answers', async () => {
+  const type = (await officer.get('/types')).find(({ name }) => name === 'Injury');
+  await synced({ typeId: type.id, typeVersion: 1, answers: { injury: false } });
+  const incident = await officer.post(`/incidents/${id}/submit`);
+  await synced({ severity: 'critical', answers: { injury: false, injuryDetails: 'Withdrawn' } });
+  expect(app.findDraft(id)).toMatchObject({ filedAs: 1, unsaid: ['severity'] });
+  await app.addDraftToCase(app.findDraft(id), type, { incident });
+  await app.sendQueued();
+  expect([standIn.incidents.get(id).severity, standIn.alerts.length]).toEqual(['critical', 1]);
+  expect(standIn.notes).toMatchObject([{ text: expect.not.stringContaining('Withdrawn') }]);
+});
+
+test('a draft for which the server has no room says why, and can still be submitted', async () => {
+  standIn.routes['PUT /incidents/:id'] = () => Promise.reject(new Problem('too_large', 'No room.'));
+  await synced({ media: [await takePhoto()] });
+  expect(app.findDraft(id).refusal.message).toBe('No room.');
+  await app.submitDraft(app.findDraft(id), org.type);
+  await upload();
+  expect(standIn).toMatchObject({ counter: 1, media: [{ uploadState: 'uploaded' }] });
 });

@@ -4,8 +4,10 @@ import { runNight } from './support/faults';
 import { createOrganization } from './support/network';
 import { keptFiles } from './support/phone';
 import { startRealServer } from './support/realServer';
+import { runTwoDevices } from './support/twoDevices';
 
 const count = Number(process.env.FAULT_REPORTS ?? 150);
+const steps = Number(process.env.FAULT_STEPS ?? 250);
 const seed = process.env.FAULT_SEED ?? '1';
 
 let server;
@@ -45,4 +47,31 @@ test(
     expect(tally).toEqual({ lost: 0, repeated: 0, outOfOrder: 0, photosMissing: 0, filesLeft: 0 });
   },
   180_000 + count * 2000
+);
+
+test(
+  'whatever one officer enters on two devices reaches its case unless they discard it, and a critical report alerts or says that it has not',
+  async () => {
+    const org = await createOrganization(server);
+    const { entered, discarded, critical, unwarned, filesLeft, done } = await runTwoDevices(server, org, await org.invite('officer'), {
+      steps,
+      seed,
+    });
+
+    const cases = new Map();
+    for (const { id } of await everyIncident(org.director)) {
+      const [incident, notes, media] = await Promise.all(['', '/notes', '/media'].map((part) => org.director.get(`/incidents/${id}${part}`)));
+      cases.set(id, { incident, media, held: JSON.stringify([incident, notes, media.filter(({ uploadState }) => uploadState === 'uploaded')]) });
+    }
+    const awaited = [...cases.values()].flatMap(({ media }) => media).filter(({ uploadState }) => uploadState !== 'uploaded');
+    expect({
+      lost: entered.filter(({ id, mark }) => !discarded.has(mark) && !cases.get(id)?.held.includes(mark)),
+      neverUploaded: awaited.filter(({ sha256 }) => !discarded.has(sha256)),
+      notCritical: [...critical.keys()].filter((id) => cases.get(id)?.incident.severity !== 'critical'),
+      unwarned,
+      filesLeft,
+    }).toEqual({ lost: [], neverUploaded: [], notCritical: [], unwarned: [], filesLeft: [] });
+    expect(Object.keys(done).sort()).toEqual(['addPerson', 'attach', 'deleteDraft', 'detach', 'escalate', 'submit', 'type']);
+  },
+  300_000 + steps * 2000
 );

@@ -185,6 +185,17 @@ test('a report that another device has submitted meanwhile stays one incident, w
   expect(field.standIn.notes).toMatchObject([{ incidentId: id, text: expect.stringMatching(/another device.*Details: Typed on the phone/s) }]);
 });
 
+test('a change to critical that loses to a colleague’s leaves their severity, and still alerts the directors', async () => {
+  const field = await startField();
+  const incident = await field.file(field.member);
+  await field.setOffline(true);
+  await answered(field.app.correctCase(field.fileOf(incident), { changes: { severity: 'critical' }, reason: 'He has died' }));
+  await field.director.post(`/incidents/${incident.id}/corrections`, { baseVersion: 1, changes: { severity: 'high' }, reason: 'Serious' });
+  await field.setOffline(false);
+  expect(field.standIn).toMatchObject({ alerts: [{ cause: 'critical' }], notes: [{ text: expect.stringContaining('He has died') }] });
+  expect([field.standIn.incidents.get(incident.id).severity, field.queued()]).toEqual(['high', []]);
+});
+
 test('a write that may already be on the server can be neither changed nor discarded', async () => {
   const field = await startField();
   field.intercept(/submit/, loseReply);

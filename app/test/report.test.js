@@ -1,10 +1,12 @@
 import { act, fireEvent, renderAsync, screen, waitFor, within } from '@testing-library/react-native';
+import BlobUtil from 'react-native-blob-util';
 import { contentOf } from '#rules/drafts';
 import { invalid } from '#rules/problem';
 import { ask, need } from '#rules/starters/parts';
 import App from '../src/App';
 import { syncDrafts } from '../src/recoil/drafts';
 import { loadOrganization } from '../src/services/organization';
+import { chooseFromLibrary } from './support/phone';
 import { signInToStandIn } from './support/standIn';
 
 let org;
@@ -166,6 +168,50 @@ test.each(['at once', 'after it was queued'])('C3: a report refused %s shows the
   expect(incidents()).toMatchObject([{ location: 'Gate 3', answers: { details: 'Gate open' } }]);
 });
 
+test('Retry sends a refused report with the changes that were saved since', async () => {
+  const route = 'POST /incidents/:id/submit';
+  const accept = org.standIn.routes[route];
+  org.standIn.routes[route] = () => Promise.reject(invalid({ location: 'Not here.' }));
+  await begin('General');
+  await type('Location', 'Moon');
+  await press('Submit');
+  await screen.findByText('Not here.');
+  await type('Location', 'Gate 3');
+  await press('Save draft');
+  org.standIn.routes[route] = accept;
+  await press('1 item needs your attention');
+  await press('Retry');
+  await waitFor(() => expect(incidents()).toMatchObject([{ location: 'Gate 3' }]));
+});
+
+test('photos that finish saving after their form was closed and reopened overwrite no typing, and Submit waits for them', async () => {
+  let finish;
+  const slow = new Promise((resolve) => (finish = resolve));
+  const { hash } = BlobUtil.fs;
+  const spy = jest.spyOn(BlobUtil.fs, 'hash').mockImplementation((...given) => slow.then(() => hash(...given)));
+  await begin('General');
+  chooseFromLibrary({ kind: 'photo' }, { kind: 'photo' });
+  await press('From library');
+  await press('Save draft');
+  await reopen('General');
+  await type('Details', 'Typed meanwhile');
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  await act(async () => finish());
+  await screen.findByText('All required answers given');
+  spy.mockRestore();
+  await press('Submit');
+  await screen.findByText('Incident #1');
+  expect([incidents()[0].answers, org.standIn.media.length]).toEqual([{ details: 'Typed meanwhile' }, 2]);
+});
+
+test('Save draft sends it at once', async () => {
+  await begin('General');
+  await type('Details', 'Gate open');
+  await press('Save draft');
+  await act(() => new Promise(setImmediate));
+  expect(org.standIn.drafts.size).toBe(1);
+});
+
 describe('a draft begun on another device', () => {
   let path;
 
@@ -188,6 +234,40 @@ describe('a draft begun on another device', () => {
     await sync();
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Loading bay');
     expect(screen.queryByLabelText('Location on the other device')).toBeNull();
+  });
+
+  const changeThere = async (changes) => {
+    await org.member.put(path, { ...contentOf(await org.member.get(path)), ...changes });
+    await sync();
+  };
+
+  test('can be submitted here while its photo is still there', async () => {
+    await changeThere({ media: [{ id: crypto.randomUUID(), kind: 'photo', sizeBytes: 2000, sha256: 'a'.repeat(64) }] });
+    await screen.findByText('1 attachment is on another device');
+    await press('Submit');
+    await screen.findByText('Incident #1');
+    expect(org.standIn.media).toMatchObject([{ uploadState: 'pending' }]);
+  });
+
+  test('and deleted there closes here', async () => {
+    await org.member.delete(path);
+    await sync();
+    expect(await screen.findByText('This draft is gone')).toBeOnTheScreen();
+  });
+
+  test('with a time in the future is not called complete', async () => {
+    await changeThere({ occurredAt: new Date(Date.now() + 3_600_000).toISOString() });
+    expect(screen.getByText(/This is in the future/)).toBeOnTheScreen();
+    expect(screen.getByText('1 entry to put right')).toBeOnTheScreen();
+  });
+
+  test('with a time long ago is submitted only after a question', async () => {
+    await changeThere({ occurredAt: '1975-01-06T09:00:00.000Z' });
+    await press('Submit');
+    await screen.findByText(/This report says 6 Jan 1975/);
+    expect(incidents()).toEqual([]);
+    await press('Yes, submit');
+    await screen.findByText('Incident #1');
   });
 
   test('and submitted there keeps what was added here, to add to the incident as a note', async () => {

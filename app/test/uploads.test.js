@@ -74,15 +74,17 @@ test('offline, a file is pending and has not failed; online it follows its repor
   expect(states(org)).toEqual(['uploaded']);
 });
 
-test('nothing is uploaded for a report that has not been submitted', async () => {
+test('a file that no report has announced is not uploaded until the member adds it to the case', async () => {
   const org = await signInToStandIn();
   const started = onUpload(org);
   show();
-  const [id, photo] = [crypto.randomUUID(), await capture()];
-  await org.member.put(`/incidents/${id}`, org.report());
+  const [{ id }, photo] = [await org.file(org.member), await capture()];
   await act(() => queueUploads(id, [photo]));
-  expect(await screen.findByText('It goes once its report or expense has arrived.')).toBeTruthy();
+  expect(await screen.findByText(/did not bring it to the case/)).toBeTruthy();
   expect(started).toEqual([]);
+  await press('Add to the case');
+  await untilAllSent();
+  expect(states(org)).toEqual(['uploaded']);
 });
 
 test('a receipt waits for its expense, and cannot be removed from under it', async () => {

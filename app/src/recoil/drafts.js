@@ -2,12 +2,15 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { selector, useRecoilValue } from 'recoil';
 import { watchDrafts } from '../services/drafts/actions';
 import { readHabits } from '../services/drafts/habits';
-import { draftsStore, findDraft, unsavedStore } from '../services/drafts/store';
+import { attachingStore, draftsStore, findDraft, isAttaching, unsavedStore } from '../services/drafts/store';
+import { isAhead } from '../services/drafts/sync';
 import { outboxStore } from '../services/queue';
 import { atomOfStore } from './mirror';
+import { useUploads } from './uploads';
 
-export { addDraftToCase, checkDraft, deleteDraft, saveDraft, submitDraft } from '../services/drafts/actions';
-export { fromServer, isAhead, syncDrafts } from '../services/drafts/sync';
+export { attachToDraft, deleteDraft, markAttaching, removeFromDraft, saveDraft } from '../services/drafts/actions';
+export { addDraftToCase, checkDraft, resendReport, severityOf, submitDraft } from '../services/drafts/submit';
+export { fromServer, syncDrafts } from '../services/drafts/sync';
 
 const draftsState = atomOfStore('drafts', draftsStore);
 const unsavedState = atomOfStore('unsavedDrafts', unsavedStore);
@@ -37,6 +40,19 @@ export const useDraft = (id) => useSyncExternalStore(draftsStore.subscribe, () =
 
 /** The Problem that kept a draft's latest change off the disk, if any. */
 export const useSaveProblem = (id) => useRecoilValue(unsavedState).get(id);
+
+/** Whether files are still being saved for a draft. */
+export const useAttaching = (id) => useSyncExternalStore(attachingStore.subscribe, () => isAttaching(id));
+
+/** What the server lacks of a draft: 'changes', 'files', or null. */
+export const useUnsynced = (draft) => {
+  const uploads = useUploads(draft.id);
+  if (isAhead(draft)) return 'changes';
+  return uploads.length > 0 ? 'files' : null;
+};
+
+/** The drafts with changes that are on this device only. */
+export const useUnsyncedDrafts = () => (useDrafts() ?? []).filter((draft) => draft.filedAs || isAhead(draft));
 
 export const useDraftSync = () => useEffect(() => watchDrafts(), []);
 

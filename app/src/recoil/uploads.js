@@ -9,7 +9,7 @@ const uploadsState = atomOfStore('uploads', uploadsStore);
 /** The files that are still on this device only: all of the member's, or one incident's. */
 export const useUploads = (incidentId) => {
   const uploads = useRecoilValue(uploadsState);
-  return useMemo(() => uploads.filter((upload) => !incidentId || upload.incidentId === incidentId), [uploads, incidentId]);
+  return useMemo(() => uploads.filter((upload) => !upload.inDraft && (!incidentId || upload.incidentId === incidentId)), [uploads, incidentId]);
 };
 
 /** Call before queueing the write that announces `list`. It throws a Problem on `media` if a file is not on this device. */
@@ -19,6 +19,9 @@ export const queueUploads = (incidentId, list) => addUploads(incidentId, list ??
 export const stageUploads = (incidentId, list) => addUploads(incidentId, list, JOINS.staged);
 
 export const isStaged = (upload) => upload.joins === JOINS.staged;
+
+/** Whether an upload goes nowhere until the member adds it to its case or removes it. */
+export const awaitsChoice = (upload) => isStaged(upload) || Boolean(upload.unclaimed);
 
 export const addToCase = (incidentId, list) => addUploads(incidentId, list, JOINS.direct);
 

@@ -8,7 +8,7 @@ import { outboxStore, readItem, reloadItem, removeItem, saveItem } from './queue
 import { currentAccount, requireAccount } from './session';
 import { createSignal } from './store';
 import { exclusively } from './tabs';
-import { asConflictNote, withTrueTime } from './writes';
+import { afterConflict, withTrueTime } from './writes';
 
 /** Emits `(write, problem)` when a write has been refused, or has lost a conflict and become a note. */
 export const setbacks = createSignal();
@@ -29,7 +29,7 @@ export const createCourier = (account) => {
 
   const refuse = async (item, problem) => {
     const form = waiting.get(item.id);
-    const note = problem.status === 409 && (!form || form.keep) && asConflictNote(item, problem, account.memberId);
+    const note = problem.status === 409 && (!form || form.keep) && (await afterConflict(item, problem, account));
     const { code, message, fields } = problem;
     // The note replaces the write under the same key, so a kill leaves exactly one of them.
     const settled =

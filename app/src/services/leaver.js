@@ -28,6 +28,6 @@ export const showLeaversWork = async (serverUrl, memberId) => {
     ...(await Promise.all(drafts.map((draft) => describeDraft(storage, draft)))),
     ...(await valuesIn('unsent/')).flatMap(({ text }) => (text ? [`Unfinished note\n\n${text}`] : [])),
   ];
-  const files = (await valuesIn('uploads/')).length;
+  const files = (await valuesIn('uploads/')).filter(({ inDraft }) => !inDraft).length;
   if (pieces.length > 0 || files > 0) leaverStore.set({ pieces, files });
 };

@@ -3,6 +3,7 @@ import { MAX_NOTE } from '#rules/cases/notes';
 import { MINUTE, toIso } from '#rules/time/clock';
 import { inHindsight } from './clock';
 import { newId } from './ids';
+import { filesHere } from './media/queue';
 import { timeOfWrite } from './wording';
 
 const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
@@ -30,18 +31,27 @@ export const withTrueTime = (item) => {
 /** The case that a write is addressed to, if any. */
 export const caseOf = (write) => write.path.match(/^\/incidents\/([^/]+)\//)?.[1];
 
-/** The note that takes the place of a change which lost to a colleague's, or null if there is no case to add it to. */
-export const asConflictNote = (item, problem, authorId) => {
+/**
+ * The write that takes the place of one which lost to a change from elsewhere, or null if there is no case to add it to. It is a note,
+ * or an addendum where words are not all that must arrive: a report has its severity and files, and a critical change must still alert.
+ */
+export const afterConflict = async (item, problem, { memberId, storage }) => {
   const incidentId = caseOf(item);
-  const cause = item.kind === 'submit' ? 'This report had already been submitted from another device.' : problem.message;
-  const text = `My change of ${timeOfWrite(item)} was not applied. ${cause}\n\n${item.text || item.summary}`;
-  if (!incidentId || item.lostConflict || text.length > MAX_NOTE) return null;
-  const body = { id: newId(), text };
-  return {
-    ...{ id: item.id, order: item.order, lanes: item.lanes, stamp: item.stamp, zone: item.zone, kind: 'note', lostConflict: true },
-    ...{ path: `/incidents/${incidentId}/notes`, body, summary: `Note in place of: ${item.summary}`, text },
-    preview: { ...body, incidentId, authorId, amendsId: null, createdAt: item.stamp.madeAt },
-  };
+  if (!incidentId || item.lostConflict) return null;
+  const isReport = item.kind === 'submit';
+  const opening = isReport
+    ? `This report was submitted from another device first. This is my version of ${timeOfWrite(item)}.`
+    : `My change of ${timeOfWrite(item)} was not applied. ${problem.message}`;
+  const text = `${opening}\n\n${item.text || item.summary}`;
+  const { id, order, lanes, stamp, zone, urgent } = item;
+  const write = { id, order, lanes, stamp, zone, urgent, text, lostConflict: true, summary: `Note in place of: ${item.summary}` };
+  const note = { id: newId(), text };
+  if (!isReport && !urgent && text.length <= MAX_NOTE) {
+    const preview = { ...note, incidentId, authorId: memberId, amendsId: null, createdAt: stamp.madeAt };
+    return { ...write, kind: 'note', path: `/incidents/${incidentId}/notes`, body: note, preview };
+  }
+  const report = isReport && { severity: item.preview.severity, media: await filesHere(storage, item.body.media) };
+  return { ...write, kind: 'addendum', path: `/incidents/${incidentId}/addenda`, body: { ...note, ...report, critical: Boolean(urgent) } };
 };
 
 /** A refused write with some of its body's values replaced by its author, in its words and its preview too. */

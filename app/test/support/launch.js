@@ -2,7 +2,8 @@
 import { plugIn } from './network';
 
 const SERVICES = ['api', 'cache', 'cases', 'clock', 'http', 'leaver', 'outbox', 'queue', 'session', 'shifts', 'signIn', 'triggers', 'writes'];
-const MEDIA = ['media/files', 'media/queue', 'media/uploader'];
+const DRAFTS = ['drafts/actions', 'drafts/store', 'drafts/submit', 'drafts/sync'];
+const MEDIA = ['media/files', 'media/intake', 'media/queue', 'media/uploader'];
 
 /** Stops the running copy dead: whatever it was in the middle of never finishes. */
 export const kill = () => {
@@ -14,7 +15,7 @@ export const kill = () => {
 export const launch = async () => {
   kill();
   const app = {};
-  jest.isolateModules(() => [...SERVICES, ...MEDIA].forEach((name) => Object.assign(app, require(`../../src/services/${name}`))));
+  jest.isolateModules(() => [...SERVICES, ...DRAFTS, ...MEDIA].forEach((name) => Object.assign(app, require(`../../src/services/${name}`))));
   plugIn(app.http);
   await app.startSession();
   return app;

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { showMessage } from 'react-native-flash-message';
 import styled from 'styled-components/native';
 import { formatSize, MAX_MEDIA, MEDIA_KINDS } from '#rules/media';
 import { countOf } from '#rules/text';
@@ -8,7 +9,6 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
-import { useAbsentFiles } from '../../recoil/media';
 import { discardAttachments } from '../../recoil/uploads';
 import { ACCESS_HELP } from '../../services/media/camera';
 import { takeIn, whyNotAttached } from '../../services/media/intake';
@@ -26,6 +26,11 @@ const LIBRARY_DENIED = {
   action: { label: ACCESS_HELP.label, onPress: ACCESS_HELP.open },
 };
 
+const whereIs = ({ absent, uploadState }) => {
+  if (absent) return 'on another device';
+  return uploadState === 'uploaded' ? 'saved with the draft' : 'saved on this device';
+};
+
 const Way = ({ icon, label, ...props }) => (
   <WayShape {...props}>
     <Icon name={icon} tone="primary" size={26} />
@@ -37,12 +42,16 @@ const Way = ({ icon, label, ...props }) => (
 
 /**
  * Photos and videos for a form. `value` lists them as a report announces them; their files are already kept on this device.
- * `onBusy` is told while files from the library are being kept, so that the form is not submitted without them.
+ * `onBusy` is told while files are being kept, so that the form is not submitted without them. An owner whose list outlives the screen
+ * gives `onAdd` and `onRemove` in place of `onChange`, and `busy` while files that were chosen earlier are being kept.
  */
 const AttachmentsField = ({
   value,
   onChange,
+  onAdd,
+  onRemove,
   onBusy,
+  busy,
   label = 'Photos and videos',
   max = MAX_MEDIA,
   kinds = MEDIA_KINDS,
@@ -50,13 +59,14 @@ const AttachmentsField = ({
   required,
   error,
   testID,
+  children,
 }) => {
   const list = value ?? [];
-  const absent = useAbsentFiles(list);
   const [shooting, setShooting] = useState(null);
-  const [saving, setSaving] = useState(false);
+  const [batches, setBatches] = useState(0);
   const [notice, setNotice] = useState(null);
   const room = max - list.length;
+  const saving = busy || batches > 0;
 
   // Keeping a file takes a while, and the form may change meanwhile.
   const latest = useRef();
@@ -66,45 +76,61 @@ const AttachmentsField = ({
     await latest.current.onChange(next);
   };
 
+  const isShown = useRef(true);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+
   const add = async (capture) => {
     const item = await takeIn(capture);
-    await change([...latest.current.list, item]).catch(async (cause) => {
+    await (onAdd ? onAdd(item) : change([...latest.current.list, item])).catch(async (cause) => {
       await discardAttachments([item]).catch(() => {});
       throw cause;
     });
   };
 
   const remove = async (item) => {
+    if (onRemove) return onRemove(item);
     await change(latest.current.list.filter(({ id }) => id !== item.id));
     await discardAttachments([item]);
   };
 
-  const markSaving = (busy) => {
-    setSaving(busy);
-    onBusy?.(busy);
+  const whileBusy = async (action) => {
+    setBatches((count) => count + 1);
+    onBusy?.(true);
+    try {
+      await action();
+    } finally {
+      setBatches((count) => count - 1);
+      onBusy?.(false);
+    }
   };
 
   const addAll = async (captures) => {
     const reasons = [];
-    markSaving(true);
     for (const capture of captures) {
       if (latest.current.list.length >= max) reasons.push(`There is no room for more than ${max}.`);
       else if (capture.kind && !kinds.includes(capture.kind)) reasons.push(`Choose a ${kinds[0]}.`);
       else await add(capture).catch((cause) => reasons.push(whyNotAttached(cause)));
     }
-    markSaving(false);
-    if (reasons.length > 0)
-      setNotice({ title: `${countOf(reasons.length, 'file was', 'files were')} not added`, message: [...new Set(reasons)].join('\n') });
+    if (reasons.length === 0) return;
+    const [title, message] = [`${countOf(reasons.length, 'file was', 'files were')} not added`, [...new Set(reasons)].join('\n')];
+    if (isShown.current) setNotice({ title, message });
+    else showMessage({ message: title, description: message, type: 'danger', duration: 7000 });
   };
 
   const choose = () => {
     setNotice(null);
-    pickFromLibrary({ kinds, limit: room }).then(addAll, ({ code, message }) => setNotice(code === 'refused' ? LIBRARY_DENIED : { message }));
+    pickFromLibrary({ kinds, limit: room }).then(
+      (captures) => whileBusy(() => addAll(captures)),
+      ({ code, message }) => setNotice(code === 'refused' ? LIBRARY_DENIED : { message })
+    );
   };
 
   const details = (item) => (
     <Stack>
-      <Text tone="muted">{item.absent ? formatSize(item.sizeBytes) : `${formatSize(item.sizeBytes)}, saved on this device`}</Text>
+      <Text tone="muted">{`${formatSize(item.sizeBytes)}, ${whereIs(item)}`}</Text>
       <RemoveButton item={item} onRemove={() => remove(item)} />
     </Stack>
   );
@@ -112,14 +138,8 @@ const AttachmentsField = ({
   return (
     <Field label={label} help={help} required={required} error={error} testID={testID}>
       <Stack gap={12}>
-        {list.length > 0 && <Gallery items={list.map((item) => ({ ...item, absent: absent.includes(item.id) }))} details={details} />}
-        {absent.length > 0 && (
-          <Notice
-            tone="warning"
-            title={`${countOf(absent.length, 'attachment is', 'attachments are')} on another device`}
-            message="Files stay on the device that took them until the report is submitted. Submit it from there, or open and remove them here."
-          />
-        )}
+        {list.length > 0 && <Gallery items={list} details={details} />}
+        {children}
         {notice && <Notice tone="danger" {...notice} />}
         {saving && <Notice icon="content-save-outline" message="Saving on this device…" />}
         {room > 0 ? (
@@ -133,7 +153,15 @@ const AttachmentsField = ({
           max > 1 && <Text tone="muted">There is no room for more.</Text>
         )}
       </Stack>
-      {shooting && <Camera firstKind={shooting} kinds={kinds} room={room} onCapture={add} onClose={() => setShooting(null)} />}
+      {shooting && (
+        <Camera
+          firstKind={shooting}
+          kinds={kinds}
+          room={room}
+          onCapture={(capture) => whileBusy(() => add(capture))}
+          onClose={() => setShooting(null)}
+        />
+      )}
     </Field>
   );
 };

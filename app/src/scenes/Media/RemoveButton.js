@@ -5,16 +5,16 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import useForm from '../../utils/useForm';
 
-/** Removes an attachment that has not reached the server, after asking: it may be the only copy. */
+const ON_THE_OTHER_DEVICE = 'The device that has it will delete it too, and that may be the only copy.';
+
+/** Removes an attachment that is not on the record, after asking: it may be the only copy. */
 const RemoveButton = ({ item, onRemove, kind = 'danger' }) => {
   const [asking, setAsking] = useState(false);
   const form = useForm({ onSubmit: onRemove });
   if (!asking) return <Button kind={kind} icon="trash-can-outline" label="Remove" onPress={() => setAsking(true)} />;
   return (
     <Stack>
-      <Text bold>
-        {item.absent ? 'Leave it out of this report?' : `Remove this ${item.kind}? If it was taken in this app, there is no other copy.`}
-      </Text>
+      <Text bold>{`Remove this ${item.kind}? ${item.absent ? ON_THE_OTHER_DEVICE : 'If it was taken in this app, there is no other copy.'}`}</Text>
       {Boolean(form.error) && <Notice tone="danger" message={form.error} />}
       <Stack row>
         <Button grow kind="danger" label={`Remove ${item.kind}`} busy={form.busy} onPress={form.submit} />

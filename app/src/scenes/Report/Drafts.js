@@ -13,24 +13,26 @@ import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { isAhead, syncDrafts, useDrafts, useSaveProblem } from '../../recoil/drafts';
+import { syncDrafts, useDrafts, useSaveProblem, useUnsynced } from '../../recoil/drafts';
 import { useSite, useTypes } from '../../recoil/organization';
 import { deviceZone } from '../../services/clock';
 import useNow from '../../utils/useNow';
 import DeleteDraft from './DeleteDraft';
 
-const stateOf = (draft, saveProblem) => {
+const stateOf = (draft, saveProblem, unsynced) => {
   if (saveProblem) return { label: 'not saved', tone: 'danger', icon: 'alert-circle-outline' };
   if (draft.filedAs) return { label: `already submitted as #${draft.filedAs}`, tone: 'warning', icon: 'devices' };
   if (draft.clashes?.length) return { label: 'edited on two devices', tone: 'warning', icon: 'devices' };
-  return isAhead(draft) ? { label: 'on this device only', icon: 'cellphone' } : { label: 'synced', icon: 'cloud-check-outline' };
+  if (draft.restored) return { label: 'kept: changed on another device', tone: 'warning', icon: 'devices' };
+  if (unsynced === 'changes') return { label: 'on this device only', tone: draft.refusal && 'warning', icon: 'cellphone' };
+  return unsynced ? { label: 'attachments to upload', icon: 'cloud-upload-outline' } : { label: 'synced', icon: 'cloud-check-outline' };
 };
 
 const DraftRow = ({ draft, now, onOpen, onDelete }) => {
   const { typeId, siteId, media } = draft.content;
   const type = useTypes().find(({ id }) => id === typeId);
   const zone = useSite(siteId)?.timeZone ?? deviceZone();
-  const state = stateOf(draft, useSaveProblem(draft.id));
+  const state = stateOf(draft, useSaveProblem(draft.id), useUnsynced(draft));
   const title = draft.content.title?.trim() || type?.name || 'Untitled';
   const facts = [
     title !== type?.name && type?.name,

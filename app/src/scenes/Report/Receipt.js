@@ -15,12 +15,16 @@ import { useCase } from '../../recoil/incidents';
 import { useQueued } from '../../recoil/outbox';
 import { useUploads } from '../../recoil/uploads';
 
-const outcomeOf = (incident, queued) => {
+const outcomeOf = (incident, queued, addendum) => {
   if (queued?.problem)
     return { title: 'Not sent', icon: 'alert-circle-outline', tone: 'danger', headline: 'The server refused it', words: queued.problem.message };
   if (queued) {
     const words = 'It goes by itself when there is a signal and SIMS is open, and gets its number then.';
     return { title: 'Pending sync', icon: 'cloud-upload-outline', tone: 'warning', headline: 'Saved on this device', words };
+  }
+  if (addendum) {
+    const words = 'Another device submitted it first. Your version is still on this device, and is added to the case as a note.';
+    return { title: 'Pending sync', icon: 'cloud-upload-outline', tone: 'warning', headline: `Incident #${incident.number}`, words };
   }
   return { title: 'Submitted', icon: 'check', tone: 'primary', headline: `Incident #${incident.number}`, words: 'It is on the record.' };
 };
@@ -36,6 +40,7 @@ const Alerted = ({ sent }) =>
 const Receipt = ({ navigation, route: { params } }) => {
   const source = useCase(params.id);
   const [queued] = useQueued({ kind: 'submit', id: params.id });
+  const [addendum] = useQueued({ kind: 'addendum', id: params.id });
   const uploads = useUploads(params.id);
   const incident = queued?.preview ?? source.file?.incident;
   if (!incident) {
@@ -46,7 +51,7 @@ const Receipt = ({ navigation, route: { params } }) => {
     );
   }
 
-  const { title, icon, tone, headline, words } = outcomeOf(incident, queued);
+  const { title, icon, tone, headline, words } = outcomeOf(incident, queued, addendum);
   const zone = queued?.zone ?? source.file?.site?.timeZone;
   const footer = (
     <Stack row wrap align="stretch">
@@ -73,7 +78,7 @@ const Receipt = ({ navigation, route: { params } }) => {
             {words}
           </Text>
         </Outcome>
-        {incident.severity === 'critical' && <Alerted sent={!queued} />}
+        {(incident.severity === 'critical' || Boolean(addendum?.urgent)) && <Alerted sent={!queued && !addendum?.urgent} />}
         <Card>
           <Text bold>{incident.title}</Text>
           <Stack row wrap>

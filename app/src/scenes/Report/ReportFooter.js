@@ -5,10 +5,11 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
 
-const progressOf = ({ remaining, wrong, attaching, refusal }) => {
+const progressOf = ({ remaining, wrong, isMarked, attaching, refusal }) => {
   if (attaching) return { icon: 'content-save-outline', tone: 'muted', words: 'Saving attachments…' };
-  if (remaining > 0) return { icon: 'progress-pencil', tone: wrong ? 'danger' : 'muted', words: `${countOf(remaining, 'required answer')} left` };
-  if (wrong > 0) return { icon: 'alert-circle-outline', tone: 'danger', words: `${countOf(wrong, 'entry', 'entries')} to put right` };
+  if (remaining > 0) return { icon: 'progress-pencil', tone: isMarked ? 'danger' : 'muted', words: `${countOf(remaining, 'required answer')} left` };
+  if (wrong > 0)
+    return { icon: 'alert-circle-outline', tone: isMarked ? 'danger' : 'warning', words: `${countOf(wrong, 'entry', 'entries')} to put right` };
   return refusal ? null : { icon: 'check-circle-outline', tone: 'primary', words: 'All required answers given' };
 };
 

@@ -3,16 +3,18 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { suggestTitle } from '#rules/cases/content';
+import { isLongAgo } from '#rules/drafts';
 import Anchor from '../../components/form/Anchor';
 import FormBody from '../../components/form/FormBody';
 import ReportFields from '../../components/form/ReportFields';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import { isAhead, saveDraft, submitDraft, useSaveProblem } from '../../recoil/drafts';
-import AttachmentsField from '../Media/AttachmentsField';
-import Clashes from './Clashes';
+import { saveDraft, submitDraft, syncDrafts, useAttaching, useSaveProblem, useUnsynced } from '../../recoil/drafts';
+import { now } from '../../services/clock';
 import DeleteDraft from './DeleteDraft';
+import DraftAttachments from './DraftAttachments';
+import DraftNotices from './DraftNotices';
 import FiledElsewhere from './FiledElsewhere';
+import LongAgo from './LongAgo';
 import ReportFooter from './ReportFooter';
 import useProblems from './useProblems';
 
@@ -22,20 +24,23 @@ const withSuggestion = (type, before, next) =>
     ? { ...next, title: suggestTitle(type, next) }
     : next;
 
-const savedState = (draft, isKept, saveProblem) => {
+const savedState = (draft, isKept, saveProblem, unsynced) => {
   if (saveProblem) return 'Not saved';
   if (!isKept) return 'Saves as you go';
   if (draft.clashes?.length) return 'Saved. Also edited on another device';
-  return isAhead(draft) ? 'Saved on this device' : 'Saved on this device and synced';
+  if (unsynced === 'files') return 'Saved. Attachments still to upload';
+  return unsynced ? 'Saved on this device' : 'Saved on this device and synced';
 };
 
 const ReportForm = ({ draft, type, isKept, refused }) => {
   const navigation = useNavigation();
   const { id, content } = draft;
-  const { errors, remaining, found, general, report, dismiss } = useProblems(draft, type, refused);
+  const { errors, remaining, wrong, found, general, report, dismiss } = useProblems(draft, type, refused);
   const saveProblem = useSaveProblem(id);
   const [submitting, setSubmitting] = useState(false);
-  const [attaching, setAttaching] = useState(false);
+  const attaching = useAttaching(id);
+  const unsynced = useUnsynced(draft);
+  const [doubting, setDoubting] = useState(false);
   const [deleting, setDeleting] = useState(false);
   // A change that arrives after Submit or Delete would bring the draft back.
   const ended = useRef(false);
@@ -49,6 +54,7 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
 
   const save = async () => {
     if (!(await saveDraft(draft))) return;
+    syncDrafts({ pull: false });
     showMessage({ message: refused ? 'Changes saved. The report is not sent yet.' : 'Draft saved', type: 'success' });
     navigation.goBack();
   };
@@ -74,16 +80,18 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
     }
   };
 
+  const isDoubtful = wrong === 0 && isLongAgo(content.occurredAt, now());
+
   const footer = draft.filedAs ? (
     <FiledElsewhere draft={draft} type={type} onDone={leave} />
   ) : (
     <ReportFooter
-      {...{ remaining, saveProblem, submitting, attaching }}
-      wrong={Object.keys(errors).length}
+      {...{ remaining, wrong, saveProblem, submitting, attaching }}
+      isMarked={Object.keys(errors).length > 0}
       refusal={general}
       onSave={save}
       onRetrySave={retrySave}
-      onSubmit={submit}
+      onSubmit={isDoubtful ? () => setDoubting(true) : submit}
     />
   );
   // It is there from the start, so that the header does not move the form at the first tap.
@@ -96,27 +104,17 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
   };
 
   return (
-    <Screen title={type.name} subtitle={savedState(draft, isKept, saveProblem)} actions={[!refused && deletion]} footer={footer}>
+    <Screen title={type.name} subtitle={savedState(draft, isKept, saveProblem, unsynced)} actions={[!refused && deletion]} footer={footer}>
       <FormBody problems={found}>
-        {Boolean(refused) && <Notice tone="warning" title="Not sent" message="The server refused this report. Put it right, then submit it again." />}
-        {draft.clashes?.length > 0 && (
-          <Anchor path="clashes">
-            <Clashes draft={draft} type={type} error={errors.clashes} />
-          </Anchor>
-        )}
+        <DraftNotices draft={draft} type={type} refused={refused} clashError={errors.clashes} />
         <ReportFields type={type} content={content} onChange={change} errors={errors}>
           <Anchor path="media">
-            <AttachmentsField
-              incidentId={id}
-              value={content.media}
-              onChange={(media) => change({ ...content, media })}
-              onBusy={setAttaching}
-              error={Object.entries(errors).find(([path]) => path.startsWith('media'))?.[1]}
-            />
+            <DraftAttachments draft={draft} error={Object.entries(errors).find(([path]) => path.startsWith('media'))?.[1]} />
           </Anchor>
         </ReportFields>
       </FormBody>
       {deleting && <DeleteDraft draft={draft} onDeleted={leave} onClose={() => setDeleting(false)} />}
+      {doubting && <LongAgo content={content} onConfirm={submit} onClose={() => setDoubting(false)} />}
     </Screen>
   );
 };

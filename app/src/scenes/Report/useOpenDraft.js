@@ -27,11 +27,16 @@ const useOpenDraft = (id, typeId) => {
   const type = useTypes().find((candidate) => candidate.id === typeId);
   const sites = useSites();
   const habits = useHabits();
-  // Once open, the form stays as it is even if its draft ends, as it does on Submit.
-  const [opened, setOpened] = useState(null);
+  // The form stays as it is while its own Submit or Delete ends the draft. One that another device has ended leaves no trace, and closes.
+  const [last, setOpened] = useState(null);
+  const [wasKept, setWasKept] = useState(false);
+  const hasEnded = wasKept && stored === undefined && !queued;
+  const opened = hasEnded ? null : last;
   const isRead = stored !== null && habits !== null;
   const kept = stored?.content && stored;
-  const source = useServerData(isRead && !opened && !kept && !queued && !(type && !stored) ? `/incidents/${id}` : null);
+  const isNew = Boolean(type) && !stored && !hasEnded;
+  if (kept && !wasKept) setWasKept(true);
+  const source = useServerData(isRead && !opened && !kept && !queued && !isNew ? `/incidents/${id}` : null);
 
   useEffect(() => {
     if (!typeId) syncDrafts();
@@ -42,11 +47,11 @@ const useOpenDraft = (id, typeId) => {
     if (kept) return kept;
     if (queued) return { id, content: contentOf(queued.body) };
     if (stored) return null;
-    if (type) return { id, content: blankContent(type, likelySite(sitesInUse(sites), habits)) };
+    if (isNew) return { id, content: blankContent(type, likelySite(sitesInUse(sites), habits)) };
     return source.data?.draft ? fromServer(source.data) : null;
   };
   const draft = opened ? kept || opened : find();
-  if (draft && draft !== opened) setOpened(draft);
+  if (draft && draft !== last && !hasEnded) setOpened(draft);
 
   return {
     draft,

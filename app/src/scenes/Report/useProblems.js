@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { occurredAtProblem } from '#rules/cases/content';
 import { valueAt } from '#rules/drafts';
 import { compileForm, fieldAt } from '#rules/forms/compile';
 import { isSame, own } from '#rules/forms/values';
+import { toIso } from '#rules/time/clock';
 import { checkDraft } from '../../recoil/drafts';
+import { now } from '../../services/clock';
 
 const ON_SCREEN = ['clashes', 'title', 'siteId', 'severity', 'location', 'occurredAt', 'persons', 'media'];
 
@@ -17,18 +20,23 @@ const attemptOf = ({ message, fields = {} }, draft, type) => {
 
 /**
  * What is wrong with a report. Nothing is marked until Submit has been pressed, or the server has refused it; from then on each
- * mark goes as soon as its field is put right. `found` is new after every failed attempt, and `general` is what no field can show.
+ * mark goes as soon as its field is put right. Only a time in the future is marked at once.
+ * `wrong` counts what stands in the way, marked or not. `found` is new after every failed attempt, and `general` is what no field can show.
  */
 const useProblems = (draft, type, refused) => {
   const [attempt, setAttempt] = useState(() => refused && attemptOf(refused.problem, { content: refused.body }, type));
-  const { fields: present, remaining } = checkDraft(draft, type);
+  const { content, fields: present, remaining } = checkDraft(draft, type);
 
   // Only the server can judge what the rules here did not foresee, so that stands until the field is changed.
   const stillStands = (path) => !own(attempt.foreseen, path) && isSame(valueAt(draft.content, path), valueAt(attempt.content, path));
   const marks = Object.entries(attempt?.fields ?? {}).map(([path, message]) => [path, own(present, path) ?? (stillStands(path) && message)]);
 
+  const early = ['occurredAt', occurredAtProblem(content.occurredAt, toIso(now()))];
+  const errors = Object.fromEntries([...marks, early].filter(([, message]) => message));
+
   return {
-    errors: Object.fromEntries(marks.filter(([, message]) => message)),
+    errors,
+    wrong: Object.keys({ ...present, ...errors }).length,
     remaining,
     found: attempt?.fields,
     general: attempt?.general,

@@ -1,6 +1,7 @@
 import { countOf } from '#rules/text';
 import FormSheet from '../../components/FormSheet';
 import Text from '../../components/Text';
+import { deleteDraft, useDraft } from '../../recoil/drafts';
 import { discardWrite, useQueued } from '../../recoil/outbox';
 import { lanesNeeded } from '../../services/lanes';
 import { useMember } from '../../recoil/session';
@@ -12,8 +13,15 @@ import ShareButton from './ShareButton';
 const DiscardWrite = ({ write, onClose }) => {
   const author = useMember()?.displayName;
   const behind = useQueued().filter((other) => other.order > write.order && lanesNeeded(other).some((lane) => write.lanes.includes(lane)));
-  const media = write.body.media ?? (write.body.receipt ? [write.body.receipt] : []);
-  const form = useForm({ onSubmit: () => discardWrite(write.id).then(() => discardAttachments(media)) });
+  // A refused report that was being put right has a draft too.
+  const draft = useDraft(write.id);
+  const media = draft?.content?.media ?? write.body.media ?? (write.body.receipt ? [write.body.receipt] : []);
+  const discard = async () => {
+    await discardWrite(write.id);
+    if (draft?.content) await deleteDraft(draft);
+    await discardAttachments(media);
+  };
+  const form = useForm({ onSubmit: discard });
   const what = media.length > 0 ? `with its ${countOf(media.length, 'attachment')} ` : '';
   return (
     <FormSheet title="Discard this?" form={form} submitLabel="Discard for good" danger onClose={onClose}>

@@ -1,14 +1,16 @@
 import { showMessage } from 'react-native-flash-message';
 import { useSetbacks } from '../../recoil/outbox';
 
-const announce = ({ summary }, { message }, { noted, shown }) => {
-  if (shown) return;
-  showMessage({
-    message: `${noted ? 'Not applied' : 'Not sent'}: ${summary}`,
-    description: `${message} ${noted ? 'Your change is added to the case as a note.' : 'It is kept under Sync.'}`,
-    type: noted ? 'warning' : 'danger',
-    duration: 7000,
-  });
+const SECOND_VERSION = 'What you entered here is added to the case as a note, with your attachments. The graver severity stands.';
+
+const wordsFor = ({ kind, summary, body }, { message }, noted) => {
+  if (!noted) return { message: `Not sent: ${summary}`, description: `${message} It is kept under Sync.` };
+  if (kind === 'submit') return { message: `Already submitted from another device: ${body.title}`, description: SECOND_VERSION };
+  return { message: `Not applied: ${summary}`, description: `${message} Your change is added to the case as a note.` };
+};
+
+const announce = (write, problem, { noted, shown }) => {
+  if (!shown) showMessage({ ...wordsFor(write, problem, noted), type: noted ? 'warning' : 'danger', duration: 7000 });
 };
 
 /** Says so when work that was queued earlier is refused, or loses to a colleague's change. */

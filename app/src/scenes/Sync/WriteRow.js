@@ -7,6 +7,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
+import { resendReport, useDraft } from '../../recoil/drafts';
 import { retryWrite } from '../../recoil/outbox';
 import { isStuck } from '../../services/lanes';
 import { timeOfWrite } from '../../services/wording';
@@ -23,7 +24,9 @@ const explain = (write, isHeld) => {
 const WriteRow = ({ write, isHeld, onShow }) => {
   const troubled = needsAttention(write);
   const reason = explain(write, isHeld);
-  const retry = () => retryWrite(write.id).catch(({ message }) => showMessage({ message, type: 'danger' }));
+  const isEdited = Boolean(useDraft(write.id)?.content) && write.kind === 'submit' && Boolean(write.problem);
+  const resend = isEdited ? resendReport : retryWrite;
+  const retry = () => resend(write.id).catch(({ message }) => showMessage({ message, type: 'danger' }));
   return (
     <Card gap={12}>
       <Touchable onPress={() => onShow('read')}>
@@ -40,6 +43,7 @@ const WriteRow = ({ write, isHeld, onShow }) => {
               </Text>
             </Stack>
             {Boolean(reason) && <Text tone={troubled ? 'danger' : 'muted'}>{reason}</Text>}
+            {isEdited && <Text tone="muted">You have changed it since. Retry sends it with your changes.</Text>}
           </Stack>
           <Icon name="chevron-right" />
         </Stack>

@@ -1,6 +1,6 @@
 import { countOf } from '#rules/text';
 import { useQueued, useReachable } from '../../recoil/outbox';
-import { useUploads } from '../../recoil/uploads';
+import { awaitsChoice, useUploads } from '../../recoil/uploads';
 import { isStuck } from '../../services/lanes';
 
 export const needsAttention = (write) => Boolean(write.problem) || isStuck(write);
@@ -10,7 +10,8 @@ export const useSyncStatus = () => {
   const writes = useQueued();
   const uploads = useUploads();
   const reachable = useReachable();
-  const waiting = writes.length + uploads.length;
+  const undecided = uploads.filter(awaitsChoice).length;
+  const waiting = writes.length + uploads.length - undecided;
   const troubled = writes.filter(needsAttention).length + uploads.filter(({ failure }) => failure).length;
 
   if (writes.some(({ urgent }) => urgent)) {
@@ -20,6 +21,10 @@ export const useSyncStatus = () => {
   if (troubled > 0) {
     const title = `${countOf(troubled, 'item needs', 'items need')} your attention`;
     return { tone: 'danger', icon: 'alert-circle-outline', title, message: 'Nothing is lost. It is all still on this device.' };
+  }
+  if (undecided > 0) {
+    const title = `${countOf(undecided, 'file is', 'files are')} not on a case yet`;
+    return { tone: 'warning', icon: 'image-multiple-outline', title, message: 'Nobody else can see a photo or video until you add it.' };
   }
   if (waiting === 0) return null;
   if (reachable) return { tone: 'info', icon: 'cloud-upload-outline', title: `Sending ${countOf(waiting, 'item')}`, isSending: true };

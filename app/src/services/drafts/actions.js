@@ -1,96 +1,99 @@
-import { checkReport } from '#rules/cases/content';
-import { isSame } from '#rules/forms/values';
-import { invalid } from '#rules/problem';
+import { changedParts, digestOf, hasItem, withEdit, withoutMedia } from '#rules/drafts';
+import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
+import { invalid, Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
-import { addNote, submitReport } from '../cases';
 import { now } from '../clock';
-import { findFile } from '../media/files';
-import { addUploads, dropUpload, findUpload, JOINS } from '../media/queue';
+import { filesHere, findUpload, forgetUpload, JOINS, uploadRefusals } from '../media/queue';
 import { isQueued, onDelivered } from '../outbox';
-import { outboxStore } from '../queue';
-import { currentAccount, requireAccount } from '../session';
+import { requireAccount } from '../session';
 import { onChanceToSync } from '../triggers';
-import { describeReport } from '../wording';
-import { noteHabits } from './habits';
-import { amendDraft, buryDraft, findDraft, putDraft } from './store';
+import { dropFiles } from './files';
+import { attachingStore, findDraft, putDraft, typedParts } from './store';
 import { cancelDraftSync, syncDrafts, syncDraftsSoon } from './sync';
 
-/** As `checkReport`, now. Submitting would drop what another device typed, so an open clash is a problem too. */
-export const checkDraft = ({ content, clashes }, type) => {
-  const checked = checkReport(content, { type, now: toIso(now()) });
-  return clashes?.length ? { ...checked, fields: { clashes: 'Edited on two devices. Choose which to keep.', ...checked.fields } } : checked;
+const RETRY_EVERY = 30_000;
+
+// A file that is still being saved when its draft is deleted must not bring the draft back.
+const deletedHere = new Set();
+
+/** A draft as it is now, given a copy that a screen may have held for a while. It need not have been saved yet. */
+export const latest = (draft) => (findDraft(draft.id)?.content ? findDraft(draft.id) : { ...draft, seen: findDraft(draft.id)?.seen });
+
+const keep = (draft, changes) => {
+  syncDraftsSoon();
+  return putDraft(draft.id, { ...draft, ...changes, handingOver: undefined, restored: undefined, editedAt: toIso(now()) });
 };
 
-const latest = (draft) => (findDraft(draft.id)?.content ? findDraft(draft.id) : draft);
+/** Saves an edit of `draft`. Only the parts that it changes in that copy are written. Resolves to whether it reached the disk. */
+export const saveDraft = (draft, { content: edited, ...changes } = {}) => {
+  const present = latest(draft);
+  if (!edited) return keep(present, changes);
+  const content = draft.content ? withEdit(present.content, draft.content, edited) : edited;
+  const typedHere = [...new Set([...typedParts(present), ...changedParts(present.content ?? {}, content)])];
+  return keep(present, { ...changes, content, typedHere });
+};
 
-/** Saves a change to a draft, which need not have been saved before. Resolves to whether it reached the disk. */
-export const saveDraft = (draft, changes) => {
-  syncDraftsSoon();
-  return putDraft(draft.id, { ...latest(draft), ...changes, typedHere: true, handingOver: undefined, editedAt: toIso(now()) });
+/** Notes that the saving of some files for a draft has begun, or has ended. */
+export const markAttaching = (id, isBusy) =>
+  attachingStore.set((ids) => (isBusy ? [...ids, id] : ids.filter((_other, index) => index !== ids.indexOf(id))));
+
+/** Adds a kept file to a draft, whether or not its form is still open. */
+export const attachToDraft = async (draft, item) => {
+  if (deletedHere.has(draft.id) && !findDraft(draft.id)?.content) throw new Problem('not_found', 'The draft was deleted.');
+  const present = latest(draft);
+  if (present.content.media.length >= MAX_MEDIA) throw invalid({ media: TOO_MUCH_MEDIA });
+  await keep(present, { content: { ...present.content, media: [...present.content.media, item] } });
+};
+
+/** Removes an attachment from a draft, on every device. */
+export const removeFromDraft = async (draft, item) => {
+  const account = requireAccount();
+  const present = latest(draft);
+  await keep(present, { content: withoutMedia(present.content, [item.id]) });
+  await dropFiles(account, [item]);
 };
 
 /** Ends a draft here, and on the server at the next chance. Its files are left for whoever has taken them over. */
-const closeDraft = async (id) => {
+export const closeDraft = async (draft, files) => {
+  const { id, base, sent, seen = [] } = latest(draft);
+  const ended = { id, gone: true, seen: [...seen, ...[base, sent].filter(Boolean).map(digestOf)], files };
   // With a full disk, removing the draft makes the room to note that it has gone.
-  if (!(await buryDraft(id))) await putDraft(id, undefined).then(() => buryDraft(id));
+  if (!(await putDraft(id, ended))) await putDraft(id, undefined).then(() => putDraft(id, ended));
   syncDraftsSoon();
 };
 
 export const deleteDraft = async (draft) => {
-  const { storage } = requireAccount();
-  const { content, handingOver, filedAs } = latest(draft);
-  const mayBeFiled = handingOver || filedAs || isQueued(draft.id) || findDraft(draft.id)?.gone;
-  // Files that a submitted report announced are evidence on their way, whatever becomes of its draft.
-  const files = content.media.filter(({ id }) => !(mayBeFiled && findUpload(id)));
-  await closeDraft(draft.id);
-  for (const item of files) await dropUpload(storage, item);
-};
-
-const isRefusedAs = (id, content) => outboxStore.get().some((write) => write.id === id && write.problem && isSame(write.body, content));
-
-/**
- * Turns a draft into a queued report, or throws the Problem with it. The draft ends only after the report is in the outbox, so a kill
- * at any point leaves at least one of them; they share an id, so it can never leave two reports.
- */
-export const submitDraft = async (draft, type) => {
   const account = requireAccount();
-  const { content, fields } = checkDraft(draft, type);
-  if (Object.keys(fields).length > 0) throw invalid(fields);
-  try {
-    await putDraft(draft.id, { editedAt: toIso(now()), ...latest(draft), handingOver: true });
-    requireAccount(account);
-    await addUploads(draft.id, content.media, JOINS.announced);
-    requireAccount(account);
-    await submitReport(draft.id, content, type);
-  } catch (problem) {
-    // A report that the server refused is safe in the outbox.
-    const isInOutbox = isRefusedAs(draft.id, content);
-    if (account === currentAccount()) await (isInOutbox ? closeDraft(draft.id) : amendDraft(draft.id, { handingOver: undefined }));
-    throw problem;
-  }
-  if (account === currentAccount()) await closeDraft(draft.id);
-  await noteHabits(account.storage, content).catch(() => {});
-};
-
-/** Adds a draft to the case that was submitted without its last changes: its words as a note, and its files as media. */
-export const addDraftToCase = async (draft, type, file) => {
-  const { storage } = requireAccount();
-  const { id, content } = latest(draft);
-  const files = await Promise.all(content.media.map((item) => findFile(storage.scope, item)));
-  await addNote(file, { text: `My draft had changes that were not in the report as submitted.\n\n${describeReport(content, type)}` });
-  await addUploads(
-    id,
-    content.media.filter((item, index) => files[index] && !findUpload(item.id)),
-    JOINS.direct
-  );
-  await closeDraft(id);
+  const here = await filesHere(account.storage, latest(draft).content.media);
+  requireAccount(account);
+  const { id, content, base, sent, handingOver, filedAs } = latest(draft);
+  const mayBeFiled = handingOver || filedAs || isQueued(id) || findDraft(id)?.gone;
+  // Files that a submitted report announced are evidence on their way, whatever becomes of its draft.
+  const files = content.media.filter((item) => !(mayBeFiled && findUpload(item.id)?.joins === JOINS.announced));
+  // One that the server's draft lists, and lacks, may be awaited by a case that this device has not heard of.
+  const known = [...(base?.media ?? []), ...(sent?.media ?? [])];
+  const awaited = files.filter((item) => !filedAs && hasItem(here, item) && hasItem(known, item) && !findUpload(item.id)?.inDraft);
+  const unwanted = files.filter((item) => !awaited.includes(item));
+  deletedHere.add(id);
+  await closeDraft(draft, files);
+  for (const item of awaited) await forgetUpload(account.storage, item);
+  await dropFiles(account, unwanted);
 };
 
 /** Keeps drafts in step with the server until the returned function is called. */
 export const watchDrafts = () => {
   // A kill during Submit can leave the draft beside its queued report.
-  const tidy = ({ id }) => (findDraft(id)?.handingOver ? closeDraft(id) : findDraft(id) && syncDraftsSoon());
-  const stops = [onChanceToSync(() => syncDrafts()), onDelivered(tidy), cancelDraftSync];
+  const tidy = ({ id }) => (findDraft(id)?.handingOver ? closeDraft({ id }) : findDraft(id) && syncDraftsSoon());
+  // A draft's file is usually refused because another device has changed, deleted or submitted the draft.
+  const learnWhy = ({ joins }) => joins === JOINS.draft && syncDrafts();
+  const retrying = setInterval(() => syncDrafts({ pull: false }), RETRY_EVERY);
+  const stops = [
+    onChanceToSync(() => syncDrafts()),
+    onDelivered(tidy),
+    uploadRefusals.subscribe(learnWhy),
+    cancelDraftSync,
+    () => clearInterval(retrying),
+  ];
   syncDrafts();
   return () => stops.forEach((stop) => stop());
 };

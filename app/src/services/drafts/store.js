@@ -3,11 +3,16 @@
 // A draft is `{ id, content, editedAt }`, and may have:
 //   base         the content that the server was last known to hold
 //   sent         content that was sent to it, with no answer yet
-//   typedHere    it was edited on this device, and not only fetched
+//   typedHere    the paths of the parts that were edited on this device, or true for all of them
 //   clashes      what another device typed into the same fields, until the author chooses
 //   handingOver  Submit was pressed, so it may already be in the outbox or beyond
-//   filedAs      the number under which another device submitted it
-// One that was deleted or submitted is just `{ id, gone: true }`, until the server is known not to hold it.
+//   refusal      `{ message, editedAt }`: why the server would not keep that edit
+//   restored     it was deleted here, but another device had gone on with it
+//   filedAs      the number under which another device submitted it, and `unsaid` the paths of what went missing
+// One that was deleted or submitted is `{ id, gone: true }`, until the server is known not to hold it. It keeps no words, only:
+//   seen         the digests of the versions that its author has given up
+//   files        its attachments. The only copy of one that another device may have submitted is kept until that is known
+import { partsOf } from '#rules/drafts';
 import { currentAccount, sessionStore } from '../session';
 import { createStore } from '../store';
 import { onTabs, tellTabs } from '../tabs';
@@ -19,6 +24,11 @@ export const draftsStore = createStore(null);
 
 /** A Map from id to the Problem that kept a draft's latest change off the disk. */
 export const unsavedStore = createStore(new Map());
+
+/** The ids of the drafts for which files are still being saved, once for each batch. That goes on after their form has closed. */
+export const attachingStore = createStore([]);
+
+export const isAttaching = (id) => attachingStore.get().includes(id);
 
 let shelf = null;
 
@@ -78,7 +88,7 @@ export const putDraft = async (id, draft) => {
 /** Changes a draft, unless it has gone. */
 export const amendDraft = async (id, changes) => Boolean(findDraft(id)?.content) && putDraft(id, { ...findDraft(id), ...changes });
 
-export const buryDraft = (id) => putDraft(id, { id, gone: true });
+export const typedParts = ({ typedHere = [], content }) => (typedHere === true ? partsOf(content) : typedHere);
 
 onTabs('draft', async ({ scope, id }) => {
   const own = shelf;

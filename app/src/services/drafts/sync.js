@@ -1,16 +1,20 @@
 // Keeps drafts the same here and on the server. It stays out of the outbox: only the newest content matters, and no report waits for it.
-import { contentOf, mergeDrafts, saysAllOf } from '#rules/drafts';
+import { changedParts, contentOf, digestOf, hasItem, mergeDrafts, unsaidParts, withEdit } from '#rules/drafts';
 import { isSame } from '#rules/forms/values';
 import { MAX_PAGE } from '#rules/input';
+import { toIso } from '#rules/time/clock';
 import { api } from '../api';
-import { findFile } from '../media/files';
-import { dropUpload } from '../media/queue';
+import { filesHere } from '../media/queue';
+import { loadVersion } from '../organization';
 import { isQueued } from '../outbox';
 import { currentAccount, requireAccount } from '../session';
 import { exclusively } from '../tabs';
-import { amendDraft, draftsStore, findDraft, openDrafts, putDraft } from './store';
+import { dropFiles, handFilesToCase, queueListedFiles } from './files';
+import { amendDraft, draftsStore, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './store';
 
 const TYPING_PAUSE = 2000;
+// No draft was saved then, so a save that replaces it can only create one.
+const NEVER = toIso(0);
 
 let timer;
 
@@ -20,6 +24,9 @@ export const isAhead = ({ content, base }) => !isSame(content, base);
 /** A draft from the server, as this device keeps it. */
 export const fromServer = (remote) => ({ id: remote.id, content: contentOf(remote), base: contentOf(remote), editedAt: remote.updatedAt });
 
+/** The version of its type that some content is on, if it names one. */
+export const typeOf = async ({ typeId, typeVersion }) => (typeId && typeVersion ? loadVersion('/types', typeId, typeVersion) : undefined);
+
 const listRemote = async (cursor) => {
   const { data, next } = await api.page('/drafts', { limit: MAX_PAGE, cursor });
   return next ? [...data, ...(await listRemote(next))] : data;
@@ -27,64 +34,116 @@ const listRemote = async (cursor) => {
 
 const findRemote = (id) => api.get(`/incidents/${id}`).catch((problem) => (problem.status === 404 ? undefined : Promise.reject(problem)));
 
-const takeIn = async (account, draft, remote) => {
+/** A draft as it is after a wait, during which its author may have typed, submitted or signed out. Undefined if it has ended. */
+const stillOpen = (account, id) => {
+  requireAccount(account);
+  return findDraft(id)?.content && !isQueued(id) ? findDraft(id) : undefined;
+};
+
+const takeIn = async (account, { id, content, base: known }, remote) => {
   const theirs = contentOf(remote);
-  const base = isSame(theirs, draft.sent) ? theirs : (draft.base ?? draft.sent ?? theirs);
-  if (base === draft.base && isSame(theirs, base)) return;
-  const { content, clashes } = mergeDrafts(base, draft.content, theirs);
+  if (isSame(theirs, known) && !findDraft(id).sent) return;
+  const removed = content.media.filter((item) => theirs.removedMedia?.includes(item.id));
+  await dropFiles(account, removed);
+  const [type, here] = await Promise.all([typeOf(content), filesHere(account.storage, content.media)]);
+  const draft = stillOpen(account, id);
+  if (!draft) return;
+  const base = isSame(theirs, draft.sent) ? theirs : (draft.base ?? draft.sent ?? contentOf({}));
+  const { content: merged, clashes } = mergeDrafts(base, draft.content, theirs, { type, filesHere: here });
   const earlier = (draft.clashes ?? []).filter(({ path }) => !clashes.some((clash) => clash.path === path));
-  const editedAt = isSame(content, draft.content) ? draft.editedAt : [draft.editedAt, remote.updatedAt].sort()[1];
-  await amendDraft(draft.id, { content, editedAt, base: theirs, sent: undefined, clashes: [...earlier, ...clashes] });
-  for (const item of draft.content.media) if (!content.media.some(({ id }) => id === item.id)) await dropUpload(account.storage, item);
+  const editedAt = isSame(merged, draft.content) ? draft.editedAt : [draft.editedAt, remote.updatedAt].sort()[1];
+  // What the other device saw and then changed is no longer this one's to watch over.
+  const unsynced = changedParts(base, draft.content);
+  const replaced = changedParts(draft.content, merged).filter((path) => !unsynced.includes(path));
+  const typedHere = typedParts(draft).filter((path) => !replaced.includes(path));
+  await amendDraft(id, { content: merged, editedAt, typedHere, base: theirs, sent: undefined, clashes: [...earlier, ...clashes] });
 };
 
 // While the author has yet to choose, the server keeps the other device's words.
-const canSend = (draft) => draft?.content && isAhead(draft) && !draft.handingOver && !draft.clashes?.length && !isQueued(draft.id);
+const canSend = (draft) => draft && !draft.handingOver && !draft.clashes?.length;
 
 const send = async (account, id, remote) => {
-  if (!canSend(findDraft(id))) return;
-  const { content } = findDraft(id);
-  await amendDraft(id, { sent: content });
-  requireAccount(account);
-  if (!canSend(findDraft(id))) return;
-  const saved = await api.put(remote ? `/incidents/${id}?replaces=${remote.updatedAt}` : `/incidents/${id}`, content);
-  await amendDraft(id, { base: contentOf(saved), sent: undefined });
+  const draft = stillOpen(account, id);
+  if (!canSend(draft) || !isAhead(draft)) return;
+  await amendDraft(id, { sent: draft.content });
+  if (!canSend(stillOpen(account, id))) return;
+  try {
+    const saved = contentOf(await api.put(`/incidents/${id}?replaces=${remote?.updatedAt ?? NEVER}`, draft.content));
+    // The server may have filled something in, such as the type's version.
+    const content = withEdit(findDraft(id)?.content ?? saved, draft.content, saved);
+    await amendDraft(id, { content, base: saved, sent: undefined, refusal: undefined });
+    await queueListedFiles(account, id, saved.media);
+  } catch (problem) {
+    // Another device may have saved since `remote` was read. Its words are then taken in first.
+    if (problem.current) return reconcile(account, id, problem.current);
+    if (!['too_large', 'invalid'].includes(problem.code)) throw problem;
+    await amendDraft(id, { sent: undefined, refusal: { message: problem.message, editedAt: draft.editedAt } });
+  }
 };
 
-const hasFilesHere = async ({ storage }, id) =>
-  (await Promise.all((findDraft(id)?.content?.media ?? []).map((item) => findFile(storage.scope, item)))).some(Boolean);
+// Deleted or submitted here. The server's draft goes only if it is a version that this device's author had before them.
+const finishEnded = async (account, { id, seen, files = [] }, remote) => {
+  if (remote?.draft && seen && !seen.includes(digestOf(contentOf(remote)))) {
+    const restored = { ...fromServer(remote), restored: true };
+    const unlisted = files.filter((item) => !hasItem(restored.content.media, item));
+    await dropFiles(account, unlisted);
+    requireAccount(account);
+    await putDraft(id, restored);
+    return queueListedFiles(account, id, restored.content.media);
+  }
+  if (remote?.draft) await api.delete(`/incidents/${id}?replaces=${remote.updatedAt}`);
+  await dropFiles(account, remote && !remote.draft ? await handFilesToCase(account, id, files) : files);
+  requireAccount(account);
+  if (findDraft(id)?.gone) await putDraft(id, undefined);
+};
 
-// A draft that was submitted or deleted on another device goes from this one too, unless this one holds something that the other never saw.
-const isSpent = (draft, incident, hasFiles) => {
-  if (!incident) return !isAhead(draft) && !hasFiles;
-  return draft.handingOver || (!hasFiles && (!draft.typedHere || saysAllOf(incident, draft.content)));
+// Submitted elsewhere. It goes from this device too, unless the case lacks something that was entered here.
+const finishFiled = async (account, { id, content }, incident) => {
+  const type = await typeOf(content);
+  const lacking = await handFilesToCase(account, id, content.media);
+  const draft = stillOpen(account, id);
+  if (!draft || isAttaching(id) || !isSame(draft.content.media, content.media)) return;
+  const unsaid = [...unsaidParts(incident, { ...draft, typed: typedParts(draft) }, type), ...(lacking.length > 0 ? ['media'] : [])];
+  await (unsaid.length > 0 ? amendDraft(id, { filedAs: incident.number, unsaid, handingOver: undefined }) : putDraft(id, undefined));
+};
+
+const hasNews = (draft) => isAhead(draft) || isAttaching(draft.id) || draft.clashes?.length > 0;
+
+// Not on the server: never sent, or deleted elsewhere. With changes that the other device never saw, it is saved there again.
+const finishMissing = async (account, before) => {
+  const { id, content } = before;
+  if (!hasNews(before)) await dropFiles(account, content.media);
+  const here = await filesHere(account.storage, content.media);
+  await queueListedFiles(account, id, []);
+  const draft = stillOpen(account, id);
+  if (!draft) return;
+  if (!hasNews(draft)) return putDraft(id, undefined);
+  // The other device's files were deleted with the draft.
+  const media = draft.content.media.filter((item) => hasItem(here, item) || !hasItem(content.media, item));
+  if (media.length < draft.content.media.length) await amendDraft(id, { content: { ...draft.content, media } });
+  return send(account, id);
 };
 
 /** `remote` is the server's draft, the incident that it became, or undefined. */
 const reconcile = async (account, id, remote) => {
-  const hasFiles = !remote?.draft && (await hasFilesHere(account, id));
   requireAccount(account);
   const draft = findDraft(id);
   if (isQueued(id)) return;
   if (!draft) return remote?.draft && putDraft(id, fromServer(remote));
-  if (draft.gone) {
-    if (remote?.draft) await api.delete(`/incidents/${id}`);
-    return findDraft(id)?.gone && putDraft(id, undefined);
-  }
-  if (remote?.draft) await takeIn(account, draft, remote);
-  else if (isSpent(draft, remote, hasFiles)) return putDraft(id, undefined);
-  else if (remote) return amendDraft(id, { filedAs: remote.number });
-  else if (draft.base) await amendDraft(id, { base: undefined });
-  // Another device may have saved since `remote` was read. Its words are then taken in first.
-  return send(requireAccount(account), id, remote).catch((problem) =>
-    problem.current ? reconcile(account, id, problem.current) : Promise.reject(problem)
-  );
+  if (draft.gone) return finishEnded(account, draft, remote);
+  if (!remote) return finishMissing(account, draft);
+  if (!remote.draft) return finishFiled(account, draft, remote);
+  await takeIn(account, draft, remote);
+  await queueListedFiles(account, id, contentOf(remote).media);
+  return send(account, id, remote);
 };
+
+const isDue = (draft) => draft.gone || (isAhead(draft) && draft.refusal?.editedAt !== draft.editedAt);
 
 const round = async (account, { pull }) => {
   requireAccount(account);
   const listed = new Map((pull ? await listRemote() : []).map((remote) => [remote.id, remote]));
-  const wanted = [...draftsStore.get().values()].filter((draft) => !draft.filedAs && (pull || draft.gone || isAhead(draft)));
+  const wanted = [...draftsStore.get().values()].filter((draft) => !draft.filedAs && (pull || isDue(draft)));
   for (const id of new Set([...listed.keys(), ...wanted.map((draft) => draft.id)])) {
     if (isQueued(id)) continue;
     requireAccount(account);
@@ -94,7 +153,7 @@ const round = async (account, { pull }) => {
       const isListed = listed.has(id) && !gone && !handingOver;
       await reconcile(account, id, isListed ? listed.get(id) : (base || sent || gone || handingOver) && (await findRemote(id)));
     } catch (problem) {
-      // A draft that the server refuses stays on this device, and holds up no other.
+      // A draft that fails is tried again in a later round, and holds up no other.
       if (['offline', 'signed_out'].includes(problem.code)) throw problem;
     }
   }

@@ -1,19 +1,23 @@
 // The signed-in member's files that the server has not confirmed. An upload is the announced item plus `incidentId`, `queuedAt`,
 // how it `joins` the record, and `failure` once it has failed. `progress`, `resting` and `unclaimed` last for this run only.
+// A draft can still be deleted, so a file that the server holds only for a draft stays here too, marked `inDraft`.
 import { invalid } from '#rules/problem';
 import { countOf } from '#rules/text';
 import { currentAccount, sessionStore } from '../session';
 import { memberStorage } from '../storage';
-import { createStore } from '../store';
-import { onTabs, tellTabs } from '../tabs';
+import { createSignal, createStore } from '../store';
+import { exclusively, onTabs, tellTabs } from '../tabs';
 import { findFile, removeFile } from './files';
 
-/** By a report or an expense that announces it; by its own upload; or not until the member confirms. */
-export const JOINS = { announced: 'announced', direct: 'direct', staged: 'staged' };
+/** By a report or an expense that announces it; by its own upload; with the draft that lists it; or not until the member confirms. */
+export const JOINS = { announced: 'announced', direct: 'direct', draft: 'draft', staged: 'staged' };
 
 const FOLDER = 'uploads/';
 
 export const uploadsStore = createStore([]);
+
+/** Emits an upload that the server has refused for good. */
+export const uploadRefusals = createSignal();
 
 sessionStore.subscribe(({ member }) => member || uploadsStore.set([]));
 
@@ -29,18 +33,35 @@ const show = (storage, id, upload) => {
   uploadsStore.set((uploads) => [...uploads.filter((other) => other.id !== id), ...(upload ? [upload] : [])].sort((a, b) => a.queuedAt - b.queuedAt));
 };
 
-export const saveUpload = async (storage, { progress, resting, unclaimed, ...upload }) => {
+// Changes take turns, so that one which was decided on an older entry never lands last.
+const inTurn = (change) => exclusively('upload queue', change);
+
+const store = async (storage, { progress, resting, unclaimed, ...upload }) => {
   await storage.set(FOLDER + upload.id, upload);
   show(storage, upload.id, upload);
   tellTabs('uploads', upload.id);
 };
 
+export const saveUpload = (storage, upload) => inTurn(() => store(storage, upload));
+
+/** Whether an upload has been neither dropped nor queued afresh since it was read. */
+export const isCurrent = ({ id, queuedAt }) => findUpload(id)?.queuedAt === queuedAt;
+
+/** Saves the outcome of an attempt, if the upload is still the one that was attempted. */
+export const amendUpload = (storage, upload, changes) => inTurn(async () => isCurrent(upload) && store(storage, { ...upload, ...changes }));
+
+/** Takes an attachment out of the queue, and leaves its file. */
+export const forgetUpload = (storage, item) =>
+  inTurn(async () => {
+    await storage.remove(FOLDER + item.id);
+    show(storage, item.id, null);
+    tellTabs('uploads', item.id);
+  });
+
 /** Forgets an attachment and removes its file. The file goes first, so that none is ever left with nothing pointing to it. */
 export const dropUpload = async (storage, item) => {
   await removeFile(storage.scope, item);
-  await storage.remove(FOLDER + item.id);
-  show(storage, item.id, null);
-  tellTabs('uploads', item.id);
+  await forgetUpload(storage, item);
 };
 
 onTabs('uploads', async (id) => {
@@ -54,18 +75,22 @@ export const loadUploads = async (storage) => {
   for (const [, upload] of await storage.entries(FOLDER)) if (!findUpload(upload.id)) show(storage, upload.id, upload);
 };
 
+/** Those attachments of a list whose files are on this device. */
+export const filesHere = async ({ scope }, list) => {
+  const files = await Promise.all(list.map((item) => findFile(scope, item)));
+  return list.filter((_item, index) => files[index]);
+};
+
+/** Queues a file that is on this device, afresh if it was queued before. */
+export const queueUpload = (storage, { id, kind, sizeBytes, sha256 }, incidentId, joins) => {
+  const queuedAt = Math.max(Date.now(), (uploadsStore.get().at(-1)?.queuedAt ?? 0) + 1);
+  return saveUpload(storage, { id, kind, sizeBytes, sha256, incidentId, joins, queuedAt });
+};
+
 /** Queues kept files for an incident. It refuses any that are not on this device, since they could never arrive. */
 export const addUploads = async (incidentId, list, joins) => {
   const storage = memberStorage();
-  const absent = (await Promise.all(list.map((item) => findFile(storage.scope, item)))).filter((file) => !file).length;
-  if (absent > 0) {
-    const them = absent === 1 ? 'it' : 'them';
-    throw invalid({
-      media: `${countOf(absent, 'attachment is', 'attachments are')} not on this device. Submit from the device that has ${them}, or remove ${them} here.`,
-    });
-  }
-  for (const { id, kind, sizeBytes, sha256 } of list) {
-    const queuedAt = Math.max(Date.now(), (uploadsStore.get().at(-1)?.queuedAt ?? 0) + 1);
-    await saveUpload(storage, { id, kind, sizeBytes, sha256, incidentId, joins, queuedAt });
-  }
+  const absent = list.length - (await filesHere(storage, list)).length;
+  if (absent > 0) throw invalid({ media: `${countOf(absent, 'attachment is', 'attachments are')} not on this device.` });
+  for (const item of list) await queueUpload(storage, item, incidentId, joins);
 };

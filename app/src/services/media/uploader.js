@@ -10,7 +10,7 @@ import { memberStorage } from '../storage';
 import { exclusively } from '../tabs';
 import { onChanceToSync } from '../triggers';
 import { findFile } from './files';
-import { dropUpload, findUpload, JOINS, loadUploads, noteUpload, saveUpload, uploadsStore } from './queue';
+import { amendUpload, dropUpload, findUpload, isCurrent, JOINS, loadUploads, noteUpload, uploadRefusals, uploadsStore } from './queue';
 import { postFile } from './transfer';
 
 const STALL_MS = 90_000;
@@ -20,6 +20,8 @@ const PASSING = ['offline', 'signed_out', 'too_fast', 'failed', 'unavailable'];
 
 // Its report, or the expense whose receipt it is, is still on this device.
 const isHeld = ({ id, incidentId }) => outboxStore.get().some((write) => write.id === incidentId || write.body?.receipt?.id === id);
+
+const isToSend = ({ joins, inDraft, failure }) => joins !== JOINS.staged && !inDraft && !failure?.final;
 
 // A question of a few bytes comes before each upload. It finds out that the network is down, that the announcement
 // has not arrived, or that an earlier try got through, without sending a video to learn it.
@@ -46,9 +48,11 @@ const transmit = async (storage, upload, control) => {
     });
     return readReply(reply);
   };
+  // Another device may have taken the file out of the draft, and then it must not reach the record.
+  const query = upload.joins === JOINS.draft ? '?announced=true' : '';
   onProgress(0);
   try {
-    return await api.authorized(send, `/incidents/${incidentId}/media`, whenAdded(upload));
+    return await api.authorized(send, `/incidents/${incidentId}/media${query}`, whenAdded(upload));
   } finally {
     // This also silences a progress report that arrives after the reply.
     control.abort();
@@ -76,11 +80,12 @@ export const startUploader = (onUploaded) => {
 
   const deliver = async (upload, control) => {
     const known = !stopped && (await askServer(upload));
-    if (stopped || !findUpload(upload.id)) return;
-    if (!known && upload.joins === JOINS.announced) return noteUpload(upload.id, { unclaimed: !isHeld(upload) });
+    if (stopped || !isCurrent(upload)) return;
+    if (upload.joins === JOINS.announced && (!known || known.draft)) return noteUpload(upload.id, { unclaimed: !isHeld(upload) });
     noteUpload(upload.id, { unclaimed: false });
     const item = known?.uploadState === 'uploaded' ? known : await transmit(storage, upload, control);
     if (item.sha256 !== upload.sha256) throw new Problem('conflict', 'The server’s copy differs from the file on this device, so the file is kept.');
+    if (item.draft) return amendUpload(storage, upload, { inDraft: true, failure: undefined });
     onUploaded?.(item);
     await dropUpload(storage, upload);
   };
@@ -91,19 +96,20 @@ export const startUploader = (onUploaded) => {
     try {
       await exclusively(`upload ${upload.kind}`, () => deliver(upload, control));
     } catch (error) {
-      const current = !stopped && findUpload(upload.id);
+      const current = !stopped && isCurrent(upload) && findUpload(upload.id);
       // With no signal an upload has not failed. It is waiting, as the report is.
       if (current && (error.code !== 'offline' || current.progress !== undefined)) {
         const failure = failureOf(error);
-        await saveUpload(storage, { ...current, failure }).catch(() => noteUpload(upload.id, { failure, progress: undefined }));
+        await amendUpload(storage, upload, { failure }).catch(() => noteUpload(upload.id, { failure, progress: undefined }));
+        if (failure.final) uploadRefusals.emit(upload);
       }
     }
-    if (!stopped && findUpload(upload.id) && !findUpload(upload.id).failure?.final) rest(upload.id);
+    if (!stopped && isCurrent(upload) && isToSend(findUpload(upload.id))) rest(upload.id);
     sending.delete(upload.kind);
     sendNext();
   };
 
-  const isDue = (upload) => upload.joins !== JOINS.staged && !upload.failure?.final && !upload.resting && !isHeld(upload);
+  const isDue = (upload) => isToSend(upload) && !upload.resting && !isHeld(upload);
 
   const sendNext = () => {
     if (stopped) return;

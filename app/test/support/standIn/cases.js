@@ -1,5 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { addingProblem, canRead, wasAssigned } from '#rules/cases/access';
+import { addendumInput, decideAddendum, inNotes } from '#rules/cases/addendum';
 import { assignmentInput, decideAssignment } from '#rules/cases/assign';
 import { draftInput } from '#rules/cases/content';
 import { correctionInput, decideCorrection } from '#rules/cases/correct';
@@ -11,10 +12,10 @@ import { isSame } from '#rules/forms/values';
 import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
-import { toIso } from '#rules/time/clock';
 import { stepsFor } from '#rules/workflows/actions';
-import { UNHANDLED } from './events';
+import { draftRoutes } from './drafts';
 import { found, pageOf } from './lists';
+import { mediaRoutes, newMedia } from './media';
 import { resourceRoutes } from './resources';
 import { versionIn } from './settings';
 
@@ -66,13 +67,9 @@ export const caseRoutes = (db) => {
   const addNote = ({ id: incidentId, actor, now }, { id, text, amendsId = null }) =>
     db.notes.push({ id, incidentId, authorId: actor.id, text, amendsId, createdAt: now });
 
-  const addMedia = ({ id, actor, now }, item) => {
-    db.media.push({ ...item, incidentId: id, memberId: actor.id, uploadState: 'pending', storageKey: null, createdAt: now });
-    return db.media.at(-1);
-  };
-
-  const refuseIfSubmitted = (request) => {
-    if (db.incidents.has(request.id) && incidentFor(request)) throw new Problem('refused', 'A submitted incident cannot be changed or deleted.');
+  const announce = (request, list) => {
+    const missing = list.filter((item) => !db.media.some(({ id }) => id === item.id));
+    db.media.push(...missing.map((item) => newMedia(request, item)));
   };
 
   const work = (input, decide) => (request) => {
@@ -89,25 +86,7 @@ export const caseRoutes = (db) => {
   };
 
   return {
-    'GET /drafts': ({ actor, query }) =>
-      pageOf(
-        [...db.drafts.values()].filter(({ reporterId }) => reporterId === actor.id),
-        query
-      ),
-    'PUT /incidents/:id': (request) => {
-      const { id, actor, query, body, now } = request;
-      refuseIfSubmitted(request);
-      const earlier = db.drafts.has(id) ? found(draftFor(request)) : { id, reporterId: actor.id, sourceEventId: null, createdAt: now };
-      if (earlier.updatedAt && query.replaces && query.replaces !== earlier.updatedAt) throw new Problem('conflict', undefined, { current: earlier });
-      const updatedAt = earlier.updatedAt >= now ? toIso(Date.parse(earlier.updatedAt) + 1) : now;
-      db.drafts.set(id, { ...earlier, ...parse(draftInput, body), draft: true, number: null, updatedAt });
-      return db.drafts.get(id);
-    },
-    'DELETE /incidents/:id': (request) => {
-      refuseIfSubmitted(request);
-      Object.assign(eventOf(found(draftFor(request))), UNHANDLED);
-      db.drafts.delete(request.id);
-    },
+    ...draftRoutes(db, { incidentFor, draftFor, eventOf }),
     'POST /incidents/:id/submit': (request) => {
       const { id, actor, body, device, now } = request;
       once(id, request, () => {
@@ -120,8 +99,24 @@ export const caseRoutes = (db) => {
         const filing = { id, content, createdAt: draft?.createdAt, filedAt: device?.madeAt, sourceEventId: draft?.sourceEventId };
         store(decideSubmit(file, actor, filing, now), request);
         Object.assign(eventOf(draft), { draftId: null, incidentId: id });
-        content.media.forEach((item) => addMedia(request, item));
+        const removed = [...(content.removedMedia ?? []), ...(draft?.removedMedia ?? [])];
+        const uploaded = db.draftMedia.filter(({ incidentId }) => incidentId === id);
+        db.media.push(...uploaded.filter((item) => !removed.includes(item.id)).map((item) => ({ ...item, draft: false })));
+        db.draftMedia = db.draftMedia.filter((item) => !uploaded.includes(item));
+        announce(
+          request,
+          content.media.filter((item) => !removed.includes(item.id))
+        );
         db.drafts.delete(id);
+      });
+      return view(request);
+    },
+    'POST /incidents/:id/addenda': (request) => {
+      const body = parse(addendumInput, { id: randomUUID(), ...request.body });
+      once(body.id, request, () => {
+        store(decideAddendum(fileOf(incidentToAddTo(request)), request.actor, body), request);
+        for (const text of inNotes(body.text)) addNote(request, { id: randomUUID(), text });
+        announce(request, body.media);
       });
       return view(request);
     },
@@ -150,15 +145,6 @@ export const caseRoutes = (db) => {
       once(note.id, request, () => incidentToAddTo(request) && addNote(request, note));
       return db.notes.find(({ id }) => id === note.id);
     },
-    'GET /incidents/:id/media': (request) => pageOf(of(db.media, request), request.query),
-    'GET /incidents/:id/media/:id': (request) => knownIncident(request) && found(db.media.find(({ id }) => id === request.ids[1])),
-    'POST /incidents/:id/media': (request) => {
-      const { id, file } = request.form;
-      (db.media.some((announced) => announced.id === id) ? knownIncident : incidentToAddTo)(request);
-      const read = { kind: file[0] === 0xff ? 'photo' : 'video', sizeBytes: file.length, sha256: createHash('sha256').update(file).digest('hex') };
-      const item = db.media.find((announced) => announced.id === id) ?? addMedia(request, { id, ...read });
-      if (item.sha256 !== read.sha256) throw new Problem('conflict', 'This is not the file that was announced.');
-      return Object.assign(item, { uploadState: 'uploaded', storageKey: read.sha256 });
-    },
+    ...mediaRoutes(db, { knownIncident, incidentToAddTo, draftFor, of }),
   };
 };

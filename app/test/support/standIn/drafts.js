@@ -1,0 +1,44 @@
+import { draftInput } from '#rules/cases/content';
+import { parse } from '#rules/input';
+import { Problem } from '#rules/problem';
+import { toIso } from '#rules/time/clock';
+import { UNHANDLED } from './events';
+import { found, pageOf } from './lists';
+
+export const draftRoutes = (db, { incidentFor, draftFor, eventOf }) => {
+  db.draftMedia = [];
+
+  const refuseIfSubmitted = (request) => {
+    if (db.incidents.has(request.id) && incidentFor(request)) throw new Problem('refused', 'A submitted incident cannot be changed or deleted.');
+  };
+
+  const unchangedDraft = (request) => {
+    const draft = found(draftFor(request));
+    if (request.query.replaces && request.query.replaces !== draft.updatedAt) throw new Problem('conflict', undefined, { current: draft });
+    return draft;
+  };
+
+  return {
+    'GET /drafts': ({ actor, query }) =>
+      pageOf(
+        [...db.drafts.values()].filter(({ reporterId }) => reporterId === actor.id),
+        query
+      ),
+    'PUT /incidents/:id': (request) => {
+      const { id, actor, body, now } = request;
+      refuseIfSubmitted(request);
+      const { sourceEventId = null, createdAt = now, updatedAt: last } = db.drafts.has(id) ? unchangedDraft(request) : {};
+      const updatedAt = last >= now ? toIso(Date.parse(last) + 1) : now;
+      const content = parse(draftInput, body);
+      db.drafts.set(id, { ...content, id, reporterId: actor.id, sourceEventId, createdAt, updatedAt, draft: true, number: null });
+      db.draftMedia = db.draftMedia.filter((item) => item.incidentId !== id || !content.removedMedia?.includes(item.id));
+      return db.drafts.get(id);
+    },
+    'DELETE /incidents/:id': (request) => {
+      refuseIfSubmitted(request);
+      Object.assign(eventOf(unchangedDraft(request)), UNHANDLED);
+      db.drafts.delete(request.id);
+      db.draftMedia = db.draftMedia.filter(({ incidentId }) => incidentId !== request.id);
+    },
+  };
+};

@@ -25,6 +25,7 @@ const backwards = (text) => [...text].reverse().join('');
 test('Hebrew and Arabic run from the right, with their numbers from the left and their brackets turned', async () => {
   assert.deepEqual(await linesOf('Met שרה כהן today'), [`Met ${backwards('שרה כהן')} today`]);
   assert.deepEqual(await linesOf('שער 12 (צפון)'), [`(${backwards('צפון')}) 12 ${backwards('שער')}`]);
+  assert.deepEqual(await linesOf('שער\u3000 שני\u3000', 4), [backwards('שער'), backwards('שני')]);
   assert.deepEqual(await linesOf('رقم ١٢٣'), [`١٢٣ ${backwards('رقم')}`]);
   assert.deepEqual(await linesOf('אחת שתיים שלוש', 9), [backwards('אחת שתיים'), backwards('שלוש')]);
 });

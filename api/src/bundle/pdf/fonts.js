@@ -75,7 +75,7 @@ const fontsByCharacter = async (text, name, ideographs) => {
     // A mark or a joiner must be set in the font of its letter, so every alphabet that has it is kept.
     for (const subset of ALPHABETS.filter(covers))
       if (having.length === 0 || ATTACHED.test(character)) having.push(...(await fontsWith(subset, name, code)));
-    const others = [...ideographs.filter(covers), ...(WRITING.test(character) ? [LAST_RESORT] : [])];
+    const others = having.length > 0 ? [] : [...ideographs.filter(covers), ...(WRITING.test(character) ? [LAST_RESORT] : [])];
     for (const subset of others) if (having.length === 0) having.push(...(await fontsWith(subset, name, code)));
     found.set(character, having);
   }

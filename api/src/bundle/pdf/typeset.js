@@ -50,7 +50,7 @@ const joined = (pieces) => {
 };
 
 const trimmed = (runs) => {
-  const last = runs.findLastIndex(({ text }) => /[^ ]/.test(text));
+  const last = runs.findLastIndex(({ text }) => /\S/.test(text));
   return last < 0 ? [] : [...runs.slice(0, last), { ...runs[last], text: runs[last].text.trimEnd() }];
 };
 

@@ -330,3 +330,15 @@ test('a draft for which the server has no room says why, and can still be submit
   await upload();
   expect(standIn).toMatchObject({ counter: 1, media: [{ uploadState: 'uploaded' }] });
 });
+
+test.each([
+  ['its draft is deleted', () => app.deleteDraft(app.findDraft(id))],
+  ['a colleague signs in', () => app.signOut().then(async () => signIn(await org.invite('officer')))],
+])('a photo that finishes saving after %s makes no draft', async (_, interrupt) => {
+  await edit();
+  const [draft, photo] = [app.findDraft(id), await takePhoto()];
+  app.markAttaching(id, true);
+  await interrupt();
+  await expect(app.attachToDraft(draft, photo)).rejects.toMatchObject({ code: 'not_found' });
+  expect(app.findDraft(id)?.content).toBeUndefined();
+});

@@ -6,7 +6,9 @@ import { invalid, Problem } from '#rules/problem';
 import App from '../src/App';
 import { submitReport } from '../src/recoil/incidents';
 import { queueWrite } from '../src/recoil/outbox';
-import { chooseFromLibrary, keptFiles } from './support/phone';
+import { stageUploads } from '../src/recoil/uploads';
+import { takeIn } from '../src/services/media/intake';
+import { chooseFromLibrary, keptFiles, mediaBytes, writeTemporary } from './support/phone';
 import { PASSWORD, signInToStandIn } from './support/standIn';
 
 // A toast's timer would outlive the test that set it off.
@@ -128,4 +130,12 @@ test('a leaver who gives their password can read their unsent report, until they
   await screen.findByText(/Details: Van at the gate/);
   await press('Dismiss');
   expect(screen.queryByText(/Van at the gate/)).toBeNull();
+});
+
+test('a photo that its member has yet to confirm is not said to be on its way', async () => {
+  const { id } = await org.file(org.member);
+  await act(async () => stageUploads(id, [await takeIn({ kind: 'photo', file: writeTemporary(mediaBytes('photo'), 'jpg') })]));
+  await press('1 file is not on a case yet');
+  expect(await screen.findByText('not added yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Sending/)).toBeNull();
 });

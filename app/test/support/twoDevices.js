@@ -42,8 +42,10 @@ const actionsOf = (org, log, random) => {
     addPerson: (app, draft) => enter(app, draft, (name) => ({ ...draft.content, persons: [...draft.content.persons, { name, role: 'victim' }] })),
     escalate: (app, draft) => app.saveDraft(draft, { content: { ...draft.content, severity: 'critical' } }),
     attach: async (app, draft) => {
+      app.markAttaching(draft.id, true);
       const item = await app.takeIn({ kind: 'photo', file: writeTemporary(photoBytes(++made), 'jpg') });
       await app.attachToDraft(draft, item);
+      app.markAttaching(draft.id, false);
       log.entered.push({ id: draft.id, mark: item.sha256, file: item.id });
     },
     detach: async (app, draft) => {

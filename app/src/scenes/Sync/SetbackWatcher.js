@@ -1,7 +1,7 @@
 import { showMessage } from 'react-native-flash-message';
 import { useSetbacks } from '../../recoil/outbox';
 
-const SECOND_VERSION = 'What you entered here is added to the case as a note, with your attachments. The graver severity stands.';
+const SECOND_VERSION = 'What you entered here is added to the case as a note, with your attachments.';
 
 const wordsFor = ({ kind, summary, body }, { message }, noted) => {
   if (!noted) return { message: `Not sent: ${summary}`, description: `${message} It is kept under Sync.` };

@@ -8,13 +8,10 @@ import { isQueued, onDelivered } from '../outbox';
 import { requireAccount } from '../session';
 import { onChanceToSync } from '../triggers';
 import { dropFiles } from './files';
-import { attachingStore, findDraft, putDraft, typedParts } from './store';
+import { attachingStore, findDraft, isAttaching, putDraft, typedParts } from './store';
 import { cancelDraftSync, syncDrafts, syncDraftsSoon } from './sync';
 
 const RETRY_EVERY = 30_000;
-
-// A file that is still being saved when its draft is deleted must not bring the draft back.
-const deletedHere = new Set();
 
 /** A draft as it is now, given a copy that a screen may have held for a while. It need not have been saved yet. */
 export const latest = (draft) => (findDraft(draft.id)?.content ? findDraft(draft.id) : { ...draft, seen: findDraft(draft.id)?.seen });
@@ -37,9 +34,9 @@ export const saveDraft = (draft, { content: edited, ...changes } = {}) => {
 export const markAttaching = (id, isBusy) =>
   attachingStore.set((ids) => (isBusy ? [...ids, id] : ids.filter((_other, index) => index !== ids.indexOf(id))));
 
-/** Adds a kept file to a draft, whether or not its form is still open. */
+/** Adds a kept file to a draft, whether or not its form is still open. Deleting the draft, or signing out, ends the batch that it is part of. */
 export const attachToDraft = async (draft, item) => {
-  if (deletedHere.has(draft.id) && !findDraft(draft.id)?.content) throw new Problem('not_found', 'The draft was deleted.');
+  if (!isAttaching(draft.id)) throw new Problem('not_found', 'The draft was deleted, or its author signed out.');
   const present = latest(draft);
   if (present.content.media.length >= MAX_MEDIA) throw invalid({ media: TOO_MUCH_MEDIA });
   await keep(present, { content: { ...present.content, media: [...present.content.media, item] } });
@@ -74,7 +71,7 @@ export const deleteDraft = async (draft) => {
   const known = [...(base?.media ?? []), ...(sent?.media ?? [])];
   const awaited = files.filter((item) => !filedAs && hasItem(here, item) && hasItem(known, item) && !findUpload(item.id)?.inDraft);
   const unwanted = files.filter((item) => !awaited.includes(item));
-  deletedHere.add(id);
+  attachingStore.set((ids) => ids.filter((other) => other !== id));
   await closeDraft(draft, files);
   for (const item of awaited) await forgetUpload(account.storage, item);
   await dropFiles(account, unwanted);

@@ -52,6 +52,7 @@ export const openDrafts = async () => {
   if (account === (shelf?.account ?? null)) return shelf?.reading;
   draftsStore.set(null);
   unsavedStore.set(new Map());
+  attachingStore.set([]);
   shelf = account && openShelf(account);
   return shelf?.reading;
 };

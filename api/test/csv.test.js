@@ -134,7 +134,7 @@ test('the cases of a renamed type all go under its present name', async () => {
 
 test('a repeat has a count and a column for each of its questions, with a numbered line for each entry', async () => {
   const org = await createOrganization(server);
-  const type = await publish(org, 'Theft', [
+  const type = await publish(org, 'Shoplifting', [
     ask('items', 'Item', 'repeat', { fields: [ask('name', 'Name', 'text'), ask('value', 'Value', 'number')] }),
   ]);
   for (const items of [[], [{ name: 'Drill', value: 0 }], [{ name: 'Saw' }, { name: 'Van', value: 9000 }]]) {

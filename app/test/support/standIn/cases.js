@@ -16,7 +16,7 @@ import { stepsFor } from '#rules/workflows/actions';
 import { draftRoutes } from './drafts';
 import { found, pageOf } from './lists';
 import { mediaRoutes, newMedia } from './media';
-import { resourceRoutes } from './resources';
+import { resourceRoutes, riskOf } from './resources';
 import { versionIn } from './settings';
 
 export const caseRoutes = (db) => {
@@ -40,7 +40,7 @@ export const caseRoutes = (db) => {
     incident,
     type: versionIn(db.types, incident.typeId, incident.typeVersion),
     workflow: versionIn(db.workflows, incident.workflowId, incident.workflowVersion),
-    riskLevel: db.risk.findLast(({ incidentId }) => incidentId === incident.id)?.level ?? null,
+    ...riskOf(db, incident.id),
     isActiveMember,
   });
 
@@ -48,7 +48,7 @@ export const caseRoutes = (db) => {
     const incident = db.incidents.get(id);
     if (!canRead(incident, actor)) return { id, number: incident.number };
     const file = fileOf(incident);
-    return { ...incident, draft: false, riskLevel: file.riskLevel, overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
+    return { ...incident, draft: false, ...riskOf(db, id), overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
   };
 
   const once = (writeId, { actor, path, body }, write) => {
@@ -127,7 +127,7 @@ export const caseRoutes = (db) => {
         .filter(
           (row) => canRead(row, actor) && wanted.every(([key, value]) => row[key] === value) && fold(`#${row.number} ${row.title}`).includes(fold(q))
         )
-        .map((row) => ({ ...row, draft: false, overdue: isOverdue(row, now) }));
+        .map((row) => ({ ...row, ...riskOf(db, row.id), draft: false, overdue: isOverdue(row, now) }));
       return pageOf(rows.filter(({ overdue }) => overdue || query.overdue !== 'true').reverse(), query);
     },
     'GET /incidents/:id': (request) => draftFor(request) ?? (incidentFor(request) && view(request)),

@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '#rules/time/clock';
 import { doorOf } from './support/accounts.js';
 import { createOnMachine } from './support/machine.js';
+import { startMailbox } from './support/mailbox.js';
 import { createOrganization } from './support/organization.js';
 import { eventually, tamper } from './support/record.js';
+import { startServer } from './support/server.js';
 import { createSource, sampleEvent } from './support/sources.js';
 
 test('after the clock is set back, a source waits no longer than its allowance says', async (t) => {
@@ -65,4 +67,20 @@ test('a resume under a clock that ran ahead silences no later alarm', async (t) 
   await rename('Second forgery');
   assert.equal((await server.run(['verify'])).code, 1);
   assert.ok((await org.director.get('/record/status')).alarm);
+});
+
+test("after the database's clock is set back, waiting mail goes out and test alerts are taken", async (t) => {
+  const mailbox = await startMailbox();
+  const server = await startServer({ env: { SMTP_URL: mailbox.url } });
+  t.after(() => server.remove().then(mailbox.close));
+  const { director } = await createOrganization(server);
+  mailbox.refusing = 451;
+  await Promise.all([1, 2, 3, 4, 5].map(() => director.post('/alerts/test')));
+  await server.stop();
+  await tamper(server, `UPDATE alerts SET "createdAt" = "createdAt" + interval '1 hour', "mailAt" = "mailAt" + interval '1 hour'`);
+  mailbox.refusing = false;
+  await server.start();
+
+  await eventually(() => mailbox.unread.length === 5);
+  assert.equal((await director.send('post', '/alerts/test')).status, 200);
 });

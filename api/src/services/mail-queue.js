@@ -15,11 +15,14 @@ const RENEW_MS = 10_000;
 
 const NEXT_TRY = sql`now() + 2 ^ least("mailTries", 9) * interval '1 second'`;
 
+// No pause is as long as ten minutes, so a later try was planned before the database's clock was set back.
+const IS_DUE = sql`("mailAt" <= now() OR "mailAt" > now() + interval '10 minutes')`;
+
 const claimDue = (table, order, count) =>
   rows(
     sql`UPDATE ${table} mail SET "mailAt" = ${CLAIMED_UNTIL}, "mailTries" = "mailTries" + 1 FROM members m
         WHERE m.id = mail."memberId" AND mail.id = ANY(ARRAY(
-          SELECT id FROM ${table} WHERE "mailAt" <= now() ORDER BY ${order} LIMIT ${count} FOR UPDATE SKIP LOCKED))
+          SELECT id FROM ${table} WHERE ${IS_DUE} ORDER BY ${order} LIMIT ${count} FOR UPDATE SKIP LOCKED))
         RETURNING mail.*, mail."createdAt" < now() - interval '1 day' AS "isLastTry", m.email, m.active`
   );
 

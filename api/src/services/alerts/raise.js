@@ -56,7 +56,8 @@ export const raiseOverdueAlerts = async () => {
 export const raiseTestAlert = ({ id, orgId }) =>
   raiseUnderLock(orgId, async () => {
     const { count } = await row(
-      sql`SELECT count(*) FROM alerts WHERE "incidentId" IS NULL AND "memberId" = ${id} AND "createdAt" > now() - interval '1 minute'`
+      sql`SELECT count(*) FROM alerts WHERE "incidentId" IS NULL AND "memberId" = ${id}
+          AND "createdAt" BETWEEN now() - interval '1 minute' AND now() + interval '1 minute'`
     );
     if (count >= TESTS_A_MINUTE) throw new Problem('too_fast', `You can send ${TESTS_A_MINUTE} test alerts a minute. Wait a little.`);
     return row(sql`INSERT INTO alerts ("orgId", "memberId", cause, "mailAt") VALUES (${orgId}, ${id}, 'test', ${FIRST_MAIL}) RETURNING id`);

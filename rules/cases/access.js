@@ -17,8 +17,6 @@ export const addingProblem = (incident, actor, assignments, work) => {
   return message && new Problem('refused', message);
 };
 
-export const canAddTo = canRead;
-
 /** What a member may do to a case, beside its transitions. */
 export const permissionsFor = ({ incident }, actor) => {
   const reads = canRead(incident, actor);

@@ -6,7 +6,8 @@ import { SEVERITIES } from '../vocabulary.js';
 import { permissionsFor } from './access.js';
 import { isLessSevere, runAutomations } from './automations.js';
 import { reportInput } from './content.js';
-import { addStep, begin, criticalAlert, withRevisions } from './decision.js';
+import { addStep, begin, criticalAlert } from './decision.js';
+import { withRevisions } from './revisions.js';
 import { MAX_NOTE } from './notes.js';
 
 const MAX_NOTES = 20;

@@ -1,6 +1,7 @@
 import { SEVERITIES } from '../vocabulary.js';
-import { addStep, assignedTo, withRevisions } from './decision.js';
+import { addStep, assignedTo } from './decision.js';
 import { settleCase } from './form.js';
+import { withRevisions } from './revisions.js';
 
 /** Whether one severity is below another. */
 export const isLessSevere = (a, b) => SEVERITIES.indexOf(a) < SEVERITIES.indexOf(b);

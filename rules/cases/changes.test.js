@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changesBetween, clashingPaths, contentOf, withChanges } from './changes.js';
+import { changesBetween, clashingPaths, contentOf, correctedCase, correctionFor, withChanges } from './changes.js';
 import { decideCorrection } from './correct.js';
 import { filed, INJURED, decided, investigator } from './fixtures.js';
+import { pathsMoved } from './revisions.js';
 import { threadsOf } from './threads.js';
 
 const file = filed({ content: { answers: { ...INJURED, cause: 'Wet floor' } } });
@@ -25,7 +26,16 @@ test('a correction holds only what differs, with null for an answer that was cle
 test('an edit clashes only where someone else gave the same entry a different value', () => {
   const mine = edited({ title: 'Fall', location: 'Gate 4', answers: { cause: 'Ice' } });
   const present = edited({ title: 'Fall', location: 'Gate 5', severity: 'high' });
-  assert.deepEqual(clashingPaths(type, incident, mine, present), ['location']);
+  const after = correctedCase(type, present, correctionFor(type, { base: incident, content: mine }, present));
+  assert.deepEqual(clashingPaths(pathsMoved(present, after), incident, present), ['location']);
+});
+
+test('a minute that is changed and changed back is no change, on the phone or on the server', () => {
+  const exact = filed({ content: { occurredAt: '2027-01-06T08:50:37.250Z' } });
+  const changes = { occurredAt: '2027-01-06T08:50:00.000Z' };
+  assert.deepEqual(changesBetween(type, exact.incident, changes), {});
+  assert.throws(() => decided(exact, decideCorrection, investigator, { baseVersion: 1, changes, reason: 'Retyped' }), /Nothing is different/);
+  assert.deepEqual(Object.keys(changesBetween(type, exact.incident, { occurredAt: '2027-01-06T08:51:00.000Z' })), ['occurredAt']);
 });
 
 test('an amendment, even of an amendment, is shown with the note it began from', () => {

@@ -4,12 +4,15 @@ import { optionalList } from '../forms/schema.js';
 import { isMap, own } from '../forms/values.js';
 import { check, id, oneOf, requiredText } from '../input.js';
 import { invalid, Problem } from '../problem.js';
+import { isRetyped } from '../time/wall.js';
 import { SEVERITIES } from '../vocabulary.js';
 import { assertReads, permissionsFor } from './access.js';
 import { isLessSevere, runAutomations } from './automations.js';
 import { answersInput, occurredAtProblem, reportInput, versionInput } from './content.js';
-import { addStep, begin, CORRECTABLE, movedFields, withRevisions } from './decision.js';
+import { addStep, begin } from './decision.js';
 import { checkChangedAnswers } from './form.js';
+import { changedCase, CORRECTABLE, isWithin, pathsMoved, withRevisions } from './revisions.js';
+import { assertRowsKept, pathsOfRowChanges, rowChangesInput, withRowChanges } from './row-changes.js';
 
 const changesInput = z.strictObject({
   ...Object.fromEntries(CORRECTABLE.map((key) => [key, reportInput.shape[key]])),
@@ -25,6 +28,7 @@ export const correctionInput = z.object({
     .unknown()
     .refine(isMap, 'Say what changes, as a map from field to new value.')
     .meta({ type: 'object', description: `Any of ${CORRECTABLE.join(', ')} and answers, which holds only the keys that change.` }),
+  rows: rowChangesInput,
   reason: requiredText(MAX_TEXT),
   follows: optionalList(id, 1000, 'Name at most 1000 earlier writes.'),
 });
@@ -37,10 +41,22 @@ const readChanges = (given) => {
 };
 
 const assertUnmoved = (incident, paths, { baseVersion, follows = [] }) => {
-  const isStale = (revision) => revision !== undefined && revision.version > baseVersion && !follows.includes(revision.writeId);
-  if (baseVersion > incident.version || paths.some((path) => isStale(incident.revisions[path]))) {
+  const isUnseen = ([, { version, writeId }]) => version > baseVersion && !follows.includes(writeId);
+  const unseen = Object.entries(incident.revisions).filter(isUnseen);
+  const isStale = (path) => unseen.some(([other]) => isWithin(path, other) || isWithin(other, path));
+  if (baseVersion > incident.version || paths.some(isStale)) {
     throw new Problem('conflict', 'Someone else changed the same entry first.', { current: incident });
   }
+};
+
+// What a request asks for, with each list that it touches whole.
+const readRequest = (incident, request) => {
+  const { answers = {}, ...plain } = readChanges(request.changes);
+  const paths = [...Object.keys(plain), ...Object.keys(answers).map((key) => `answers.${key}`), ...pathsOfRowChanges(request.rows)];
+  assertUnmoved(incident, paths, request);
+  if (isRetyped(incident.occurredAt, plain.occurredAt)) delete plain.occurredAt;
+  const changes = withRowChanges(incident, { ...plain, answers }, request.rows);
+  return changes.persons ? { ...changes, ...readChanges({ persons: changes.persons }) } : changes;
 };
 
 /** Corrects a filed case, with a reason. The form's rules apply again, and the value first reported is kept in `revisions`. */
@@ -50,8 +66,7 @@ export const decideCorrection = (file, actor, request, now) => {
   const may = permissionsFor(file, actor);
   if (!may.correct) throw new Problem('refused', 'Only investigators and directors can correct a closed case.');
 
-  const { answers: changedAnswers = {}, ...plain } = readChanges(request.changes);
-  assertUnmoved(incident, [...Object.keys(plain), ...Object.keys(changedAnswers).map((key) => `answers.${key}`)], request);
+  const { answers: changedAnswers, ...plain } = readRequest(incident, request);
   if (plain.severity && isLessSevere(plain.severity, incident.severity) && !may.lowerSeverity) {
     throw new Problem('refused', 'Only investigators and directors can lower the severity.');
   }
@@ -61,7 +76,9 @@ export const decideCorrection = (file, actor, request, now) => {
   if (tooLate || Object.keys(fields).length) throw invalid({ ...(tooLate && { occurredAt: tooLate }), ...fields });
 
   const changes = { ...plain, answers };
-  const moved = movedFields(incident, changes).map(([path]) => path);
+  const after = changedCase(incident, changes, request.id);
+  assertRowsKept(after, request.rows);
+  const moved = pathsMoved(incident, after);
   if (moved.length === 0) throw invalid({ changes: 'Nothing is different from the report as it stands.' });
   // An answer that this correction hides is cleared too, and someone else may have given it since.
   assertUnmoved(incident, moved, request);

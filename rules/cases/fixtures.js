@@ -27,6 +27,12 @@ export const FIELDS = [
 
 export const INJURED = { injury: true, treated: true, hospital: 'St Mary' };
 
+/** A form with a repeat, and three rows for it. */
+export const CASUALTIES = [
+  need('injured', 'Injured person', 'repeat', { required: false, fields: [need('name', 'Name', 'text'), ask('care', 'Care', 'text')] }),
+];
+export const [ANA, BO, CY] = [{ name: 'Ana', care: 'None' }, { name: 'Bo', care: 'None' }, { name: 'Cy' }];
+
 export const step = (from, to, more) => ({ from, to, roles: ['investigator', 'director'], ...more });
 
 export const typeWith = (more) => ({

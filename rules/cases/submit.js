@@ -41,6 +41,7 @@ export const decideSubmit = (file, actor, request, now) => {
     transitionLabel: null,
     sourceEventId: request.sourceEventId ?? null,
     revisions: {},
+    rowIds: {},
   };
   const decision = {
     incident: { ...filed, number: null },

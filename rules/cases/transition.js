@@ -10,9 +10,11 @@ import { findStatus, statusName, transitionLabel } from '../workflows/definition
 import { assertReads, permissionsFor } from './access.js';
 import { runAutomations } from './automations.js';
 import { answersInput } from './content.js';
-import { addStep, begin, withRevisions } from './decision.js';
+import { addStep, begin } from './decision.js';
 import { enterStatus } from './due.js';
 import { checkChangedAnswers, settleCase } from './form.js';
+import { withRevisions } from './revisions.js';
+import { assertRowsKept, rowChangesInput, withRowChanges } from './row-changes.js';
 
 export const transitionInput = z.object({
   id: id.optional(),
@@ -20,6 +22,7 @@ export const transitionInput = z.object({
   to: statusName.min(1, REQUIRED),
   label: transitionLabel.nullish(),
   answers: answersInput.nullish(),
+  rows: rowChangesInput.refine((rows = []) => rows.every(({ list }) => list !== 'persons'), 'A move changes only answers.'),
   note: text(MAX_TEXT).nullish(),
 });
 
@@ -73,8 +76,10 @@ export const decideTransition = (file, actor, request, now) => {
   const { to } = offered[0];
   const note = isAnswered(request.note) ? request.note.trim() : null;
 
-  const { answers, fields } = checkChangedAnswers(type, incident, request.answers);
-  const revise = (corrected) => withRevisions(incident, { answers }, { writeId: request.id, corrected });
+  const { answers: given, rowIds } = withRowChanges(incident, { answers: request.answers }, request.rows);
+  const { answers, fields } = checkChangedAnswers(type, incident, given);
+  assertRowsKept({ answers }, request.rows);
+  const revise = (corrected) => withRevisions(incident, { answers, rowIds }, { writeId: request.id, corrected });
   const pressed = request.label && hasSeveralButtonsTo(file, to) ? request.label : null;
   const moved = { ...enterStatus(workflow, to, now, incident.closedAt), transitionLabel: pressed };
   const options = { reason: note, always: pressed ? ['status', 'transitionLabel'] : ['status'] };

@@ -1,23 +1,31 @@
-import { valueAt } from '../cases/changes.js';
-import { movedFields } from '../cases/decision.js';
+import { pathsMoved } from '../cases/revisions.js';
+import { idsAt, listsIn, rowsAt, splitPath, withRowIds } from '../cases/rows.js';
 import { compileForm } from '../forms/compile.js';
 import { quote } from '../forms/values.js';
 import { capitalize, countOf } from '../text.js';
 import { formatDateTime } from '../time/clock.js';
-import { describeEntry } from './entries.js';
+import { describeChange } from './entries.js';
 
 // Longer values would bury the sentence, so they go beneath it.
 const SHORT = 60;
 
-const changesOf = ({ before, after }, context) => {
-  const order = [...compileForm(context.type.fields).questions.keys()].map((key) => `answers.${key}`);
-  const paths = movedFields(before, after).map(([path]) => path);
-  return paths
-    .sort((a, b) => order.indexOf(a) - order.indexOf(b))
+// The case's entries before and after an event. One of version 1.0.0 does not say which rows of a list came or went.
+const statesOf = ({ before, after }) => {
+  if (after.rowIds) return [before, after];
+  const unresized = listsIn(after).filter((list) => rowsAt(before, list).length === rowsAt(after, list).length);
+  return [before, withRowIds(before, after, 'new', Object.fromEntries(unresized.map((list) => [list, idsAt(before, list)])))];
+};
+
+const changesOf = (event, context) => {
+  const [before, after] = statesOf(event);
+  const order = [...compileForm(context.type.fields).questions.keys()];
+  const placeOf = (path) => order.indexOf(splitPath(path).answerKey);
+  return pathsMoved(before, after)
+    .sort((a, b) => placeOf(a) - placeOf(b))
     .map((path) => {
-      const [was, is] = [before, after].map((state) => describeEntry(path, valueAt(state, path), context));
-      const isShort = [was, is].every(({ text }) => text.length <= SHORT && !text.includes('\n'));
-      return { name: path.startsWith('answers.') ? quote(is.label) : is.label, was, is, isShort };
+      const change = describeChange(path, before, after, context);
+      const isShort = !change.verb && [change.was, change.is].every(({ text }) => text.length <= SHORT && !text.includes('\n'));
+      return { ...change, name: path.startsWith('answers.') ? quote(change.label) : change.label, isShort };
     });
 };
 
@@ -26,10 +34,15 @@ const inOneLine = ({ name, was, is }, verb) => {
   return is.given ? `${name} ${verb} from ${was.text} to ${is.text}` : `${name} cleared (it was ${was.text})`;
 };
 
-const inFull = ({ was, is }) => [`Before: ${was.text}`, `After: ${is.text}`];
+// A change's sentence, and then what stands beneath it.
+const wordsOf = (change, verb) => {
+  const { name, was, is } = change;
+  if (change.isShort) return [inOneLine(change, verb)];
+  if (change.verb) return [`${name} ${change.verb}`, (change.verb === 'added' ? is : was).text];
+  return [`${name} ${verb}`, `Before: ${was.text}`, `After: ${is.text}`];
+};
 
-const linesOf = (changes, verb) =>
-  changes.map((change) => (change.isShort ? inOneLine(change, verb) : [`${change.name} ${verb}`, ...inFull(change)].join('\n')));
+const linesOf = (changes, verb) => changes.map((change) => wordsOf(change, verb).join('\n'));
 
 const assignment = ({ before, after }, { nameOf }) => {
   const [was, is] = [before.assigneeId, after.assigneeId];
@@ -46,11 +59,12 @@ const submit = ({ after }, { type }) => ({
 
 const correct = (event, context) => {
   const changes = changesOf(event, context);
-  if (changes.length !== 1) {
-    return { sentence: `${countOf(changes.length, 'entry', 'entries')} corrected`, details: linesOf(changes, 'corrected') };
-  }
-  const [change] = changes;
-  return change.isShort ? inOneLine(change, 'corrected') : { sentence: `${change.name} corrected`, details: inFull(change) };
+  const [sentence, ...details] =
+    changes.length === 1
+      ? wordsOf(changes[0], 'corrected')
+      : [`${countOf(changes.length, 'entry', 'entries')} corrected`, ...linesOf(changes, 'corrected')];
+  // The move that this was part of tells the note.
+  return { sentence, details, ...(context.movedTo && { reason: `Changed while moving to ${context.movedTo}` }) };
 };
 
 const transition = (event, context) => {

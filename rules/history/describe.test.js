@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { decideAssignment } from '../cases/assign.js';
 import { decideCorrection } from '../cases/correct.js';
-import { decided, director, filed, INJURED, investigator, LATER, reporter, uuid, workflowWith } from '../cases/fixtures.js';
+import { ANA, BO, CASUALTIES, CY, decided, director, filed, INJURED, investigator, LATER, reporter, uuid, workflowWith } from '../cases/fixtures.js';
 import { decideMove } from '../cases/move.js';
 import { decideTransition } from '../cases/transition.js';
 import { check } from '../input.js';
@@ -17,8 +17,8 @@ const CONTEXT = {
     { ...investigator, displayName: 'Ivo' },
   ],
   sites: [
-    { id: uuid(30), name: 'Harbour' },
-    { id: uuid(31), name: 'Depot' },
+    { id: uuid(30), name: 'Harbour', timeZone: 'Asia/Tokyo' },
+    { id: uuid(31), name: 'Depot', timeZone: 'Europe/Berlin' },
   ],
   workflows: [{ id: uuid(20), name: 'Standard' }],
 };
@@ -43,6 +43,33 @@ test('a correction that hides other answers lists each, in the order of the form
     '"Treated?" cleared (it was Yes)',
     '"Hospital" cleared (it was St Mary)',
   ]);
+});
+
+test('a correction of a list tells only the row and value that changed, also from an event of 1.0.0', () => {
+  const file = filed({ type: { fields: CASUALTIES }, content: { answers: { injured: [ANA, BO] } } });
+  const told = (injured) => {
+    const { steps, type } = decided(file, decideCorrection, investigator, { baseVersion: 1, changes: { answers: { injured } }, reason: 'asked' });
+    const released = { ...steps[0], before: { answers: file.incident.answers }, after: { answers: { injured } } };
+    assert.deepEqual(lastStep({ steps: [released], type }), lastStep({ steps, type }));
+    return linesOf(lastStep({ steps, type }));
+  };
+  assert.deepEqual(told([ANA, { ...BO, care: 'Stitches' }]), ['"Injured person 2: Care" corrected from None to Stitches: asked']);
+  assert.deepEqual(told([BO]), ['"Injured person 1" removed: asked', 'Name: Ana\nCare: None']);
+  assert.deepEqual(told([ANA, BO, CY]), ['"Injured person 3" added: asked', 'Name: Cy']);
+  const persons = (role) => ({
+    persons: [
+      { name: 'Ana', role: 'victim' },
+      { name: 'Bo', role },
+    ],
+  });
+  assert.deepEqual(corrected(persons('witness'), persons('suspect')), ['Person 2: Role corrected from Suspect to Witness: checked the log']);
+});
+
+test('a time that is corrected with its site is told on the clocks of each site', () => {
+  assert.equal(
+    corrected({ siteId: uuid(31), occurredAt: '2027-01-06T05:00:00Z' }, { occurredAt: '2027-01-05T21:00:00Z' })[2],
+    'Occurred at corrected from 6 Jan 2027, 06:00 JST to 6 Jan 2027, 06:00 CET'
+  );
 });
 
 test('a long value stands beneath the sentence, whole', () => {

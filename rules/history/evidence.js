@@ -26,12 +26,18 @@ const log = ({ after: { from, to } }) => ({
   details: [`Entries ${from} to ${to}`],
 });
 
+// The move that a note came with has told its words already.
+const note = ({ after }, { movedTo }) =>
+  movedTo
+    ? `The note of the move to ${movedTo} was kept in Notes`
+    : { sentence: after.amendsId ? 'Note amended' : 'Note added', details: [after.text] };
+
 export default {
   note: {
     label: 'Notes',
     noun: 'Note',
     icon: 'note-text-outline',
-    actions: { create: ({ after }) => ({ sentence: after.amendsId ? 'Note amended' : 'Note added', details: [after.text] }) },
+    actions: { create: note },
   },
   media: {
     label: 'Photos and videos',

@@ -29,6 +29,7 @@ const columns = {
   closedAt: { type: DATE, changeable: true },
   dueAt: { type: DATE, changeable: true },
   sourceEventId: UUID,
+  rowIds: { type: JSONB, changeable: true, defaultValue: {}, loggedInParts: true },
   revisions: { type: JSONB, changeable: true, loggedInParts: true },
 };
 

@@ -1,5 +1,5 @@
 // Reading one case, and turning the engine's decisions about it into changes to the record.
-import { canAddTo, canRead } from '#rules/cases/access';
+import { canRead } from '#rules/cases/access';
 import { isOverdue } from '#rules/cases/due';
 import { Problem } from '#rules/problem';
 import { applyEvent } from '#rules/record/fold';
@@ -17,17 +17,12 @@ export const findIncident = async ({ orgId }, id) => {
   return found;
 };
 
-const incidentIf = (isAllowed) => async (actor, id) => {
+/** An incident that the member may open, or a 404. */
+export const readIncident = async (actor, id) => {
   const incident = await findIncident(actor, id);
-  if (!incident || !isAllowed(incident, actor)) throw new Problem('not_found');
+  if (!incident || !canRead(incident, actor)) throw new Problem('not_found');
   return incident;
 };
-
-/** An incident that the member may open, or a 404. */
-export const readIncident = incidentIf(canRead);
-
-/** An incident that the member may add to, as a past assignee still may, or a 404. */
-export const incidentToAddTo = incidentIf(canAddTo);
 
 /** The engine's `isActiveMember`, knowing those whom a type's automations name and any others given. */
 export const activeMemberTest = async (type, ...others) => {

@@ -59,6 +59,19 @@ const casesOf = async (orgId, events) => {
   return new Map(found.map((incident) => [incident.id, incident]));
 };
 
+// A move's note is also stored as a note, and as the reason of any correction made on the way. All three share the write's time.
+const movesWithNotes = async (events) => {
+  const companions = events.filter(({ entity, action }) => entity === 'note' || action === 'correct');
+  const moves = await rows(
+    sql`SELECT "incidentId", "actorId", at, reason, after ->> 'status' AS status FROM audit_events
+        WHERE "incidentId" = ANY(${distinct(companions.map(({ incidentId }) => incidentId))}::uuid[])
+          AND at = ANY(${distinct(companions.map(({ at }) => at))}::timestamptz[]) AND action = 'transition'`
+  );
+  const keyOf = ({ incidentId, actorId, at, reason, after }) => JSON.stringify([incidentId, actorId, at, reason ?? after?.text]);
+  const statuses = new Map(moves.map((move) => [keyOf(move), move.status]));
+  return new Map(companions.map((event) => [event.seq, statuses.get(keyOf(event))]));
+};
+
 // A row forged in the database can have any shape, and must not keep the rest of the trail from being read.
 const wordsOf = (event, context) => {
   try {
@@ -76,12 +89,13 @@ const wordsOf = (event, context) => {
 export const withWords = async (orgId, events, known = {}) => {
   const directory = known.directory ?? (await directoryOf(orgId));
   const cases = known.cases ?? (await casesOf(orgId, events));
+  const movedTo = await movesWithNotes(events);
   const words = new Map();
   for await (const [event, subject] of withRows(orgId, events)) {
     const incident = cases.get(event.incidentId);
     const siteId = incident?.siteId ?? subject?.siteId ?? event.entityId;
     const zone = (directory.sites.find(({ id }) => id === siteId) ?? directory.sites[0]).timeZone;
-    const context = { ...directory, members: membersAt(directory, event.seq), subject, zone, type: incident?.type };
+    const context = { ...directory, members: membersAt(directory, event.seq), subject, zone, type: incident?.type, movedTo: movedTo.get(event.seq) };
     words.set(event.seq, { ...wordsOf(event, context), zone, caseNumber: incident?.number ?? null });
   }
   return events.map((event) => ({ ...event, words: words.get(event.seq) }));

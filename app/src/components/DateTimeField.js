@@ -1,7 +1,6 @@
 import styled from 'styled-components/native';
-import { isDate } from '#rules/forms/kinds';
-import { check, time } from '#rules/input';
-import { dateInZone, formatDate, formatInZone, formatTime, MINUTE, timesShowing, toIso, zoneLabel } from '#rules/time/clock';
+import { dateInZone, formatDate, formatTime, MINUTE, toIso, zoneLabel } from '#rules/time/clock';
+import { fromWall, isWhole, timesAt, wallOf } from '#rules/time/wall';
 import { now } from '../services/clock';
 import Button from './Button';
 import ChoiceField from './ChoiceField';
@@ -15,9 +14,6 @@ const SHORTCUTS = [
   { label: '10 minutes ago', minutesAgo: 10 },
   { label: '1 hour ago', minutesAgo: 60 },
 ];
-
-const isWhole = (date, clock) => isDate(date) && date >= '1970' && /^\d\d:\d\d$/.test(clock);
-const timesAt = (date, clock, zone) => (isWhole(date, clock) ? timesShowing(date, clock, zone) : []);
 
 const Repeated = ({ times, value, onChange, zone }) => (
   <ChoiceField
@@ -33,11 +29,9 @@ const Repeated = ({ times, value, onChange, zone }) => (
  * without a zone, so that a draft keeps them and every schema refuses them.
  */
 const DateTimeField = ({ value, onChange, zone, error, shortcuts = true, ...field }) => {
-  const moment = check(time, value).data;
-  const [date = '', clock = ''] = moment ? [dateInZone(moment, zone), formatInZone(moment, zone, 'HH:mm')] : (value?.split('T') ?? []);
+  const { moment, date, clock } = wallOf(value, zone);
   const times = timesAt(date, clock, zone);
-  const enter = (nextDate = '', nextClock = '') =>
-    onChange(nextDate || nextClock ? (timesAt(nextDate, nextClock, zone)[0] ?? `${nextDate}T${nextClock}`) : undefined);
+  const enter = (nextDate = '', nextClock = '') => onChange(fromWall(nextDate, nextClock, zone, moment >= times[1]));
 
   let problem = error && value && !moment ? 'Enter the whole date and the time.' : error;
   if (isWhole(date, clock) && times.length === 0) problem = `The clocks skipped ${clock} on ${formatDate(date)} at this site. Choose another time.`;

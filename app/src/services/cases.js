@@ -81,10 +81,10 @@ export const assignCase = async (file, assigneeId) =>
   });
 
 /** Corrects the case as `file` shows it: from the server's version in it, after this member's own queued changes. */
-export const correctCase = async (file, { changes, reason }) => {
+export const correctCase = async (file, { changes, rows, reason }) => {
   const queued = changesQueued(outboxStore.get().filter(({ lanes }) => lanes.includes(file.incident.id)));
   const follows = [...new Set([...file.base.follows, ...queued])];
-  const body = parse(correctionInput, { id: newId(), baseVersion: file.base.version, follows, changes, reason });
+  const body = parse(correctionInput, { id: newId(), baseVersion: file.base.version, follows, changes, rows, reason });
   return change(file, 'correction', body, (name) => ({ summary: `Correction to ${name}`, text: describeCorrection(file, body) }));
 };
 

@@ -1,6 +1,8 @@
 // Queued work in words that a colleague can read: for the Sync screen, for sharing, and for the note that a conflict leaves.
+import { valueAt } from '#rules/cases/rows';
 import { compileForm } from '#rules/forms/compile';
 import { answerRows, formatAnswer } from '#rules/forms/format';
+import { describeEntry, rowTitleAt } from '#rules/history/entries';
 import { capitalize } from '#rules/text';
 import { formatDateTime } from '#rules/time/clock';
 import { cacheStore } from './cache';
@@ -49,10 +51,24 @@ const changeLines = ({ incident, type }, { answers, ...plain }) => [
   }),
 ];
 
-export const describeTransition = (file, { from, to, answers, note }) =>
-  lines(`Move from ${from} to ${to}`, changeLines(file, { answers }), note && labelled('Note', note));
+const ROW_VERBS = { add: 'added', change: 'changed', remove: 'removed' };
 
-export const describeCorrection = (file, { changes, reason }) => lines('Correction', changeLines(file, changes), labelled('Reason', reason));
+// A changed row is given whole, so that a reader can tell which one it was after the list has moved on.
+const rowLines = ({ incident, type }, rows = []) =>
+  rows.flatMap(({ list, rowId, action, values }) => {
+    const path = `${list}.${rowId}`;
+    const textOf = (at, value) => describeEntry(at, value, { type });
+    const title = `${rowTitleAt(path, type, incident)} ${ROW_VERBS[action]}`;
+    const row = textOf(path, action === 'add' ? values : valueAt(incident, path)).text.replace(/\n/g, '; ');
+    const changed = Object.entries(action === 'change' ? values : {}).map(([key, value]) => textOf(`${path}.${key}`, value));
+    return [`${title} (${row})`, ...changed.map(({ label, text, given }) => labelled(label, given && text))];
+  });
+
+export const describeTransition = (file, { from, to, answers, rows, note }) =>
+  lines(`Move from ${from} to ${to}`, changeLines(file, { answers }), rowLines(file, rows), note && labelled('Note', note));
+
+export const describeCorrection = (file, { changes, rows, reason }) =>
+  lines('Correction', changeLines(file, changes), rowLines(file, rows), labelled('Reason', reason));
 
 /** When a queued write was made, on its site's clocks. */
 export const timeOfWrite = ({ stamp, zone }) => formatDateTime(stamp.madeAt, zone ?? deviceZone());

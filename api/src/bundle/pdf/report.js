@@ -1,8 +1,11 @@
 // The report as it stands, with what each corrected entry first said.
-import { valueAt } from '#rules/cases/changes';
+import { isWithin, removedRows, revisionsOf } from '#rules/cases/revisions';
+import { idsAt, splitPath, valueAt } from '#rules/cases/rows';
 import { compileForm } from '#rules/forms/compile';
 import { answerRows } from '#rules/forms/format';
-import { describeEntry } from '#rules/history/entries';
+import { isSame } from '#rules/forms/values';
+import { describeEntry, describeOriginal, rowTitleAt } from '#rules/history/entries';
+import { applyEvent } from '#rules/record/fold';
 import { capitalize } from '#rules/text';
 import { fact, label, paragraph, remark, section, small, strong, subheading, table, title } from './blocks.js';
 
@@ -33,39 +36,78 @@ export const cover = (file) => {
   ];
 };
 
-export const answers = (file) => {
+const withRowRevisions = (file) => ({ ...file, incident: { ...file.incident, revisions: revisionsOf(file.incident) } });
+
+const addedMark = ({ incident }, rowPath) => incident.revisions[rowPath]?.corrected && remark('Added by a correction. See Corrections.');
+
+// `answerRows` names a row by its place, and a revision by its id.
+const answerFact = (file, { path, label: name, text }, startsGroup) => {
+  const [key, place, rowKey] = path.split('.');
+  if (rowKey === undefined) return fact(name, text, marked(file, `answers.${key}`));
+  const rowPath = `answers.${key}.${idsAt(file.incident, `answers.${key}`)[place]}`;
+  return fact(name, text, marked(file, `${rowPath}.${rowKey}`), startsGroup && addedMark(file, rowPath));
+};
+
+export const answers = (stored) => {
+  const file = withRowRevisions(stored);
   const answered = answerRows(compileForm(file.type.fields), file.incident.answers);
-  const rows = answered.flatMap(({ path, label: name, text, group }, index) => {
-    const [key] = path.split('.');
-    const endsEntry = answered[index + 1]?.path.split('.')[0] !== key;
-    return [
-      ...(group === (answered[index - 1]?.group ?? null) ? [] : [subheading(group ?? 'Further questions')]),
-      fact(name, text, endsEntry && marked(file, `answers.${key}`)),
-    ];
+  const rows = answered.flatMap((answer, index) => {
+    const startsGroup = answer.group !== (answered[index - 1]?.group ?? null);
+    return [...(startsGroup ? [subheading(answer.group ?? 'Further questions')] : []), answerFact(file, answer, startsGroup)];
   });
   return section('Answers', rows, 'No question was answered.');
 };
 
-export const persons = (file) => {
+export const persons = (stored) => {
+  const { incident } = withRowRevisions(stored);
   const columns = [
     ['Name', 0.4],
     ['Role', 0.2],
     ['Contact', 0.4],
   ];
-  const rows = file.incident.persons.map(({ name, role, contact }) => [strong(name), capitalize(role), contact]);
-  const mark = marked(file, 'persons');
-  return section('Persons involved', [...table(columns, rows), ...(mark ? [paragraph(mark)] : [])], 'Nobody was named.');
+  const rows = incident.persons.map(({ name, role, contact }) => [strong(name), capitalize(role), contact]);
+  const isCorrected = (id) => Object.entries(incident.revisions).some(([path, { corrected }]) => corrected && isWithin(path, `persons.${id}`));
+  const marks = [
+    ...idsAt(incident, 'persons').flatMap((id, index) => (isCorrected(id) ? [`${incident.persons[index].name}: ${CORRECTED}`] : [])),
+    ...(removedRows(incident, 'persons').length > 0 ? ['A correction removed a person. See Corrections.'] : []),
+  ];
+  return section('Persons involved', [...table(columns, rows), ...marks.map((mark) => paragraph(remark(mark)))], 'Nobody was named.');
 };
 
-export const corrections = (file) => {
-  const { incident, history, when } = file;
-  const rows = Object.entries(incident.revisions).flatMap(([path, { corrected, original }]) => {
+// The corrections in a case's history, by the path of each entry that they changed.
+const correctionsByPath = (history) => {
+  const byPath = new Map();
+  let before;
+  for (const event of history.filter(({ entity }) => entity === 'incident')) {
+    const after = applyEvent(before, event);
+    const revisions = event.action === 'correct' ? Object.entries(revisionsOf(after)) : [];
+    for (const [path, { version }] of revisions) {
+      const isChanged = version === after.version && (!byPath.has(path) || !isSame(valueAt(before, path), valueAt(after, path)));
+      if (isChanged) byPath.set(path, [...(byPath.get(path) ?? []), event]);
+    }
+    before = after;
+  }
+  return byPath;
+};
+
+const whatChanged = (file, path) => {
+  const { incident, type } = file;
+  const [was, is] = [describeOriginal(incident, path, file), describeEntry(path, valueAt(incident, path), file)];
+  const row = rowTitleAt(path, type, incident);
+  const both = [small('Originally'), was.text, small('Now'), is.text];
+  if (!row) return [is.label, ...both];
+  if (splitPath(path).key !== undefined) return [`${row}: ${is.label}`, ...both];
+  if (was.given === is.given) return was.given ? [row, ...both] : [row, small('Added, and then removed')];
+  return was.given ? [row, small('Removed. It said'), was.text] : [row, small('Added'), is.text];
+};
+
+export const corrections = (stored) => {
+  const file = withRowRevisions(stored);
+  const byPath = correctionsByPath(file.history);
+  const rows = Object.entries(file.incident.revisions).flatMap(([path, { corrected }]) => {
     if (!corrected) return [];
-    const [was, is] = [original, valueAt(incident, path)].map((value) => describeEntry(path, value, file));
-    const reasons = history
-      .filter(({ action, after }) => action === 'correct' && after.revisions?.[path]?.version === after.version)
-      .map(({ words, at, reason }) => remark(`Corrected by ${words.who} on ${when(at)}: ${reason}`));
-    return [fact(is.label, small('Originally'), was.text, small('Now'), is.text, ...reasons)];
+    const reasons = (byPath.get(path) ?? []).map(({ words, at, reason }) => remark(`Corrected by ${words.who} on ${file.when(at)}: ${reason}`));
+    return [fact(...whatChanged(file, path), ...reasons)];
   });
   return section('Corrections', rows, 'Nothing has been corrected.');
 };

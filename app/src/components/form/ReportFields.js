@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { siteOptions } from '#rules/accounts/sites';
 import { MAX_PERSONS } from '#rules/cases/content';
 import { capitalize } from '#rules/text';
+import { inOtherZone } from '#rules/time/wall';
 import { SEVERITIES } from '#rules/vocabulary';
 import { useSites } from '../../recoil/organization';
 import { deviceZone } from '../../services/clock';
@@ -51,14 +52,17 @@ const Persons = ({ persons, onChange, errors }) => (
 /**
  * Everything a report says. Severity and site come first, since questions may depend on them, and the title last, since it can be
  * suggested from the rest. `children` go before the title. The site is asked only where there is a choice.
- * For a filed case, `reportedSeverity` is the one that its questions depend on.
+ * For a filed case, `reportedSeverity` is the one that its questions depend on. With `hasExactTime`, a machine gave the first time.
  */
-const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity, children }) => {
+const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity, hasExactTime, children }) => {
   const errors = given ?? {};
   const sites = useSites();
   const site = sites.find(({ id }) => id === content.siteId);
   const severity = content.severity ?? type.defaultSeverity;
-  const onSet = useSteady((name, value) => onChange({ ...content, [name]: value }));
+  const zoneOf = (siteId) => sites.find(({ id }) => id === siteId)?.timeZone ?? deviceZone();
+  const [exactTime] = useState(hasExactTime && content.occurredAt);
+  const timeAt = (siteId) => (content.occurredAt === exactTime ? exactTime : inOtherZone(content.occurredAt, zoneOf(content.siteId), zoneOf(siteId)));
+  const onSet = useSteady((name, value) => onChange({ ...content, [name]: value, ...(name === 'siteId' && { occurredAt: timeAt(value) }) }));
   const part = (name) => ({ name, onSet, value: content[name], error: errors[name] });
 
   return (
@@ -78,7 +82,7 @@ const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity
       </Stack>
       <Section title="Where and when" gap={16}>
         <Part as={TextField} label="Location" help={site && `Building, floor or door at ${site.name}.`} {...part('location')} />
-        <Part as={DateTimeField} label="Occurred at" zone={site?.timeZone ?? deviceZone()} {...part('occurredAt')} />
+        <Part as={DateTimeField} label="Occurred at" zone={zoneOf(content.siteId)} {...part('occurredAt')} />
       </Section>
       <Section title="Persons involved">
         <Persons persons={content.persons ?? []} errors={errors} onChange={(persons) => onSet('persons', persons)} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { permissionsFor } from '#rules/cases/access';
 import { decideAssignment } from '#rules/cases/assign';
-import { changesBetween } from '#rules/cases/changes';
+import { changesBetween, correctionFor, editableOf } from '#rules/cases/changes';
 import { formContext } from '#rules/cases/form';
 import { decideTransition } from '#rules/cases/transition';
 import { labelled } from '#rules/history/entries';
@@ -17,6 +17,7 @@ import TextField from '../../components/TextField';
 import { assignCase, transitionCase } from '../../recoil/incidents';
 import { useMember } from '../../recoil/session';
 import { now } from '../../services/clock';
+import { newId } from '../../services/ids';
 import useForm from '../../utils/useForm';
 import AssigneeField from './AssigneeField';
 import useEntryWords from './useEntryWords';
@@ -51,10 +52,15 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
   const [opened] = useState(incident);
   const [problems, setProblems] = useState({});
   const newAnswers = (answers) => changesBetween(type, opened, { answers }).answers;
+  // Only the rows that changed are sent, so that a colleague's correction of another row stands.
+  const changesOf = (answers) => {
+    const { changes, rows } = correctionFor(type, { base: opened, content: { ...editableOf(opened), answers } }, opened, newId());
+    return { answers: changes.answers, rows };
+  };
   const form = useForm({
-    initial: { answers: opened.answers },
+    initial: { answers: editableOf(opened).answers },
     onSubmit: ({ answers, note, assignee }) =>
-      takeStep(file, member, { to, label, answers: newAnswers(answers), note, assigneeId: assignee }).catch((problem) => {
+      takeStep(file, member, { to, label, ...changesOf(answers), note, assigneeId: assignee }).catch((problem) => {
         const entries = Object.entries(problem.fields ?? {});
         const isAnswer = ([path]) => path.startsWith('answers.');
         setProblems(Object.fromEntries(entries.filter(isAnswer)));

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { changesBetween, contentOf, editedPaths } from '#rules/cases/changes';
+import { correctionFor, editableOf, editedPaths } from '#rules/cases/changes';
 import { decideCorrection } from '#rules/cases/correct';
 import { countOf } from '#rules/text';
 import { toIso } from '#rules/time/clock';
@@ -29,7 +29,7 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
   const [errors, setErrors] = useState(undefined);
   const [sheet, setSheet] = useState(null);
   const isEdited = (kept) => editedPaths(type, kept.base, kept.content).length > 0;
-  const fresh = () => ({ base: incident, content: contentOf(incident) });
+  const fresh = () => ({ base: incident, content: editableOf(incident) });
   const [spent] = useState(unsent && !isEdited(unsent) ? unsent : null);
   const correction = unsent && unsent !== spent ? unsent : fresh();
   const count = editedPaths(type, correction.base, correction.content).length;
@@ -41,14 +41,19 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
     return count > 0 ? navigation.addListener('beforeRemove', remind) : undefined;
   }, [navigation, count]);
 
-  const problemWith = (content) => {
-    const changes = changesBetween(type, correction.base, content);
+  const problemOn = (version, content) => {
+    const request = { ...correctionFor(type, { base: correction.base, content }, version), baseVersion: version.version };
     try {
-      decideCorrection(file, member, { baseVersion: incident.version, changes }, toIso(now()));
+      decideCorrection({ ...file, incident: version }, member, request, toIso(now()));
       return null;
     } catch (problem) {
       return problem;
     }
+  };
+  // The form's rows are numbered as the case's were when the editing began, so that version says which row is wrong.
+  const problemWith = (content) => {
+    const problem = problemOn(incident, content);
+    return problem?.fields ? (problemOn(correction.base, content) ?? problem) : problem;
   };
   const review = () => {
     const problem = problemWith(correction.content);
@@ -88,7 +93,14 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
     <Screen title={TITLE} subtitle={incident.title} actions={[undoAction]} footer={footer}>
       <FormBody problems={refusal?.fields}>
         <Text tone="muted">Change what is wrong. What was first reported stays on the record, with your name and reason.</Text>
-        <ReportFields type={type} content={correction.content} reportedSeverity={incident.reportedSeverity} errors={errors} onChange={edit} />
+        <ReportFields
+          type={type}
+          content={correction.content}
+          reportedSeverity={incident.reportedSeverity}
+          hasExactTime={Boolean(incident.sourceEventId)}
+          errors={errors}
+          onChange={edit}
+        />
       </FormBody>
       {sheet === 'undo' && (
         <ConfirmSheet

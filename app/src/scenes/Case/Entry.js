@@ -1,22 +1,21 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { valueAt } from '#rules/cases/changes';
+import { describeEntryIn, describeOriginal } from '#rules/history/entries';
 import LabelledValue from '../../components/LabelledValue';
-import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { color, TOUCH_SIZE } from '../../utils/theme';
 import Revised from './Revised';
-import useEntryWords from './useEntryWords';
+import { useEntryContext } from './useEntryWords';
 
-/** One entry of a report. A corrected one is marked, and a tap shows what it replaced. Children stand in for the plain value. */
-const Entry = ({ file, path, children }) => {
-  const wordsFor = useEntryWords(file);
+/** One entry of a report. A corrected one is marked, and a tap shows what it replaced. */
+const Entry = ({ file, path }) => {
+  const context = useEntryContext(file);
   const [open, setOpen] = useState(false);
   const revision = file.incident.revisions[path];
-  const { label, text } = wordsFor(path, valueAt(file.incident, path));
-  const value = children ? <Stack>{children}</Stack> : <LabelledValue label={label} value={text} />;
+  const { label, text } = describeEntryIn(file.incident, path, context);
+  const value = <LabelledValue label={label} value={text} />;
   if (!revision?.corrected) return value;
   return (
     <Revised>
@@ -32,7 +31,7 @@ const Entry = ({ file, path, children }) => {
           <Text variant="caption" tone="info" bold>
             Originally
           </Text>
-          <Text selectable>{wordsFor(path, revision.original).text}</Text>
+          <Text selectable>{describeOriginal(file.incident, path, context).text}</Text>
         </Original>
       )}
     </Revised>

@@ -1,50 +1,33 @@
-import { compileForm } from '#rules/forms/compile';
-import { answerRows, rowTitle } from '#rules/forms/format';
+import { removedRows } from '#rules/cases/revisions';
 import { isAnswered, own } from '#rules/forms/values';
-import Card from '../../components/Card';
-import LabelledValue from '../../components/LabelledValue';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Entry from './Entry';
+import ReportRows from './ReportRows';
 
 // An answer that a correction took away still shows, so that its original can be read.
-const hasContent = (field, incident) =>
-  field.kind === 'section'
-    ? (field.fields ?? []).some((inner) => hasContent(inner, incident))
-    : isAnswered(own(incident.answers, field.key)) || Boolean(incident.revisions[`answers.${field.key}`]?.corrected);
-
-const repeatCards = (field, { type, incident }) => {
-  const rows = answerRows(compileForm(type.fields), { [field.key]: own(incident.answers, field.key) });
-  return own(incident.answers, field.key)?.map((_entry, index) => (
-    <Card key={index} gap={12}>
-      <Text variant="label">{rowTitle(field, index)}</Text>
-      {rows
-        .filter(({ path }) => path.startsWith(`${field.key}.${index}.`))
-        .map(({ path, label, text }) => (
-          <LabelledValue key={path} label={label} value={text} />
-        ))}
-    </Card>
-  ));
+const hasContent = ({ kind, key, fields }, incident) => {
+  if (kind === 'section') return (fields ?? []).some((inner) => hasContent(inner, incident));
+  if (isAnswered(own(incident.answers, key))) return true;
+  return kind === 'repeat' ? removedRows(incident, `answers.${key}`).length > 0 : Boolean(incident.revisions[`answers.${key}`]?.corrected);
 };
 
 const answersTo = (fields, file) =>
   fields
     .filter((field) => hasContent(field, file.incident))
-    .map((field) =>
-      field.kind === 'section' ? (
-        <Stack key={field.key} gap={16}>
+    .map(({ kind, key, label, fields: inner }) => {
+      if (kind === 'repeat') return <ReportRows key={key} file={file} list={`answers.${key}`} />;
+      if (kind !== 'section') return <Entry key={key} file={file} path={`answers.${key}`} />;
+      return (
+        <Stack key={key} gap={16}>
           <Text variant="label" role="heading">
-            {field.label}
+            {label}
           </Text>
-          {answersTo(field.fields, file)}
+          {answersTo(inner, file)}
         </Stack>
-      ) : (
-        <Entry key={field.key} file={file} path={`answers.${field.key}`}>
-          {field.kind === 'repeat' && repeatCards(field, file)}
-        </Entry>
-      )
-    );
+      );
+    });
 
 const ReportAnswers = ({ file }) => {
   const answers = answersTo(file.type.fields, file);

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { isWithin, removedRows, revisionsOf } from '#rules/cases/revisions';
+import { valueAt } from '#rules/cases/rows';
 import { capitalize } from '#rules/text';
 import { formatDateTime, minutesBetween } from '#rules/time/clock';
 import { CASE_ROLES } from '#rules/vocabulary';
@@ -13,6 +15,7 @@ import { useMemberName } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
 import Entry from './Entry';
 import ReportAnswers from './ReportAnswers';
+import ReportRows, { RowValues } from './ReportRows';
 
 // A report that took longer than this to arrive was waiting on the phone.
 const LATE_MINUTES = 2;
@@ -28,7 +31,7 @@ const Pair = ({ apart, children }) =>
     </Stack>
   );
 
-const Person = ({ person: { name, role, contact } }) => (
+const PersonCard = ({ person: { name, role, contact } }) => (
   <Card row>
     <Icon name="account-outline" tone="primary" size={24} />
     <Stack grow gap={0}>
@@ -41,6 +44,12 @@ const Person = ({ person: { name, role, contact } }) => (
     </Stack>
   </Card>
 );
+
+// A person is shown in brief, unless a correction needs the room to mark what it changed.
+const Person = ({ file, list, path }) => {
+  const isCorrected = Object.entries(file.incident.revisions).some(([other, { corrected }]) => corrected && isWithin(other, path));
+  return isCorrected ? <RowValues file={file} list={list} path={path} /> : <PersonCard person={valueAt(file.incident, path)} />;
+};
 
 const Handling = ({ file: { incident, type, site } }) => {
   const nameOf = useMemberName();
@@ -69,7 +78,8 @@ const Handling = ({ file: { incident, type, site } }) => {
 };
 
 /** Everything reported, read-only, for the present or a past state. `file` needs `incident`, its `type` version and its `site`. */
-const ReportDetails = ({ file }) => {
+const ReportDetails = ({ file: stored }) => {
+  const file = { ...stored, incident: { ...stored.incident, revisions: revisionsOf(stored.incident) } };
   const { persons, revisions } = file.incident;
   return (
     <Stack gap={24}>
@@ -86,11 +96,9 @@ const ReportDetails = ({ file }) => {
         <Entry file={file} path="occurredAt" />
       </Stack>
       <ReportAnswers file={file} />
-      {(persons.length > 0 || revisions.persons?.corrected) && (
+      {(persons.length > 0 || removedRows(file.incident, 'persons').length > 0) && (
         <Section title="Persons involved">
-          <Entry file={file} path="persons">
-            {persons.length > 0 ? persons.map((person, index) => <Person key={index} person={person} />) : <Text>Nobody</Text>}
-          </Entry>
+          <ReportRows file={file} list="persons" Row={Person} />
         </Section>
       )}
       <Handling file={file} />

@@ -1,4 +1,7 @@
-import { changesBetween, clashingPaths, editedPaths, valueAt, withChanges } from '#rules/cases/changes';
+import { useState } from 'react';
+import { clashingPaths, correctedCase, correctionFor } from '#rules/cases/changes';
+import { pathsMoved } from '#rules/cases/revisions';
+import { describeChange, describeEntryIn } from '#rules/history/entries';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LabelledValue from '../../components/LabelledValue';
@@ -8,18 +11,44 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { correctCase } from '../../recoil/incidents';
+import { newId } from '../../services/ids';
 import useForm from '../../utils/useForm';
-import useEntryWords from './useEntryWords';
+import { useEntryContext } from './useEntryWords';
 
-/** A correction's changes, each from what to what, and its reason. Closing it loses nothing: the reason is kept with the rest. */
-const ReviewSheet = ({ file, correction: { base, content, reason }, onReason, onSaved, onClose }) => {
-  const { type, incident } = file;
-  const wordsFor = useEntryWords(file);
-  const changes = changesBetween(type, base, content);
-  const clashes = clashingPaths(type, base, content, incident);
-  const form = useForm({ initial: { reason }, onSubmit: async (values) => onSaved(await correctCase(file, { ...values, changes })) });
+const clashSentence = ({ verb, was }, first) => {
+  if (verb === 'added') return 'Someone else has just removed this.';
+  if (verb === 'removed') return `Someone else has just ${first.given ? 'changed' : 'added'} this.`;
+  return `Someone else has just changed this to: ${was.text}`;
+};
+
+const Change = ({ change, first, clashes }) => {
+  const { label, verb, was, is } = change;
+  return (
+    <LabelledValue label={verb ? `${label} ${verb}` : label} value={verb === 'removed' ? was.text : is.text}>
+      {!verb && <Text variant="caption" tone="muted">{`Was: ${first.text}`}</Text>}
+      {clashes && <Notice tone="warning" message={clashSentence(change, first)} />}
+    </LabelledValue>
+  );
+};
+
+/** What a correction would do to the case as it stands, and its reason. Closing it loses nothing: the reason is kept with the rest. */
+const ReviewSheet = ({ file, correction, onReason, onSaved, onClose }) => {
+  const { base, reason } = correction;
+  const context = useEntryContext(file);
+  // Once it is queued the case shows the correction as made, which would leave nothing here to read.
+  const [sentFrom, setSentFrom] = useState(null);
+  const form = useForm({
+    initial: { reason },
+    onSubmit: async (values) => {
+      setSentFrom(file.incident);
+      onSaved(await correctCase(file, { ...values, ...correctionFor(file.type, correction, file.incident, newId()) }));
+    },
+  });
+  const present = form.busy ? sentFrom : file.incident;
+  const after = correctedCase(file.type, present, correctionFor(file.type, correction, present));
+  const paths = pathsMoved(present, after);
+  const clashes = clashingPaths(paths, base, present);
   const reasonField = form.field('reason');
-  const wordsIn = (version, path) => wordsFor(path, valueAt(version, path));
 
   const footer = (
     <Stack>
@@ -30,11 +59,14 @@ const ReviewSheet = ({ file, correction: { base, content, reason }, onReason, on
   return (
     <Sheet title="Review the correction" footer={footer} onClose={onClose}>
       <Card gap={12}>
-        {editedPaths(type, base, content).map((path) => (
-          <LabelledValue key={path} label={wordsIn(base, path).label} value={wordsIn(withChanges(base, changes), path).text}>
-            <Text variant="caption" tone="muted">{`Was: ${wordsIn(base, path).text}`}</Text>
-            {clashes.includes(path) && <Notice tone="warning" message={`Someone else has just changed this to: ${wordsIn(incident, path).text}`} />}
-          </LabelledValue>
+        {paths.length === 0 && <Text>Someone else has just made the same correction.</Text>}
+        {paths.map((path) => (
+          <Change
+            key={path}
+            change={describeChange(path, present, after, context)}
+            first={describeEntryIn(base, path, context)}
+            clashes={clashes.includes(path)}
+          />
         ))}
       </Card>
       <TextField

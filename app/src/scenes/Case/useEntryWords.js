@@ -1,10 +1,13 @@
 import { describeEntry } from '#rules/history/entries';
 import { useSites } from '../../recoil/organization';
 
+/** What the rules need to put a case's entries into words. */
+export const useEntryContext = ({ type, site }) => ({ type, sites: useSites(), zone: site.timeZone });
+
 /** `(path, value) => { label, text }`, in the words of the case's own form version and its site's zone. */
-const useEntryWords = ({ type, site }) => {
-  const sites = useSites();
-  return (path, value) => describeEntry(path, value, { type, sites, zone: site.timeZone });
+const useEntryWords = (file) => {
+  const context = useEntryContext(file);
+  return (path, value) => describeEntry(path, value, context);
 };
 
 export default useEntryWords;

@@ -1,0 +1,3 @@
+export default `
+ALTER TABLE incidents ADD COLUMN "rowIds" jsonb NOT NULL DEFAULT '{}';
+`;

@@ -27,9 +27,16 @@ export const keepList = async (path, rows) => {
 /** Fetches one of the lists, and keeps it. */
 export const loadList = async (path) => keepList(path, await api.get(path));
 
+let lastAsked = 0;
+let lastAnswered = 0;
+
 const loadMember = async () => {
   const account = requireAccount();
+  const turn = ++lastAsked;
   const { member, organization } = await api.get('/me');
+  // A slow reply must not bring back a role that a later one took away.
+  if (turn < lastAnswered) return;
+  lastAnswered = turn;
   const known = sessionStore.get();
   if (JSON.stringify([member, organization]) === JSON.stringify([known.member, known.organization])) return;
   await exclusively(SESSION_LOCK, async () => {

@@ -61,6 +61,7 @@ export const eventRoutes = (db) => {
       const stored = db.events.length - before;
       return { stored, duplicates: read.length - stored };
     },
+    'GET /inbox': (request) => ({ new: inboxOf(request).filter(({ state }) => state === 'new').length }),
     'GET /events': (request) =>
       pageOf(
         inboxOf(request).filter(({ state }) => state === (request.query.state ?? state)),

@@ -23,7 +23,7 @@ const stateOf = (draft, saveProblem, unsynced) => {
   if (saveProblem) return { label: 'not saved', tone: 'danger', icon: 'alert-circle-outline' };
   if (draft.filedAs) return { label: `already submitted as #${draft.filedAs}`, tone: 'warning', icon: 'devices' };
   if (draft.clashes?.length) return { label: 'edited on two devices', tone: 'warning', icon: 'devices' };
-  if (draft.restored) return { label: 'kept: changed on another device', tone: 'warning', icon: 'devices' };
+  if (draft.restored) return { label: 'kept: edited elsewhere', tone: 'warning', icon: 'devices' };
   if (unsynced === 'changes') return { label: 'on this device only', tone: draft.refusal && 'warning', icon: 'cellphone' };
   return unsynced ? { label: 'attachments to upload', icon: 'cloud-upload-outline' } : { label: 'synced', icon: 'cloud-check-outline' };
 };

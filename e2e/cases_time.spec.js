@@ -15,7 +15,7 @@ test('a typed time stays as typed when the site changes, in a report and in its 
   await clockOf(page).fill('06:00');
   await select(page, 'Site', 'Tokyo');
   await expect(clockOf(page)).toHaveValue('06:00');
-  await submitReport(page);
+  await submitReport(page, { longAgo: true });
   expect(await org.director.get('/incidents')).toMatchObject([{ occurredAt: '2026-03-01T21:00:00.000Z' }]);
 
   await openCase(page, 'General');

@@ -44,6 +44,7 @@ test('Acceptance 10: the same event posted twice shows once, and converts to an 
     await convertFirst(page);
     await expect(boxOf(page, 'Title')).toHaveValue('Door forced');
     await press(page, 'Submit');
+    await press(page, 'Yes, submit');
     await expect(page.getByRole('heading', { name: 'Incident #1' })).toBeVisible();
   });
 

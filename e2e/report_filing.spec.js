@@ -78,7 +78,7 @@ test("F12, T3: numbers follow the phone's locale, and times the site's clocks", 
   await boxOf(page, 'Estimated value').fill('1.250,50');
   await page.getByLabel('Occurred at, time').fill('03:30');
   await expect(page.getByText('EDT', { exact: true })).toBeVisible();
-  await submitReport(page);
+  await submitReport(page, { longAgo: true });
   expect(await newestOf(org)).toMatchObject({
     occurredAt: '2026-03-08T07:30:00.000Z',
     answers: { lastSeen: '2026-03-07', items: [{ value: 1250.5 }] },

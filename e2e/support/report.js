@@ -14,9 +14,13 @@ export const fillReport = async (page, { choose = {}, type = {} }) => {
   for (const [label, text] of Object.entries(type)) await boxOf(page, label).fill(text);
 };
 
-/** Submits the open report and goes back to the list. Returns its number, or with `pending` expects that it has none yet. */
-export const submitReport = async (page, { pending = false } = {}) => {
+/**
+ * Submits the open report and goes back to the list. Returns its number, or with `pending` expects that it has none yet.
+ * With `longAgo`, it expects and answers the question about its time.
+ */
+export const submitReport = async (page, { pending = false, longAgo = false } = {}) => {
   await press(page, 'Submit');
+  if (longAgo) await press(page, 'Yes, submit');
   const outcome = page.getByRole('heading', { name: pending ? 'Pending sync' : /^Incident #\d+$/ });
   const number = (await outcome.textContent()).match(/\d+/)?.[0];
   await press(page, 'Done');

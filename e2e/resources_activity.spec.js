@@ -1,6 +1,6 @@
 import { addDays, dateInZone, formatInZone, timesShowing } from '#rules/time/clock';
 import { madeAt } from '../api/test/support/device.js';
-import { boxOf, fill, press, pressRow, sheetOf, shown, showTab } from './support/controls.js';
+import { boxOf, fill, press, pressRow, select, sheetOf, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const ZONE = 'Europe/Berlin';
@@ -115,4 +115,16 @@ test('a shift that was stored with a mistyped year is pointed out, and corrected
   await press(page, 'Save');
   await expect(shiftsOf(page)).toContainText('Corrected by Olu Officer: Wrong year');
   await expect.poll(() => officer.get('/shifts')).toMatchObject([{ start: at(1, '08:00') }]);
+});
+
+test("a shift's typed start keeps its clock time when the site changes, and an old one is questioned", async ({ org, device }) => {
+  await org.director.post('/sites', { name: 'Pier', timeZone: 'Asia/Tokyo' });
+  const page = await openActivity(device, org.director);
+  await press(page, 'Start shift');
+  await page.getByLabel('Start, date').fill(day(30));
+  await page.getByLabel('Start, time').fill('06:00');
+  await select(page, 'Site', 'Pier');
+  await expect(sheetOf(page)).toContainText(/That was \d+ d ago. Check the date./);
+  await press(page, 'Start');
+  await expect.poll(() => org.director.get('/shifts')).toMatchObject([{ start: timesShowing(day(30), '06:00', 'Asia/Tokyo')[0] }]);
 });

@@ -6,6 +6,7 @@ import { applyEvent } from '#rules/record/fold';
 import { stepsFor } from '#rules/workflows/actions';
 import { raw, row, sql } from '../db/query.js';
 import { Member } from '../models/member.js';
+import { riskOf } from '../models/risk-assessment.js';
 import { eventsWhere } from '../record/pages.js';
 import { raiseAlerts } from './alerts/raise.js';
 import { definitionVersion } from './definitions.js';
@@ -31,26 +32,18 @@ export const activeMemberTest = async (type, ...others) => {
   return (id) => active.some((member) => member.id === id);
 };
 
-const riskLevelOf = async (incidentId, lastSeq = Number.MAX_SAFE_INTEGER) => {
-  const latest = await row(
-    sql`SELECT after ->> 'level' AS level FROM audit_events WHERE "incidentId" = ${incidentId} AND entity = 'risk' AND seq <= ${lastSeq} ORDER BY seq DESC LIMIT 1`,
-    'risk level'
-  );
-  return latest?.level ?? null;
-};
-
 /** All that the engine needs to decide about a case. `assigneeId` is a member whom the decision may name. */
 export const fileOf = async (incident, assigneeId) => {
   const type = await definitionVersion('type', incident.orgId, incident.typeId, incident.typeVersion);
   const workflow = await definitionVersion('workflow', incident.orgId, incident.workflowId, incident.workflowVersion);
-  return { incident, type, workflow, riskLevel: await riskLevelOf(incident.id), isActiveMember: await activeMemberTest(type, assigneeId) };
+  return { incident, type, workflow, ...(await riskOf(incident.id)), isActiveMember: await activeMemberTest(type, assigneeId) };
 };
 
 /** A case as the API shows it. One who may no longer read it, such as a past assignee resending a write, learns only its number. */
 export const caseView = (file, actor, now) => {
-  const { incident, riskLevel } = file;
+  const { incident, riskLevel, riskAssessedAt = null } = file;
   if (!canRead(incident, actor)) return { id: incident.id, number: incident.number };
-  return { ...incident, draft: false, riskLevel, overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
+  return { ...incident, draft: false, riskLevel, riskAssessedAt, overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
 };
 
 const STEPS = raw(`seq, at, CASE WHEN entity = 'incident' THEN before END AS before, CASE WHEN entity = 'incident' THEN after END AS after`);
@@ -65,7 +58,7 @@ export const caseAsOf = async (id, moment) => {
   }
   if (!incident) throw new Problem('not_found', 'This case had not been submitted by then.');
   const overdue = isOverdue(incident, typeof moment === 'number' ? at : moment);
-  return { ...incident, draft: false, riskLevel: await riskLevelOf(id, seq), overdue, actions: [], blockedActions: [], asOf: { seq, at } };
+  return { ...incident, draft: false, ...(await riskOf(id, seq)), overdue, actions: [], blockedActions: [], asOf: { seq, at } };
 };
 
 /** What `write` must do for a decision: an event for each step, then `more`, with any alerts stored in the same transaction. */

@@ -1,23 +1,21 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { siteOptions } from '#rules/accounts/sites';
 import { id, reason, time } from '#rules/input';
 import DateTimeField from '../../components/DateTimeField';
 import FormSheet from '../../components/FormSheet';
 import LinkRow from '../../components/LinkRow';
 import ReasonSheet from '../../components/ReasonSheet';
-import SelectField from '../../components/SelectField';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import TextField from '../../components/TextField';
-import { useSite, useSites } from '../../recoil/organization';
+import { useSite } from '../../recoil/organization';
 import { correctShift, voidShift } from '../../recoil/shifts';
 import useForm from '../../utils/useForm';
+import ShiftSiteField from './ShiftSiteField';
 
 const CorrectSheet = ({ place, onClose }) => {
   // The shift as the form began with it, so that a colleague's change meanwhile is not taken for one's own.
   const [shift] = useState(place.shift);
-  const sites = useSites();
   const form = useForm({
     schema: z.object({ siteId: id, start: time, reason, ...(shift.end && { end: time }) }),
     initial: shift,
@@ -26,7 +24,7 @@ const CorrectSheet = ({ place, onClose }) => {
   const zone = useSite(form.values.siteId).timeZone;
   return (
     <FormSheet title="Correct shift" form={form} onClose={onClose}>
-      <SelectField label="Site" options={siteOptions(sites, shift.siteId)} {...form.field('siteId')} />
+      <ShiftSiteField form={form} />
       <DateTimeField label="Start" zone={zone} shortcuts={false} {...form.field('start')} />
       {Boolean(shift.end) && <DateTimeField label="End" zone={zone} shortcuts={false} {...form.field('end')} />}
       <TextField label="Reason" multiline {...form.field('reason')} />

@@ -1,15 +1,15 @@
-import { siteOptions, sitesInUse } from '#rules/accounts/sites';
+import { sitesInUse } from '#rules/accounts/sites';
 import { isOverlong, shiftInput } from '#rules/resources/shifts';
 import { check, time } from '#rules/input';
-import { formatAge, MINUTE, toIso } from '#rules/time/clock';
+import { formatAge, toIso } from '#rules/time/clock';
 import DateTimeField from '../../components/DateTimeField';
 import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
-import SelectField from '../../components/SelectField';
 import { useSites } from '../../recoil/organization';
 import { startShift } from '../../recoil/shifts';
 import { now } from '../../services/clock';
 import useForm from '../../utils/useForm';
+import ShiftSiteField from './ShiftSiteField';
 
 const StartShiftSheet = ({ shifts, onClose }) => {
   const sites = useSites();
@@ -18,14 +18,13 @@ const StartShiftSheet = ({ shifts, onClose }) => {
   const siteOf = (siteId) => sites.find(({ id }) => id === siteId);
   const form = useForm({
     schema: shiftInput.extend({ start: time }),
-    // On the minute, so that an entry typed with the same clock time is not seconds too early.
-    initial: { siteId: likelySite?.id, start: toIso(Math.floor(now() / MINUTE) * MINUTE) },
+    initial: { siteId: likelySite?.id, start: toIso(now()) },
     onSubmit: ({ siteId, start }) => startShift(shifts.open, siteOf(siteId), start),
   });
   const start = check(time, form.values.start).data;
   return (
     <FormSheet title="Start shift" form={form} submitLabel="Start" onClose={onClose}>
-      <SelectField label="Site" options={siteOptions(sites, form.values.siteId)} {...form.field('siteId')} />
+      <ShiftSiteField form={form} />
       <DateTimeField label="Start" zone={siteOf(form.values.siteId)?.timeZone ?? 'UTC'} {...form.field('start')} />
       {Boolean(start) && isOverlong(start, now()) && <Notice tone="warning" message={`That was ${formatAge(start, now())}. Check the date.`} />}
     </FormSheet>

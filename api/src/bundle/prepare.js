@@ -28,10 +28,10 @@ const prepare = async (actor, incidentId, signal) => {
   signal.throwIfAborted();
   await recordSealsOfCopies(actor.orgId, incidentId);
   const gathered = await gatherCase({ orgId: actor.orgId, incidentId, actorId: actor.id, at: new Date().toISOString() });
-  return { pdf: await casePdfApart(gathered, signal), shown: gathered.media.filter(({ path }) => path) };
+  return { number: gathered.incident.number, pdf: await casePdfApart(gathered, signal), shown: gathered.media.filter(({ path }) => path) };
 };
 
-/** A case's `pdf`, and the media `shown` in it. It settles within EXPORT_SECONDS, waiting included, or as soon as `hungUp` aborts. */
+/** A case's `number` and `pdf`, and the media `shown` in it. It settles within EXPORT_SECONDS, waiting included, or as soon as `hungUp` aborts. */
 export const prepareExport = async (actor, incidentId, hungUp) => {
   const late = new AbortController();
   const timer = setTimeout(() => late.abort(tooSlow()), config.EXPORT_SECONDS * 1000);

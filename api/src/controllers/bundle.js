@@ -16,12 +16,12 @@ router.get(
   '/incidents/:id/export',
   { summary: 'Export a case as a signed bundle: PDF, media, events and proofs', roles: ROLES, media: 'application/zip', records: 'export' },
   async ({ actor, params, write, req, res }) => {
-    const { id, number } = await readIncident(actor, params.id);
+    const { id } = await readIncident(actor, params.id);
     const caller = new AbortController();
     res.once('close', () => caller.abort(new Problem('unreadable', 'The caller hung up.')));
     // The connection is silent while the bundle is made, and must outlast that.
     res.setTimeout(req.socket.timeout + config.EXPORT_SECONDS * 1000);
-    const { pdf, shown } = await prepareExport(actor, id, caller.signal);
+    const { number, pdf, shown } = await prepareExport(actor, id, caller.signal);
 
     // Recorded once the bundle can be sent, and before its first byte leaves, so that hanging up early cannot hide an export.
     const decide = async () => {

@@ -6,6 +6,7 @@ import { plainEvent } from '#rules/events/inputs';
 import { keptPayload, MAX_DELIVERY_KB, parsePayload, sampleOf, secretsIn } from '#rules/events/payload';
 import { Problem } from '#rules/problem';
 import { createRouter, PUBLIC } from '../middleware/router.js';
+import { loggedRow } from '../record/as-logged.js';
 import { receiveEvents } from '../services/events.js';
 import { sitesOf } from '../services/sites.js';
 import { findSender, isSecretOf, noteDelivery } from '../services/sources.js';
@@ -58,8 +59,11 @@ const route = { summary, roles: PUBLIC, security: 'sourceSecret', reads: plainEv
 router.post('/ingest/:sourceId', route, async ({ req, res, params, now }) => {
   const { text, problem: unread } = await readBody(req, res);
   const offered = secretsOffered(req, text);
-  const source = await findSender(params.sourceId);
-  if (!source) throw wrongSecret(res, offered);
+  const sender = await findSender(params.sourceId);
+  // Its name and mapping go into the events, so they are taken from the log.
+  const logged = sender && (await loggedRow('source', sender.orgId, sender.id));
+  if (!logged) throw wrongSecret(res, offered);
+  const source = { ...sender, ...logged };
 
   let sample;
   try {

@@ -72,7 +72,7 @@ const refuseIfFaulty = async (orgId, findFault) => {
 /** Raises the alarm and refuses, unless every row that some changes alter is as the log has it. The organization must be locked. */
 export const assertAsLogged = (orgId, changes) => refuseIfFaulty(orgId, () => faultAmong(orgId, changes));
 
-/** A row as the log has it, or undefined. Use it for values that go on into other rows, or into an export. */
+/** A row as the log has it, or undefined. Use it for values that go on into other rows. */
 export const loggedRow = async (entity, orgId, id) => {
   const table = tableOfEntity(entity);
   let replayed;

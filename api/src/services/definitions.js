@@ -25,6 +25,26 @@ export const definitionVersion = async (entity, orgId, id, version) => {
   return versions.get(key);
 };
 
+const newestPublish = (entity, orgId, id) =>
+  row(sql`SELECT after -> 'version' AS version, after ->> 'workflowId' AS "workflowId" ${publishes(entity, orgId, id)}
+          AND (action = 'publish' OR before IS NULL) ORDER BY seq DESC LIMIT 1`);
+
+const newest = new LRUCache({ max: 10_000 });
+
+/**
+ * The `typeVersion`, `workflowId` and `workflowVersion` that a new report of a type gets, or undefined. They come from the log, since a
+ * row's could be forged, and are remembered until the organization's `lastPublish` is another event.
+ */
+export const newestVersions = async (orgId, typeId, lastPublish) => {
+  const key = `${orgId} ${typeId} ${lastPublish}`;
+  if (!newest.has(key)) {
+    const type = await newestPublish('type', orgId, typeId);
+    const workflow = type && (await newestPublish('workflow', orgId, type.workflowId));
+    if (workflow) newest.set(key, { typeVersion: type.version, workflowId: type.workflowId, workflowVersion: workflow.version });
+  }
+  return newest.get(key);
+};
+
 /** The questions that earlier versions of an organization's types asked and the newest do not, each `{ typeId, field }`. */
 export const removedQuestionsOf = async (orgId) => {
   const removed = [];

@@ -1,34 +1,35 @@
 import { decideSubmit } from '#rules/cases/submit';
 import { invalid, Problem } from '#rules/problem';
 import { rowFinder } from '../db/batches.js';
-import { sql } from '../db/query.js';
+import { raw, sql } from '../db/query.js';
 import { detachDraftMedia, draftMediaOf, mediaAtSubmit, takeDraftMedia } from './attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
-import { definitionVersion } from './definitions.js';
+import { definitionVersion, newestVersions } from './definitions.js';
 import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
 import { eventOfDraft, filed } from './events.js';
 import { unknownSite } from './sites.js';
 
+const lastEventOf = (entity) => raw(`(SELECT max(seq) FROM audit_events WHERE "orgId" = asked."orgId" AND entity = '${entity}')`);
+
 // All that a submit must read, in one round trip.
 const findSetting = rowFinder(
   'submit setting',
-  ['id', 'orgId', 'typeId', 'siteId'],
-  sql`SELECT t.version AS "typeVersion", w.id AS "workflowId", w.version AS "workflowVersion",
-        (SELECT true FROM sites WHERE id = asked."siteId" AND "orgId" = t."orgId") AS "hasSite",
-        (SELECT to_jsonb(d) FROM drafts d WHERE id = asked.id) AS draft
-      FROM types t JOIN workflows w ON w.id = t."workflowId" WHERE t.id = asked."typeId" AND t."orgId" = asked."orgId"`
+  ['id', 'orgId', 'siteId'],
+  sql`SELECT greatest(${lastEventOf('type')}, ${lastEventOf('workflow')}) AS "lastPublish",
+        (SELECT true FROM sites WHERE id = asked."siteId" AND "orgId" = asked."orgId") AS "hasSite",
+        (SELECT to_jsonb(d) FROM drafts d WHERE id = asked.id) AS draft`
 );
 
 /** Decides a submit: `{ file, changes, alongside }`, where the file's incident still lacks its number. */
 export const prepareSubmit = async (actor, id, content, now) => {
-  const setting = await findSetting({ id, orgId: actor.orgId, typeId: content.typeId, siteId: content.siteId });
-  if (!setting) throw unknownType();
-  const { draft } = setting;
+  const { draft, hasSite, lastPublish } = await findSetting({ id, orgId: actor.orgId, siteId: content.siteId });
+  const newest = content.typeId && (await newestVersions(actor.orgId, content.typeId, lastPublish));
+  if (!newest) throw unknownType();
   if (draft && draft.reporterId !== actor.id) throw new Problem('not_found');
-  if (content.siteId && !setting.hasSite) throw unknownSite();
-  const type = await definitionVersion('type', actor.orgId, content.typeId, typeVersionOf(content, draft, setting.typeVersion));
-  if (!type) throw invalid({ typeVersion: `This type has versions 1 to ${setting.typeVersion}.` });
-  const workflow = await definitionVersion('workflow', actor.orgId, setting.workflowId, setting.workflowVersion);
+  if (content.siteId && !hasSite) throw unknownSite();
+  const type = await definitionVersion('type', actor.orgId, content.typeId, typeVersionOf(content, draft, newest.typeVersion));
+  if (!type) throw invalid({ typeVersion: `This type has versions 1 to ${newest.typeVersion}.` });
+  const workflow = await definitionVersion('workflow', actor.orgId, newest.workflowId, newest.workflowVersion);
 
   const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
   const createdAt = draft && new Date(draft.createdAt).toISOString();

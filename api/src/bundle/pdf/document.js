@@ -1,12 +1,12 @@
 import { formatDateTime } from '#rules/time/clock';
 import { notes, photosAndVideos } from './evidence.js';
 import { renderPages } from './pages.js';
-import { history, proof } from './proof.js';
+import { alterations, history, proof } from './proof.js';
 import { answers, corrections, cover, persons } from './report.js';
 import { expenses, risk, time } from './resources.js';
 
 // Each takes the gathered case, with `nameOf(id)` and `when(time)`, and gives rows.
-const SECTIONS = [cover, answers, persons, corrections, photosAndVideos, notes, time, expenses, risk, history, proof];
+const SECTIONS = [alterations, cover, answers, persons, corrections, photosAndVideos, notes, time, expenses, risk, history, proof];
 
 /** A gathered case as a PDF for people. */
 export const casePdf = async (gathered) => {

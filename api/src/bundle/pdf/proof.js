@@ -3,6 +3,11 @@ import { hashOfEvent } from '../../record/log.js';
 import { BREAKS } from '../format.js';
 import { entry, fact, paragraph, remark, section, small, strong, warning } from './blocks.js';
 
+export const alterations = ({ altered }) =>
+  altered.map((seq) =>
+    paragraph(warning(`Take note: event ${seq} rests on values that were changed outside the record. The record does not vouch for them.`))
+  );
+
 export const history = (file) =>
   section(
     'History',

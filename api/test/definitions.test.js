@@ -91,3 +91,11 @@ test('the questions that a type no longer asks are listed as they were last word
     { typeId: type.id, field: { key: 'details', label: 'Full story', kind: 'text', options: [] } },
   ]);
 });
+
+test('the audit trail still names a question that a workflow needed and its type has since removed', async () => {
+  const { director, type } = await createOrganization(server);
+  await director.post('/workflows', closing({ requiresFields: ['details'] }));
+  await director.put(`/types/${type.id}`, { ...type, fields: [] });
+  const [{ words }] = await director.get('/audit?entity=workflow&words=true');
+  assert.match(words.details.at(-1), /Needs "Details" \(removed\)/);
+});

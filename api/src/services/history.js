@@ -5,7 +5,7 @@ import { applyEvent, hasParts, inWhole } from '#rules/record/fold';
 import { logError } from '../errors.js';
 import { raw, rows, sql } from '../db/query.js';
 import { eventsWhere } from '../record/pages.js';
-import { definitionVersion } from './definitions.js';
+import { definitionVersion, removedQuestionsOf } from './definitions.js';
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 
@@ -90,12 +90,21 @@ export const withWords = async (orgId, events, known = {}) => {
   const directory = known.directory ?? (await directoryOf(orgId));
   const cases = known.cases ?? (await casesOf(orgId, events));
   const movedTo = await movesWithNotes(events);
+  const removed = events.some(({ entity }) => entity === 'workflow') ? await removedQuestionsOf(orgId) : [];
   const words = new Map();
   for await (const [event, subject] of withRows(orgId, events)) {
     const incident = cases.get(event.incidentId);
     const siteId = incident?.siteId ?? subject?.siteId ?? event.entityId;
     const zone = (directory.sites.find(({ id }) => id === siteId) ?? directory.sites[0]).timeZone;
-    const context = { ...directory, members: membersAt(directory, event.seq), subject, zone, type: incident?.type, movedTo: movedTo.get(event.seq) };
+    const context = {
+      ...directory,
+      removed,
+      members: membersAt(directory, event.seq),
+      subject,
+      zone,
+      type: incident?.type,
+      movedTo: movedTo.get(event.seq),
+    };
     words.set(event.seq, { ...wordsOf(event, context), zone, caseNumber: incident?.number ?? null });
   }
   return events.map((event) => ({ ...event, words: words.get(event.seq) }));

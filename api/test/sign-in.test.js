@@ -141,7 +141,7 @@ test('write access to the database is no way in, and holds no secret to read', a
   );
 });
 
-test('a role or a reactivation put into the database opens nothing, until a director changes it back', async () => {
+test('a role or a reactivation put into the database opens nothing, until the operator puts it back', async () => {
   const [officer, leaver] = [await org.invite('officer'), await org.invite('officer')];
   await org.director.patch(`/members/${leaver.id}`, { active: false });
   await server.asSuperuser(async (query) => {
@@ -151,6 +151,7 @@ test('a role or a reactivation put into the database opens nothing, until a dire
   });
   assert.equal((await officer.send('get', '/invites')).status, 401);
   for (const { email } of [officer, leaver]) assert.match((await door.signIn(email)).error.message, /altered outside SIMS/);
-  await org.director.patch(`/members/${officer.id}`, { role: 'officer' });
+  assert.equal((await org.director.send('patch', `/members/${officer.id}`, { role: 'officer' })).status, 503);
+  assert.equal((await server.run(['resume'])).code, 0);
   assert.equal((await door.signIn(officer.email)).data.member.role, 'officer');
 });

@@ -101,7 +101,7 @@ test('a director renames the organization and retires a site, which officers are
   await press(desk, 'Rename the organization');
   await fill(desk, 'Name', 'Port Authority');
   await press(desk, 'Save');
-  await expect(desk.getByRole('main').getByText('Port Authority')).toBeVisible();
+  await expect(desk.getByRole('heading', { name: 'Settings' }).locator('..')).toContainText('Port Authority');
 
   await test.step('retiring keeps a name that another director has changed meanwhile', async () => {
     await pressRow(desk, 'Sites');

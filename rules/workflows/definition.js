@@ -24,6 +24,12 @@ export const transitionLabel = text(100);
 const statusList = boundedList(statusName, MAX_STATUSES, `A workflow can have at most ${MAX_STATUSES} statuses.`);
 const wordList = (words) => boundedList(oneOf(words), 10, 'Name each once.').transform((list) => [...new Set(list)]);
 
+// Taking a key out of `requiresFields` is enough to stop requiring it.
+const withoutStrayOwners = (transition) => {
+  const owners = Object.entries(transition.requiresFieldsOf ?? {}).filter(([key]) => transition.requiresFields.includes(key));
+  return { ...transition, requiresFieldsOf: owners.length > 0 ? Object.fromEntries(owners) : null };
+};
+
 const transitionShape = z
   .strictObject({
     from: statusName,
@@ -36,6 +42,7 @@ const transitionShape = z
     requires: wordList(REQUIREMENTS).nullish(),
     notBy: wordList(EXCLUSIONS).nullish(),
   })
+  .transform(withoutStrayOwners)
   .transform(withoutEmpty);
 
 export const dueHoursInput = z
@@ -116,9 +123,7 @@ export const checkWorkflow = (given, types = []) => {
   for (const status of Object.keys(workflow.dueHours)) report(`dueHours.${status}`, unknownStatus(workflow, status));
 
   transitions.forEach((transition, index) => {
-    const { from, to, roles, when, requiresFields, requiresFieldsOf = {} } = transition;
-    const stray = Object.keys(requiresFieldsOf).find((key) => !requiresFields.includes(key));
-    if (stray !== undefined) report(`transitions.${index}.requiresFieldsOf`, `${quote(stray)} is not among "requiresFields".`);
+    const { from, to, roles, when } = transition;
     report(`transitions.${index}.from`, unknownStatus(workflow, from));
     report(`transitions.${index}.to`, unknownStatus(workflow, to));
     if (roles.length === 0) report(`transitions.${index}.roles`, `No role may move a case from ${quote(from)} to ${quote(to)}. Choose at least one.`);

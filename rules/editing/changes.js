@@ -92,7 +92,7 @@ export const describeWorkflowChanges = (earlier, later, { types = [], sites, rem
   const renames = findRenames(workflowContent(earlier), after);
   const before = renameStatuses(workflowContent(earlier), renames);
   const context = scope ?? scopeOfTypes(types, { sites, removed });
-  const [was, is] = [transitionsOf(before), transitionsOf(after)];
+  const [was, is] = transitionsOf(before, after);
   return [
     before.name !== after.name &&
       (earlier ? `Renamed the workflow from ${quote(before.name)} to ${quote(after.name)}.` : `Created the workflow ${quote(after.name)}.`),

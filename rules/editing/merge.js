@@ -127,7 +127,7 @@ export const mergeWorkflows = (base, mine, theirs, keepTheirs = []) =>
   collectClashes(keepTheirs, (clashOn) => {
     const sides = alignStatuses([base, mine, theirs].map(workflowContent), clashOn);
     const transitionClash = (identity, transition) => clashOn(`transitions.${identity}`, capitalize(nameTransition(transition)));
-    const transitions = mergeItems(sides.map(transitionsOf), transitionClash, TRANSITION_LISTS).map(([, transition]) => transition);
+    const transitions = mergeItems(transitionsOf(...sides), transitionClash, TRANSITION_LISTS).map(([, transition]) => transition);
 
     // A status that one side removed stays while a transition of the other side needs it.
     const wanted = new Set([...mergeSet(sides.map((side) => side.statuses)), ...transitions.flatMap(({ from, to }) => [from, to])]);

@@ -1,5 +1,6 @@
 import { compileForm } from '../forms/compile.js';
 import { fold } from '../text.js';
+import { labelOf } from '../workflows/actions.js';
 import { indexBy } from './lists.js';
 
 /**
@@ -23,5 +24,29 @@ export const outlinesOf = (...types) => {
 /** A type's automations by identity. */
 export const automationsOf = (type) => indexBy(type.automations, ({ name }) => fold(name));
 
-/** A workflow's transitions by identity. */
-export const transitionsOf = (workflow) => indexBy(workflow.transitions, ({ from, to }) => JSON.stringify([from, to]));
+const byStatuses = ({ from, to }) => JSON.stringify([from, to]);
+const byButton = (transition) => byStatuses(transition) + labelOf(transition);
+const byContent = (transition) => JSON.stringify(Object.entries(transition).sort());
+
+// Pairs go from the surest sign to the weakest, so that a transition does not pass for a removed one between the same statuses.
+const identifyAmong = (earlier, transitions) => {
+  const unpaired = new Map(earlier);
+  const identities = new Map();
+  for (const signOf of [byContent, byButton, byStatuses]) {
+    const candidates = indexBy([...unpaired.keys()], (identity) => signOf(earlier.get(identity)));
+    const waiting = [...transitions.keys()].filter((index) => !identities.has(index));
+    for (const [sign, index] of indexBy(waiting, (at) => signOf(transitions[at]))) {
+      if (!candidates.has(sign)) continue;
+      identities.set(index, candidates.get(sign));
+      unpaired.delete(candidates.get(sign));
+    }
+  }
+  const ownNames = [...indexBy(transitions, byButton).keys()];
+  return new Map(transitions.map((transition, index) => [identities.get(index) ?? `+${ownNames[index]}`, transition]));
+};
+
+/** The transitions of a workflow, and of versions made from it, as Maps by identity, so that they can be compared. */
+export const transitionsOf = (base, ...versions) => {
+  const earlier = indexBy(base.transitions, byButton);
+  return [earlier, ...versions.map(({ transitions }) => identifyAmong(earlier, transitions))];
+};

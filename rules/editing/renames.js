@@ -54,7 +54,8 @@ export const findRenames = (before, after) => {
   const gone = before.statuses.filter((status) => !after.statuses.includes(status));
   const fresh = after.statuses.filter((status) => !before.statuses.includes(status));
   const heirOf = (status) => fresh.find((name) => idOf(after, name) === idOf(before, status));
-  const known = new Map(gone.filter(heirOf).map((status) => [status, heirOf(status)]));
+  const isNameReused = (status) => ![status, idOf(before, status)].includes(idOf(after, status));
+  const known = new Map([...gone, ...before.statuses.filter(isNameReused)].filter(heirOf).map((status) => [status, heirOf(status)]));
   const unclaimed = gone.filter((status) => !known.has(status));
   const withoutId = fresh.filter((name) => idOf(after, name) === name && ![...known.values()].includes(name));
   return new Map([...known, ...guessRenames(before, after, unclaimed, withoutId)]);

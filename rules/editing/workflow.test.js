@@ -2,13 +2,24 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { STARTER_WORKFLOW } from '../starters/workflow.js';
-import { checkWorkflow, closedStatusesOf } from '../workflows/definition.js';
+import { checkWorkflow, closedStatusesOf, workflowInput } from '../workflows/definition.js';
 import { describeWorkflowChanges } from './changes.js';
 import { newWorkflow, workflowContent } from './content.js';
 import { layOutWorkflow } from './diagram.js';
+import { mergeWorkflows } from './merge.js';
 import { successorOf } from './moves.js';
 import { findRenames, touches } from './renames.js';
-import { addStatus, addTransition, editStatus, removeStatus, renameStatuses, shiftStatus, statusSettings } from './workflow.js';
+import {
+  addStatus,
+  addTransition,
+  editStatus,
+  editTransition,
+  removeStatus,
+  removeTransition,
+  renameStatuses,
+  shiftStatus,
+  statusSettings,
+} from './workflow.js';
 
 const standard = workflowContent(STARTER_WORKFLOW);
 const rename = (workflow, old, name) => editStatus(workflow, old, { ...statusSettings(workflow, old), name });
@@ -64,6 +75,46 @@ test('a renamed status is followed through several versions, even when it is mov
   const second = rename(standard, 'On hold', 'Paused');
   const third = { ...shiftStatus(rename(second, 'Paused', 'Waiting'), 'Waiting', -1), transitions: [] };
   assert.deepEqual([successorOf('On hold', standard, third), successorOf('Paused', second, third)], ['Waiting', 'Waiting']);
+});
+
+test('cases follow a renamed status, and not a new one that took its old name', () => {
+  const newer = addStatus(rename(standard, 'In review', 'Legal'), { name: 'In review' });
+  assert.deepEqual(describeWorkflowChanges(standard, newer), ['Renamed the status "In review" to "Legal".', 'Added the status "In review".']);
+  assert.equal(successorOf('In review', standard, newer), 'Legal');
+  assert.equal(successorOf('Legal', newer, withoutIds(newer)), 'Legal');
+});
+
+const way = (label, more) => ({ from: 'Open', to: 'Closed', label, roles: ['director'], requiresFields: [], ...more });
+const closingBy = (...transitions) => ({ ...newWorkflow('Fleet'), transitions });
+const [quick, falseAlarm] = [way('Quick close'), way('False alarm', { requires: ['note'] })];
+const twoWays = closingBy(quick, falseAlarm);
+
+test('the review says which of two transitions to one status was removed or reworded', () => {
+  assert.deepEqual(describeWorkflowChanges(twoWays, removeTransition(twoWays, 0)), ['Removed the transition "Quick close" from Open to Closed.']);
+  assert.deepEqual(describeWorkflowChanges(twoWays, editTransition(twoWays, 0, { label: 'Done' })), [
+    'The button of the transition "Quick close" from Open to Closed now reads "Done".',
+  ]);
+  const oneButton = closingBy(way('Close'), way('Close', { requires: ['note'] }));
+  assert.equal(describeWorkflowChanges(oneButton, removeTransition(oneButton, 0)).length, 1);
+});
+
+test("one director's edit of a transition that another removed is a clash, and does not land on its neighbour", () => {
+  const widened = editTransition(twoWays, 0, { roles: ['officer', 'director'] });
+  const { merged, clashes } = mergeWorkflows(twoWays, removeTransition(twoWays, 0), widened);
+  assert.deepEqual(merged.transitions, [falseAlarm]);
+  assert.match(clashes[0].subject, /Quick close/);
+});
+
+test('two directors who each add a button to one status get both', () => {
+  const duplicate = way('Duplicate', { roles: ['officer'] });
+  const { merged, clashes } = mergeWorkflows(closingBy(quick), twoWays, closingBy(quick, duplicate));
+  assert.deepEqual([merged.transitions, clashes], [[quick, falseAlarm, duplicate], []]);
+});
+
+test('a key taken out of requiresFields is no longer required of the types that it named', () => {
+  const workflow = closingBy(way('Close', { requiresFieldsOf: { cause: ['00000000-0000-4000-8000-000000000001'] } }));
+  assert.deepEqual(checkWorkflow(workflow), {});
+  assert.deepEqual(workflowInput.parse(workflow).transitions, [way('Close')]);
 });
 
 test('cases are offered the status that theirs became, and never a closing one', () => {

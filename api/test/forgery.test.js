@@ -92,3 +92,41 @@ test('a role that may only read and update cannot get round the guards with a tr
   });
   assert.equal((await director.get(`/incidents/${incidentId}`)).answers.what, TRUE);
 });
+
+test('a form or workflow whose event was edited is not used, and is not remembered once the event is put back', async () => {
+  const org = await createOrganization(server);
+  const { director, type, workflow } = org;
+  await director.post('/sites', { name: 'Quay', timeZone: 'UTC' });
+  await checkpointOf(director);
+  const swap = ({ id }, from, to) => `UPDATE audit_events SET after = replace(after::text, '"${from}"', '"${to}"')::jsonb WHERE "entityId" = '${id}'`;
+  const file = () => director.send('post', `/incidents/${randomUUID()}/submit`, org.report());
+  const other = await director.post('/workflows', { ...workflow, id: undefined, name: 'Other' });
+  for (const [definition, real, forged] of [
+    [workflow, 'Open', 'Forged'],
+    [type, 'General', 'Forged'],
+    [type, workflow.id, other.id],
+  ]) {
+    await server.stop();
+    await tamper(server, swap(definition, real, forged));
+    await server.start();
+    assert.equal((await file()).status, 503);
+    assert.equal((await director.send('get', '/audit?words=true')).status, 200);
+    await tamper(server, swap(definition, forged, real));
+    const { status, workflowId } = (await file()).data;
+    assert.deepEqual([status, workflowId, (await director.get(`/types/${type.id}?version=1`)).name], ['Open', workflow.id, 'General']);
+  }
+  assert.equal(await faultsFoundIn(server), null);
+});
+
+test("a move takes the workflow's statuses from the log", async () => {
+  const org = await createOrganization(server);
+  const { director, workflow } = org;
+  await org.file(director);
+  await director.put(`/workflows/${workflow.id}`, workflow);
+  const rename = (from, to) => `UPDATE workflows SET statuses = replace(statuses::text, '"${from}"', '"${to}"')::jsonb WHERE id = '${workflow.id}'`;
+  const move = (status) => director.send('post', `/workflows/${workflow.id}/moves`, { version: 2, statusMap: { Open: status } });
+  await tamper(server, rename('Investigating', 'Forged'));
+  assert.equal((await move('Forged')).status, 422);
+  await tamper(server, rename('Forged', 'Investigating'));
+  assert.equal((await move('Investigating')).data.moved, 1);
+});

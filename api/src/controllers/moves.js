@@ -7,7 +7,7 @@ import { deadEndsOf } from '#rules/workflows/dead-ends';
 import { findStatus } from '#rules/workflows/definition';
 import { row, rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
-import { Workflow } from '../models/workflow.js';
+import { loggedRow } from '../record/as-logged.js';
 import { decisionChanges } from '../services/cases.js';
 import { definitionVersion } from '../services/definitions.js';
 import { visibleTo } from '../services/visibility.js';
@@ -17,8 +17,9 @@ const BATCH = 200;
 
 const router = createRouter();
 
+// From the log, since its version and statuses go on into the cases.
 const findWorkflow = async ({ orgId }, id) => {
-  const workflow = await Workflow.findOne({ where: { id, orgId } });
+  const workflow = await loggedRow('workflow', orgId, id);
   if (!workflow) throw new Problem('not_found');
   return workflow;
 };

@@ -1,11 +1,13 @@
 // A row that was edited in the database must not be built on: the edit would become part of the signed record.
 import { Problem } from '#rules/problem';
 import { applyEvent, mismatchOf } from '#rules/record/fold';
+import { rows, sql } from '../db/query.js';
 import { tableOfEntity } from '../db/tables.js';
 import { isGenuine } from './admission.js';
 import { reportFault } from './alarm.js';
+import { STORED_COLUMNS } from './event.js';
 import { createFollower } from './follower.js';
-import { hashOfEvent } from './log.js';
+import { faultOf, hashOfEvent } from './log.js';
 import { differingRows, rowFault } from './rows.js';
 import { storedHashes } from './tree.js';
 
@@ -16,7 +18,9 @@ const isSigned = (event) =>
     .leaf(event.seq)
     .equals(hashOfEvent(event));
 
-const follower = createFollower((event) => isGenuine(event) || isSigned(event));
+const isTrusted = (event) => isGenuine(event) || isSigned(event);
+
+const follower = createFollower(isTrusted);
 
 const refusal = () =>
   new Problem(
@@ -81,4 +85,13 @@ export const loggedRow = async (entity, orgId, id) => {
     return replayed.isDoubted && faultOfReplay(table, replayed);
   });
   return replayed.count > 0 ? { ...table.blank, ...replayed.folded } : undefined;
+};
+
+/** The one event that a query from its FROM onwards finds, or undefined. Raises the alarm and refuses if it was changed or forged. */
+export const trustedEvent = async (query) => {
+  const lookedAt = new Date().toISOString();
+  const [event] = await rows(sql`SELECT ${STORED_COLUMNS} ${query} LIMIT 1`);
+  if (!event || isTrusted(event)) return event;
+  reportFault(event.orgId, lookedAt, faultOf(event, 'was changed or forged.'));
+  throw refusal();
 };

@@ -6,8 +6,9 @@ import { parse } from '#rules/input';
 import { STARTER_TYPES, STARTER_WORKFLOW } from '#rules/starters/index';
 import { workflowInput } from '#rules/workflows/definition';
 import { removedFrom } from '#rules/workflows/questions';
-import { row, rows, sql } from '../db/query.js';
+import { rows, sql } from '../db/query.js';
 import { Type } from '../models/type.js';
+import { trustedEvent } from '../record/as-logged.js';
 import { created } from '../record/changes.js';
 
 // A version never changes, and the engine compiles a form once for as long as it is handed the same object.
@@ -15,19 +16,18 @@ const versions = new LRUCache({ maxSize: 8_000_000, sizeCalculation: (definition
 
 const publishes = (entity, orgId, id) => sql`FROM audit_events WHERE "entityId" = ${id} AND entity = ${entity} AND "orgId" = ${orgId}`;
 
-/** One version of a 'type' or 'workflow', or undefined. */
+/** One version of a 'type' or 'workflow', or undefined. One whose event was edited is refused, or it would be obeyed and remembered. */
 export const definitionVersion = async (entity, orgId, id, version) => {
   const key = `${entity} ${orgId} ${id} ${version}`;
   if (!versions.has(key)) {
-    const event = await row(sql`SELECT after ${publishes(entity, orgId, id)} AND after ->> 'version' = ${String(version)} ORDER BY seq LIMIT 1`);
+    const event = await trustedEvent(sql`${publishes(entity, orgId, id)} AND after ->> 'version' = ${String(version)} ORDER BY seq`);
     if (event) versions.set(key, { ...event.after, id, orgId });
   }
   return versions.get(key);
 };
 
-const newestPublish = (entity, orgId, id) =>
-  row(sql`SELECT after -> 'version' AS version, after ->> 'workflowId' AS "workflowId" ${publishes(entity, orgId, id)}
-          AND (action = 'publish' OR before IS NULL) ORDER BY seq DESC LIMIT 1`);
+const newestPublish = async (entity, orgId, id) =>
+  (await trustedEvent(sql`${publishes(entity, orgId, id)} AND (action = 'publish' OR before IS NULL) ORDER BY seq DESC`))?.after;
 
 const newest = new LRUCache({ max: 10_000 });
 

@@ -1,6 +1,7 @@
 // Gathers what rules/history needs to put events into words, as things stood at each event.
 import { describeEvent } from '#rules/history/describe';
 import { describeAnyEvent } from '#rules/history/generic';
+import { Problem } from '#rules/problem';
 import { applyEvent, hasParts, inWhole } from '#rules/record/fold';
 import { logError } from '../errors.js';
 import { raw, rows, sql } from '../db/query.js';
@@ -50,12 +51,17 @@ async function* withRows(orgId, events) {
   }
 }
 
+// The trail is needed most when something was forged, so it is read without a form that is refused.
+const withoutForm = (error) => {
+  if (!(error instanceof Problem)) throw error;
+};
+
 const casesOf = async (orgId, events) => {
   const ids = distinct(events.map(({ incidentId }) => incidentId));
   const found = await rows(
     sql`SELECT id, number, "typeId", "typeVersion", "siteId" FROM incidents WHERE id = ANY(${ids}::uuid[]) AND "orgId" = ${orgId}`
   );
-  for (const incident of found) incident.type = await definitionVersion('type', orgId, incident.typeId, incident.typeVersion);
+  for (const incident of found) incident.type = await definitionVersion('type', orgId, incident.typeId, incident.typeVersion).catch(withoutForm);
   return new Map(found.map((incident) => [incident.id, incident]));
 };
 

@@ -101,7 +101,8 @@ test('a director renames the organization and retires a site, which officers are
   await press(desk, 'Rename the organization');
   await fill(desk, 'Name', 'Port Authority');
   await press(desk, 'Save');
-  await expect(desk.getByRole('heading', { name: 'Settings' }).locator('..')).toContainText('Port Authority');
+  await expect(desk.getByRole('dialog')).toHaveCount(0);
+  await expect(desk.getByRole('heading', { name: 'Settings', exact: true }).locator('..')).toContainText('Port Authority');
 
   await test.step('retiring keeps a name that another director has changed meanwhile', async () => {
     await pressRow(desk, 'Sites');

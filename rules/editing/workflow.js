@@ -97,9 +97,12 @@ const requiring = (questions) => ({
   requiresFieldsOf: Object.fromEntries(questions.filter(({ typeIds }) => typeIds).map(({ fieldKey, typeIds }) => [fieldKey, typeIds])),
 });
 
-/** Whether a transition requires one of `pickableQuestions` in every type that asks it. */
-export const isRequiredBy = (transition, { field, owners }) =>
-  requiredQuestionsOf(transition).some((required) => required.fieldKey === field.key && owners.every((type) => appliesTo(required, type)));
+/** Whether a transition requires one of `pickableQuestions` in every type that asks it. A key that is several questions must say which. */
+export const isRequiredBy = (transition, { field, owners, typeIds }) => {
+  const required = requiredQuestionsOf(transition).find(({ fieldKey }) => fieldKey === field.key);
+  if (!required || (typeIds && !required.typeIds)) return false;
+  return owners.every((type) => appliesTo(required, type));
+};
 
 /** The settings with which a transition no longer requires a key. */
 export const withoutRequired = (transition, key) => requiring(requiredQuestionsOf(transition).filter(({ fieldKey }) => fieldKey !== key));

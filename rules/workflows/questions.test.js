@@ -70,6 +70,13 @@ test('a transition can require either of two questions that share a key, or both
   assert.deepEqual(withoutRequired(one, 'left'), { requiresFields: ['cause'], requiresFieldsOf: {} });
 });
 
+test('a stored transition that requires a shared key can be told which question it means', () => {
+  const inGear = pickableQuestions(types)[2];
+  const stored = { requiresFields: ['left'] };
+  assert.equal(isRequiredBy(stored, inGear), false);
+  assert.deepEqual(withRequired(stored, inGear), { requiresFields: ['left'], requiresFieldsOf: { left: inGear.typeIds } });
+});
+
 test('types are named only by a transition, and by their ids', () => {
   const problemsWith = (more) => Object.values(checkWorkflow({ statuses: ['Open', 'Closed'], transitions: [step('Open', 'Closed', more)] }, types));
   assert.deepEqual(problemsWith({ when: { ...is('left'), typeIds: [crash.id] } }), []);

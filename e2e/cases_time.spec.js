@@ -1,5 +1,6 @@
+import { createSource, sampleEvent } from '../api/test/support/sources.js';
 import { openCase } from './support/cases.js';
-import { press, select, sheetOf } from './support/controls.js';
+import { optionOf, press, select, sheetOf } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { startReport, submitReport } from './support/report.js';
 
@@ -36,4 +37,17 @@ test('a time read off the clock stays the same moment at another site, and retyp
   await expect(page.getByRole('button', { name: 'Review 2 changes' })).toBeVisible();
   await clockOf(page).fill('14:00');
   await expect(page.getByRole('button', { name: 'Review 1 change' })).toBeVisible();
+});
+
+test("the time of another platform's event stays the same moment when its report moves to another site", async ({ server, org, device }) => {
+  await (await createSource(server, org.director)).deliver(sampleEvent({ siteName: org.site.name }));
+  const page = await device(org.director);
+  await page.getByRole('button', { name: /^Inbox/ }).click();
+  await page.getByTestId('event-row').click();
+  await press(page, 'Convert');
+  await optionOf(page, 'Incident type', 'General').click();
+  await press(page, 'Start the report');
+  await expect(clockOf(page)).toHaveValue('02:00');
+  await select(page, 'Site', 'Tokyo');
+  await expect(clockOf(page)).toHaveValue('10:00');
 });

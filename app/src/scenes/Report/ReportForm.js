@@ -107,7 +107,7 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
     <Screen title={type.name} subtitle={savedState(draft, isKept, saveProblem, unsynced)} actions={[!refused && deletion]} footer={footer}>
       <FormBody problems={found}>
         <DraftNotices draft={draft} type={type} refused={refused} clashError={errors.clashes} />
-        <ReportFields type={type} content={content} onChange={change} errors={errors}>
+        <ReportFields type={type} content={content} hasExactTime={draft.fromEvent} onChange={change} errors={errors}>
           <Anchor path="media">
             <DraftAttachments draft={draft} error={Object.entries(errors).find(([path]) => path.startsWith('media'))?.[1]} />
           </Anchor>

@@ -7,6 +7,7 @@
 //   clashes      what another device typed into the same fields, until the author chooses
 //   handingOver  Submit was pressed, so it may already be in the outbox or beyond
 //   refusal      `{ message, editedAt }`: why the server would not keep that edit
+//   fromEvent    it began as another platform's event, whose time is exact
 //   restored     it was deleted here, but another device had gone on with it
 //   filedAs      the number under which another device submitted it, and `unsaid` the paths of what went missing
 // One that was deleted or submitted is `{ id, gone: true }`, until the server is known not to hold it. It keeps no words, only:

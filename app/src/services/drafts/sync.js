@@ -22,7 +22,13 @@ let timer;
 export const isAhead = ({ content, base }) => !isSame(content, base);
 
 /** A draft from the server, as this device keeps it. */
-export const fromServer = (remote) => ({ id: remote.id, content: contentOf(remote), base: contentOf(remote), editedAt: remote.updatedAt });
+export const fromServer = (remote) => ({
+  id: remote.id,
+  content: contentOf(remote),
+  base: contentOf(remote),
+  editedAt: remote.updatedAt,
+  ...(remote.sourceEventId && { fromEvent: true }),
+});
 
 /** The version of its type that some content is on, if it names one. */
 export const typeOf = async ({ typeId, typeVersion }) => (typeId && typeVersion ? loadVersion('/types', typeId, typeVersion) : undefined);

@@ -39,7 +39,7 @@ const isRunning = (pid) => {
 
 test('a large export holds up no ordinary one, is recorded only once it is made, and includes a note added meanwhile', PATIENT, async () => {
   const [large, ordinary] = [await org.file(director), await org.file(director)];
-  await Promise.all(Array.from({ length: 200 }, (_, index) => director.post(`/incidents/${large.id}/notes`, { text: `Round ${index}` })));
+  await Promise.all(Array.from({ length: 450 }, (_, index) => director.post(`/incidents/${large.id}/notes`, { text: `Round ${index}` })));
   const release = hold(server, large.id);
   const exporting = exportCase(director, large.id);
   await processMaking(large.id);
@@ -50,7 +50,7 @@ test('a large export holds up no ordinary one, is recorded only once it is made,
   release();
 
   const { zip, files, text } = await exporting;
-  assert.match(text, /Round 199/);
+  assert.match(text, /Round 449/);
   assert.match(String(files.get('events.jsonl')), /Added meanwhile/);
   assert.equal((await exportsOf(director, large.id)).length, 1);
   fs.writeFileSync(path.join(server.dataDir, 'case.zip'), zip);

@@ -7,7 +7,7 @@ import { raw, sql } from '../db/query.js';
 import { readPage } from '../record/pages.js';
 import { recordSealsOfCopies } from '../services/seals.js';
 import { createTurns } from '../utils/turns.js';
-import { gatherCase } from './gather.js';
+import { gatherForPdf } from './gather.js';
 import { casePdfApart } from './pdf/apart.js';
 
 const LARGE_FROM_EVENTS = 200;
@@ -27,7 +27,7 @@ const tooSlow = () =>
 const prepare = async (actor, incidentId, signal) => {
   signal.throwIfAborted();
   await recordSealsOfCopies(actor.orgId, incidentId);
-  const gathered = await gatherCase({ orgId: actor.orgId, incidentId, actorId: actor.id, at: new Date().toISOString() });
+  const gathered = await gatherForPdf({ orgId: actor.orgId, incidentId, actorId: actor.id, at: new Date().toISOString() });
   return { number: gathered.incident.number, pdf: await casePdfApart(gathered, signal), shown: gathered.media.filter(({ path }) => path) };
 };
 

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import { ZipFile } from 'yazl';
 import { fingerprintOf } from '#rules/proof/note';
-import { leafOf } from '../record/event.js';
 import { signFor } from '../record/keys.js';
 import { FILES, FORMAT, sha256Of, signedTextOf } from './format.js';
 
@@ -28,12 +27,12 @@ ${fingerprintOf(key)}.
 
 /** The bundle of a gathered case and its PDF, as a stream. Media are read from disk one at a time, as the stream is taken. */
 export const bundleStream = (gathered, pdf) => {
-  const { organization, incident, exported, key, events, proofs, checkpoint, breaks, members, sites, media } = gathered;
+  const { organization, incident, exported, key, leaves, proofs, checkpoint, breaks, members, sites, media } = gathered;
   const contents = [
     [FILES.pdf, pdf],
     [FILES.readme, readme(gathered)],
     [FILES.checkpoint, checkpoint.note],
-    [FILES.events, events.map((event) => `${leafOf(event)}\n`).join('')],
+    [FILES.events, leaves.map((leaf) => `${leaf}\n`).join('')],
     [FILES.proofs, json(proofs)],
   ].map(([path, content]) => ({ path, bytes: Buffer.from(content) }));
   const listed = ({ path, bytes }) => ({ path, size: bytes.length, sha256: sha256Of(bytes) });

@@ -59,8 +59,17 @@ export const storedHashes = (orgId, start, end) => {
   return { bytes, leaf: (seq) => bytes.subarray(bytesFor(seq) - offset, bytesFor(seq) - offset + HASH_BYTES) };
 };
 
+/** For each of some events, the hashes that prove it to be in the signed tree of some size. A node that proofs share is read once. */
+export const inclusionHashes = (orgId, seqs, size) => {
+  const paths = seqs.map((seq) => inclusionNodes(seq, size));
+  const keyOf = ([start, end]) => `${start} ${end}`;
+  const nodes = [...new Map(paths.flat().map((node) => [keyOf(node), node])).values()];
+  const hashes = new Map(nodeHashes(orgId, nodes).map((bytes, index) => [keyOf(nodes[index]), bytes]));
+  return paths.map((siblings) => siblings.map((node) => hashes.get(keyOf(node))));
+};
+
 /** The base64 hashes that prove an event to be in the signed tree of some size. */
-export const inclusionProof = (orgId, seq, size) => encodeProof(nodeHashes(orgId, inclusionNodes(seq, size)));
+export const inclusionProof = (orgId, seq, size) => encodeProof(inclusionHashes(orgId, [seq], size)[0]);
 
 /** The base64 hashes that prove the signed tree of size `to` to begin with that of size `from`. */
 export const consistencyProof = (orgId, from, to) => encodeProof(nodeHashes(orgId, consistencyNodes(from, to)));

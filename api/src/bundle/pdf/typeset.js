@@ -73,7 +73,7 @@ const remembering = (compute) => {
 };
 
 /**
- * A function from a text and a width to lines no wider than that, each `{ runs, width }`. It works each distinct word out once.
+ * A function from a text and a width to lines no wider than that, each `{ runs, width }`. It works each distinct paragraph and word out once.
  * `fonts` is one weight of `loadFonts`, and `measure(text, font)` gives a width.
  */
 export const createTypesetter = (fonts, measure) => {
@@ -123,7 +123,7 @@ export const createTypesetter = (fonts, measure) => {
       word
     );
 
-  const linesOf = (paragraph, width) => {
+  const linesOf = remembering((_key, paragraph, width) => {
     const lines = [[]];
     let used = 0;
     for (const word of paragraph ? wordsOf(paragraph) : []) {
@@ -137,7 +137,7 @@ export const createTypesetter = (fonts, measure) => {
       }
     }
     return lines.map((line) => inVisualOrder(drawn(trimmed(joined(line))))).map((runs) => ({ runs, width: widthOf(runs) }));
-  };
+  });
 
-  return (text, width) => text.split(/\r\n?|\n/).flatMap((paragraph) => linesOf(paragraph, width));
+  return (text, width) => text.split(/\r\n?|\n/).flatMap((paragraph) => linesOf(`${width} ${paragraph}`, paragraph, width));
 };

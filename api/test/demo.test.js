@@ -11,7 +11,7 @@ test(
   'the demo serves months of verifiable cases to each role, apart from the real data',
   { skip: onPostgres && 'it always uses the embedded database' },
   async (t) => {
-    const real = await createInstall();
+    const real = await createInstall({ env: { ALLOW_NEW_ORGS: '' } });
     const demo = spawn(process.execPath, ['api/src/cli.js', 'demo'], { env: real.env });
     t.after(() => {
       demo.kill();
@@ -23,7 +23,7 @@ test(
       demo.on('close', () => reject(new Error(output)));
     });
 
-    assert.doesNotMatch(output, /Warning/);
+    assert.doesNotMatch(output, /Warning|undefined/);
     const [, port, folder] = output.match(/running at \S+:(\d+)\nData is kept in (.*)\./);
     const server = { url: `https://127.0.0.1:${port}`, authority: fs.readFileSync(path.join(folder, 'tls', 'authority.crt')) };
     for (const role of ['director', 'investigator', 'officer']) {

@@ -23,7 +23,10 @@ const listIn = (body, mapping) => {
 };
 
 // A mapping may be pointed at a secret by mistake.
-const unlessSecret = (path = '', value) => (isWord(value) && path.split('.').some((key) => holdsSecret(key, value)) ? REMOVED : value);
+const unlessSecret = (path = '', value) => {
+  const isSecret = (key, index, keys) => holdsSecret(key, index === keys.length - 1 ? value : {}, keys[index - 1]);
+  return isWord(value) && path.split('.').some(isSecret) ? REMOVED : value;
+};
 
 const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
   // The first cut bounds the work, and lies so far past the second that no secret is kept in part.

@@ -61,10 +61,11 @@ export const keptText = (text, hidden = [], depth = 0) => {
 
 // Headers and form fields often come as a list of `{ name, value }` or of `[name, value]`.
 const labelsOf = (map) => Object.keys(map).flatMap((key) => (LABEL.test(key) && typeof map[key] === 'string' ? [map[key]] : []));
-const isSecretPair = (item) => Array.isArray(item) && item.length === 2 && typeof item[0] === 'string' && holdsSecret(...item);
+const isPair = (item) => Array.isArray(item) && item.length === 2 && typeof item[0] === 'string';
+const isSecretPair = (item) => isPair(item) && (isMap(item[1]) ? holdsSecret(item[0]) : holdsSecret(...item));
 
 /** A sender's JSON as it may be kept: no value that its key calls a secret, every text through `keptText`, nothing deeper than MAX_NESTING. */
-export const keptPayload = (value, hidden, depth = 0) => {
+export const keptPayload = (value, hidden, depth = 0, parent = '') => {
   if (typeof value === 'string') return keptText(value, hidden, depth);
   if (typeof value !== 'object' || value === null) return value;
   if (depth === MAX_NESTING) return '[nested too deeply]';
@@ -72,10 +73,10 @@ export const keptPayload = (value, hidden, depth = 0) => {
   const kept = new Map();
   const isLabelledSecret = labelsOf(value).some((label) => holdsSecret(label));
   Object.keys(value).forEach((key, index) => {
-    const isSecret = holdsSecret(key, value[key]) || (isLabelledSecret && LABELLED.test(key));
+    const isSecret = holdsSecret(key, value[key], parent) || (isLabelledSecret && LABELLED.test(key));
     let name = key === '__proto__' ? '[__proto__]' : keptText(key, hidden, depth + 1);
     while (kept.has(name)) name += ` (${index})`;
-    kept.set(name, isSecret ? REMOVED : keptPayload(value[key], hidden, depth + 1));
+    kept.set(name, isSecret ? REMOVED : keptPayload(value[key], hidden, depth + 1, key));
   });
   return Object.fromEntries(kept);
 };

@@ -41,6 +41,7 @@ const CARRIERS = [
   (name) => ({ [name]: { user: 'a', values: [SECRET] } }),
   (name) => ({ Name: name, Value: SECRET }),
   (name) => [[name, SECRET]],
+  (name) => [[name, { value: SECRET }]],
   (name) => `door=4&${name}=${SECRET}&floor=2`,
   (name) => `user%5B${name}%5D=${SECRET}`,
   (name) => `https://cam.example/snap.jpg?${name}=${SECRET}`,
@@ -95,6 +96,29 @@ test('what only looks like a secret is kept as sent', () => {
     ],
   };
   assert.deepEqual(keptPayload(sent), sent);
+});
+
+test('who showed which badge, and how it went, is kept beside the secret that is removed', () => {
+  const sent = {
+    ...{ key_id: 'K4', badge_token_type: 'fob', passage: 'east', token_id: 17, tokenNumber: 4711, token_owner: 'Ann', api_key_name: 'gate' },
+    ...{ failed_password_attempts: 12, password_reset_by: 'Bo', password_expiry_date: '2027-01-01', input_pin: 7, authorization: 'denied' },
+    texts: ['Authentication: failed for Ann at door 4', 'TokenExpiring: the gate reader, in 3 days'],
+  };
+  assert.deepEqual(keptPayload(sent), sent);
+
+  const about = { method: 'card', result: 'denied', holder: { name: 'Ann' }, cardNumber: 4711 };
+  for (const name of ['authentication', 'Credential']) {
+    assert.deepEqual(keptPayload({ [name]: { ...about, key: SECRET, number: 1234 } }), { [name]: { ...about, key: GONE, number: GONE } });
+  }
+  const secrets = { secret_id: SECRET, password_attempts: [SECRET], auth: { user: { password: SECRET }, token_value: SECRET } };
+  assert.doesNotMatch(JSON.stringify(keptPayload(secrets)), /hunter2/);
+});
+
+test('a mapping can read the outcome and time of a sign-in', () => {
+  const sent = { externalId: 1, auth: { result: 'locked out', time: '2027-01-01T01:00:00Z', key: SECRET } };
+  const mapping = { eventType: 'auth.result', occurredAt: 'auth.time', siteName: 'auth.key' };
+  const [{ event }] = readDelivery(sent, { mapping, sites: [], now: '2027-01-02T00:00:00.000Z' }).found;
+  assert.deepEqual([event.eventType, event.occurredAt, event.siteName], ['locked out', '2027-01-01T01:00:00.000Z', GONE]);
 });
 
 test('a mapping that points at a secret shows it neither in the event nor in the refusal, and still tells events apart', () => {

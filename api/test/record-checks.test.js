@@ -70,3 +70,10 @@ test('a download of the log is recorded in words, and a program that follows the
   await leavesOf(director, '?from=1');
   assert.deepEqual((await newest()).words.details, [`Entries 1 to ${size}`]);
 });
+
+test('a download of the log is on the record before its first line arrives, so cutting it off hides nothing', async () => {
+  const { director } = await createFiledOrganization(server);
+  const { body } = await director.send('get', '/record/entries', undefined, { responseType: 'stream' });
+  body.destroy();
+  assert.equal((await director.get('/audit?limit=1&words=true'))[0].words.sentence, 'The whole log downloaded');
+});

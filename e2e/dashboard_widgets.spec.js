@@ -57,3 +57,15 @@ test('two directors who arrange at once both keep their changes', async ({ org, 
   await press(page, 'Back');
   await expect(page.getByTestId('widget')).toHaveText([/^Hours by officerhigh severityBooked time only/]);
 });
+
+test('hours that are filtered by severity show booked time, and no shifts', async ({ org, device }) => {
+  const officer = await org.invite('officer');
+  for (const member of [officer, org.director])
+    await member.post('/shifts', { siteId: org.site.id, start: new Date(Date.now() - 3_600_000).toISOString() });
+  const { id } = await org.file(officer, { severity: 'high' });
+  await officer.post(`/incidents/${id}/time`, { minutes: 45, category: 'Response' });
+  await org.director.put('/dashboard', { widgets: [{ kind: 'hours_by_officer', filter: { severity: 'high' } }] });
+  const page = await device(org.director);
+  await openDashboard(page);
+  await expect(page.getByTestId('widget')).toHaveText(/or severity\.Olu OfficerBooked on cases45 min$/);
+});

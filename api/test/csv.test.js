@@ -70,7 +70,6 @@ test("R2: a row holds the case with its names intact, and its time on the site's
     Corrected: 'Yes',
     'Form version': '1',
     'Incident id': id,
-    'Risk level': '',
     Details: details,
   });
 });
@@ -108,7 +107,7 @@ test('every question of any form version among the rows has one column, under it
   await org.file(org.director, { answers: { details: 'Nothing taken' } });
 
   const { headings, rows } = await exported(org.director);
-  const answerHeadings = headings.slice(headings.indexOf('Risk level') + 1);
+  const answerHeadings = headings.slice(headings.indexOf('Incident id') + 1);
   assert.deepEqual(answerHeadings, ['Entrance', 'Forced?', 'Title (Access)', 'Badge', 'Details']);
   assert.deepEqual(
     rows.map((row) => answerHeadings.map((heading) => row[heading])),

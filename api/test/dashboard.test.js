@@ -147,12 +147,12 @@ test("a director's change to a layout that has moved on is refused with the new 
   assert.deepEqual((await arrange('open_vs_closed')).data, first);
 });
 
-test('hours that are filtered by type or severity leave out shifts, which have neither', async () => {
+test('of the filters, only the site applies to hours on shift', async () => {
   const filters = [{ siteId: org.site.id }, { typeId: types[0].id }, { severity: 'high' }];
   await org.director.put('/dashboard', { widgets: filters.map((filter) => ({ kind: 'hours_by_officer', filter })) });
   const { widgets } = await org.director.get('/dashboard/data?from=2026-10-01&to=2026-12-31');
   const onShift = widgets.map(({ rows }) => rows.find(({ memberId }) => memberId === officers[0].id).shiftMinutes);
-  assert.deepEqual(onShift, [480, null, null]);
+  assert.deepEqual(onShift, [480, 480, 480]);
 });
 
 test("the last 7 days end on each site's own today", async () => {

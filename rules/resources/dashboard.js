@@ -53,6 +53,13 @@ export const decideLayout = (layout, { version = layout.version, widgets }) => {
 /** Whether a filter can apply to hours on shift. A shift has a site, but no incident type or severity. */
 export const appliesToShifts = ({ typeId, severity }) => !typeId && !severity;
 
+/** The rows of Hours by officer with booked time alone, the most first. */
+export const bookedTimeOnly = (rows) =>
+  rows
+    .filter(({ caseMinutes }) => caseMinutes > 0)
+    .map((row) => ({ ...row, shiftMinutes: null }))
+    .sort((a, b) => b.caseMinutes - a.caseMinutes);
+
 const isDay = (bound) => bound.length === 10;
 const bound = z.union([date, time], 'Give a date as YYYY-MM-DD, or a time with its zone.').optional();
 

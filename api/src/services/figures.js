@@ -1,5 +1,5 @@
 // The dashboard's figures. Each site counts its own days, so a span is a different stretch of time at each.
-import { appliesToShifts, spanAt } from '#rules/resources/dashboard';
+import { spanAt } from '#rules/resources/dashboard';
 import { seesAllShifts } from '#rules/resources/shifts';
 import { SEVERITIES } from '#rules/vocabulary';
 import { rows, sql } from '../db/query.js';
@@ -71,11 +71,10 @@ const caseMinutes = (context) => {
 };
 
 const hoursByOfficer = async (context) => {
-  const countsShifts = appliesToShifts(context.filter);
-  const [onShift, onCases] = (await Promise.all([countsShifts ? shiftMinutes(context) : [], caseMinutes(context)])).map(
+  const [onShift, onCases] = (await Promise.all([shiftMinutes(context), caseMinutes(context)])).map(
     (sums) => new Map(sums.map(({ memberId, minutes }) => [memberId, minutes]))
   );
-  const unknownOrNone = (memberId) => (countsShifts && (seesAllShifts(context.actor) || memberId === context.actor.id) ? 0 : null);
+  const unknownOrNone = (memberId) => (seesAllShifts(context.actor) || memberId === context.actor.id ? 0 : null);
   return [...new Set([...onShift.keys(), ...onCases.keys()])]
     .map((memberId) => ({ memberId, shiftMinutes: onShift.get(memberId) ?? unknownOrNone(memberId), caseMinutes: onCases.get(memberId) ?? 0 }))
     .sort((a, b) => b.shiftMinutes - a.shiftMinutes || b.caseMinutes - a.caseMinutes);

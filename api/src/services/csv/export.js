@@ -44,7 +44,6 @@ const COLUMNS = [
   ['Corrected', (incident) => (incident.corrected ? 'Yes' : 'No')],
   ['Form version', (incident) => incident.typeVersion],
   ['Incident id', (incident) => incident.id],
-  ['Risk level', (incident) => incident.riskLevel],
 ];
 const HEADINGS = COLUMNS.map(([heading]) => heading);
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { appliesToShifts, WIDGET_TITLES } from '#rules/resources/dashboard';
+import { appliesToShifts, bookedTimeOnly, WIDGET_TITLES } from '#rules/resources/dashboard';
 import { formatMoney } from '#rules/resources/money';
 import { capitalize } from '#rules/text';
 import { formatDuration, formatInZone } from '#rules/time/clock';
@@ -96,7 +96,9 @@ const BOOKED_HOURS = {
 };
 
 const Widget = ({ widget }) => {
-  const { Chart, none, remark } = widget.kind === 'hours_by_officer' && !appliesToShifts(widget.filter) ? BOOKED_HOURS : KINDS[widget.kind];
+  const isBookedOnly = widget.kind === 'hours_by_officer' && !appliesToShifts(widget.filter);
+  const { Chart, none, remark } = isBookedOnly ? BOOKED_HOURS : KINDS[widget.kind];
+  const rows = isBookedOnly ? bookedTimeOnly(widget.rows) : widget.rows;
   const filter = useFilterWords()(widget.filter);
   return (
     <Card gap={12} style={{ flex: 1 }} testID="widget">
@@ -113,7 +115,7 @@ const Widget = ({ widget }) => {
           </Text>
         )}
       </Stack>
-      {widget.rows.length > 0 ? <Chart {...widget} /> : <Text tone="muted">{none}</Text>}
+      {rows.length > 0 ? <Chart {...widget} rows={rows} /> : <Text tone="muted">{none}</Text>}
     </Card>
   );
 };

@@ -1,7 +1,7 @@
 import { canRead } from '#rules/cases/access';
 import { parse } from '#rules/input';
 import { standing } from '#rules/resources/amend';
-import { appliesToShifts, decideLayout, FIRST_WIDGETS, layoutInput, spanAt, spanInput } from '#rules/resources/dashboard';
+import { decideLayout, FIRST_WIDGETS, layoutInput, spanAt, spanInput } from '#rules/resources/dashboard';
 import { totalsByCurrency } from '#rules/resources/money';
 import { governingAssessment } from '#rules/resources/risk';
 import { seesAllShifts } from '#rules/resources/shifts';
@@ -24,7 +24,7 @@ const figuresOf = (db, { kind, filter }, { actor, query, now }) => {
     occurred.length > 0 ? keys.map((key) => ({ [name]: key, count: occurred.filter((row) => keyOf(row) === key).length })) : [];
 
   const hoursByOfficer = () => {
-    const seesShiftsOf = (memberId) => appliesToShifts(filter) && (seesAllShifts(actor) || memberId === actor.id);
+    const seesShiftsOf = (memberId) => seesAllShifts(actor) || memberId === actor.id;
     const booked = entriesOf(db.time, (entry, span) => isWithin(entry.workedAt, span));
     const worked = standing(db.shifts)
       .filter(({ memberId, siteId }) => seesShiftsOf(memberId) && siteId === (filter.siteId ?? siteId))

@@ -6,7 +6,7 @@ const log = (field, shift, note, more) =>
   answered(field.app.logActivity({ shift, site: field.site }, { kind: 'patrol', start: clock(field), note, ...more }));
 const notesIn = ({ activity }) => activity.map(({ note }) => note);
 
-test("an offline officer's entries and end reach a shift that a director has ended", async () => {
+test("an offline officer's entries extend a shift that a director has ended, and their own end waits as a conflict", async () => {
   const field = await startField();
   const shift = await field.member.post('/shifts', { siteId: field.site.id });
   await field.director.post(`/shifts/${shift.id}/end`, { reason: 'No answer on the radio' });
@@ -18,9 +18,15 @@ test("an offline officer's entries and end reach a shift that a director has end
   await pass(10 * MINUTE);
   const end = clock(field);
   await answered(field.app.endShift({ shift, site: field.site, entries: [] }, { end }));
+  await answered(field.app.startShift(undefined, field.site, end));
   await field.setOffline(false);
   await pass(MINUTE);
-  expect([notesIn(field.standIn), field.standIn.shifts[0].end, field.queued()]).toEqual([['Gate', 'Yard'], end, []]);
+  const { activity, shifts } = field.standIn;
+  expect([notesIn(field.standIn), shifts.map((stored) => stored.end)]).toEqual([
+    ['Gate', 'Yard'],
+    [activity[1].start, null],
+  ]);
+  expect(field.queued()).toMatchObject([{ body: { end }, problem: { code: 'conflict' } }]);
 });
 
 test('a refused entry holds up neither later entries nor the end of its shift', async () => {

@@ -7,7 +7,6 @@ import { id, oneOf, text, time } from '../input.js';
 import { Problem } from '../problem.js';
 import { formatDateTime } from '../time/clock.js';
 import { assertStanding, assertUnchangedSince, correctedTo, correctionOf, NOT_CORRECTED, NOT_VOIDED } from './amend.js';
-import { assertBeforeNextShift, mayHaveMissedEnd } from './shifts.js';
 import { notSecondsAfter, notSecondsBefore, refuseAny } from './times.js';
 
 export const ACTIVITY_LABELS = { patrol: 'Patrol', post: 'Post', escort: 'Escort', alarm: 'Alarm response', other: 'Other' };
@@ -26,8 +25,10 @@ export const activityInput = z.object({
 
 export const activityCorrectionInput = correctionOf({ kind, start: time, end: time.nullable(), note });
 
-/** The case that an entry belongs to, or null for none. */
-export const activityLinkInput = z.object({ id: id.optional(), incidentId: id.nullable() });
+const link = z.object({ incidentId: id.nullable() });
+
+/** The case that an entry belongs to, or null for none. `was` holds the one that its author saw. */
+export const activityLinkInput = link.extend({ id: id.optional(), was: link.optional() });
 
 const fitEntry = (shift, asked, { now, zone }) => {
   const outside = (moment) => {
@@ -45,15 +46,19 @@ const assertShiftStands = (shift) => {
   if (shift.voidedAt) throw new Problem('refused', 'This shift was voided, so its entries can no longer change.');
 };
 
+// Only a device says when it wrote, and only a device can have been offline while a director ended the shift.
+const mayHaveMissedEnd = (shift, { madeAt }) => Boolean(madeAt) && shift.endedBy !== shift.memberId;
+
 /** A new entry, as `{ entry, extension }`. One from a device that had not heard of a director's end extends the shift to hold it. */
 export const decideActivity = ({ shift, nextStart }, actor, request, clock) => {
   if (shift.memberId !== actor.id) throw new Problem('refused', 'Only the member on this shift can add to it.');
   assertShiftStands(shift);
-  const times = fitEntry(mayHaveMissedEnd(shift, actor, clock) ? { ...shift, end: null } : shift, request, clock);
+  const times = fitEntry(mayHaveMissedEnd(shift, clock) ? { ...shift, end: null } : shift, request, clock);
   const entry = { kind: request.kind, ...times, note: request.note, incidentId: request.incidentId ?? null, ...NOT_CORRECTED, ...NOT_VOIDED };
   const end = times.end ?? times.start;
   if (!shift.end || end <= shift.end) return { entry, extension: {} };
-  assertBeforeNextShift(times.end ? 'end' : 'start', end, { nextStart, ...clock });
+  const overlap = nextStart && end > nextStart && `Your next shift had begun by then, on ${formatDateTime(nextStart, clock.zone)}.`;
+  refuseAny({ [times.end ? 'end' : 'start']: overlap });
   return { entry, extension: correctedTo(shift, { end }, actor, 'An entry was made before the device knew that the shift had been ended') };
 };
 
@@ -63,6 +68,14 @@ export const decideActivityCorrection = ({ shift, entry }, actor, request, clock
   assertStanding(entry);
   assertUnchangedSince(entry, request);
   return correctedTo(entry, { ...request.changes, ...fitEntry(shift, { ...entry, ...request.changes }, clock) }, actor, request.reason);
+};
+
+/** The columns that link an entry to a case or unlink it: none if it is so already. */
+export const decideActivityLink = (entry, { incidentId, was }) => {
+  if (incidentId === entry.incidentId) return {};
+  assertStanding(entry);
+  assertUnchangedSince(entry, { changes: { incidentId }, was });
+  return { incidentId };
 };
 
 /**

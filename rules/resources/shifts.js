@@ -36,14 +36,6 @@ export const latestTimeOnDay = (shift, date, { now, zone }) => {
   return [shift.end ?? now, lastMinute].sort()[0];
 };
 
-/** Whether a write comes from a device of the shift's member, which may not have heard that a director ended the shift. */
-export const mayHaveMissedEnd = (shift, actor, { madeAt }) =>
-  Boolean(madeAt && shift.end) && shift.memberId === actor.id && shift.endedBy !== actor.id;
-
-/** Throws if a shift that ran on to `end` would reach into its member's next one, which began at `nextStart`. */
-export const assertBeforeNextShift = (field, end, { nextStart, zone }) =>
-  refuseAny({ [field]: nextStart && end > nextStart && `Your next shift had begun by then, on ${formatDateTime(nextStart, zone)}.` });
-
 const timesOf = (entries) =>
   standing(entries)
     .flatMap(({ start, end }) => [start, end ?? start])
@@ -73,17 +65,17 @@ export const decideShiftStart = (actor, request, clock) => {
   return { memberId: actor.id, siteId: request.siteId, start, end: null, endedBy: null, endReason: null, ...NOT_CORRECTED, ...NOT_VOIDED };
 };
 
-/** The end of a shift. Its member's own end, sent from a device that had not heard of a director's, corrects that one. */
-export const decideShiftEnd = ({ shift, entries, nextStart }, actor, request, clock) => {
+/** The end of a shift. The one that the server had first stands, and only a correction changes it. */
+export const decideShiftEnd = ({ shift, entries }, actor, request, clock) => {
   assertStanding(shift);
   if (shift.end && shift.endedBy === actor.id && isSameMinute(request.end ?? shift.end, shift.end)) return {};
-  if (shift.end && !mayHaveMissedEnd(shift, actor, clock)) throw new Problem('conflict', 'This shift has already been ended.', { current: shift });
+  if (shift.end) {
+    const message = `This shift has already been ended, at ${formatDateTime(shift.end, clock.zone)}. If that is wrong, correct the shift.`;
+    throw new Problem('conflict', message, { current: shift });
+  }
   if (shift.memberId !== actor.id && !request.reason) throw invalid({ reason: "Say why you are ending someone else's shift." });
   const end = fitEnd(request.end ?? timeMade(clock, clock.now), shift.start, entries, clock);
-  const ending = { end, endedBy: actor.id, endReason: request.reason ?? null };
-  if (!shift.end) return ending;
-  if (end > shift.end) assertBeforeNextShift('end', end, { nextStart, ...clock });
-  return correctedTo(shift, ending, actor, 'Its member ended it before their device knew of the first end');
+  return { end, endedBy: actor.id, endReason: request.reason ?? null };
 };
 
 /** A correction of a shift's site or times, with all its entries still inside it. */

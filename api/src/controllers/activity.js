@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { reasonInput } from '#rules/input';
-import { activityCorrectionInput, activityInput, activityLinkInput, decideActivity, decideActivityCorrection } from '#rules/resources/activity';
-import { assertStanding, decideVoid } from '#rules/resources/amend';
+import {
+  activityCorrectionInput,
+  activityInput,
+  activityLinkInput,
+  decideActivity,
+  decideActivityCorrection,
+  decideActivityLink,
+} from '#rules/resources/activity';
+import { decideVoid } from '#rules/resources/amend';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
-import { findActivity, readActivity } from '../models/activity-entry.js';
+import { findActivity, readActivity, storedActivity } from '../models/activity-entry.js';
 import { nextStartAfter, readShift } from '../models/shift.js';
 import { created, updated } from '../record/changes.js';
 import { clockAt } from '../services/clock.js';
@@ -17,7 +24,7 @@ router.get(
   '/shifts/:id/activity',
   { summary: "List a shift's entries, earliest first", roles: ROLES, query: z.object(pagingByStart) },
   async ({ actor, params, query: { cursor, limit } }) =>
-    pageByStart(await findActivity(await readShift(actor, params.id), { cursor, limit: limit + 1 }), limit)
+    pageByStart(await findActivity(actor, await readShift(actor, params.id), { cursor, limit: limit + 1 }), limit)
 );
 
 router.post(
@@ -32,7 +39,7 @@ router.post(
       return [created('activity', { id: writeId, orgId: actor.orgId, shiftId: shift.id, ...entry }), decided('shift', shift, extension)];
     };
     await write(decide, { locked: true });
-    return readActivity(params, writeId);
+    return readActivity(actor, params, writeId);
   }
 );
 
@@ -41,31 +48,35 @@ const change = (step, route, decideChanges) =>
     const { actor, params, write } = request;
     const decide = async () => {
       const shift = await readShift(actor, params.id);
-      return decideChanges({ shift, entry: await readActivity(shift, params.entryId) }, request);
+      const entry = await readActivity(actor, shift, params.entryId);
+      return decideChanges({ shift, entry, stored: await storedActivity(entry.id) }, request);
     };
     await write(decide, { locked: true });
-    return readActivity(await readShift(actor, params.id), params.entryId);
+    return readActivity(actor, await readShift(actor, params.id), params.entryId);
   });
 
 change('corrections', { summary: "Correct an entry's kind, times or note, with a reason", body: activityCorrectionInput }, async (place, request) => {
   const columns = decideActivityCorrection(place, request.actor, request.body, await clockAt(place.shift, request));
-  return [decided('activity', place.entry, columns)];
+  return [decided('activity', place.stored, columns)];
 });
 
-change('void', { summary: 'Void an entry: it stays visible, with the reason', body: reasonInput }, ({ entry }, { actor, body, now }) => [
-  decided('activity', entry, decideVoid(entry, actor, body, now), 'void'),
+change('void', { summary: 'Void an entry: it stays visible, with the reason', body: reasonInput }, ({ entry, stored }, { actor, body, now }) => [
+  decided('activity', stored, decideVoid(entry, actor, body, now), 'void'),
 ]);
 
 // An entry that moves leaves one case and then joins the other, so that the history of each tells its own part.
-change('link', { summary: 'Link an entry to a case, or with null unlink it', body: activityLinkInput }, async ({ entry }, { actor, body }) => {
-  const { incidentId } = body;
-  if (incidentId === entry.incidentId) return [];
-  assertStanding(entry);
-  if (incidentId) await assertMayLink(actor, incidentId);
-  return [
-    updated('activity', entry, { incidentId: null }, { action: 'unlink' }),
-    updated('activity', { ...entry, incidentId: null }, { incidentId }, { action: 'link', incidentId }),
-  ];
-});
+change(
+  'link',
+  { summary: 'Link an entry to a case, or with null unlink it', body: activityLinkInput },
+  async ({ entry, stored }, { actor, body }) => {
+    const { incidentId } = decideActivityLink(entry, body);
+    if (incidentId === undefined) return [];
+    if (incidentId) await assertMayLink(actor, incidentId);
+    return [
+      updated('activity', stored, { incidentId: null }, { action: 'unlink' }),
+      updated('activity', { ...stored, incidentId: null }, { incidentId }, { action: 'link', incidentId }),
+    ];
+  }
+);
 
 export default router;

@@ -13,7 +13,7 @@ import {
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { findActivity } from '../models/activity-entry.js';
-import { findShifts, nextStartAfter, readShift } from '../models/shift.js';
+import { findShifts, readShift } from '../models/shift.js';
 import { created } from '../record/changes.js';
 import { clockAt } from '../services/clock.js';
 import { decided, pageByStart, pagingByStart } from '../services/shifts.js';
@@ -52,7 +52,7 @@ const change = (step, { action, ...route }, decideColumns) =>
     const { actor, params, body, write } = request;
     const decide = async () => {
       const shift = await readShift(actor, params.id);
-      const around = { shift, entries: await findActivity(shift), nextStart: await nextStartAfter(shift) };
+      const around = { shift, entries: await findActivity(actor, shift) };
       const columns = decideColumns(around, actor, body, await clockAt(shift, request));
       if (columns.siteId) await assertOwnSite(actor, columns.siteId);
       return [decided('shift', shift, columns, action)];

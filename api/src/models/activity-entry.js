@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { Problem } from '#rules/problem';
+import { CASE_ROLES } from '#rules/vocabulary';
 import { empty, row, rows, sql } from '../db/query.js';
 import { correctionColumns, voidColumns } from './amendments.js';
 import { defineRecorded } from './define.js';
@@ -19,16 +20,30 @@ const columns = {
 
 export const ActivityEntry = defineRecorded('activity', 'activity_entries', columns);
 
-const entriesOf = (shift) =>
-  sql`SELECT a.*, (SELECT number FROM incidents WHERE id = a."incidentId") AS "incidentNumber" FROM activity_entries a WHERE "shiftId" = ${shift.id}`;
+// A director can link an officer's entry to a case that was never theirs. To the officer, it then looks unlinked.
+const knownTo = ({ id, role }) =>
+  CASE_ROLES.includes(role) ? empty : sql`AND (${id} IN ("reporterId", "assigneeId") OR "pastAssigneeIds" @> to_jsonb(${id}::text))`;
 
-/** One entry of a shift that the member has read, or a 404. */
-export const readActivity = async (shift, id) => {
-  const entry = await row(sql`${entriesOf(shift)} AND id = ${id}`);
+const entriesOf = (actor, shift) =>
+  sql`SELECT a.*, linked."knownId", linked."incidentNumber" FROM activity_entries a
+      LEFT JOIN (SELECT id AS "knownId", number AS "incidentNumber" FROM incidents WHERE "orgId" = ${actor.orgId} ${knownTo(actor)}) linked
+        ON "knownId" = a."incidentId"
+      WHERE "shiftId" = ${shift.id}`;
+
+const asShown = ({ knownId, ...entry }) => ({ ...entry, incidentId: knownId });
+
+/** One entry of a shift that the member has read, as they may see it, or a 404. */
+export const readActivity = async (actor, shift, id) => {
+  const entry = await row(sql`${entriesOf(actor, shift)} AND id = ${id}`);
   if (!entry) throw new Problem('not_found');
-  return entry;
+  return asShown(entry);
 };
 
-/** The entries of a shift that the member has read, earliest first. `cursor` is the `[start, id]` of the last one read. */
-export const findActivity = (shift, { cursor, limit = null } = {}) =>
-  rows(sql`${entriesOf(shift)} ${cursor ? sql`AND (start, id) > (${cursor[0]}, ${cursor[1]})` : empty} ORDER BY start, id LIMIT ${limit}`);
+/** The entries of a shift that the member has read, as they may see them, earliest first. `cursor` is the `[start, id]` of the last one read. */
+export const findActivity = async (actor, shift, { cursor, limit = null } = {}) => {
+  const later = cursor ? sql`AND (start, id) > (${cursor[0]}, ${cursor[1]})` : empty;
+  return (await rows(sql`${entriesOf(actor, shift)} ${later} ORDER BY start, id LIMIT ${limit}`)).map(asShown);
+};
+
+/** An entry as it is stored, for the event that changes it. It is not for a reply. */
+export const storedActivity = (id) => row(sql`SELECT * FROM activity_entries WHERE id = ${id}`);

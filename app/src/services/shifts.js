@@ -107,7 +107,7 @@ export const voidActivity = ({ shift, site, entry }, { reason }) =>
 
 export const linkActivity = ({ shift, site, entry }, incidentId) =>
   queueOnEntry({ shift, site, entry }, 'link', {
-    request: { incidentId },
+    request: { incidentId, was: { incidentId: entry.incidentId ?? null } },
     summary: `${incidentId ? 'Link to a case' : 'Unlink from its case'}: ${nameOfEntry(entry, site)}`,
     text: describeEntry(entry, site),
   });

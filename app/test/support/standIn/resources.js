@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { parse, reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
-import { activityCorrectionInput, activityInput, activityLinkInput, decideActivity, decideActivityCorrection } from '#rules/resources/activity';
+import {
+  activityCorrectionInput,
+  activityInput,
+  activityLinkInput,
+  decideActivity,
+  decideActivityCorrection,
+  decideActivityLink,
+} from '#rules/resources/activity';
 import { decideVoid, standing } from '#rules/resources/amend';
 import { canVoid, checkExpenseDate, decideWorkedAt, expenseInput, timeEntryInput } from '#rules/resources/costs';
 import { rateRisk, riskAfter, riskInput } from '#rules/resources/risk';
@@ -109,8 +116,9 @@ export const resourceRoutes = (db, { incidentToAddTo, of, once }) => {
     }),
     'POST /shifts/:id/activity/:id/corrections': changing(activityCorrectionInput, decideActivityCorrection),
     'POST /shifts/:id/activity/:id/void': changing(reasonInput, ({ entry }, actor, body, { now }) => decideVoid(entry, actor, body, now)),
-    'POST /shifts/:id/activity/:id/link': changing(activityLinkInput, (_place, actor, { incidentId }) => ({
-      incidentId: incidentId && incidentToAddTo({ id: incidentId, actor }).id,
-    })),
+    'POST /shifts/:id/activity/:id/link': changing(activityLinkInput, ({ entry }, actor, body) => {
+      if (body.incidentId) incidentToAddTo({ id: body.incidentId, actor });
+      return decideActivityLink(entry, body);
+    }),
   };
 };

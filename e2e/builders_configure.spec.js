@@ -3,6 +3,7 @@ import { openCase, statusOf, takeAction } from './support/cases.js';
 import { boxOf, optionOf, press, pressRow, sheetOf, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { fileReport } from './support/report.js';
+import { storedOn } from './support/storage.js';
 
 const RULE = 'Show when Anyone hurt is Yes and (Vehicle is Truck or Forklift or Severity is Critical)';
 
@@ -33,6 +34,7 @@ test('a director builds a type and its workflow by taps, and a later version lea
   });
 
   await test.step('the unpublished type survives a restart, and its preview follows the rule', async () => {
+    await expect.poll(() => storedOn(page)).toMatch(/Driver licence.{0,600}critical/);
     await page.reload();
     await expect(shown(page, RULE)).toBeVisible();
     await showTab(page, 'Preview');

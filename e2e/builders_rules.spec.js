@@ -4,6 +4,7 @@ import { addQuestion, openBuilder, pickCondition } from './support/builders.js';
 import { openCase, statusOf, takeAction } from './support/cases.js';
 import { boxOf, optionOf, press, pressRow, select, sheetOf, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { storedOn } from './support/storage.js';
 
 const way = (label, more) => ({ from: 'Open', to: 'Closed', label, roles: ['director'], ...more });
 
@@ -154,6 +155,7 @@ test('a publish whose reply is lost is found to be published, and blames nobody'
     await press(page, 'Back');
     await addQuestion(page, { label: 'Speed' });
     await page.unroute(/\/types/);
+    await expect.poll(() => storedOn(page)).toMatch(/"Speed\\"/);
     await page.reload();
     await expect(shown(page, 'Unpublished edits to version 3')).toBeVisible();
     await press(page, 'Review');

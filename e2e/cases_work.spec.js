@@ -2,6 +2,7 @@ import { createOrganization } from '../api/test/support/organization.js';
 import { openCase, statusOf, takeAction } from './support/cases.js';
 import { boxOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { storedOn } from './support/storage.js';
 
 const notesOf = async (member, { id }) => (await member.get(`/incidents/${id}/notes`)).map(({ text }) => text);
 
@@ -103,6 +104,7 @@ test("a correction survives a reload, never undoes a colleague's unseen, and kee
   await boxOf(page, 'Reason').fill('Checked the log');
 
   await test.step('the typing is still there after a reload', async () => {
+    await expect.poll(() => storedOn(page)).toContain('Checked the log');
     await page.reload();
     await expect(boxOf(page, 'Location')).toHaveValue('Gate 4');
     await press(page, 'Review 1 change');

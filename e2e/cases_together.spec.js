@@ -101,3 +101,21 @@ test('whoever takes a case second is told who has it, and a case that was just c
   await expect(page.getByText('This case has just been closed')).toBeVisible();
   expect((await investigator.get(path)).assigneeId).toBe(org.director.id);
 });
+
+test('a move that asks for an assignee never takes the case from a colleague who got it meanwhile', async ({ org, device }) => {
+  const transitions = [{ from: 'New', to: 'Done', label: 'Finish', roles: ['investigator'], requires: ['assignee'] }];
+  const workflow = await org.director.post('/workflows', { name: 'Owned', statuses: ['New', 'Done'], closedStatuses: ['Done'], transitions });
+  await org.director.put(`/types/${org.type.id}`, { ...org.type, workflowId: workflow.id });
+  const path = `/incidents/${(await org.file(org.director)).id}`;
+  const page = await device(await org.invite('investigator'));
+  await openCase(page, 'Door forced');
+  await press(page, 'Finish');
+  await press(page, 'Assignee: Choose');
+  await page.getByRole('radio', { name: /\(me\)/ }).click();
+  await beforeNextWrite(page, 'assignments', () => org.director.post(`${path}/assignments`, { assigneeId: org.director.id }));
+  await press(page, 'Move to Done');
+  await expect.soft(page.getByText('The case is now assigned to Dana Director, who keeps it.')).toBeVisible();
+
+  await press(page, 'Move to Done');
+  await expect.poll(() => org.director.get(path)).toMatchObject({ status: 'Done', assigneeId: org.director.id });
+});

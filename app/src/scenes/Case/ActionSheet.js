@@ -15,6 +15,7 @@ import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import { assignCase, transitionCase } from '../../recoil/incidents';
+import { useMemberName } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
 import { now } from '../../services/clock';
 import { newId } from '../../services/ids';
@@ -35,8 +36,9 @@ const needsSentence = ({ to, needs }, wordsFor) => {
 };
 
 // The whole step is tried on this device first, so that a case is never assigned for a move that is then refused.
+// The move needs only some assignee, so one that the case has got meanwhile stays.
 const takeStep = async (file, member, { assigneeId, ...step }) => {
-  if (!assigneeId || assigneeId === file.incident.assigneeId) return transitionCase(file, step);
+  if (!assigneeId || file.incident.assigneeId) return transitionCase(file, step);
   const assigned = { ...file, incident: decideAssignment(file, member, { assigneeId }).incident };
   decideTransition(assigned, member, { ...step, from: file.incident.status }, toIso(now()));
   await assignCase(file, assigneeId);
@@ -48,6 +50,7 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
   const { incident, type } = file;
   const { to, label, needs } = action;
   const member = useMember();
+  const nameOf = useMemberName();
   const wordsFor = useEntryWords(file);
   const [opened] = useState(incident);
   const [problems, setProblems] = useState({});
@@ -92,6 +95,7 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
   }
 
   const answers = form.field('answers');
+  const isTaken = Boolean(incident.assigneeId) && incident.assigneeId !== form.values.assignee;
   return (
     <FormSheet
       title={label}
@@ -99,7 +103,8 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
       form={form}
       submitLabel={`Move to ${to}`}
       onClose={onClose}>
-      {needs.assignee && <AssigneeField required {...form.field('assignee')} />}
+      {needs.assignee && isTaken && <Notice tone="warning" message={`The case is now assigned to ${nameOf(incident.assigneeId)}, who keeps it.`} />}
+      {needs.assignee && !isTaken && <AssigneeField required {...form.field('assignee')} />}
       {asked.length > 0 && (
         <AnswerFields
           fields={type.fields}

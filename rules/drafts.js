@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { draftInput, MAX_REMOVED_MEDIA, suggestTitle } from './cases/content.js';
 import { compileForm, fieldAt } from './forms/compile.js';
-import { isRows, mergeRows } from './forms/merge-rows.js';
+import { isRows, mergeRows, rivalRows } from './forms/merge-rows.js';
 import { settle } from './forms/settle.js';
 import { isAnswered, isMap, isSame, own, withoutEmpty } from './forms/values.js';
 import { fold } from './text.js';
@@ -83,8 +83,12 @@ const mergeTyped = (base, mine, theirs, filesHere) => {
     const [before, here, there] = [base, mine, theirs].map((side) => valueAt(side, path));
     if (isSame(there, before) || isSame(there, here)) continue;
     if (isSame(here, before)) content = withPart(content, path, there);
-    else if ([before, here, there].every(isRows)) content = withPart(content, path, mergeRows(before ?? [], here ?? [], there ?? []));
-    else if (!isAnswered(here)) content = withPart(content, path, there);
+    else if ([before, here, there].every(isRows)) {
+      const lists = [before, here, there].map((rows) => rows ?? []);
+      const rows = mergeRows(...lists);
+      content = withPart(content, path, rows);
+      clashes.push(...rivalRows(...lists, rows).map(([myRow, value]) => ({ path, value, myRow })));
+    } else if (!isAnswered(here)) content = withPart(content, path, there);
     else if (isAnswered(there)) clashes.push({ path, value: there });
   }
   return { content, clashes };
@@ -93,12 +97,29 @@ const mergeTyped = (base, mine, theirs, filesHere) => {
 /**
  * Merges two edits of one `base`: `{ content, clashes }`. Where both changed a part, rows are put together and something beats nothing;
  * otherwise `mine` stays, and theirs is listed as `{ path, value }` for the author to choose. A title that nobody typed is suggested anew.
+ * A row that both changed stays in both versions, and is listed as `{ path, value, myRow }`.
  */
 export const mergeDrafts = (base, mine, theirs, { type, filesHere = [] } = {}) => {
   const { content, clashes } = mergeTyped(...[base, mine, theirs].map((side) => withoutSuggestion(type, side)), filesHere);
   const isSuggested = content.title === undefined && [mine, theirs].some((side) => hasSuggestedTitle(type, side));
   return { content: isSuggested ? { ...content, title: suggestTitle(type, content) } : content, clashes };
 };
+
+/** Content after its author has chosen `'mine'`, `'theirs'` or, of two versions of a row, `'both'`. */
+export const withChoice = (content, { path, value, myRow }, choice) => {
+  if (!myRow) return choice === 'theirs' ? withPart(content, path, value) : content;
+  const rows = valueAt(content, path);
+  const unwanted = rows.findIndex((row) => isSame(row, { mine: value, theirs: myRow }[choice]));
+  return withPart(
+    content,
+    path,
+    rows.filter((_row, index) => index !== unwanted)
+  );
+};
+
+/** Whether a clash still needs a choice. One about a row is over once either version has been edited or removed. */
+export const isUndecided = (content, { path, value, myRow }) =>
+  !myRow || [myRow, value].every((version) => valueAt(content, path)?.some((row) => isSame(row, version)));
 
 /** A draft's content as its form shows it. The answers to questions that are now hidden were withdrawn, so they are left out. */
 export const asShown = (content, type) => {

@@ -2,7 +2,19 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { suggestTitle } from './cases/content.js';
-import { asShown, contentOf, digestOf, mergeDrafts, partsOf, unsaidParts, valueAt, withEdit, withoutMedia } from './drafts.js';
+import {
+  asShown,
+  contentOf,
+  digestOf,
+  isUndecided,
+  mergeDrafts,
+  partsOf,
+  unsaidParts,
+  valueAt,
+  withChoice,
+  withEdit,
+  withoutMedia,
+} from './drafts.js';
 import { ask, is } from './starters/parts.js';
 
 const photo = (id) => ({ id, kind: 'photo' });
@@ -68,20 +80,31 @@ for (const [behaviour, sides, merged] of [
     [[ANN], [{ ...ANN, age: 31 }], [BO, { ...ANN, part: 'Arm' }]],
     [{ name: 'Ann', part: 'Arm', age: 31 }, BO],
   ],
-  [
-    'a row of which both changed the same answer stays in both versions',
-    [[ANN], [{ ...ANN, age: 31 }], [{ ...ANN, age: 32 }]],
-    [
-      { ...ANN, age: 31 },
-      { ...ANN, age: 32 },
-    ],
-  ],
   ['a removed row goes', [[ANN, BO], [BO], [ANN, BO, CY]], [BO, CY]],
   ['a removed row that the other device changed stays', [[ANN], undefined, [{ ...ANN, age: 31 }]], [{ ...ANN, age: 31 }]],
 ]) {
   test(behaviour, () => {
     const { content, clashes } = mergeDrafts(...sides.map((rows) => contentOf({ persons: rows, answers: { injured: rows } })));
     assert.deepEqual([content.persons, content.answers.injured, clashes], [merged, merged, []]);
+  });
+}
+
+const VICTIM = { name: 'Jon', role: 'victim' };
+
+for (const [which, before, myRow, theirRow] of [
+  ['the same answer', ANN, { ...ANN, age: 31 }, { ...ANN, age: 32 }],
+  ['the name', VICTIM, { ...VICTIM, name: 'John' }, { ...VICTIM, name: 'Jon Lee' }],
+  ['the name and the contact', VICTIM, { ...VICTIM, name: 'John' }, { ...VICTIM, contact: '555' }],
+]) {
+  test(`when two devices change ${which} of one row, the author chooses a version, and no choice drops a row that was added`, () => {
+    const { content, clashes } = mergeDrafts(...[[before], [myRow, BO], [theirRow, CY]].map((persons) => contentOf({ persons })));
+    assert.deepEqual(clashes, [{ path: 'persons', value: theirRow, myRow }]);
+    const [mine, theirs, both] = ['mine', 'theirs', 'both'].map((choice) => withChoice(content, clashes[0], choice));
+    assert.deepEqual(
+      [mine, theirs, both].map(({ persons }) => new Set(persons)),
+      [[myRow], [theirRow], [myRow, theirRow]].map((rows) => new Set([...rows, BO, CY]))
+    );
+    assert.deepEqual([isUndecided(content, clashes[0]), isUndecided(mine, clashes[0])], [true, false]);
   });
 }
 

@@ -51,3 +51,17 @@ export const mergeRows = (base, mine, theirs) => {
   });
   return [...kept, ...added];
 };
+
+/** The pairs `[mine, theirs]` among the `merged` rows that seem to be two versions of one row, each in the place where that row was. */
+export const rivalRows = (base, mine, theirs, merged) => {
+  const successorsIn = (rows) => {
+    const origins = originsOf(base, rows);
+    return base.map((_before, index) => rows[origins.indexOf(index)] ?? (origins[index] === undefined ? rows[index] : undefined));
+  };
+  const [here, there] = [mine, theirs].map(successorsIn);
+  const isKept = (row) => Boolean(row) && merged.some((other) => isSame(other, row));
+  return base.flatMap((before, index) => {
+    const pair = [here[index], there[index]];
+    return isAnswered(before) && pair.every(isKept) && !isSame(...pair) ? [pair] : [];
+  });
+};

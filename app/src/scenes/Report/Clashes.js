@@ -1,4 +1,4 @@
-import { valueAt, withPart } from '#rules/drafts';
+import { valueAt, withChoice } from '#rules/drafts';
 import { compileForm, fieldAt } from '#rules/forms/compile';
 import { formatAnswer } from '#rules/forms/format';
 import { isAnswered } from '#rules/forms/values';
@@ -28,21 +28,24 @@ const describe = ({ path, value }, { type, sites, siteId }) => {
 const Clashes = ({ draft, type, error }) => {
   const sites = useSites();
   const { content, clashes } = draft;
-  const settle = (clash, chosen) => saveDraft(draft, { content: chosen, clashes: clashes.filter((other) => other !== clash) });
+  const setting = { type, sites, siteId: content.siteId };
+  const choose = (clash, choice) =>
+    saveDraft(draft, { content: withChoice(content, clash, choice), clashes: clashes.filter((other) => other !== clash) });
   return (
     <Notice tone={error ? 'danger' : 'warning'} title={error ?? 'Also edited on another device'}>
-      {clashes.map((clash) => {
-        const setting = { type, sites, siteId: content.siteId };
-        const [label, theirs] = describe(clash, setting);
-        const here = valueAt(content, clash.path);
-        const mine = isAnswered(here) ? describe({ ...clash, value: here }, setting)[1] : 'Nothing';
+      {clashes.map((clash, index) => {
+        const { path, value, myRow } = clash;
+        const [here, there] = myRow ? [[myRow], [value]] : [valueAt(content, path), value];
+        const [label, theirs] = describe({ path, value: there }, setting);
+        const mine = isAnswered(here) ? describe({ path, value: here }, setting)[1] : 'Nothing';
         return (
-          <Stack key={clash.path} role="group" aria-label={`${label} on the other device`} style={{ marginTop: 8 }}>
+          <Stack key={`${path} ${index}`} role="group" aria-label={`${label} on the other device`} style={{ marginTop: 8 }}>
             <LabelledValue label={`${label}, here`} value={mine} />
             <LabelledValue label={`${label}, on the other device`} value={theirs} />
             <Stack row wrap>
-              <Button grow label="Keep mine" onPress={() => settle(clash, content)} />
-              <Button grow label="Use the other" onPress={() => settle(clash, withPart(content, clash.path, clash.value))} />
+              <Button grow label="Keep mine" onPress={() => choose(clash, 'mine')} />
+              <Button grow label="Use the other" onPress={() => choose(clash, 'theirs')} />
+              {Boolean(myRow) && <Button grow kind="secondary" label="Keep both" onPress={() => choose(clash, 'both')} />}
             </Stack>
           </Stack>
         );

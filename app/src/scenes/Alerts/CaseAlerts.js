@@ -10,7 +10,7 @@ import AcknowledgeButton from './AcknowledgeButton';
 
 const NAMED = 3;
 
-const Round = ({ round: { cause, createdAt, recipients, acknowledgements, openAlertId }, zone }) => {
+const Round = ({ round: { cause, createdAt, recipients, acknowledgements, openAlertId }, severity, zone }) => {
   const nameOf = useMemberName();
   const isHeard = acknowledgements.length > 0;
   const unnamed = acknowledgements.length - NAMED;
@@ -20,6 +20,9 @@ const Round = ({ round: { cause, createdAt, recipients, acknowledgements, openAl
       icon={isHeard ? 'bell-check-outline' : 'bell-ring-outline'}
       title={`${ALERT_NAMES[cause]} ${isHeard ? 'acknowledged' : 'not acknowledged yet'}`}
       testID="case-alert">
+      {cause === 'critical' && severity !== 'critical' && (
+        <Text>{`It was reported as critical, but is rated ${severity}. Read its Notes and History.`}</Text>
+      )}
       {acknowledgements.slice(0, NAMED).map(({ memberId, at }) => (
         <Stack key={memberId} gap={0}>
           <Text>{nameOf(memberId)}</Text>
@@ -39,6 +42,6 @@ const Round = ({ round: { cause, createdAt, recipients, acknowledgements, openAl
 const CaseAlerts = ({ file: { incident, site } }) =>
   useAlertRounds(incident)
     .filter(({ cause, openAlertId }) => cause !== 'overdue' || openAlertId)
-    .map((round) => <Round key={round.createdAt} round={round} zone={site?.timeZone ?? 'UTC'} />);
+    .map((round) => <Round key={round.createdAt} round={round} severity={incident.severity} zone={site?.timeZone ?? 'UTC'} />);
 
 export default CaseAlerts;

@@ -9,6 +9,8 @@ import { useQueued } from '../../recoil/outbox';
 import { useServerData } from '../../recoil/server';
 import { deviceZone, now } from '../../services/clock';
 
+const LOOK_EVERY = 10_000;
+
 const likelySite = (sites, { siteId }) =>
   sites.find(({ id }) => id === siteId) ?? sites.find(({ timeZone }) => timeZone === deviceZone()) ?? sites[0];
 
@@ -41,6 +43,12 @@ const useOpenDraft = (id, typeId) => {
   useEffect(() => {
     if (!typeId) syncDrafts();
   }, [typeId]);
+
+  // Another device may change or submit the draft while its form lies open here.
+  useEffect(() => {
+    const timer = wasKept && setInterval(() => syncDrafts(), LOOK_EVERY);
+    return () => clearInterval(timer);
+  }, [wasKept]);
 
   const find = () => {
     if (!isRead || (queued && !queued.problem)) return null;

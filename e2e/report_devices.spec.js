@@ -1,4 +1,5 @@
-import { makePhoto, sha256 } from '../api/test/support/media.js';
+import { announcing, makePhoto, sha256 } from '../api/test/support/media.js';
+import { openCase } from './support/cases.js';
 import { boxOf, optionOf, press, shown } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { fillReport, startReport, submitReport } from './support/report.js';
@@ -98,4 +99,57 @@ test('a draft deleted offline comes back with what another device typed meanwhil
   await expect(phone.getByText('kept: edited elsewhere')).toBeVisible();
   await phone.getByTestId('draft-row').getByText(TITLE).click();
   await expect(boxOf(phone, 'Details')).toHaveValue('Seen by the driver');
+});
+
+test('a person whose name was changed on both devices is on the case once, in the chosen version', async ({ org, device }) => {
+  const { officer, phone, id } = await beginOnPhone({ org, device });
+  const path = `/incidents/${id}`;
+  const nameElsewhere = async (name) => officer.put(path, { ...(await officer.get(path)), persons: [{ name, role: 'victim' }] });
+  await nameElsewhere('Jon');
+  await phone.reload();
+  await expect(boxOf(phone, 'Name')).toHaveValue('Jon');
+  await phone.context().setOffline(true);
+  await boxOf(phone, 'Name').fill('John');
+  await nameElsewhere('Jon Lee');
+  await phone.context().setOffline(false);
+  await expect(phone.getByRole('group', { name: 'Persons involved on the other device' })).toContainText('Jon Lee');
+  await press(phone, 'Use the other');
+  await submitReport(phone);
+  expect((await officer.get(path)).persons).toMatchObject([{ name: 'Jon Lee' }]);
+});
+
+test('a death that reaches a case after it was closed alerts the director, and the case says where to read of it', async ({ org, device }) => {
+  const { officer, phone, id } = await beginOnPhone({ org, device });
+  await phone.context().setOffline(true);
+  await fillReport(phone, { choose: { Severity: 'Critical' }, type: { Details: 'He has died' } });
+  await submitReport(phone, { pending: true });
+  await officer.post(`/incidents/${id}/submit`);
+  await org.director.post(`/incidents/${id}/transitions`, { from: 'Open', to: 'Closed' });
+  const desk = await device(org.director);
+  await phone.context().setOffline(false);
+  await shown(desk, /Critical incident #1/).click();
+  await expect(desk.getByTestId('case-alert')).toContainText(/reported as critical, but is rated \w+. Read its Notes/);
+  await desk.getByRole('tab', { name: /^Notes/ }).click();
+  await expect(shown(desk, /He has died/)).toBeVisible();
+});
+
+test('an open form learns that another device submitted an older version, and says that nobody was alerted', async ({ org, device }) => {
+  const { officer, phone, id } = await beginOnPhone({ org, device });
+  const older = await officer.get(`/incidents/${id}`);
+  await optionOf(phone, 'Severity', 'Critical').click();
+  await expect.poll(async () => (await officer.get(`/incidents/${id}`)).severity).toBe('critical');
+  await officer.post(`/incidents/${id}/submit`, older);
+  await expect(phone.getByText(/Directors have not been alerted/)).toBeVisible({ timeout: 60_000 });
+});
+
+test('an officer tells a case to stop waiting for a photo that no device has any more', async ({ org, device }) => {
+  const officer = await org.invite('officer');
+  const { id, title } = await org.file(officer, { media: [announcing(await makePhoto())] });
+  const phone = await device(officer);
+  await openCase(phone, title);
+  await phone.getByRole('tab', { name: /^Media/ }).click();
+  await phone.getByRole('button', { name: /^Photo 1/ }).click();
+  await press(phone, 'I no longer have this file');
+  await expect(phone.getByText(/removed from its device before it was uploaded/)).toBeVisible();
+  expect(await officer.get(`/incidents/${id}/media`)).toMatchObject([{ uploadState: 'failed' }]);
 });

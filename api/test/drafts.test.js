@@ -6,6 +6,7 @@ import { DRAFT_LIMITS } from '#rules/drafts';
 import { MAX_MEDIA } from '#rules/media';
 import { announcing, filesIn, makePhoto, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';
+import { tamper } from './support/record.js';
 import { startServer } from './support/server.js';
 
 const server = await startServer();
@@ -71,6 +72,34 @@ test('a file sent as announced is refused unless its draft lists it or its case 
   await officer.post(`${path}/submit`);
   assert.equal((await uploadAnnounced(id, await newPhoto())).status, 409);
   assert.deepEqual(await statesOn(id), {});
+});
+
+test('a withdrawn file keeps its hash and gives up its place, and one that has arrived cannot be withdrawn', async () => {
+  const [gone, arrived] = [await newPhoto(), await newPhoto()];
+  const others = Array.from({ length: MAX_MEDIA - 2 }, (_, index) => announcing(Buffer.from(`photo ${index}`)));
+  const { id } = await org.file(officer, { media: [gone.item, arrived.item, ...others] });
+  await uploadAnnounced(id, arrived);
+  const withdraw = ({ item }) => officer.post(`/incidents/${id}/media/${item.id}/withdraw`, {});
+  const [first, second] = [await withdraw(gone), await withdraw(arrived)];
+  assert.deepEqual([first.uploadState, first.sha256, second.uploadState], ['failed', gone.item.sha256, 'uploaded']);
+  assert.equal((await upload(officer, id, await makePhoto())).status, 200);
+  assert.equal((await uploadAnnounced(id, gone)).status, 422);
+});
+
+test('a member whose drafts hold all the files that they may is refused one more, which still reaches the case after Submit', async () => {
+  const photos = await Promise.all(Array.from({ length: 9 }, newPhoto));
+  const { id, path } = await draftWith(...photos);
+  const [last, ...held] = photos;
+  for (const photo of held) await uploadAnnounced(id, photo);
+  const setSize = (bytes, { item }) => `UPDATE draft_media SET "sizeBytes" = ${bytes} WHERE id = '${item.id}'`;
+  await tamper(server, ...held.map((photo) => setSize(DRAFT_LIMITS.mediaBytes / held.length, photo)));
+  const { status, error } = await uploadAnnounced(id, last);
+  assert.equal(status, 413);
+  assert.match(error.message, /at most 10 GB of files.*Submit or delete/);
+
+  await tamper(server, ...held.map((photo) => setSize(photo.item.sizeBytes, photo)));
+  await officer.post(`${path}/submit`);
+  assert.equal((await uploadAnnounced(id, last)).data.uploadState, 'uploaded');
 });
 
 test('an addendum adds its words and new files, raises the severity and alerts, all once', async () => {

@@ -262,6 +262,46 @@ test('an uploaded photo that is removed offline, just before Submit, stays off t
   expect([standIn.counter, standIn.media, standIn.draftMedia, keptFiles()]).toEqual([1, [], [], []]);
 });
 
+test.each([
+  ['left open', () => {}],
+  ['submitted here too', () => app.submitDraft(app.findDraft(id), org.type)],
+  ['deleted here', () => app.deleteDraft(app.findDraft(id))],
+])('a case stops waiting for a photo that was removed offline while another device submitted its draft, which is %s', async (_, finish) => {
+  const photo = await takePhoto();
+  await synced({ media: [photo] });
+  await officer.post(`/incidents/${id}/submit`);
+  standIn.offline = true;
+  await app.removeFromDraft(app.findDraft(id), photo);
+  await finish();
+  standIn.offline = false;
+  await app.sendQueued();
+  await app.syncDrafts();
+  expect([standIn.media.map(({ uploadState }) => uploadState), keptFiles(), draftsOnDisk()]).toEqual([['failed'], [], []]);
+});
+
+test('a row that two devices changed holds up Submit until one version is chosen or removed', async () => {
+  const named = (name) => ({ persons: [{ name, role: 'victim' }] });
+  await synced(named('Jon'));
+  await editElsewhere(named('Jon Lee'));
+  await synced(named('John'));
+  await expect(app.submitDraft(app.findDraft(id), org.type)).rejects.toMatchObject({ fields: { clashes: expect.any(String) } });
+  await synced(named('Jon Lee'));
+  await app.submitDraft(app.findDraft(id), org.type);
+  expect(standIn.incidents.get(id).persons).toMatchObject([{ name: 'Jon Lee' }]);
+});
+
+test('a synced draft of 1.0.0, whose photo never left the phone, uploads it and is kept for what a submit elsewhere lacks', async () => {
+  const base = contentOf(await officer.put(`/incidents/${id}`, org.report({ media: [await takePhoto()] })));
+  await app.memberStorage().set(`draft/${id}`, { id, base, content: base, typedHere: true, editedAt: new Date().toISOString() });
+  await start();
+  await app.syncDrafts();
+  await upload();
+  await officer.post(`/incidents/${id}/submit`, { ...base, media: [], title: 'Other words' });
+  await app.syncDrafts();
+  expect(standIn.media).toMatchObject([{ uploadState: 'uploaded' }]);
+  expect(app.findDraft(id)).toMatchObject({ filedAs: 1, unsaid: ['title'] });
+});
+
 test('a draft with a photo that is deleted on another device does not come back', async () => {
   await synced({ media: [await takePhoto()] });
   await officer.delete(`/incidents/${id}`);

@@ -48,6 +48,7 @@ export default {
       create: aboutFile('attached'),
       upload: aboutFile('received by the server'),
       refuse: aboutFile('refused by the server, for breaking a limit'),
+      withdraw: aboutFile('removed from its device before it was uploaded'),
       seal: aboutFile('sealed'),
     },
   },

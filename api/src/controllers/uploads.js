@@ -5,6 +5,7 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, Page } from '../middleware/router.js';
 import { receiveFile } from '../middleware/upload.js';
+import { updated } from '../record/changes.js';
 import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } from '../services/attachments.js';
 import { findDraft } from '../services/drafts.js';
 import { entriesQuery, listEntries } from '../services/entries.js';
@@ -28,13 +29,23 @@ router.get(
   }
 );
 
-router.get(
-  '/incidents/:id/media/:mediaId',
-  { summary: 'Ask whether an item of one’s own has been announced or uploaded', roles: ROLES },
-  async ({ actor, params }) => {
-    const item = await findMedia(params.mediaId);
-    if (item?.incidentId !== params.id || item.memberId !== actor.id) throw new Problem('not_found');
-    return item;
+const readOwn = async ({ actor, params }) => {
+  const item = await findMedia(params.mediaId);
+  if (item?.incidentId !== params.id || item.memberId !== actor.id) throw new Problem('not_found');
+  return item;
+};
+
+router.get('/incidents/:id/media/:mediaId', { summary: 'Ask whether an item of one’s own has been announced or uploaded', roles: ROLES }, readOwn);
+
+router.post(
+  '/incidents/:id/media/:mediaId/withdraw',
+  { summary: 'Say that a file which one announced will not come', roles: ROLES, body: z.object({ id: id.optional() }), records: 'media' },
+  async (request) => {
+    await request.write(async () => {
+      const item = await readOwn(request);
+      return item.uploadState === 'pending' ? [updated('media', item, { uploadState: 'failed' }, { action: 'withdraw' })] : [];
+    });
+    return readOwn(request);
   }
 );
 

@@ -102,6 +102,8 @@ export const decideUpload = async (actor, incidentId, file, now, { announced = f
     throw new Problem('conflict', `This is not the file that was ${known.storageKey ? 'uploaded' : 'announced'} with this id, so it was not stored.`);
   }
   if (known?.storageKey) return [];
+  // A file that was given up has left its place to others.
+  if (known?.uploadState === 'failed') await assertRoom(incidentId, 1, 'file');
   if (known) return [updated('media', known, { ...file, uploadState: 'uploaded' }, { action: 'upload' })];
 
   // A file that was announced is part of the case already, so only a new one depends on when it was added.

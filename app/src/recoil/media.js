@@ -48,6 +48,8 @@ export const useCaseMedia = ({ id: incidentId }) => {
 
 export const sealMedia = (item, reason) => send('post', `/media/${item.id}/seal`, { id: newId(), reason });
 
+export const withdrawMedia = (item) => send('post', `/incidents/${item.incidentId}/media/${item.id}/withdraw`, {});
+
 export const downloadMedia = (item, name) => saveFromServer(`/media/${item.id}`, {}, `${name}.${MEDIA_FORMATS.get(item.mimeType).extension}`);
 
 /** An attachment, or null, for an Image or a Video: `{ source, loading, progress, error, refresh }`. No `source` means no file. */

@@ -9,7 +9,9 @@ const LONGEST_SIDE = 1400;
 const WITHHELD = {
   sealed: () => warning('Sealed by a director. Only its hash is given.'),
   absent: ({ uploadState }) =>
-    warning(`${uploadState === 'failed' ? 'The server refused this file' : 'This file had not reached the server'}. Only its hash is given.`),
+    warning(
+      `${uploadState === 'failed' ? 'This file was refused by the server, or withdrawn before its upload' : 'This file had not reached the server'}. Only its hash is given.`
+    ),
   lost: () => warning('The record notes this file as lost or damaged. Only its hash is given.'),
   damaged: () => warning('The stored file no longer matches its hash. It is left out, and so this bundle will not verify.'),
 };

@@ -63,6 +63,13 @@ export default {
 
   'GET /incidents/:id/media': { who: ITS_READERS, request: ofCase },
   'GET /incidents/:id/media/:mediaId': { who: ITS_AUTHOR, request: (s) => ({ path: [s.incident.id, s.photo.id] }) },
+  'POST /incidents/:id/media/:mediaId/withdraw': {
+    who: ITS_AUTHOR,
+    request: async (s) => {
+      const item = announcing(await makePhoto());
+      return { path: [(await s.make.incident({ media: [item] })).id, item.id], body: { id: newId() } };
+    },
+  },
   'POST /incidents/:id/media': { who: ITS_CONTRIBUTORS, request: async (s) => ({ ...(await onNewCase(() => {})(s)), file: await makePhoto() }) },
   'GET /media/:id': { who: ITS_READERS, request: ofPhoto },
   'GET /media/:id/thumbnail': { who: ITS_READERS, request: ofPhoto },

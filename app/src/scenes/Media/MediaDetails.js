@@ -8,7 +8,7 @@ import ReasonSheet from '../../components/ReasonSheet';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
-import { downloadMedia, sealMedia } from '../../recoil/media';
+import { downloadMedia, sealMedia, withdrawMedia } from '../../recoil/media';
 import { useMemberName } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
 import useForm from '../../utils/useForm';
@@ -20,10 +20,13 @@ const MediaDetails = ({ file, item, name }) => {
   const nameOf = useMemberName();
   const [sealing, setSealing] = useState(false);
   const download = useForm({ onSubmit: () => downloadMedia(item, `Incident ${file.incident.number} ${name}`) });
+  const withdrawal = useForm({ onSubmit: () => withdrawMedia(item) });
+  const problem = download.error ?? withdrawal.error;
   const timeOf = (time) => time && formatDateTime(time, file.site.timeZone);
   const tag = !item.sealedAt && tagOf(item);
   const facts = [timeOf(item.createdAt), item.durationSeconds && formatLength(item.durationSeconds), formatSize(item.sizeBytes)];
   const canSeal = permissionsFor(file, member).seal && Boolean(item.createdAt) && !item.sealedAt;
+  const canWithdraw = item.uploadState === 'pending' && item.memberId === member.id && !item.upload;
 
   return (
     <Stack>
@@ -40,11 +43,12 @@ const MediaDetails = ({ file, item, name }) => {
           {`SHA-256 ${item.sha256}`}
         </Text>
       </Stack>
-      {Boolean(download.error) && <Notice tone="danger" message={download.error} />}
+      {Boolean(problem) && <Notice tone="danger" message={problem} />}
       <Stack row wrap>
         {canOpenMedia(item, member) && (
           <Button grow kind="secondary" icon="download-outline" label="Download" busy={download.busy} onPress={download.submit} />
         )}
+        {canWithdraw && <Button grow kind="secondary" label="I no longer have this file" busy={withdrawal.busy} onPress={withdrawal.submit} />}
         {canSeal && <Button grow kind="danger" icon="lock-outline" label="Seal" onPress={() => setSealing(true)} />}
       </Stack>
       {sealing && (

@@ -14,7 +14,8 @@ import VideoPlayer from './VideoPlayer';
 import ZoomablePhoto from './ZoomablePhoto';
 
 const whyAbsent = ({ uploadState }) => {
-  if (uploadState === 'failed') return 'The server refused this file. Its hash stays on the record.';
+  if (uploadState === 'failed')
+    return 'The server refused this file, or it was removed from its device before it was uploaded. Its hash stays on the record.';
   if (uploadState === 'pending') return 'Its hash is on the record. The file follows once the phone that has it is online.';
   return 'It is on the device where it was attached.';
 };

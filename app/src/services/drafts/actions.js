@@ -1,4 +1,4 @@
-import { changedParts, digestOf, hasItem, withEdit, withoutMedia } from '#rules/drafts';
+import { changedParts, digestOf, hasItem, isUndecided, withEdit, withoutMedia } from '#rules/drafts';
 import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
@@ -27,7 +27,8 @@ export const saveDraft = (draft, { content: edited, ...changes } = {}) => {
   if (!edited) return keep(present, changes);
   const content = draft.content ? withEdit(present.content, draft.content, edited) : edited;
   const typedHere = [...new Set([...typedParts(present), ...changedParts(present.content ?? {}, content)])];
-  return keep(present, { ...changes, content, typedHere });
+  const clashes = (changes.clashes ?? present.clashes)?.filter((clash) => isUndecided(content, clash));
+  return keep(present, { ...changes, content, typedHere, clashes });
 };
 
 /** Notes that the saving of some files for a draft has begun, or has ended. */
@@ -52,8 +53,8 @@ export const removeFromDraft = async (draft, item) => {
 
 /** Ends a draft here, and on the server at the next chance. Its files are left for whoever has taken them over. */
 export const closeDraft = async (draft, files) => {
-  const { id, base, sent, seen = [] } = latest(draft);
-  const ended = { id, gone: true, seen: [...seen, ...[base, sent].filter(Boolean).map(digestOf)], files };
+  const { id, content, base, sent, seen = [] } = latest(draft);
+  const ended = { id, gone: true, seen: [...seen, ...[base, sent].filter(Boolean).map(digestOf)], files, removed: content?.removedMedia };
   // With a full disk, removing the draft makes the room to note that it has gone.
   if (!(await putDraft(id, ended))) await putDraft(id, undefined).then(() => putDraft(id, ended));
   syncDraftsSoon();

@@ -23,6 +23,13 @@ export const dropFiles = async ({ storage }, list) => {
   for (const item of list) await dropUpload(storage, item);
 };
 
+/** Tells a case to stop waiting for the files that were removed from its draft here, before this device knew of the case. */
+export const withdrawFiles = async (id, removedIds = []) => {
+  const onCase = removedIds.length > 0 ? await api.get(`/incidents/${id}/media`, { limit: MAX_PAGE }) : [];
+  const awaited = onCase.filter((item) => item.uploadState === 'pending' && removedIds.includes(item.id));
+  for (const item of awaited) await api.post(`/incidents/${id}/media/${item.id}/withdraw`, {});
+};
+
 /** For a draft that was submitted elsewhere: queues the files here that its case holds or awaits, and returns those that it lacks. */
 export const handFilesToCase = async ({ storage }, id, list) => {
   const here = await filesHere(storage, list);

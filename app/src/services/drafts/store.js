@@ -13,6 +13,7 @@
 // One that was deleted or submitted is `{ id, gone: true }`, until the server is known not to hold it. It keeps no words, only:
 //   seen         the digests of the versions that its author has given up
 //   files        its attachments. The only copy of one that another device may have submitted is kept until that is known
+//   removed      the ids of the attachments that were removed from it, for which a case may be waiting
 import { partsOf } from '#rules/drafts';
 import { currentAccount, sessionStore } from '../session';
 import { createStore } from '../store';

@@ -1,5 +1,5 @@
 // Keeps drafts the same here and on the server. It stays out of the outbox: only the newest content matters, and no report waits for it.
-import { changedParts, contentOf, digestOf, hasItem, mergeDrafts, unsaidParts, withEdit } from '#rules/drafts';
+import { changedParts, contentOf, digestOf, hasItem, isUndecided, mergeDrafts, unsaidParts, withEdit } from '#rules/drafts';
 import { isSame } from '#rules/forms/values';
 import { MAX_PAGE } from '#rules/input';
 import { toIso } from '#rules/time/clock';
@@ -9,7 +9,7 @@ import { loadVersion } from '../organization';
 import { isQueued } from '../outbox';
 import { currentAccount, requireAccount } from '../session';
 import { exclusively } from '../tabs';
-import { dropFiles, handFilesToCase, queueListedFiles } from './files';
+import { dropFiles, handFilesToCase, queueListedFiles, withdrawFiles } from './files';
 import { amendDraft, draftsStore, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './store';
 
 const TYPING_PAUSE = 2000;
@@ -56,7 +56,9 @@ const takeIn = async (account, { id, content, base: known }, remote) => {
   if (!draft) return;
   const base = isSame(theirs, draft.sent) ? theirs : (draft.base ?? draft.sent ?? contentOf({}));
   const { content: merged, clashes } = mergeDrafts(base, draft.content, theirs, { type, filesHere: here });
-  const earlier = (draft.clashes ?? []).filter(({ path }) => !clashes.some((clash) => clash.path === path));
+  const earlier = (draft.clashes ?? []).filter(
+    (old) => isUndecided(merged, old) && !clashes.some(({ path, myRow }) => path === old.path && isSame(myRow, old.myRow))
+  );
   const editedAt = isSame(merged, draft.content) ? draft.editedAt : [draft.editedAt, remote.updatedAt].sort()[1];
   // What the other device saw and then changed is no longer this one's to watch over.
   const unsynced = changedParts(base, draft.content);
@@ -88,7 +90,7 @@ const send = async (account, id, remote) => {
 };
 
 // Deleted or submitted here. The server's draft goes only if it is a version that this device's author had before them.
-const finishEnded = async (account, { id, seen, files = [] }, remote) => {
+const finishEnded = async (account, { id, seen, files = [], removed }, remote) => {
   if (remote?.draft && seen && !seen.includes(digestOf(contentOf(remote)))) {
     const restored = { ...fromServer(remote), restored: true };
     const unlisted = files.filter((item) => !hasItem(restored.content.media, item));
@@ -98,7 +100,9 @@ const finishEnded = async (account, { id, seen, files = [] }, remote) => {
     return queueListedFiles(account, id, restored.content.media);
   }
   if (remote?.draft) await api.delete(`/incidents/${id}?replaces=${remote.updatedAt}`);
-  await dropFiles(account, remote && !remote.draft ? await handFilesToCase(account, id, files) : files);
+  const isFiled = remote && !remote.draft;
+  if (isFiled) await withdrawFiles(id, removed);
+  await dropFiles(account, isFiled ? await handFilesToCase(account, id, files) : files);
   requireAccount(account);
   if (findDraft(id)?.gone) await putDraft(id, undefined);
 };
@@ -106,6 +110,7 @@ const finishEnded = async (account, { id, seen, files = [] }, remote) => {
 // Submitted elsewhere. It goes from this device too, unless the case lacks something that was entered here.
 const finishFiled = async (account, { id, content }, incident) => {
   const type = await typeOf(content);
+  await withdrawFiles(id, content.removedMedia);
   const lacking = await handFilesToCase(account, id, content.media);
   const draft = stillOpen(account, id);
   if (!draft || isAttaching(id) || !isSame(draft.content.media, content.media)) return;

@@ -28,6 +28,10 @@ export const mediaRoutes = (db, { knownIncident, incidentToAddTo, draftFor, of }
   return {
     'GET /incidents/:id/media': (request) => pageOf(ofDraft(request) ?? of(db.media, request), request.query),
     'GET /incidents/:id/media/:id': (request) => found(findItem(request, request.ids[1])),
+    'POST /incidents/:id/media/:id/withdraw': (request) => {
+      const item = found(findItem(request, request.ids[1]));
+      return item.uploadState === 'pending' ? Object.assign(item, { uploadState: 'failed' }) : item;
+    },
     'POST /incidents/:id/media': (request) => {
       const { id, file } = request.form;
       const read = {

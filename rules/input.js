@@ -26,6 +26,9 @@ export const requiredText = (max) => text(max).min(1, 'This is required.');
 /** One of a list of lower-case words, typed in any letter case. */
 export const oneOf = (words) => tidy(fold, z.enum(words, orRequired(`Choose ${listOf(words, 'or')}.`)));
 
+/** True or false. */
+export const flag = z.boolean('Give true or false.');
+
 /** An e-mail address, in lower case. */
 export const email = tidy(fold, z.email({ pattern: z.regexes.unicodeEmail, ...orRequired('Enter an e-mail address, such as name@example.com.') }));
 

@@ -1,7 +1,7 @@
 // What a device still holds of a case that was submitted or changed elsewhere first. It goes on the case beside what stands.
 import { z } from 'zod';
-import { flag, orElse } from '../forms/schema.js';
-import { id, oneOf, requiredText } from '../input.js';
+import { orElse } from '../forms/schema.js';
+import { flag, id, oneOf, requiredText } from '../input.js';
 import { SEVERITIES } from '../vocabulary.js';
 import { permissionsFor } from './access.js';
 import { isLessSevere, runAutomations } from './automations.js';

@@ -118,7 +118,7 @@ export const checkReport = (report, { type, now, mediaCount }) => {
 /** A title from the type, its first choice and the location: "Facility fault: Lighting at Gate 3". */
 export const suggestTitle = (type, { answers, location, severity, siteId } = {}) => {
   const form = compileForm(type.fields);
-  const first = form.top.nodes.find(({ field }) => field.kind === 'choice' && field.required)?.field;
+  const first = form.top.nodes.find(({ field, kind }) => kind.suggestsTitle && field.required)?.field;
   const choice = first
     ? formatAnswer(first, own(settle(form, answers, { severity: severity ?? type.defaultSeverity, siteId }).answers, first.key))
     : '';

@@ -1,22 +1,13 @@
+import { InvalidAnswer } from '../forms/kinds/define.js';
+import { kindOf, readAnswer } from '../forms/kinds/index.js';
 import { check, id } from '../input.js';
-import { boundsProblem, Misfit, readAnswer } from '../forms/kinds.js';
 import { quote } from '../forms/values.js';
 import { nameQuestion } from './describe.js';
 import { FACTS } from './facts.js';
 import { ORDER_TESTS, partsOf, testOf } from './shape.js';
 
-const EQUALITY_TESTS = ['equals', 'notEquals', 'oneOf'];
-
 /** The tests that a condition can make on a field. */
-export const testsFor = (field) => {
-  if (field.kind === 'section') return [];
-  if (field.kind === 'repeat') return ['some', 'answered'];
-  if (field.kind === 'person') return ['answered'];
-  const ordered = field.ranked || field.kind === 'number' || field.kind === 'date';
-  return [...EQUALITY_TESTS, ...(ordered ? ORDER_TESTS : []), 'answered'];
-};
-
-const HOLDS = { text: 'text', number: 'a number', yesno: 'true or false', date: 'a date, YYYY-MM-DD' };
+export const testsFor = (field) => [...kindOf(field).tests, ...(field.ranked ? ORDER_TESTS : [])];
 
 const isOutOfReach = (field, test, value) => {
   const [min, max] = field.ranked ? [0, field.options.length - 1] : [field.min, field.max];
@@ -29,12 +20,14 @@ const isOutOfReach = (field, test, value) => {
 const valueProblem = (field, test, value) => {
   const name = quote(field.label);
   if (field.key === '$siteId') return check(id, value).fields && `${quote(value)} is not the id of a site.`;
-  const answer = readAnswer(field, field.kind === 'multi' ? [value] : value);
+  const kind = kindOf(field);
+  const answer = readAnswer(kind, kind.isList ? [value] : value, field);
   if (answer === undefined) return `Give a value to compare ${name} with.`;
-  if (answer instanceof Misfit || (field.kind === 'date' && answer !== value)) {
-    return HOLDS[field.kind] ? `${name} holds ${HOLDS[field.kind]}, so it can never be ${quote(value)}.` : `${name} has no option ${quote(value)}.`;
+  // An ordered value is compared as it is written, so it must be written as it would be stored.
+  if (answer instanceof InvalidAnswer || (kind.orderedAs && answer !== value)) {
+    return kind.hasOptions ? `${name} has no option ${quote(value)}.` : `${name} holds ${kind.valueWords}, so it can never be ${quote(value)}.`;
   }
-  const impossible = ORDER_TESTS.includes(test) ? isOutOfReach(field, test, answer) : field.kind !== 'multi' && boundsProblem(field, answer);
+  const impossible = ORDER_TESTS.includes(test) ? isOutOfReach(field, test, answer) : !kind.isList && kind.boundsProblem(answer, field);
   return impossible ? `${quote(value)} is beyond what ${name} accepts, so this rule would never apply.` : undefined;
 };
 
@@ -66,7 +59,7 @@ export const conditionProblems = (condition, form, options = {}) => {
   if (!field) return [{ message: unknownKey(key, form, removed), unknown: !key.startsWith('$') && !form.questions.has(key) }];
 
   const test = testOf(condition);
-  if (field.kind === 'section') return [{ message: `${quote(field.label)} is a section and has no answer. Choose a question inside it.` }];
+  if (kindOf(field).isSection) return [{ message: `${quote(field.label)} is a section and has no answer. Choose a question inside it.` }];
   if (!testsFor(field).includes(test)) return [{ message: `${quote(field.label)} cannot be tested with "${test}".` }];
   if (test === 'some') return conditionProblems(condition.some, form, { ...options, repeat: node });
   if (test === 'answered') return [];

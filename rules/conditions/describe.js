@@ -1,5 +1,6 @@
-import { formatAnswer, optionLabel } from '../forms/format.js';
-import { findOption } from '../forms/kinds.js';
+import { formatAnswer } from '../forms/format.js';
+import { hasOptions, kindOf } from '../forms/kinds/index.js';
+import { findOption, optionLabel } from '../forms/options.js';
 import { quote } from '../forms/values.js';
 import { fold, listOf } from '../text.js';
 import { FACTS } from './facts.js';
@@ -17,21 +18,11 @@ const WORDS = {
   lt: 'is less than',
   lte: 'is at most',
 };
-const WORDS_BY_KIND = {
-  date: { gt: 'is after', gte: 'is on or after', lt: 'is before', lte: 'is on or before' },
-  multi: {
-    equals: 'includes',
-    oneOf: 'includes',
-    lacks: 'does not include',
-    lacksAll: 'includes neither',
-    notEquals: 'is answered but does not include',
-  },
-};
 
 /** How a test on a field reads, such as "is at least". */
 export const testWords = (field, test) => {
   if (test === 'notEquals' && field?.isAlwaysKnown) return WORDS.lacks;
-  return WORDS_BY_KIND[field?.kind]?.[test] ?? WORDS[test];
+  return kindOf(field).testWords[test] ?? WORDS[test];
 };
 
 /** Every key that a condition looks at, once each. */
@@ -40,11 +31,11 @@ export const keysOf = (condition) => {
   return [...new Set(partsOf(condition)?.flatMap(keysOf) ?? [condition.fieldKey, ...keysOf(condition.some)])];
 };
 
-const valueWords = (field, value, sites) => {
+const describeValue = (field, value, sites) => {
   if (field?.key === '$siteId') return sites.find((site) => site.id === fold(String(value)))?.name ?? 'an unknown site';
-  if (field?.kind === 'choice' || field?.kind === 'multi') return optionLabel(field, findOption(field, value) ?? String(value));
+  if (hasOptions(field)) return optionLabel(field, findOption(field, value) ?? String(value));
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (field?.kind === 'text') return `"${value}"`;
+  if (kindOf(field).isFreeText) return `"${value}"`;
   return field ? formatAnswer(field, value) : String(value);
 };
 
@@ -89,7 +80,7 @@ export const describeCondition = (condition, outermost = {}) => {
     if (test === 'some') return bracket(`for some ${name}, ${describe(made.some, { ...scopeOf(made, scope), repeatKey: made.fieldKey }, true)}`);
     if (test === 'answered') return `${name} is ${made.answered ? '' : 'not '}answered`;
     if (!test) return name;
-    const values = [made[test]].flat().map((value) => valueWords(question.field, value, scope.sites ?? []));
+    const values = [made[test]].flat().map((value) => describeValue(question.field, value, scope.sites ?? []));
     if (!denied) return `${name} ${testWords(question.field, test)} ${listOf(values, 'or')}`;
     return `${name} ${testWords(question.field, values.length > 1 ? 'lacksAll' : 'lacks')} ${listOf(values, 'nor')}`;
   };

@@ -1,34 +1,13 @@
 // A condition becomes a closure `(state, row) => boolean`. `state.top` and `row` are the frames of forms/settle.js.
-import { findOption } from '../forms/kinds.js';
-import { fold } from '../text.js';
+import { kindOf } from '../forms/kinds/index.js';
+import { findOption } from '../forms/options.js';
 import { FACTS } from './facts.js';
+import { once } from './once.js';
 import { testOf } from './shape.js';
 
 const NEVER = () => false;
 
 const ORDER = { gt: (a, b) => a > b, gte: (a, b) => a >= b, lt: (a, b) => a < b, lte: (a, b) => a <= b };
-
-// Many rules may look at one long text, and every row may ask the same `some`: each is worked out once per pass.
-const once = (state, key, work) => {
-  state.memo ??= new Map();
-  if (!state.memo.has(key)) state.memo.set(key, work(key, state));
-  return state.memo.get(key);
-};
-
-const matcher = (field, values) => {
-  if (field.kind === 'text') {
-    const texts = new Set(values.filter((value) => typeof value === 'string').map(fold));
-    return (answer, state) => texts.has(once(state, answer, fold));
-  }
-  const wanted = new Set(field.kind === 'choice' || field.kind === 'multi' ? values.map((value) => findOption(field, value)) : values);
-  if (field.kind !== 'multi') return (answer) => wanted.has(answer);
-  const options = [...wanted];
-  const setOf = (answer) => new Set(answer);
-  return (answer, state) => {
-    const ticked = once(state, answer, setOf);
-    return options.some((option) => ticked.has(option));
-  };
-};
 
 const comparer = (field, test, bound) => {
   const compare = ORDER[test];
@@ -36,15 +15,15 @@ const comparer = (field, test, bound) => {
     const rank = field.options.indexOf(findOption(field, bound));
     return rank < 0 ? NEVER : (answer) => compare(field.options.indexOf(answer), rank);
   }
-  const fits = (field.kind === 'number' && typeof bound === 'number') || (field.kind === 'date' && typeof bound === 'string');
-  return fits ? (answer) => compare(answer, bound) : NEVER;
+  return typeof bound === kindOf(field).orderedAs ? (answer) => compare(answer, bound) : NEVER;
 };
 
 const judge = (field, test, value) => {
-  if (test === 'oneOf') return matcher(field, value);
-  if (test === 'equals') return matcher(field, [value]);
+  const { matcher } = kindOf(field);
+  if (test === 'oneOf') return matcher(value, field);
+  if (test === 'equals') return matcher([value], field);
   if (test !== 'notEquals') return comparer(field, test, value);
-  const matches = matcher(field, [value]);
+  const matches = matcher([value], field);
   return (answer, state) => !matches(answer, state);
 };
 
@@ -75,7 +54,7 @@ export const compileCondition = (condition, resolve, repeat = null) => {
   if (!fact && !node) return () => test === 'answered' && !value;
 
   if (test === 'some') {
-    if (node?.field.kind !== 'repeat') return NEVER;
+    if (!node?.rows) return NEVER;
     const holds = compileCondition(value, resolve, node);
     const inSomeRow = (_key, state) => state.top.rows?.[node.slot]?.some((row) => holds(state, row)) ?? false;
     return (state) => once(state, holds, inSomeRow);

@@ -9,6 +9,8 @@ const MAX_CONDITION_PARTS = 1000;
 export const MAX_PARTS_IN_ALL = 10_000;
 const MAX_TYPES = 200;
 
+/** The tests of a field whose answer can be compared with a value. */
+export const VALUE_TESTS = ['equals', 'notEquals', 'oneOf', 'answered'];
 export const ORDER_TESTS = ['gt', 'gte', 'lt', 'lte'];
 const TESTS = ['equals', 'notEquals', 'oneOf', ...ORDER_TESTS, 'answered', 'some'];
 

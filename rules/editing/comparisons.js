@@ -2,10 +2,10 @@
 import { conditionProblems, testsFor } from '../conditions/check.js';
 import { scopeOf, testWords } from '../conditions/describe.js';
 import { deniedTestOf, shapeProblem, testOf } from '../conditions/shape.js';
-import { findOption } from '../forms/kinds.js';
+import { hasOptions, kindOf } from '../forms/kinds/index.js';
+import { findOption } from '../forms/options.js';
 import { appliesTo } from '../workflows/demands.js';
 import { valuesOf } from './conditions.js';
-import { hasOptions } from './options.js';
 
 const PRESENCE = [
   { value: 'answered', label: 'is answered' },
@@ -21,7 +21,7 @@ export const comparisonsFor = (field) => {
   const tests = testsFor(field)
     .filter((test) => !['oneOf', 'some', 'answered'].includes(test))
     .flatMap((test) => (test === 'notEquals' ? denials : [test]))
-    .filter((test) => !(field.kind === 'yesno' && test === 'notEquals'))
+    .filter((test) => !kindOf(field).hiddenTests.includes(test))
     .map((test) => ({ value: test, label: testWords(field, test) }));
   return field.isAlwaysKnown ? tests : [...tests, ...PRESENCE];
 };

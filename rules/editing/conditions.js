@@ -44,7 +44,7 @@ export const valuesOf = (test) => (['answered', 'some'].includes(testOf(test)) ?
 export const subjectsFor = (form, { repeatKey = null, without = null, isGuard = false, pickable } = {}) => {
   const isLeftOut = (node) => Boolean(node) && (node.field === without || isLeftOut(node.parent));
   const ofForm = () =>
-    form.nodes.filter((node) => node.field.kind !== 'section' && !isLeftOut(node)).map(({ field, repeat }) => ({ field, repeat: repeat?.field }));
+    form.nodes.filter((node) => node.kind.hasAnswer && !isLeftOut(node)).map(({ field, repeat }) => ({ field, repeat: repeat?.field }));
   const questions = (pickable?.() ?? ofForm())
     .filter(({ field }) => field.key !== repeatKey)
     .map(({ repeat, ...question }) => ({ ...question, within: repeat && repeat.key !== repeatKey ? repeat : null }));

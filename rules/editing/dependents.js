@@ -1,6 +1,5 @@
 import { compileForm } from '../forms/compile.js';
-import { optionLabel } from '../forms/format.js';
-import { findOption } from '../forms/kinds.js';
+import { findOption, optionLabel } from '../forms/options.js';
 import { quote } from '../forms/values.js';
 import { capitalize } from '../text.js';
 import { guardFor, requiredKeysFor } from '../workflows/demands.js';
@@ -62,7 +61,7 @@ export const lostToWorkflow = (before, after, workflow) => {
       transitionsNeeding(workflow, before, node, option).map((dependent) => `${name} is gone, but ${dependent} needs it.`);
     const { field } = node;
     const kept = questions.get(field.key)?.field;
-    if (!kept) return field.kind === 'section' ? [] : warn(quote(field.label));
+    if (!kept) return node.kind.hasAnswer ? warn(quote(field.label)) : [];
     const gone = field.options.filter((option) => !kept.options.includes(option));
     return gone.flatMap((option) => warn(`The option ${quote(optionLabel(field, option))}`, option));
   });

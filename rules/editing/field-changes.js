@@ -1,10 +1,10 @@
 import { describeCondition } from '../conditions/describe.js';
-import { formatAnswer, optionLabel } from '../forms/format.js';
+import { KIND_SETTINGS, kindOf } from '../forms/kinds/index.js';
+import { optionLabel } from '../forms/options.js';
 import { quote } from '../forms/values.js';
 import { listOf } from '../text.js';
 import { differs, isReordered } from './lists.js';
 import { outlinesOf } from './outline.js';
-import { KIND_NAMES, nounFor } from './words.js';
 
 const listOptions = (field, options) =>
   `the ${options.length === 1 ? 'option' : 'options'} ${listOf(options.map((option) => quote(optionLabel(field, option))))}`;
@@ -22,27 +22,27 @@ const optionChanges = (old, field) => {
   ];
 };
 
-const boundChange = (side, words) => (field, name) =>
-  field[side] == null
-    ? `${name} no longer has a ${words}.`
-    : `The ${words} of ${name} is now ${formatAnswer({ kind: field.kind === 'date' ? 'date' : 'number' }, field[side])}.`;
-
-const SETTINGS = {
-  kind: (field, name) => `${name} is now of the kind ${KIND_NAMES[field.kind]}.`,
+const COMMON_SETTINGS = {
+  kind: (field, name) => `${name} is now of the kind ${kindOf(field).name}.`,
   required: (field, name) => `${name} is ${field.required ? 'now' : 'no longer always'} required.`,
   showIf: (field, name, say) => (field.showIf ? `${name} now shows when ${say(field.showIf)}.` : `${name} now always shows.`),
   requiredIf: (field, name, say) =>
     field.requiredIf ? `${name} is now required when ${say(field.requiredIf)}.` : `${name} is no longer required by a rule.`,
   help: (field, name) => (field.help ? `The hint of ${name} is now ${quote(field.help)}.` : `${name} no longer has a hint.`),
-  multiline: (field, name) => `${name} now takes ${field.multiline ? 'several lines' : 'one line'}.`,
-  min: boundChange('min', 'minimum'),
-  max: boundChange('max', 'maximum'),
-  maxLength: boundChange('maxLength', 'length limit'),
 };
+
+const settingChanges = (old, field, name, say) =>
+  [...Object.keys(COMMON_SETTINGS), ...Object.keys(KIND_SETTINGS)]
+    .filter((key) => differs(old[key], field[key]))
+    .map((key) => {
+      // After a change of kind, a setting that was cleared may belong only to the old kind.
+      const describe = COMMON_SETTINGS[key] ?? (kindOf(field).settings[key] ?? KIND_SETTINGS[key]).describe;
+      return describe(field, name, say);
+    });
 
 const added = (field, holder, say) =>
   [
-    `Added the ${field.required ? 'required ' : ''}${nounFor(field)} ${quote(field.label)}${holder ? ` to ${quote(holder.label)}` : ''}`,
+    `Added the ${field.required ? 'required ' : ''}${kindOf(field).noun} ${quote(field.label)}${holder ? ` to ${quote(holder.label)}` : ''}`,
     field.showIf && `shown when ${say(field.showIf)}`,
     field.requiredIf && `required when ${say(field.requiredIf)}`,
   ]
@@ -63,11 +63,13 @@ export const describeFieldChanges = (before, after, scope) => {
       old.label !== field.label && `Reworded ${quote(old.label)} to ${name}.`,
       oldParent !== parent &&
         (holder ? `Moved ${name} into ${quote(holder.label)}.` : `Moved ${name} out of ${quote(was.get(oldParent).field.label)}.`),
-      ...Object.keys(SETTINGS).map((key) => differs(old[key], field[key]) && SETTINGS[key](field, name, say)),
+      ...settingChanges(old, field, name, say),
       ...optionChanges(old, field),
     ];
   });
-  const removals = [...was].filter(([identity]) => !is.has(identity)).map(([, { field }]) => `Removed the ${nounFor(field)} ${quote(field.label)}.`);
+  const removals = [...was]
+    .filter(([identity]) => !is.has(identity))
+    .map(([, { field }]) => `Removed the ${kindOf(field).noun} ${quote(field.label)}.`);
 
   const childrenOf = (outline, parent) => [...outline].filter(([, entry]) => entry.parent === parent).map(([identity]) => identity);
   const reorderings = [...new Set([...is.values()].map((entry) => entry.parent))]

@@ -1,16 +1,14 @@
 // Edits of a type's fields. A place is written like a problem's path: `fields.2.fields.0`. Each edit returns a new type.
 import { mapTests } from '../conditions/shape.js';
 import { compileForm } from '../forms/compile.js';
+import { hasAnswer, hasOptions, holdsFields, KIND_SETTINGS, kindOf } from '../forms/kinds/index.js';
 import { MAX_FIELD_DEPTH } from '../forms/limits.js';
 import { shorten } from '../forms/values.js';
 import { keyAmong, keyFor, takenKeys } from './keys.js';
 import { moveTo, patch, replaceAt } from './lists.js';
-import { addOptions, hasOptions } from './options.js';
+import { addOptions } from './options.js';
 
 const ALWAYS_WRITTEN = ['key', 'label', 'kind', 'options', 'required', 'showIf', 'fields'];
-
-/** Whether a field is a section or a repeat. */
-export const holdsFields = (field) => field.kind === 'section' || field.kind === 'repeat';
 
 /** The compiled field at a place, or undefined. */
 export const nodeAt = (type, at) => compileForm(type.fields).nodes.find((node) => node.at === at);
@@ -59,7 +57,7 @@ const blankField = (key, label, kind) => ({
  */
 export const addField = (type, { label, kind, options = [], required = false }, { inside = null, publishedKeys = [], otherTypes = [] } = {}) => {
   const key = keyAmong({ label, kind }, takenKeys(type, publishedKeys), otherTypes);
-  const field = { ...blankField(key, label.trim(), kind), required: required && kind !== 'section' };
+  const field = { ...blankField(key, label.trim(), kind), required: required && hasAnswer({ kind }) };
   return append(type, inside, hasOptions(field) ? addOptions(field, options) : field);
 };
 
@@ -71,7 +69,8 @@ export const editField = (type, at, changes) =>
 export const asKind = (field, kind) => ({
   kind,
   ...(!hasOptions({ kind }) && { options: [], optionLabels: null }),
-  ...(kind !== field.kind && { min: null, max: null, maxLength: null, multiline: null }),
+  ...(!hasAnswer({ kind }) && { required: false, requiredIf: null }),
+  ...(kind !== field.kind && Object.fromEntries(Object.keys(KIND_SETTINGS).map((key) => [key, null]))),
 });
 
 /** Removes a field with all inside it. Rules that look at it are left for the director to mend, since a guess would change their meaning. */
@@ -81,7 +80,7 @@ export const removeField = (type, at) => changeAt(type, at, (list, index) => rep
 export const shiftField = (type, at, steps) => changeAt(type, at, (list, index) => moveTo(list, index, index + steps));
 
 const heightOf = (field) => (holdsFields(field) ? 1 + Math.max(1, ...(field.fields ?? []).map(heightOf)) : 1);
-const hasRepeat = (field) => field.kind === 'repeat' || (field.fields ?? []).some(hasRepeat);
+const hasRepeat = (field) => kindOf(field).isRepeat || (field.fields ?? []).some(hasRepeat);
 
 /** Whether a field may go inside a compiled section or repeat; null stands for the top of the form. */
 export const fitsInside = (field, holder) =>

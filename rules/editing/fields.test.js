@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { checkAnswers } from '../forms/answers.js';
 import { compileForm } from '../forms/compile.js';
 import { checkType } from '../forms/definition.js';
-import { optionLabel } from '../forms/format.js';
+import { optionLabel } from '../forms/options.js';
 import { ask, is } from '../starters/parts.js';
 import { typeContent } from './content.js';
 import { dependentsOf, lostToWorkflow } from './dependents.js';

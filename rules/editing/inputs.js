@@ -1,13 +1,13 @@
 // The short forms of the builders, and the request that moves cases.
 import { z } from 'zod';
 import { versionInput } from '../cases/content.js';
-import { FIELD_KINDS } from '../forms/kinds.js';
+import { FIELD_KINDS, hasOptions } from '../forms/kinds/index.js';
 import { MAX_LINE, MAX_OPTIONS } from '../forms/limits.js';
-import { boundedMap, fieldLabel, flag } from '../forms/schema.js';
-import { id, oneOf, requiredText } from '../input.js';
+import { boundedMap, fieldLabel } from '../forms/schema.js';
+import { flag, id, oneOf, requiredText } from '../input.js';
 import { fold } from '../text.js';
 import { dueHoursInput, statusName } from '../workflows/definition.js';
-import { hasOptions, readOptionLines } from './options.js';
+import { readOptionLines } from './options.js';
 
 const REQUIRED = 'This is required.';
 

@@ -1,15 +1,15 @@
 // Combines two directors' edits of one version. Only where both changed the same setting is there a clash, and then a person chooses.
 import { compileForm } from '../forms/compile.js';
+import { holdsFields, kindOf } from '../forms/kinds/index.js';
 import { own, quote } from '../forms/values.js';
 import { capitalize } from '../text.js';
 import { closedStatusesOf } from '../workflows/definition.js';
 import { typeContent, workflowContent } from './content.js';
-import { holdsFields, withFreshKeys } from './fields.js';
+import { withFreshKeys } from './fields.js';
 import { takenKeys } from './keys.js';
 import { differs, isReordered } from './lists.js';
 import { automationsOf, outlinesOf, transitionsOf } from './outline.js';
 import { findRenames, idOf, idsWith } from './renames.js';
-import { nounFor } from './words.js';
 import { nameTransition, renameStatuses } from './workflow.js';
 
 // Each merge takes `sides`, which is [base, mine, theirs], and `clash()`, which notes a clash and says whether theirs is kept.
@@ -57,7 +57,7 @@ const mergeFields = (types, clashOn) => {
   const flat = outlinesOf(...types).map(
     (outline) => new Map([...outline].map(([identity, { field, parent }]) => [identity, { ...field, fields: undefined, parent }]))
   );
-  const clash = (identity, field) => clashOn(`fields.${identity}`, `The ${nounFor(field)} ${quote(field.label)}`);
+  const clash = (identity, field) => clashOn(`fields.${identity}`, `The ${kindOf(field).noun} ${quote(field.label)}`);
   const merged = new Map(mergeItems(flat, clash, { options: mergeSet, optionLabels: mergeRecord }));
 
   // A field whose section is gone, or now lies inside it, goes to the top of the form rather than being lost.

@@ -1,10 +1,7 @@
 // An option is stored under its first wording for good. Later wordings go in `optionLabels`, so rules and old answers still match.
-import { optionLabel } from '../forms/format.js';
+import { optionLabel } from '../forms/options.js';
 import { fold } from '../text.js';
 import { freeName, moveTo, patch } from './lists.js';
-
-/** Whether a field is answered from a list of options. */
-export const hasOptions = (field) => field.kind === 'choice' || field.kind === 'multi';
 
 /** The options in typed or pasted text, one to a line, without bullets, tick boxes or blank lines. */
 export const readOptionLines = (text) =>

@@ -4,23 +4,8 @@ import { capitalize, listOf } from '../text.js';
 import { requiredQuestionsOf } from '../workflows/demands.js';
 import { describeEffects, nameRoles } from './automations.js';
 
-export const KIND_NAMES = {
-  text: 'Text',
-  number: 'Number',
-  choice: 'One choice',
-  multi: 'Several choices',
-  yesno: 'Yes or no',
-  date: 'Date',
-  person: 'Person',
-  section: 'Section',
-  repeat: 'Repeat',
-};
-
 export const REQUIREMENT_NAMES = { note: 'a note', assignee: 'an assignee', risk: 'a risk assessment' };
 export const EXCLUSION_NAMES = { reporter: 'the reporter', assignee: 'anyone ever assigned' };
-
-/** "question", "section" or "repeat". */
-export const nounFor = ({ kind }) => (kind === 'section' || kind === 'repeat' ? kind : 'question');
 
 /** An automation as a sentence. `context` is that of `describeCondition`, with `members`. */
 export const describeAutomation = (automation, context) =>

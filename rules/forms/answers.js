@@ -1,4 +1,3 @@
-import { boundsProblem } from './kinds.js';
 import { MAX_PROBLEMS } from './limits.js';
 import { collect, isRequiredIn, rowsOf, runForm } from './settle.js';
 import { isMap, quote } from './values.js';
@@ -24,15 +23,14 @@ export const checkAnswers = (form, answers, context) => {
     for (const node of scope.nodes) {
       if (!frame.shown[node.slot]) continue;
       const value = frame.values[node.slot];
-      const problem = value === undefined ? frame.misfits?.[node.slot]?.message : boundsProblem(node.field, value);
+      const problem = value === undefined ? frame.invalid?.[node.slot]?.message : node.kind.boundsProblem(value, node.field);
       const isMissing = value === undefined && isRequiredIn(state, frame, node);
       if (isMissing) remaining++;
       if (problem || isMissing) report(`${at}.${node.key}`, problem ?? (node.rows ? 'Add at least one.' : REQUIRED));
       if (node.rows) rowsOf(frame, node).forEach((row, index) => checkScope(node.rows, row, `${at}.${node.key}.${index}`));
     }
     for (const key of Object.keys(frame.given)) {
-      const kind = scope.byKey.get(key)?.field.kind;
-      if (!kind || kind === 'section') report(`${at}.${key}`, `${quote(key)} is not a question in this form.`);
+      if (!scope.byKey.get(key)?.kind.hasAnswer) report(`${at}.${key}`, `${quote(key)} is not a question in this form.`);
     }
   };
 

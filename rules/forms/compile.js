@@ -1,5 +1,6 @@
 import { compileCondition } from '../conditions/evaluate.js';
 import { shapeProblem } from '../conditions/shape.js';
+import { kindOf } from './kinds/index.js';
 import { orderByDependency } from './order.js';
 
 const compiled = new WeakMap();
@@ -13,15 +14,17 @@ const flatten = (fields) => {
   const add = (list, at, parent, repeat) =>
     list.forEach((field, position) => {
       const scope = repeat?.rows ?? top;
+      const kind = kindOf(field);
       const node = {
         field,
+        kind,
         key: field.key,
         at: `${at}.${position}`,
         index: nodes.length,
         slot: scope.nodes.length,
         parent,
         repeat,
-        rows: field.kind === 'repeat' ? newScope() : null,
+        rows: kind.isRepeat ? newScope() : null,
         dependsOn: new Set(parent ? [parent] : []),
         showIf: null,
         requiredIf: null,
@@ -29,7 +32,7 @@ const flatten = (fields) => {
       nodes.push(node);
       scope.nodes.push(node);
       if (!scope.byKey.has(field.key)) scope.byKey.set(field.key, node);
-      if (field.kind === 'section' || (node.rows && !repeat)) add(field.fields ?? [], `${node.at}.fields`, node, node.rows ? node : repeat);
+      if (kind.isSection || (node.rows && !repeat)) add(field.fields ?? [], `${node.at}.fields`, node, node.rows ? node : repeat);
     });
   add(fields, 'fields', null, null);
   return { nodes, top };

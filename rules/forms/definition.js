@@ -1,14 +1,14 @@
 import { conditionProblems } from '../conditions/check.js';
 import { countParts, MAX_PARTS_IN_ALL } from '../conditions/shape.js';
-import { check, id, oneOf, requiredText } from '../input.js';
+import { check, flag, id, oneOf, requiredText } from '../input.js';
 import { fold, listOf } from '../text.js';
 import { SEVERITIES } from '../vocabulary.js';
 import { compileForm } from './compile.js';
-import { optionLabel } from './format.js';
-import { isDate } from './kinds.js';
-import { MAX_LINE, MAX_ROWS } from './limits.js';
+import { hasOptions, KIND_SETTINGS } from './kinds/index.js';
+import { MAX_LINE } from './limits.js';
+import { optionLabel } from './options.js';
 import { cyclesIn } from './order.js';
-import { flag, formInput, orElse } from './schema.js';
+import { formInput, orElse } from './schema.js';
 import { quote } from './values.js';
 
 /** An incident type as a director saves it. `checkType` judges what it means. */
@@ -33,7 +33,7 @@ export const nameTakenProblem = (name, publishedName, others) => {
 };
 
 const optionsProblem = (field) => {
-  if (field.kind !== 'choice' && field.kind !== 'multi') return undefined;
+  if (!hasOptions(field)) return undefined;
   if (field.options.length === 0) return `Give ${quote(field.label)} at least one option.`;
   const labels = field.options.map((option) => optionLabel(field, option));
   if (field.options.includes('') || labels.includes('')) return `An option of ${quote(field.label)} is blank.`;
@@ -41,27 +41,16 @@ const optionsProblem = (field) => {
   return repeated && `${quote(field.label)} lists ${quote(repeated)} twice.`;
 };
 
-const boundProblem = (field, side) => {
-  const { kind, min, [side]: bound } = field;
-  if (bound === undefined) return undefined;
-  if (kind === 'number' && typeof bound !== 'number') return 'Give a number.';
-  if (kind === 'date' && !isDate(bound)) return 'Give a real date as YYYY-MM-DD.';
-  if (kind === 'multi' || kind === 'repeat') {
-    const least = side === 'min' ? 0 : 1;
-    if (!Number.isInteger(bound) || bound < least) return `Give a whole number from ${least}.`;
-    if (kind === 'repeat' && bound > MAX_ROWS) return `A repeat can have at most ${MAX_ROWS} rows.`;
-    if (kind === 'multi' && side === 'min' && bound > field.options.length) return `${quote(field.label)} does not have ${bound} options.`;
-  } else if (kind !== 'number' && kind !== 'date') {
-    return 'Only a number, a date, a multiple choice or a repeat can have a minimum or maximum.';
-  }
-  return side === 'max' && min > bound ? `The maximum of ${quote(field.label)} is below its minimum.` : undefined;
+const settingProblem = ({ field, kind }, key) => {
+  if (field[key] === undefined) return undefined;
+  return kind.settings[key] ? kind.settings[key].problem?.(field) : KIND_SETTINGS[key].misplaced;
 };
 
-const contentsProblem = ({ field, repeat }) => {
+const contentsProblem = ({ field, kind, repeat }) => {
   const count = field.fields?.length ?? 0;
-  if (field.kind === 'repeat' && repeat) return `${quote(field.label)} cannot repeat inside ${quote(repeat.field.label)}, which already repeats.`;
-  if (field.kind === 'repeat') return count ? undefined : `Add at least one question to ${quote(field.label)}.`;
-  return count && field.kind !== 'section' ? 'Only a section or a repeat can hold other fields.' : undefined;
+  if (kind.isRepeat && repeat) return `${quote(field.label)} cannot repeat inside ${quote(repeat.field.label)}, which already repeats.`;
+  if (kind.isRepeat) return count ? undefined : `Add at least one question to ${quote(field.label)}.`;
+  return count && !kind.isSection ? 'Only a section or a repeat can hold other fields.' : undefined;
 };
 
 const cycleProblem = (cycle, position) => {
@@ -93,7 +82,7 @@ export const checkType = (type, { removed } = {}) => {
     if (holder !== node) report(`${at}.key`, `The key ${quote(field.key)} is already used by ${quote(holder.field.label)}.`);
     if (!field.label) report(`${at}.label`, 'Give this field a label.');
     report(`${at}.options`, optionsProblem(field));
-    for (const side of ['min', 'max']) report(`${at}.${side}`, boundProblem(field, side));
+    for (const key of Object.keys(KIND_SETTINGS)) report(`${at}.${key}`, settingProblem(node, key));
     report(`${at}.fields`, contentsProblem(node));
     if (field.showIf) report(`${at}.showIf`, ruleProblem(field.showIf, repeat) ?? cycles.get(node));
     report(`${at}.requiredIf`, ruleProblem(field.requiredIf, repeat));

@@ -1,10 +1,10 @@
 // The shape of a form. What a well-shaped form may mean is judged in definition.js.
 import { z } from 'zod';
 import { conditionInput } from '../conditions/shape.js';
-import { id, oneOf, text } from '../input.js';
+import { flag, id, oneOf, text } from '../input.js';
 import { ROLES, SEVERITIES } from '../vocabulary.js';
-import { FIELD_KINDS } from './kinds.js';
-import { MAX_AUTOMATIONS, MAX_FIELD_DEPTH, MAX_FIELDS, MAX_KEY_LENGTH, MAX_LINE, MAX_OPTIONS, MAX_OPTIONS_IN_FORM, MAX_TEXT } from './limits.js';
+import { FIELD_KINDS, KIND_SETTINGS } from './kinds/index.js';
+import { MAX_AUTOMATIONS, MAX_FIELD_DEPTH, MAX_FIELDS, MAX_KEY_LENGTH, MAX_LINE, MAX_OPTIONS, MAX_OPTIONS_IN_FORM } from './limits.js';
 import { isMap, withoutEmpty } from './values.js';
 
 // Size is judged before anything inside is read, so an oversized input is refused at once.
@@ -32,15 +32,13 @@ export const orElse = (schema, fallback) => schema.nullish().transform((value) =
 /** An optional list, empty when it is absent or null. */
 export const optionalList = (item, max, message) => orElse(boundedList(item, max, message), () => []);
 
-export const flag = z.boolean('Give true or false.');
-
 export const fieldKey = text(MAX_KEY_LENGTH)
   .min(1, 'This is required.')
   .refine((key) => !/^\$|\./.test(key) && key !== '__proto__', 'A key cannot start with $, hold a full stop or be __proto__.');
 
 export const fieldLabel = text(500);
 
-const bound = z.union([z.number(), text(10)], 'Give a number, or a date as YYYY-MM-DD.');
+const kindSettings = Object.fromEntries(Object.entries(KIND_SETTINGS).map(([key, { schema }]) => [key, schema.nullish()]));
 
 const fieldList = (depth) =>
   depth > MAX_FIELD_DEPTH ? boundedList(z.unknown(), 0, `Fields can be nested at most ${MAX_FIELD_DEPTH} deep.`) : arrayOf(fieldInput(depth));
@@ -57,10 +55,7 @@ const fieldInput = (depth) =>
       showIf: conditionInput.nullish(),
       requiredIf: conditionInput.nullish(),
       help: text(2000).nullish(),
-      multiline: flag.nullish(),
-      min: bound.nullish(),
-      max: bound.nullish(),
-      maxLength: z.int('Give a whole number.').min(1, 'Allow at least 1.').max(MAX_TEXT, `Allow at most ${MAX_TEXT}.`).nullish(),
+      ...kindSettings,
       fields: fieldList(depth + 1).nullish(),
     })
     .transform((field) => ({ ...withoutEmpty(field), showIf: field.showIf ?? null }));

@@ -1,26 +1,27 @@
 import { compileCondition } from '../conditions/evaluate.js';
-import { Misfit, readAnswer } from './kinds.js';
+import { InvalidAnswer } from './kinds/define.js';
+import { readAnswer } from './kinds/index.js';
 import { isMap, own } from './values.js';
 
 const NO_ROWS = [];
 
-// One scope's answers, by slot. `values` is what conditions see; a misfit is kept apart and counts as unanswered.
+// One scope's answers, by slot. `values` is what conditions see; an answer in `invalid` counts as unanswered.
 const newFrame = (scope, given) => ({
   given,
   values: new Array(scope.nodes.length).fill(undefined),
   shown: new Array(scope.nodes.length).fill(false),
-  misfits: null,
+  invalid: null,
   rows: null,
 });
 
 const settleField = (node, frame, state) => {
-  const { field, parent, slot } = node;
+  const { field, kind, parent, slot } = node;
   if (parent !== node.repeat && !frame.shown[parent.slot]) return;
   if (node.showIf && !node.showIf(state, frame)) return;
   frame.shown[slot] = true;
-  if (field.kind === 'section') return;
-  const value = readAnswer(field, own(frame.given, node.key));
-  if (value instanceof Misfit) (frame.misfits ??= [])[slot] = value;
+  if (!kind.hasAnswer) return;
+  const value = readAnswer(kind, own(frame.given, node.key), field);
+  if (value instanceof InvalidAnswer) (frame.invalid ??= [])[slot] = value;
   else frame.values[slot] = value;
   if (node.rows && frame.values[slot]) (frame.rows ??= [])[slot] = value.map((row) => newFrame(node.rows, row));
 };
@@ -41,15 +42,15 @@ export const runForm = (form, answers, context) => {
 
 /** Whether a compiled field must be answered, in a settled frame. */
 export const isRequiredIn = (state, frame, node) =>
-  frame.shown[node.slot] && node.field.kind !== 'section' && (node.field.required === true || (node.requiredIf?.(state, frame) ?? false));
+  frame.shown[node.slot] && node.kind.hasAnswer && (node.field.required === true || (node.requiredIf?.(state, frame) ?? false));
 
-/** The answers of a settled frame, in form order. A misfit stays as it was given, so that nothing typed is lost. */
+/** The answers of a settled frame, in form order. An invalid answer stays as it was given, so that nothing typed is lost. */
 export const collect = (scope, frame) => {
   const answers = {};
   for (const node of scope.nodes) {
     const value = frame.values[node.slot];
     if (value !== undefined) answers[node.key] = node.rows ? rowsOf(frame, node).map((row) => collect(node.rows, row)) : value;
-    else if (frame.misfits?.[node.slot]) answers[node.key] = frame.given[node.key];
+    else if (frame.invalid?.[node.slot]) answers[node.key] = frame.given[node.key];
   }
   return answers;
 };

@@ -28,6 +28,9 @@ export const withoutEmpty = (map) => Object.fromEntries(Object.entries(map).filt
 /** Text cut to a length with an ellipsis, never through the middle of an emoji. */
 export const shorten = (text, max) => (text.length <= max ? text : `${text.slice(0, max - 1).replace(/[\ud800-\udbff]$/, '')}…`);
 
+/** Any JSON value as text. */
+export const asText = (value) => (typeof value === 'object' ? JSON.stringify(value) : String(value));
+
 /** A value as a message quotes it. */
 export const quote = (value) => `"${shorten(String(value), 80)}"`;
 

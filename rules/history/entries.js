@@ -33,7 +33,7 @@ export const rowFieldsOf = (list, type) => {
   const { answerKey } = splitPath(list);
   if (answerKey === undefined) return PERSON_PARTS;
   const nodes = compileForm(type.fields).top.byKey.get(answerKey)?.rows?.nodes ?? [];
-  return nodes.map(({ field }) => field).filter(({ kind }) => kind !== 'section');
+  return nodes.filter(({ kind }) => kind.hasAnswer).map(({ field }) => field);
 };
 
 const textOf = (field, value, context) => (value != null && field.format ? field.format(value, context) : formatAnswer(field, value));

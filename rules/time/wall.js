@@ -1,7 +1,7 @@
 // A time that a person types is a date and a minute on some site's clocks. One that names no moment there is kept without a zone.
-import { isDate } from '../forms/kinds.js';
 import { check, time } from '../input.js';
 import { dateInZone, formatInZone, MINUTE, timesShowing } from './clock.js';
+import { isDate } from './dates.js';
 
 /** What a field shows for a value: its `date` and `clock` in a zone, and the `moment` that it names, if any. */
 export const wallOf = (value, zone) => {

@@ -19,9 +19,9 @@ export const barrier = (transition, { incident, type, riskLevel }, actor, settle
 // A key that only repeats have is needed in each of their rows.
 const pathsOf = (form, key, answers) => {
   const node = form.top.byKey.get(key);
-  if (node) return node.field.kind === 'section' ? [] : [[key, own(answers, key)]];
+  if (node) return node.kind.hasAnswer ? [[key, own(answers, key)]] : [];
   return form.nodes
-    .filter((inner) => inner.key === key && inner.field.kind !== 'section')
+    .filter((inner) => inner.key === key && inner.kind.hasAnswer)
     .flatMap(({ repeat }) => [own(answers, repeat.key)].flat().map((row, index) => [`${repeat.key}.${index}.${key}`, own(row, key)]));
 };
 

@@ -1,5 +1,6 @@
 // The questions that a workflow's rules can look at: those of all the types that use it.
 import { compileForm } from '../forms/compile.js';
+import { kindOf } from '../forms/kinds/index.js';
 import { countOf, fold, listOf } from '../text.js';
 
 const MOST_NAMED = 2;
@@ -19,7 +20,7 @@ const wordingOf = ({ label }) => fold(label.replace(/[\s?:.]+$/, ''));
 /** What makes two fields one question, whatever their keys: the same words and the same kind. */
 export const meaningOf = (field) => `${field.kind} ${wordingOf(field)}`;
 
-const withoutSections = (fields) => fields.flatMap((field) => (field.kind === 'section' ? withoutSections(field.fields ?? []) : [field]));
+const withoutSections = (fields) => fields.flatMap((field) => (kindOf(field).isSection ? withoutSections(field.fields ?? []) : [field]));
 
 // Fields with one key as one field, with the options of all. Where they are worded differently, the label gives each wording.
 const merge = (alike) => ({
@@ -44,7 +45,7 @@ const identify = ({ field, repeat }) => JSON.stringify([repeat?.key, repeat && m
 export const questionsOf = (types, isWanted = () => true) => {
   const asked = types.flatMap((type) =>
     compileForm(type.fields)
-      .nodes.filter(({ field }) => field.kind !== 'section' && isWanted(field))
+      .nodes.filter(({ field, kind }) => kind.hasAnswer && isWanted(field))
       .map((node) => ({ node, type }))
   );
   return groupBy(asked, ({ node }) => identify(node)).map((alike) => ({

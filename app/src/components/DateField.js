@@ -1,4 +1,4 @@
-import { isDate } from '#rules/forms/kinds';
+import { isDate } from '#rules/time/dates';
 import Field from './Field';
 import WallInput from './form/WallInput';
 import IconButton from './IconButton';

@@ -1,31 +1,28 @@
 // The answer columns of an export: one for every question of any form version among its rows.
 import { compileForm } from '#rules/forms/compile';
-import { formatAnswer } from '#rules/forms/format';
+import { csvCellOf } from '#rules/forms/format';
 import { own } from '#rules/forms/values';
 import { fold } from '#rules/text';
 import { cell } from './cells.js';
 
-// Numbers and dates keep their stored form, which a spreadsheet can sort and add up.
-const plain = (field, value) => (field.kind === 'number' || field.kind === 'date' ? value : formatAnswer(field, value));
-
 const readEntries = (field, entries = []) => {
-  const values = entries.map((entry) => plain(field, own(entry, field.key)) ?? '');
+  const values = entries.map((entry) => csvCellOf(field, own(entry, field.key)) ?? '');
   if (values.length === 1) return values[0];
   return values.flatMap((value, index) => (value === '' ? [] : `${index + 1}: ${value}`)).join('\n');
 };
 
-const questionOf = ({ field, key, repeat }) => {
+const questionOf = ({ field, kind, key, repeat }) => {
   if (repeat) {
     const read = (answers) => readEntries(field, own(answers, repeat.key));
     return { path: `${repeat.key}.${key}`, label: `${repeat.field.label}: ${field.label}`, read };
   }
-  if (field.kind === 'repeat') return { path: key, label: `${field.label} (count)`, read: (answers) => own(answers, key)?.length };
-  return { path: key, label: field.label, read: (answers) => plain(field, own(answers, key)) };
+  const label = kind.isRepeat ? `${field.label} (count)` : field.label;
+  return { path: key, label, read: (answers) => csvCellOf(field, own(answers, key)) };
 };
 
 const questionsOf = (type) =>
   compileForm(type.fields)
-    .nodes.filter(({ field }) => field.kind !== 'section')
+    .nodes.filter(({ kind }) => kind.hasAnswer)
     .map(questionOf);
 
 const unusedHeading = (label, typeName, taken) => {

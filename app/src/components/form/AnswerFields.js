@@ -1,15 +1,11 @@
 import { useEffect, useState } from 'react';
-import styled from 'styled-components/native';
 import { compileForm } from '#rules/forms/compile';
-import { rowTitle } from '#rules/forms/format';
-import { MAX_ROWS } from '#rules/forms/limits';
+import { kindOf } from '#rules/forms/kinds/index';
 import { settle } from '#rules/forms/settle';
 import { own, withoutEmpty } from '#rules/forms/values';
-import { color } from '../../utils/theme';
 import Stack from '../Stack';
-import Text from '../Text';
+import KIND_INPUTS from './kinds';
 import Question from './Question';
-import Rows from './Rows';
 import useSteady from './useSteady';
 
 // A long form is drawn a few screens at a time, so that it opens at once and takes typing while the rest arrives.
@@ -42,64 +38,38 @@ const AnswerFields = ({ fields, answers, onChange, errors, context, only }) => {
 
   const firstWrong = Object.keys(errors ?? {}).find((path) => path.startsWith('answers.'));
   const reach = Math.max(useDrawn(form.nodes.length), (form.top.byKey.get(firstWrong?.split('.')[1])?.index ?? 0) + 1);
-  const isAsked = ({ key, kind }) =>
-    (only ? kind === 'section' || only.includes(key) || !atFirst.isShown(key) : true) && form.top.byKey.get(key).index < reach;
+  const isWanted = (field) => !only || kindOf(field).isSection || only.includes(field.key) || !atFirst.isShown(field.key);
+  const isAsked = (field) => isWanted(field) && form.top.byKey.get(field.key).index < reach;
 
-  const draw = (list, values, at) =>
-    (list ?? []).flatMap((field) => {
-      const path = `${at}${field.key}`;
-      if (!settled.isShown(path) || !(at || isAsked(field))) return [];
-      if (field.kind === 'section') return drawSection(field, draw(field.fields, values, at));
-      const input = {
-        value: own(values, field.key),
-        error: own(errors, `answers.${path}`),
-        required: settled.isRequired(path) || Boolean(only?.includes(path)),
-      };
-      return field.kind === 'repeat' ? drawRepeat(field, input) : <Question key={path} field={field} path={path} onAnswer={onAnswer} {...input} />;
-    });
-
-  const drawRepeat = (field, { value, ...input }) => (
-    <Rows
-      key={field.key}
-      path={`answers.${field.key}`}
-      label={field.label}
-      help={field.help}
-      rows={Array.isArray(value) ? value : []}
-      max={field.max ?? MAX_ROWS}
-      titleOf={(index) => rowTitle(field, index)}
-      addLabel={`Add ${field.label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase())}`}
-      renderRow={(row, index) => draw(field.fields, row, `${field.key}.${index}.`)}
-      onChange={(rows) => onAnswer(field.key, rows)}
-      {...input}
-    />
-  );
+  const drawField = (field, values, at) => {
+    const path = `${at}${field.key}`;
+    if (!settled.isShown(path) || !(at || isAsked(field))) return [];
+    const { isSection, isRepeat } = kindOf(field);
+    const { Input } = KIND_INPUTS[field.kind];
+    if (isSection) {
+      const questions = draw(field.fields, values, at);
+      if (questions.length === 0) return [];
+      return (
+        <Input key={path} label={field.label} help={field.help}>
+          {questions}
+        </Input>
+      );
+    }
+    const input = {
+      field,
+      label: field.label,
+      help: field.help,
+      value: own(values, field.key),
+      error: own(errors, `answers.${path}`),
+      required: settled.isRequired(path) || Boolean(only?.includes(path)),
+    };
+    if (!isRepeat) return <Question key={path} path={path} onAnswer={onAnswer} {...input} />;
+    const renderRow = (row, index) => draw(field.fields, row, `${path}.${index}.`);
+    return <Input key={path} path={`answers.${path}`} renderRow={renderRow} onChange={(rows) => onAnswer(path, rows)} {...input} />;
+  };
+  const draw = (list, values, at) => (list ?? []).flatMap((field) => drawField(field, values, at));
 
   return <Stack gap={20}>{draw(fields, answers, '')}</Stack>;
 };
-
-const drawSection = ({ key, label, help }, questions) =>
-  questions.length === 0 ? (
-    []
-  ) : (
-    <Block key={key} role="group" aria-label={label}>
-      <Stack gap={2}>
-        <Text variant="heading">{label}</Text>
-        {Boolean(help) && (
-          <Text variant="caption" tone="muted">
-            {help}
-          </Text>
-        )}
-      </Stack>
-      {questions}
-    </Block>
-  );
-
-// The rule down its side shows where a section ends and the form's other questions go on.
-const Block = styled.View`
-  gap: 16px;
-  padding-left: 12px;
-  border-left-width: 3px;
-  border-color: ${color('primarySoft')};
-`;
 
 export default AnswerFields;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
-import { isDate } from '#rules/forms/kinds';
 import { dateInZone, formatDate, formatInZone } from '#rules/time/clock';
+import { isDate } from '#rules/time/dates';
 import Icon from '../../icons/Icon';
 import { deviceZone, now } from '../../services/clock';
 import Text from '../Text';

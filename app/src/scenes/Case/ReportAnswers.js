@@ -1,4 +1,5 @@
 import { removedRows } from '#rules/cases/revisions';
+import { kindOf } from '#rules/forms/kinds/index';
 import { isAnswered, own } from '#rules/forms/values';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
@@ -7,18 +8,22 @@ import Entry from './Entry';
 import ReportRows from './ReportRows';
 
 // An answer that a correction took away still shows, so that its original can be read.
-const hasContent = ({ kind, key, fields }, incident) => {
-  if (kind === 'section') return (fields ?? []).some((inner) => hasContent(inner, incident));
+const hasContent = (field, incident) => {
+  const { key, fields } = field;
+  const { isSection, isRepeat } = kindOf(field);
+  if (isSection) return (fields ?? []).some((inner) => hasContent(inner, incident));
   if (isAnswered(own(incident.answers, key))) return true;
-  return kind === 'repeat' ? removedRows(incident, `answers.${key}`).length > 0 : Boolean(incident.revisions[`answers.${key}`]?.corrected);
+  return isRepeat ? removedRows(incident, `answers.${key}`).length > 0 : Boolean(incident.revisions[`answers.${key}`]?.corrected);
 };
 
 const answersTo = (fields, file) =>
   fields
     .filter((field) => hasContent(field, file.incident))
-    .map(({ kind, key, label, fields: inner }) => {
-      if (kind === 'repeat') return <ReportRows key={key} file={file} list={`answers.${key}`} />;
-      if (kind !== 'section') return <Entry key={key} file={file} path={`answers.${key}`} />;
+    .map((field) => {
+      const { key, label, fields: inner } = field;
+      const { isSection, isRepeat } = kindOf(field);
+      if (isRepeat) return <ReportRows key={key} file={file} list={`answers.${key}`} />;
+      if (!isSection) return <Entry key={key} file={file} path={`answers.${key}`} />;
       return (
         <Stack key={key} gap={16}>
           <Text variant="label" role="heading">

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { asKind, duplicateField, editField, holdersFor, holdsFields, moveField, nodeAt, removeField } from '#rules/editing/fields';
-import { hasOptions } from '#rules/editing/options';
+import { asKind, duplicateField, editField, holdersFor, moveField, nodeAt, removeField } from '#rules/editing/fields';
 import { findingsAt } from '#rules/editing/review';
-import { KIND_NAMES, nounFor } from '#rules/editing/words';
-import { QUESTION_KINDS } from '#rules/forms/kinds';
+import { hasAnswer, hasOptions, holdsFields, kindOf, QUESTION_KINDS } from '#rules/forms/kinds/index';
 import { capitalize } from '#rules/text';
 import Button from '../../../components/Button';
 import CheckField from '../../../components/CheckField';
+import KIND_INPUTS from '../../../components/form/kinds';
 import Notice from '../../../components/Notice';
 import SelectField from '../../../components/SelectField';
 import Stack from '../../../components/Stack';
@@ -17,7 +16,6 @@ import { kindChoices } from '../choices';
 import PartScreen from '../PartScreen';
 import RuleField from '../rule/RuleField';
 import withBuilder from '../withBuilder';
-import Limits from './Limits';
 import OptionsEditor from './OptionsEditor';
 import RemovalSheet from './RemovalSheet';
 import usePublishedKeys from './usePublishedKeys';
@@ -31,6 +29,7 @@ const FieldEditor = ({ builder, part: node, navigation }) => {
   const set = (changes) => builder.edit((current) => editField(current, at, changes));
   const setting = (key) => ({ value: field[key], onChange: (value) => set({ [key]: value }), error: problems[key] });
   const scope = { ...builder.scope, repeatKey: node.repeat?.key, without: field };
+  const { Settings } = KIND_INPUTS[field.kind];
   const holders = holdersFor(type, at);
   const canChangeKind = !holdsFields(field) && publishedKeys && !publishedKeys.includes(field.key);
 
@@ -48,7 +47,7 @@ const FieldEditor = ({ builder, part: node, navigation }) => {
   };
 
   return (
-    <PartScreen title={capitalize(nounFor(field))} subtitle={holdsFields(field) ? type.name : `${KIND_NAMES[field.kind]} · ${type.name}`}>
+    <PartScreen title={capitalize(kindOf(field).noun)} subtitle={holdsFields(field) ? type.name : `${kindOf(field).name} · ${type.name}`}>
       {[problems.key, problems.fields].filter(Boolean).map((message) => (
         <Notice key={message} tone="danger" message={message} />
       ))}
@@ -65,20 +64,18 @@ const FieldEditor = ({ builder, part: node, navigation }) => {
         />
       )}
       <RuleField label="When to show" lead="Show when" otherwise="It always shows." scope={scope} {...setting('showIf')} />
-      {field.kind !== 'section' && (
-        <CheckField label="Required" help="A report cannot be submitted without it, while it shows." {...setting('required')} />
-      )}
-      {field.kind !== 'section' && (!field.required || Boolean(field.requiredIf)) && (
+      {hasAnswer(field) && <CheckField label="Required" help="A report cannot be submitted without it, while it shows." {...setting('required')} />}
+      {hasAnswer(field) && (!field.required || Boolean(field.requiredIf)) && (
         <RuleField label="When to require" lead="Required when" otherwise="It is optional." scope={scope} {...setting('requiredIf')} />
       )}
       <TextField label="Hint" help="Shown under the label." {...setting('help')} />
-      <Limits kind={field.kind} setting={setting} />
+      {Settings && <Settings setting={setting} />}
       {holders.length > 0 && (
         <SelectField
           label="Place"
           options={[
             { value: '', label: 'The main form' },
-            ...holders.map((holder) => ({ value: holder.at, label: holder.field.label, detail: KIND_NAMES[holder.field.kind] })),
+            ...holders.map((holder) => ({ value: holder.at, label: holder.field.label, detail: holder.kind.name })),
           ]}
           value={node.parent?.at ?? ''}
           onChange={(inside) => inside !== (node.parent?.at ?? '') && follow(moveField(type, at, inside))}

@@ -1,16 +1,14 @@
 import styled from 'styled-components/native';
 import { describeCondition } from '#rules/conditions/describe';
-import { depthOf, holdsFields } from '#rules/editing/fields';
-import { hasOptions } from '#rules/editing/options';
-import { KIND_NAMES } from '#rules/editing/words';
+import { depthOf } from '#rules/editing/fields';
+import { hasOptions, holdsFields, kindOf } from '#rules/forms/kinds/index';
 import { countOf } from '#rules/text';
 import Text from '../../../components/Text';
-import { KIND_ICONS } from '../choices';
 import PartRow from '../PartRow';
 import ShiftButtons from '../ShiftButtons';
 
 const summaryOf = (field) =>
-  [KIND_NAMES[field.kind], hasOptions(field) && countOf(field.options.length, 'option'), field.required && 'Required'].filter(Boolean).join(' · ');
+  [kindOf(field).name, hasOptions(field) && countOf(field.options.length, 'option'), field.required && 'Required'].filter(Boolean).join(' · ');
 
 /** A field in the builder's list. With `onShift` it has arrows, and does not open. */
 const FieldRow = ({ builder, node, onOpen, onShift }) => {
@@ -27,7 +25,7 @@ const FieldRow = ({ builder, node, onOpen, onShift }) => {
       <Row
         builder={builder}
         at={at}
-        icon={KIND_ICONS[field.kind]}
+        icon={node.kind.icon}
         title={field.label || 'No label'}
         detail={summaryOf(field)}
         aside={onShift && <ShiftButtons name={field.label} index={neighbours.indexOf(field)} count={neighbours.length} onShift={onShift} />}

@@ -1,7 +1,6 @@
-import { addField, fitsInside, holdsFields } from '#rules/editing/fields';
+import { addField, fitsInside } from '#rules/editing/fields';
 import { newFieldInput } from '#rules/editing/inputs';
-import { hasOptions } from '#rules/editing/options';
-import { FIELD_KINDS } from '#rules/forms/kinds';
+import { FIELD_KINDS, hasAnswer, hasOptions, holdsFields, kindOf } from '#rules/forms/kinds/index';
 import CheckField from '../../../components/CheckField';
 import ChoiceField from '../../../components/ChoiceField';
 import FormSheet from '../../../components/FormSheet';
@@ -10,12 +9,6 @@ import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
 import useForm from '../../../utils/useForm';
 import { kindChoices } from '../choices';
-
-const KIND_HELP = {
-  section: 'A titled group of questions, which one rule can show or hide.',
-  repeat: 'The same questions for each person or item. Name one of them, such as Injured person.',
-  person: 'A name, a role and a contact.',
-};
 
 /** Adds a field to the form, or to the compiled section or repeat that is its `holder`. */
 const NewFieldSheet = ({ builder, holder, keys, onClose }) => {
@@ -38,12 +31,12 @@ const NewFieldSheet = ({ builder, holder, keys, onClose }) => {
       <TextField label="Label" placeholder="Was anyone hurt?" autoFocus {...form.field('label')} />
       <ChoiceField
         label="Kind"
-        help={KIND_HELP[form.values.kind]}
+        help={kindOf(form.values).help}
         options={kindChoices(FIELD_KINDS.filter((kind) => fitsInside({ kind }, holder)))}
         {...form.field('kind')}
       />
       {hasOptions(form.values) && <TextField label="Options" help="One to a line. You can paste a list." multiline {...form.field('options')} />}
-      {!holdsFields(form.values) && <CheckField label="Required" {...form.field('required')} />}
+      {hasAnswer(form.values) && !holdsFields(form.values) && <CheckField label="Required" {...form.field('required')} />}
     </FormSheet>
   );
 };

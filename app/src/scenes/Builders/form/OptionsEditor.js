@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { dependentsOf } from '#rules/editing/dependents';
 import { optionsInput } from '#rules/editing/inputs';
 import { addOptions, removeOption, rewordOption, shiftOption } from '#rules/editing/options';
-import { optionLabel } from '#rules/forms/format';
+import { optionLabel } from '#rules/forms/options';
 import Button from '../../../components/Button';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';

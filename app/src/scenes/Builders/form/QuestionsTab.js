@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { depthOf, holdsFields, shiftField } from '#rules/editing/fields';
+import { depthOf, shiftField } from '#rules/editing/fields';
+import { holdsFields } from '#rules/forms/kinds/index';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import List from '../../../components/List';

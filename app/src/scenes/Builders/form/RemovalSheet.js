@@ -1,5 +1,5 @@
 import { dependentsOf } from '#rules/editing/dependents';
-import { optionLabel } from '#rules/forms/format';
+import { optionLabel } from '#rules/forms/options';
 import { quote } from '#rules/forms/values';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import Notice from '../../../components/Notice';

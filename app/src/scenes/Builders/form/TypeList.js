@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { typeContent } from '#rules/editing/content';
-import { holdsFields } from '#rules/editing/fields';
 import { compileForm } from '#rules/forms/compile';
+import { hasAnswer, holdsFields } from '#rules/forms/kinds/index';
 import { countOf } from '#rules/text';
 import List from '../../../components/List';
 import NewButton from '../../../components/NewButton';
@@ -25,7 +25,7 @@ const TypeList = ({ navigation }) => {
     open(beginCopy('type', typeContent({ name, workflowId: mostUsed.id })));
   };
   const detailOf = ({ value }) => {
-    const questions = compileForm(value.fields).nodes.filter(({ field }) => !holdsFields(field));
+    const questions = compileForm(value.fields).nodes.filter(({ field }) => hasAnswer(field) && !holdsFields(field));
     return [countOf(questions.length, 'question'), workflows.find(({ id }) => id === value.workflowId)?.value.name].filter(Boolean).join(' · ');
   };
 

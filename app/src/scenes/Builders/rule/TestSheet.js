@@ -1,6 +1,6 @@
 import { comparisonsFor, findSubject, holdsUnanswered, readTest, takesSeveral, takesValue, testProblem, writeTest } from '#rules/editing/comparisons';
 import { subjectsFor } from '#rules/editing/conditions';
-import { KIND_NAMES } from '#rules/editing/words';
+import { kindOf } from '#rules/forms/kinds/index';
 import { invalid } from '#rules/problem';
 import ChoiceField from '../../../components/ChoiceField';
 import FormSheet from '../../../components/FormSheet';
@@ -11,7 +11,7 @@ import ValueField from './ValueField';
 
 const detailOf = ({ field, within, owners }) => {
   if (field.fact) return 'About the case';
-  const kind = [KIND_NAMES[field.kind], within && `for some ${within.label}`].filter(Boolean).join(', ');
+  const kind = [kindOf(field).name, within && `for some ${within.label}`].filter(Boolean).join(', ');
   return owners ? `${kind} · ${whoAsks(owners)}` : kind;
 };
 

@@ -1,30 +1,21 @@
-import { hasOptions } from '#rules/editing/options';
-import { optionLabel } from '#rules/forms/format';
+import { hasOptions } from '#rules/forms/kinds/index';
 import ChoiceField from '../../../components/ChoiceField';
-import DateField from '../../../components/DateField';
-import NumberField from '../../../components/NumberField';
-import TextField from '../../../components/TextField';
+import KIND_INPUTS from '../../../components/form/kinds';
+import { optionsOf } from '../../../components/form/options';
 
-const YES_OR_NO = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
-
-const optionsOf = (field, sites) => {
+const choicesOf = (field, sites) => {
   if (field.key === '$siteId') return sites.map(({ id, name }) => ({ value: id, label: name }));
-  return hasOptions(field) ? field.options.map((option) => ({ value: option, label: optionLabel(field, option) })) : undefined;
+  return hasOptions(field) ? optionsOf(field) : undefined;
 };
 
 /** What a question is compared with. The `value` is a list, of one unless `several` options may be ticked. */
 const ValueField = ({ field, sites, several, value, onChange, error }) => {
-  const options = optionsOf(field, sites);
+  const options = choicesOf(field, sites);
   if (options && several) return <ChoiceField label="Answer" help="Tick all that count." multiple {...{ options, value, onChange, error }} />;
 
   const input = { label: 'Answer', value: value[0], onChange: (answer) => onChange([answer]), error };
-  if (options || field.kind === 'yesno') return <ChoiceField options={options ?? YES_OR_NO} {...input} />;
-  if (field.kind === 'number') return <NumberField signed {...input} />;
-  if (field.kind === 'date') return <DateField {...input} />;
-  return <TextField help="Letter case and spaces around it do not matter." {...input} />;
+  const { RuleInput } = KIND_INPUTS[field.kind];
+  return options ? <ChoiceField options={options} {...input} /> : <RuleInput {...input} />;
 };
 
 export default ValueField;

@@ -1,27 +1,14 @@
 import { useState } from 'react';
-import { optionLabel } from '#rules/forms/format';
 import { fold } from '#rules/text';
-import ChoiceField from '../ChoiceField';
-import Field from '../Field';
-import SelectField from '../SelectField';
-import Text from '../Text';
-import TextField from '../TextField';
-
-const MOST_BUTTONS = 12;
-const NO_ANSWER = { value: null, label: 'No answer' };
-
-const optionsOf = (field) => (field.options ?? []).map((value) => ({ value, label: optionLabel(field, value) }));
-
-/** One of a field's options: big buttons for a few, a list that can be searched for many. A double tap never undoes a required answer. */
-export const OneOption = ({ field, ...input }) => {
-  const options = optionsOf(field);
-  if (options.length <= MOST_BUTTONS) return <ChoiceField clearable={!input.required} options={options} {...input} />;
-  const offered = input.value === undefined || input.required ? options : [NO_ANSWER, ...options];
-  return <SelectField options={offered} {...input} onChange={(chosen) => input.onChange(chosen ?? undefined)} />;
-};
+import ChoiceField from '../../ChoiceField';
+import Field from '../../Field';
+import Text from '../../Text';
+import TextField from '../../TextField';
+import BoundFields from '../BoundFields';
+import { MOST_BUTTONS, optionsOf } from '../options';
 
 /** Any number of a field's options. Of a long list it shows those ticked and those that match a search. */
-export const ManyOptions = ({ field, value, onChange, ...input }) => {
+const Input = ({ field, path, value, onChange, ...input }) => {
   const [search, setSearch] = useState('');
   const options = optionsOf(field);
   const ticked = Array.isArray(value) ? value : [];
@@ -39,3 +26,7 @@ export const ManyOptions = ({ field, value, onChange, ...input }) => {
     </Field>
   );
 };
+
+const Settings = ({ setting }) => <BoundFields labels={['Fewest choices', 'Most choices']} setting={setting} />;
+
+export default { Input, Settings };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { restAfter } from '../src/services/alerts/changes.js';
 import { connectDevice } from './support/feed.js';
 import { createOrganization } from './support/organization.js';
 import { eventually } from './support/record.js';
@@ -84,6 +85,12 @@ test('nothing is told to another organization', async () => {
   await other.director.post('/sites', { name: 'Dock 4', timeZone: 'UTC' });
   await eventually(() => noticesOf(outsider).length > 0);
   assert.deepEqual(noticesOf(outsider), [{ type: 'changed', settings: true }]);
+});
+
+test('while changes keep coming a lone device is told ever less often, and promptly again after a lull', () => {
+  let rest = 0;
+  const rests = [1, 1, 1, 1, 1, 1, 0, 1].map((told) => (rest = restAfter(rest, told)));
+  assert.deepEqual(rests, [100, 300, 700, 1500, 3100, 3100, 0, 100]);
 });
 
 test('the inbox counts the events that are new', async () => {

@@ -5,9 +5,13 @@ import { Member } from '../../models/member.js';
 import { logSize } from '../../record/log.js';
 import { tell } from './switchboard.js';
 
-// Each device that is told loads its screen again. So the more were told, the longer their organization rests before the next round.
 const REST_A_DEVICE_MS = 100;
+const BUSY_REST_MS = 3000;
 const LONGEST_REST_MS = 10_000;
+
+/** Each device that is told loads its screen again. So the more were told, and the longer changes keep coming, the longer the next rest. */
+export const restAfter = (lastRestMs, told) =>
+  told === 0 ? 0 : Math.min(told * REST_A_DEVICE_MS + Math.min(2 * lastRestMs, BUSY_REST_MS), LONGEST_REST_MS);
 
 // One row for each kind of change and set of people concerned, however many events there were.
 const changesSince = (logs) =>
@@ -41,14 +45,14 @@ export const createChangeNotices = (switchboard) => {
     for (const { socket, memberId } of concerned) {
       tell(socket, { type: 'changed', settings: seenBy.get(memberId).some(({ entity }) => SETTINGS.includes(entity)) });
     }
-    log.restsUntil = performance.now() + Math.min(concerned.length * REST_A_DEVICE_MS, LONGEST_REST_MS);
+    return concerned.length;
   };
 
   return {
     /** Call before a device is told that it is connected, and add it at once: it hears of every change from then on. */
     async follow(orgId) {
       const next = await logSize(orgId);
-      if (!logs.has(orgId)) logs.set(orgId, { orgId, next, restsUntil: 0, unrecorded: [] });
+      if (!logs.has(orgId)) logs.set(orgId, { orgId, next, restMs: 0, restsUntil: 0, unrecorded: [] });
     },
 
     /** Passes on a change that is not in the log. */
@@ -62,7 +66,8 @@ export const createChangeNotices = (switchboard) => {
       for (const log of rested) {
         const recorded = found.filter(({ orgId }) => orgId === log.orgId).map(changeOf);
         const changes = [...recorded, ...log.unrecorded.splice(0)];
-        if (changes.length > 0) await tellOf(log, changes);
+        log.restMs = restAfter(log.restMs, changes.length > 0 ? await tellOf(log, changes) : 0);
+        log.restsUntil = performance.now() + log.restMs;
         log.next = recorded.reduce((next, { seq }) => Math.max(next, seq + 1), log.next);
       }
     },

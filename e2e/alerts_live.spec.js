@@ -80,3 +80,21 @@ test('a changed role reaches the open app, and what the member may no longer rea
   await showTab(page, 'Settings');
   await pressRow(page, 'Members');
 });
+
+test('one route that a proxy blocks does not set the app loading without end', async ({ org, device }) => {
+  const page = await device(org.director);
+  await expect(page.getByText('No incidents yet')).toBeVisible();
+  await page.context().route('**/inbox', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  const blocked = page.waitForResponse((response) => response.status() === 502);
+  await org.file(org.director, { title: 'Broken fence' });
+  await blocked;
+
+  const isQuiet = () =>
+    page.waitForRequest('**/inbox', { timeout: 3000 }).then(
+      () => false,
+      () => true
+    );
+  await expect.poll(isQuiet).toBe(true);
+  await org.file(org.director, { title: 'Open gate' });
+  await expect(shown(page, 'Open gate')).toBeVisible();
+});

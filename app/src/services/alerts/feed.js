@@ -73,12 +73,14 @@ const converse = (serverUrl, greeting, signal, onReady) =>
 export const registerDevice = (lastAlertId) => {
   let attempt, timer;
   let pause = FIRST_PAUSE;
+  let mayHaveMissed = true;
 
   const ready = (byEmail) => {
     pause = FIRST_PAUSE;
     feedStore.set({ state: 'connected', byEmail });
     // Nothing says what changed while there was no connection.
-    changes.emit(true);
+    if (mayHaveMissed) changes.emit(true);
+    mayHaveMissed = false;
   };
 
   const hangUp = () => {
@@ -86,7 +88,7 @@ export const registerDevice = (lastAlertId) => {
     attempt?.abort();
   };
 
-  const connect = async () => {
+  const replace = async () => {
     hangUp();
     const { signal } = (attempt = new AbortController());
     await withToken(async (_bearer, { serverUrl, accessToken: token }) => {
@@ -94,10 +96,16 @@ export const registerDevice = (lastAlertId) => {
       if (!signal.aborted) await converse(serverUrl, { token, after }, signal, ready);
     }).catch(() => {});
     if (signal.aborted) return;
+    mayHaveMissed = true;
     feedStore.set((feed) => ({ ...feed, state: 'offline' }));
     // Spread out, so that a server that restarts is not met by every device at once.
     timer = setTimeout(connect, pause * (0.5 + Math.random() / 2));
     pause = Math.min(pause * 2, LONGEST_PAUSE);
+  };
+
+  const connect = () => {
+    mayHaveMissed = true;
+    replace();
   };
 
   const startOver = () => {
@@ -108,7 +116,8 @@ export const registerDevice = (lastAlertId) => {
 
   startOver();
   // A socket that slept or changed network may look open and be dead, so it is replaced. Nothing is lost by that.
-  const stops = [doubts.subscribe(startOver), onChanceToSync(connect), reachableStore.subscribe((reachable) => reachable || connect())];
+  // After a failed request the screens are not loaded again for that, or one route that a proxy blocks would set off a loop.
+  const stops = [doubts.subscribe(startOver), onChanceToSync(connect), reachableStore.subscribe((reachable) => reachable || replace())];
   return () => {
     stops.forEach((stop) => stop());
     hangUp();

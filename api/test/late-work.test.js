@@ -80,3 +80,26 @@ test('a note whose reply was lost is still confirmed after its author has left t
   await org.director.post(`${path}/assignments`, { assigneeId: null });
   assert.deepEqual(await officer.post(`${path}/notes`, note), first);
 });
+
+test("a past assignee who backdates their work can neither hold a case's places with files that never come, nor take its last ones", async () => {
+  const { path, during } = await handedBack();
+  const photo = await makePhoto();
+  const announced = (count) => Array.from({ length: count }, () => announcing(photo));
+  const addReceipt = () => send(`${path}/expenses`, { ...EXPENSE, receipt: announcing(photo) }, during);
+  const held = async () => (await org.director.get(`${path}/media`)).length;
+
+  const media = announced(50);
+  await send(`${path}/addenda`, { text: 'More photos', media }, during);
+  assert.equal(await held(), 10);
+  assert.match((await addReceipt()).error.fields.receipt, /no longer assigned to you/);
+  await send(`${path}/media`, formOf(photo, media[0].id));
+  assert.equal((await send(`${path}/media`, formOf(photo), during)).status, 200);
+  assert.equal((await addReceipt()).status, 200);
+
+  await send(`${path}/media`, formOf(photo, media[1].id));
+  await org.director.post(`${path}/addenda`, { text: 'From the cameras', media: announced(28) });
+  assert.equal(await held(), 40);
+  assert.equal((await send(`${path}/media`, formOf(photo), during)).status, 422);
+  await org.director.post(`${path}/media`, formOf(photo));
+  assert.equal(await held(), 41);
+});

@@ -4,6 +4,15 @@ import { DAY } from '../time/clock.js';
 /** How long after leaving a case a member's earlier work is still accepted. */
 export const LATE_DAYS = 7;
 
+// When work was made is only the device's word, so it must not be enough to use up a case's places for files.
+const LATE_FILES_AWAITED = 10;
+const PLACES_KEPT = 10;
+
+export const NO_LATE_ROOM = 'This case is no longer assigned to you, and takes no more of your files. Pass this one to an investigator.';
+
+/** How many more files a past assignee may add to a case that has some `free` places, while some of their own are still `awaited`. */
+export const lateRoom = ({ free, awaited }) => Math.max(Math.min(free - PLACES_KEPT, LATE_FILES_AWAITED - awaited), 0);
+
 // Work that says nothing of when it was made was made now. A timer belongs to the moment it was started.
 const momentsOf = ({ madeAt, startedAt }) => [madeAt, startedAt].filter(Boolean).map(Date.parse);
 

@@ -1,8 +1,11 @@
 // How photos and videos join the record: announced by their hashes, uploaded, or brought along from a draft.
+import { canRead } from '#rules/cases/access';
+import { lateRoom, NO_LATE_ROOM } from '#rules/cases/late-work';
 import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
 import { invalid, Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
+import { findIncident } from './cases.js';
 import { assertRoomForUpload, findDraft } from './drafts.js';
 import { incidentToAddTo, knownIncident } from './late-work.js';
 
@@ -23,16 +26,22 @@ const newItem = (actor, incidentId, item, now) => ({
 
 const isSameFile = (a, b) => a.sha256 === b.sha256 && a.sizeBytes === b.sizeBytes && a.kind === b.kind;
 
-const roomIn = async (incidentId) => {
-  const { held } = await row(
-    sql`SELECT ((SELECT count(*) FROM media WHERE "incidentId" = ${incidentId} AND "uploadState" <> 'failed')
-          + (SELECT count(*) FROM draft_media WHERE "incidentId" = ${incidentId}))::integer AS held`
+// How many more files the member may add to a case or draft, and what to tell them if that is too few.
+const roomIn = async (actor, incidentId) => {
+  const { held, awaited } = await row(
+    sql`SELECT (count(*) + (SELECT count(*) FROM draft_media WHERE "incidentId" = ${incidentId}))::integer AS held,
+          count(*) FILTER (WHERE "uploadState" = 'pending' AND "memberId" = ${actor.id})::integer AS awaited
+        FROM media WHERE "incidentId" = ${incidentId} AND "uploadState" <> 'failed'`
   );
-  return Math.max(MAX_MEDIA - held, 0);
+  const free = Math.max(MAX_MEDIA - held, 0);
+  const incident = await findIncident(actor, incidentId);
+  const hasLeft = incident && !canRead(incident, actor);
+  return hasLeft ? { room: lateRoom({ free, awaited }), refusal: NO_LATE_ROOM } : { room: free, refusal: TOO_MUCH_MEDIA };
 };
 
-const assertRoom = async (incidentId, wanted, field) => {
-  if (wanted > (await roomIn(incidentId))) throw invalid({ [field]: TOO_MUCH_MEDIA });
+const assertRoom = async (actor, incidentId, wanted, field) => {
+  const { room, refusal } = await roomIn(actor, incidentId);
+  if (wanted > room) throw invalid({ [field]: refusal });
 };
 
 /** An item on the record, or one uploaded to a draft (marked `draft`), whoever may see it. */
@@ -43,7 +52,7 @@ export const draftMediaOf = (draftId) => rows(sql`SELECT * FROM draft_media WHER
 
 /** The changes that add files to a case by their hashes, while they are still on the phone. Write them `locked`, or the count can be outrun. */
 export const announce = async (actor, incidentId, list, now, field = 'media') => {
-  if (list.length > 0) await assertRoom(incidentId, list.length, field);
+  if (list.length > 0) await assertRoom(actor, incidentId, list.length, field);
   return list.map((item) => created('media', newItem(actor, incidentId, item, now)));
 };
 
@@ -51,7 +60,7 @@ export const announce = async (actor, incidentId, list, now, field = 'media') =>
 export const announceMissing = async (actor, incidentId, list, now) => {
   const missing = [];
   for (const item of list) if ((await findMedia(item.id))?.incidentId !== incidentId) missing.push(item);
-  return announce(actor, incidentId, missing.slice(0, await roomIn(incidentId)), now);
+  return announce(actor, incidentId, missing.slice(0, (await roomIn(actor, incidentId)).room), now);
 };
 
 /** Takes uploads out of a draft, for the sweep to remove, and tells whether there were any. */
@@ -103,7 +112,7 @@ export const decideUpload = async (actor, incidentId, file, now, { announced = f
   }
   if (known?.storageKey) return [];
   // A file that was given up has left its place to others.
-  if (known?.uploadState === 'failed') await assertRoom(incidentId, 1, 'file');
+  if (known?.uploadState === 'failed') await assertRoom(actor, incidentId, 1, 'file');
   if (known) return [updated('media', known, { ...file, uploadState: 'uploaded' }, { action: 'upload' })];
 
   // A file that was announced is part of the case already, so only a new one depends on when it was added.
@@ -111,7 +120,7 @@ export const decideUpload = async (actor, incidentId, file, now, { announced = f
   if (announced && !(await findDraft(actor, incidentId))?.content.media?.some(({ id }) => id === file.id)) {
     throw new Problem('conflict', 'This file is no longer part of the report, so it was not stored.');
   }
-  await assertRoom(incidentId, 1, 'file');
+  await assertRoom(actor, incidentId, 1, 'file');
   const item = newItem(actor, incidentId, { ...file, uploadState: 'uploaded' }, now);
   if (!toDraft) return [created('media', item)];
   await assertRoomForUpload(actor, file.sizeBytes);

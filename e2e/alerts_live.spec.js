@@ -1,23 +1,12 @@
 import { createSource, sampleEvent } from '../api/test/support/sources.js';
 import { press, pressRow, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { storedOn } from './support/storage.js';
 
 const openCase = async (page, title) => {
   await shown(page, title).click();
   await expect(page.getByRole('heading', { name: /^Case #/ })).toBeVisible();
 };
-
-// All that the app has stored in this browser, as text.
-const storedOn = (page) =>
-  page.evaluate(async () => {
-    const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const values = [];
-    for (const { name } of await indexedDB.databases()) {
-      const database = await resultOf(indexedDB.open(name));
-      for (const store of database.objectStoreNames) values.push(await resultOf(database.transaction(store).objectStore(store).getAll()));
-    }
-    return JSON.stringify(values);
-  });
 
 test("an open list and an open case follow what colleagues do, and a second director sees the first one's acknowledgement", async ({
   org,

@@ -51,7 +51,7 @@ test('a rule can ask for the site', () => {
   );
 });
 
-test('F6: a rule still fires after its option is reworded, and reads in the new words', () => {
+test('a rule still fires after its option is reworded, and reads in the new words', () => {
   for (const care of ['Hospital', 'taken to hospital']) assert.equal(holds(is('care', 'Hospital'), { care }), true);
   assert.equal(describeCondition(is('care', 'Hospital'), { form }), 'Care given is Taken to hospital');
 });

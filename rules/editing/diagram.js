@@ -1,5 +1,5 @@
 // Lays a workflow out for a narrow screen. Statuses stand in one column, and the way to the next one is a straight arrow.
-// Any other transition is a line of its status's box, and runs along a lane: on the right going on, on the left going back.
+// Any other transition is a line of its status's box, and runs along a vertical track: on the right going on, on the left going back.
 import { shorten } from '../forms/values.js';
 import { describeStatus, statusSettings } from './workflow.js';
 
@@ -9,12 +9,15 @@ const LINE = 1.3;
 const PADDING = 10;
 const ARROW = 30;
 const MARGIN = 2;
-const LANE = { least: 7, most: 14 };
+const TRACK = { least: 7, most: 14 };
 const BOX = { least: 176, most: 320 };
 
 // SVG cannot wrap text, so widths are estimated, on the wide side. East Asian letters and emoji take a whole square.
-const widthOf = (text, size) =>
-  [...text].reduce((sum, letter) => sum + (letter >= '\u2e80' ? 1.1 : /[A-Z@%mw\u0400-\u04ff]/.test(letter) ? 0.8 : 0.56), 0) * size;
+const letterWidth = (letter) => {
+  if (letter >= '\u2e80') return 1.1;
+  return /[A-Z@%mw\u0400-\u04ff]/.test(letter) ? 0.8 : 0.56;
+};
+const widthOf = (text, size) => [...text].reduce((sum, letter) => sum + letterWidth(letter), 0) * size;
 
 const wrap = (text, size, room) => {
   const lines = [''];
@@ -30,20 +33,20 @@ const wrap = (text, size, room) => {
   return lines;
 };
 
-// Lines into one status share a lane. Short runs take the inner lanes, so that fewer of them cross.
-const assignLanes = (links) => {
+// Lines into one status share a track. Short runs take the inner tracks, so that fewer of them cross.
+const assignTracks = (links) => {
   const runs = new Map();
   for (const { from, to } of links) runs.set(to, [...(runs.get(to) ?? [to]), from]);
   const spans = [...runs].map(([to, stops]) => ({ to, top: Math.min(...stops), bottom: Math.max(...stops) }));
-  const lanes = [];
-  const laneOf = new Map();
+  const tracks = [];
+  const trackOf = new Map();
   for (const span of spans.sort((a, b) => a.bottom - a.top - (b.bottom - b.top))) {
-    const free = lanes.findIndex((lane) => lane.every((other) => other.bottom < span.top || other.top > span.bottom));
-    const index = free < 0 ? lanes.push([]) - 1 : free;
-    lanes[index].push(span);
-    laneOf.set(span.to, index);
+    const free = tracks.findIndex((track) => track.every((other) => other.bottom < span.top || other.top > span.bottom));
+    const index = free < 0 ? tracks.length : free;
+    tracks[index] = [...(tracks[index] ?? []), span];
+    trackOf.set(span.to, index);
   }
-  return { count: lanes.length, laneOf };
+  return { count: tracks.length, trackOf };
 };
 
 const linksOf = ({ statuses, transitions }, role) => {
@@ -52,8 +55,10 @@ const linksOf = ({ statuses, transitions }, role) => {
     .map((transition, index) => ({ transition, index, from: statuses.indexOf(transition.from), to: statuses.indexOf(transition.to) }))
     .filter(({ transition, from, to }) => from >= 0 && to >= 0 && (!role || transition.roles.includes(role)))
     .map((link) => {
-      const isStraight = link.to === link.from + 1 && !straight.has(link.from) && straight.add(link.from);
-      return { ...link, way: isStraight ? 'down' : link.to > link.from ? 'on' : 'back' };
+      const isStraight = link.to === link.from + 1 && !straight.has(link.from);
+      if (!isStraight) return { ...link, way: link.to > link.from ? 'on' : 'back' };
+      straight.add(link.from);
+      return { ...link, way: 'down' };
     });
 };
 
@@ -61,30 +66,28 @@ const marksOf = ({ notBy, when }) => [notBy?.length > 0 && 'Second person', when
 
 /**
  * The drawing of a workflow, with only the transitions of `role` if one is given: `{ width, height, boxes, arrows }`.
- * Each has `texts`; an arrow has the `points` of its line. It is wider than `width` only if its lanes cannot fit. `scale` enlarges the text.
+ * Each has `texts`; an arrow has the `points` of its line. It is wider than `width` only if its tracks cannot fit. `scale` enlarges the text.
  */
 export const layOutWorkflow = (workflow, { width, role, scale = 1 }) => {
   const links = linksOf(workflow, role);
-  const lanes = { back: assignLanes(links.filter(({ way }) => way === 'back')), on: assignLanes(links.filter(({ way }) => way === 'on')) };
+  const tracks = { back: assignTracks(links.filter(({ way }) => way === 'back')), on: assignTracks(links.filter(({ way }) => way === 'on')) };
+  const trackCount = tracks.back.count + tracks.on.count;
   const spare = width - 2 * (MARGIN + PADDING);
-  const step = Math.max(LANE.least, Math.min(LANE.most, (spare - BOX.least * scale) / (lanes.back.count + lanes.on.count || 1)));
-  const boxWidth = Math.max(BOX.least, Math.min(BOX.most * scale, spare - step * (lanes.back.count + lanes.on.count)));
-  const needed = boxWidth + 2 * (MARGIN + PADDING) + step * (lanes.back.count + lanes.on.count);
-  const left = Math.max(0, width - needed) / 2 + MARGIN + PADDING + step * lanes.back.count;
+  const step = Math.max(TRACK.least, Math.min(TRACK.most, (spare - BOX.least * scale) / (trackCount || 1)));
+  const boxWidth = Math.max(BOX.least, Math.min(BOX.most * scale, spare - step * trackCount));
+  const needed = boxWidth + 2 * (MARGIN + PADDING) + step * trackCount;
+  const left = Math.max(0, width - needed) / 2 + MARGIN + PADDING + step * tracks.back.count;
   const right = left + boxWidth;
 
   let y = MARGIN;
   const write = (text, style, x, anchor = 'start') => {
     const size = TYPE_SIZES[style] * scale;
     const room = anchor === 'start' ? right - PADDING - x : boxWidth - 2 * PADDING;
-    return (text ? wrap(shorten(text, 100), size, room) : []).map((line) => ({
-      text: line,
-      style,
-      size,
-      x,
-      y: (y += size * LINE) - size * 0.3,
-      anchor,
-    }));
+    const lines = text ? wrap(shorten(text, 100), size, room) : [];
+    return lines.map((line) => {
+      y += size * LINE;
+      return { text: line, style, size, x, y: y - size * 0.3, anchor };
+    });
   };
   const label = ({ transition }, x, anchor) => [
     ...write(transition.label || transition.to, 'label', x, anchor),
@@ -124,12 +127,12 @@ export const layOutWorkflow = (workflow, { width, role, scale = 1 }) => {
         [left + 24, target.y],
       ];
     const [edge, outward] = link.way === 'on' ? [right, 1] : [left, -1];
-    const lane = edge + outward * (PADDING + step * (lanes[link.way].laneOf.get(link.to) + 1));
+    const track = edge + outward * (PADDING + step * (tracks[link.way].trackOf.get(link.to) + 1));
     const end = target.y + target.headHeight / 2;
     return [
       [edge, start],
-      [lane, start],
-      [lane, end],
+      [track, start],
+      [track, end],
       [edge, end],
     ];
   };

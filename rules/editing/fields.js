@@ -123,9 +123,9 @@ export const duplicateField = (type, at, { publishedKeys = [], otherTypes = [] }
   const alone = { fields: [field], automations: [] };
   const elsewhere = otherTypes.flatMap(({ fields }) => compileForm(fields).nodes.map(({ key }) => key));
   const [copy] = withFreshKeys(alone, compileForm(alone.fields).nodes, takenKeys(type, [...publishedKeys, ...elsewhere])).fields;
-  const twin = { ...copy, label: `${shorten(field.label, 490)} (copy)` };
+  const labelled = { ...copy, label: `${shorten(field.label, 490)} (copy)` };
   return {
-    type: changeAt(type, at, (list, index) => replaceAt(list, index, list[index], twin)),
+    type: changeAt(type, at, (list, index) => replaceAt(list, index, list[index], labelled)),
     at: at.replace(/\d+$/, (index) => Number(index) + 1),
   };
 };

@@ -96,7 +96,7 @@ test("a duplicate's rules look at its own questions, and still at those outside 
   assert.deepEqual(checkType(doubled), {});
 });
 
-test('F6: a rule still fires after its question and option are reworded', () => {
+test('a rule still fires after its question and option are reworded', () => {
   const reworded = editField(type, 'fields.0', { ...rewordOption(type.fields[0], 'Fall', 'Fall from height'), label: 'Why?' });
   const { answers } = checkAnswers(compileForm(reworded.fields), { cause: 'Fall from height', height: 3 }, {});
   assert.deepEqual(answers, { cause: 'Fall', height: 3 });
@@ -123,7 +123,7 @@ test('options pasted from a document lose their bullets and blank lines', () => 
   ]);
 });
 
-test('F8: every rule, automation and transition that needs a field or an option is named', () => {
+test('every rule, automation and transition that needs a field or an option is named', () => {
   const needs = (at, option) => dependentsOf({ type, workflow }, at, option);
   const guard = 'The rule of the transition from Open to Fire review';
   assert.deepEqual(needs('fields.0'), ['The rule that shows "Height"', 'The rule that shows "Hospital"', guard]);
@@ -134,7 +134,7 @@ test('F8: every rule, automation and transition that needs a field or an option 
   assert.deepEqual(needs('fields.2'), ['The automation "Someone treated"']);
 });
 
-test('F8: the review warns of what the workflow would miss', () => {
+test('the review warns of what the workflow would miss', () => {
   const edited = editField(removeField(type, 'fields.1'), 'fields.0', removeOption(type.fields[0], 'Fire'));
   assert.deepEqual(lostToWorkflow(type, edited, workflow), [
     'The option "Fire" is gone, but the rule of the transition from Open to Fire review needs it.',

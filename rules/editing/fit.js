@@ -18,15 +18,15 @@ export const describeObstacles = (workflow, [first, ...others], scope) => {
   return `cannot meet the rule of ${nameTransition(transition)}: ${describeCondition(transition.when, scope)}${more}`;
 };
 
-// The dead end that a new case would meet last is the one whose own way out is shut.
-const firstDeadEnd = (workflow, type) => {
+// Of the dead ends that a new case can reach, the one to mend is that from which an impossible transition starts.
+const deadEndToMend = (workflow, type) => {
   const entered = deadEndsOf(workflow, type).filter(({ isEntered }) => isEntered);
   return entered.find(({ status, transitions }) => transitions.some((index) => workflow.transitions[index].from === status));
 };
 
 const deadEnds = (workflow, types, scope) =>
   types.flatMap((type) => {
-    const deadEnd = firstDeadEnd(workflow, type);
+    const deadEnd = deadEndToMend(workflow, type);
     if (!deadEnd) return [];
     const why = describeObstacles(workflow, deadEnd.transitions, scope);
     const sentence = `Cases of ${quote(type.name)} could never be closed from ${quote(deadEnd.status)}. Their form ${why}. Change the rule, or add another way out.`;
@@ -66,13 +66,13 @@ const unclearDemands = (workflow, types) => {
 };
 
 /** Where a workflow would leave cases of `types` with no way to close, or read another question than its director meant. */
-export const misfitsOf = (workflow, types, scope) => [...deadEnds(workflow, types, scope), ...unclearDemands(workflow, types)];
+export const fitWarningsOf = (workflow, types, scope) => [...deadEnds(workflow, types, scope), ...unclearDemands(workflow, types)];
 
 /** Why a type's `edited` form should be published before the workflow, while its `published` one is in use; undefined if either order will do. */
 export const publishFirstWarning = (workflow, { published, edited }, scope) => {
   const lead = `Publish your edits to ${quote(edited.name)} first. Reports filed before then`;
-  const deadEnd = firstDeadEnd(workflow, published);
-  if (deadEnd && !firstDeadEnd(workflow, edited)) {
+  const deadEnd = deadEndToMend(workflow, published);
+  if (deadEnd && !deadEndToMend(workflow, edited)) {
     return `${lead} could never be closed from ${quote(deadEnd.status)}. Their form ${describeObstacles(workflow, deadEnd.transitions, scope)}.`;
   }
   const asks = (type, question) => appliesTo(question, type) && compileForm(type.fields).questions.has(question.fieldKey);

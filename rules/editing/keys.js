@@ -1,11 +1,11 @@
-// A key is made once, from the first label, and names that question for good: answers, rules and CSV columns hang on it.
+// A key is made once, from the first label, and names that question for good: answers, rules and CSV columns refer to it.
 import { keysOf } from '../conditions/describe.js';
 import { compileForm } from '../forms/compile.js';
 import { capitalize } from '../text.js';
 import { meaningOf } from '../workflows/questions.js';
 import { freeName } from './lists.js';
 
-// In characters, of which one may take two of the 100 places that a key has.
+// Counted in characters. A key may have 100 UTF-16 units, and one character can take two.
 const KEY_LENGTH = 48;
 
 /** A key for a label, such as `whatHappened`, that is none of `taken`. */

@@ -30,14 +30,14 @@ export const freeName = (name, taken, separator = ' ') => {
   return candidate;
 };
 
-/** A list as a Map by a name that may repeat; later namesakes are told apart by their turn. */
+/** A list as a Map by a name that may repeat; each key is the name with its count so far, such as "a#2". */
 export const indexBy = (list, nameOf) => {
-  const turns = new Map();
+  const counts = new Map();
   return new Map(
     list.map((item) => {
       const name = nameOf(item);
-      turns.set(name, (turns.get(name) ?? 0) + 1);
-      return [`${name}#${turns.get(name)}`, item];
+      counts.set(name, (counts.get(name) ?? 0) + 1);
+      return [`${name}#${counts.get(name)}`, item];
     })
   );
 };

@@ -15,7 +15,8 @@ import { nameTransition, renameStatuses } from './workflow.js';
 // Each merge takes `sides`, which is [base, mine, theirs], and `clash()`, which notes a clash and says whether theirs is kept.
 const mergeValue = ([base, mine, theirs], clash) => {
   if (!differs(base, mine)) return theirs;
-  return !differs(base, theirs) || !differs(mine, theirs) || !clash() ? mine : theirs;
+  if (!differs(base, theirs) || !differs(mine, theirs)) return mine;
+  return clash() ? theirs : mine;
 };
 
 const mergeOrder = ([base, mine, theirs]) => {
@@ -31,25 +32,24 @@ const mergeSet = (sides) => {
   return mergeOrder([base, mine, theirs]).filter((item) => !base.includes(item) || (mine.includes(item) && theirs.includes(item)));
 };
 
-const mergeRecord = (sides, clash, ways = {}) => {
-  const keys = Object.keys({ ...sides[2], ...sides[1] });
-  const merged = keys.map((key) => [
-    key,
-    (own(ways, key) ?? mergeValue)(
-      sides.map((side) => own(side, key)),
-      clash
-    ),
-  ]);
+// `mergers` has a function for each key that is not merged as a plain value.
+const mergeRecord = (sides, clash, mergers = {}) => {
+  const [, mine, theirs] = sides;
+  const merged = Object.keys({ ...theirs, ...mine }).map((key) => {
+    const merge = own(mergers, key) ?? mergeValue;
+    const values = sides.map((side) => own(side, key));
+    return [key, merge(values, clash)];
+  });
   return Object.fromEntries(merged.filter(([, value]) => value !== undefined));
 };
 
 // An item that one side removed and the other changed is a clash too.
-const mergeItems = (sides, clashOn, ways) =>
+const mergeItems = (sides, clashOn, mergers) =>
   mergeOrder(sides.map((side) => [...side.keys()])).flatMap((identity) => {
     const versions = sides.map((side) => side.get(identity));
     const [, mine, theirs] = versions;
     const clash = () => clashOn(identity, mine ?? theirs);
-    const merged = mine && theirs ? mergeRecord(versions, clash, ways) : mergeValue(versions, clash);
+    const merged = mine && theirs ? mergeRecord(versions, clash, mergers) : mergeValue(versions, clash);
     return merged ? [[identity, merged]] : [];
   });
 
@@ -76,10 +76,10 @@ const mergeFields = (types, clashOn) => {
 // Two new questions may have been given the same key. Theirs is published and keeps it, so mine takes another.
 const withDistinctKeys = ([base, mine, theirs]) => {
   const [old, published] = [base, theirs].map(({ fields }) => compileForm(fields).questions);
-  const isNamesake = ({ key, field }) =>
+  const hasTakenKey = ({ key, field }) =>
     !old.has(key) && published.has(key) && ['kind', 'label'].some((part) => published.get(key).field[part] !== field[part]);
-  const namesakes = compileForm(mine.fields).nodes.filter(isNamesake);
-  return [base, withFreshKeys(mine, namesakes, takenKeys(mine, [...old.keys(), ...published.keys()])), theirs];
+  const rekeyed = compileForm(mine.fields).nodes.filter(hasTakenKey);
+  return [base, withFreshKeys(mine, rekeyed, takenKeys(mine, [...old.keys(), ...published.keys()])), theirs];
 };
 
 const collectClashes = (keepTheirs, merge) => {

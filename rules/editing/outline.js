@@ -28,17 +28,18 @@ const byStatuses = ({ from, to }) => JSON.stringify([from, to]);
 const byButton = (transition) => byStatuses(transition) + labelOf(transition);
 const byContent = (transition) => JSON.stringify(Object.entries(transition).sort());
 
-// Pairs go from the surest sign to the weakest, so that a transition does not pass for a removed one between the same statuses.
+// Transitions are matched by their whole content, then by their button, then by their statuses alone.
+// In any other order, one could be taken for a removed transition between the same statuses.
 const identifyAmong = (earlier, transitions) => {
   const unpaired = new Map(earlier);
   const identities = new Map();
-  for (const signOf of [byContent, byButton, byStatuses]) {
-    const candidates = indexBy([...unpaired.keys()], (identity) => signOf(earlier.get(identity)));
+  for (const matchKeyOf of [byContent, byButton, byStatuses]) {
+    const candidates = indexBy([...unpaired.keys()], (identity) => matchKeyOf(earlier.get(identity)));
     const waiting = [...transitions.keys()].filter((index) => !identities.has(index));
-    for (const [sign, index] of indexBy(waiting, (at) => signOf(transitions[at]))) {
-      if (!candidates.has(sign)) continue;
-      identities.set(index, candidates.get(sign));
-      unpaired.delete(candidates.get(sign));
+    for (const [matchKey, index] of indexBy(waiting, (at) => matchKeyOf(transitions[at]))) {
+      if (!candidates.has(matchKey)) continue;
+      identities.set(index, candidates.get(matchKey));
+      unpaired.delete(candidates.get(matchKey));
     }
   }
   const ownNames = [...indexBy(transitions, byButton).keys()];

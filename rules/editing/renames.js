@@ -6,10 +6,10 @@ import { freeName } from './lists.js';
 /** What a status is known by through every renaming. */
 export const idOf = (workflow, status) => own(workflow.statusIds, status) ?? status;
 
-/** A workflow's `statusIds` from pairs of a status and its id; null where the names say it all. */
+/** A workflow's `statusIds` from pairs of a status and its id; null if every id is its status's name. */
 export const idsWith = (pairs) => {
-  const telling = pairs.filter(([status, id]) => status !== id);
-  return telling.length > 0 ? Object.fromEntries(telling) : null;
+  const differing = pairs.filter(([status, id]) => status !== id);
+  return differing.length > 0 ? Object.fromEntries(differing) : null;
 };
 
 /** An id for an added status, which is neither its name nor the id of another. */
@@ -53,9 +53,9 @@ const guessRenames = (before, after, gone, fresh) => {
 export const findRenames = (before, after) => {
   const gone = before.statuses.filter((status) => !after.statuses.includes(status));
   const fresh = after.statuses.filter((status) => !before.statuses.includes(status));
-  const heirOf = (status) => fresh.find((name) => idOf(after, name) === idOf(before, status));
+  const newNameOf = (status) => fresh.find((name) => idOf(after, name) === idOf(before, status));
   const isNameReused = (status) => ![status, idOf(before, status)].includes(idOf(after, status));
-  const known = new Map([...gone, ...before.statuses.filter(isNameReused)].filter(heirOf).map((status) => [status, heirOf(status)]));
+  const known = new Map([...gone, ...before.statuses.filter(isNameReused)].filter(newNameOf).map((status) => [status, newNameOf(status)]));
   const unclaimed = gone.filter((status) => !known.has(status));
   const withoutId = fresh.filter((name) => idOf(after, name) === name && ![...known.values()].includes(name));
   return new Map([...known, ...guessRenames(before, after, unclaimed, withoutId)]);

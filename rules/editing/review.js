@@ -9,7 +9,7 @@ import { scopeOfTypes } from '../workflows/questions.js';
 import { describeEffects } from './automations.js';
 import { testsIn, valuesOf } from './conditions.js';
 import { lostToWorkflow, rulesOfType, rulesOfWorkflow } from './dependents.js';
-import { misfitsOf, publishFirstWarning } from './fit.js';
+import { fitWarningsOf, publishFirstWarning } from './fit.js';
 
 const NO_FORM = compileForm([]);
 
@@ -17,7 +17,7 @@ const NO_FORM = compileForm([]);
 export const sitesIn = (condition) =>
   testsIn(condition, NO_FORM).flatMap(({ test }) => (test.fieldKey === '$siteId' ? valuesOf(test).map((value) => fold(String(value))) : []));
 
-const strangeSites = (rules, sites) =>
+const unknownSites = (rules, sites) =>
   Object.fromEntries(
     rules
       .filter(({ condition }) => sitesIn(condition).some((siteId) => !sites.some((site) => site.id === siteId)))
@@ -39,8 +39,8 @@ const automationWarnings = ({ automations }, members) =>
 const workflowWarnings = (type, { published, workflow, others, sites, removed }) => {
   const users = [type, ...others.filter(({ workflowId }) => workflowId === type.workflowId)];
   const scope = scopeOfTypes(users, { types: [type, ...others], removed, sites });
-  const misfits = misfitsOf(workflow, users, scope).filter(({ owners }) => owners.includes(type));
-  const sentences = [...misfits.map(({ sentence }) => sentence), ...(published ? lostToWorkflow(published, type, workflow) : [])];
+  const fitWarnings = fitWarningsOf(workflow, users, scope).filter(({ owners }) => owners.includes(type));
+  const sentences = [...fitWarnings.map(({ sentence }) => sentence), ...(published ? lostToWorkflow(published, type, workflow) : [])];
   return [...new Set(sentences)].map((sentence, index) => [`workflowId.${index}`, sentence]);
 };
 
@@ -52,7 +52,7 @@ export const reviewType = (type, { published, workflow, sites, members, others =
   problems: {
     ...nameProblem(typeInput, type, published, others),
     ...(!workflow && { workflowId: 'Choose a workflow.' }),
-    ...strangeSites(rulesOfType(type), sites),
+    ...unknownSites(rulesOfType(type), sites),
     ...checkType(type, { removed }),
   },
   warnings: Object.fromEntries([
@@ -75,14 +75,15 @@ const orderWarnings = (workflow, types, typesInUse, scope) =>
  */
 export const reviewWorkflow = (workflow, { published, types, typesInUse = [], others = [], scope }) => {
   const leaving = typesInUse.filter((type) => !types.some(({ id }) => id === type.id));
-  const misfits = misfitsOf(workflow, [...types, ...leaving], scope);
-  const at = (path) => [...new Set(misfits.filter((misfit) => misfit.path === path).map(({ sentence }) => sentence))].join(' ');
-  const urgent = Object.fromEntries([...orderWarnings(workflow, types, typesInUse, scope), ...misfits.map(({ path }) => [path, at(path)])]);
+  const fitWarnings = fitWarningsOf(workflow, [...types, ...leaving], scope);
+  const sentencesAt = (path) => new Set(fitWarnings.filter((warning) => warning.path === path).map(({ sentence }) => sentence));
+  const byPath = fitWarnings.map(({ path }) => [path, [...sentencesAt(path)].join(' ')]);
+  const urgent = Object.fromEntries([...orderWarnings(workflow, types, typesInUse, scope), ...byPath]);
   const lesser = Object.entries(warningsForWorkflow(workflow, types, scope)).filter(([path]) => !urgent[path]);
   return {
     problems: {
       ...nameProblem(workflowInput, workflow, published, others),
-      ...strangeSites(rulesOfWorkflow(workflow), scope.sites),
+      ...unknownSites(rulesOfWorkflow(workflow), scope.sites),
       ...checkWorkflow(workflow, types),
     },
     warnings: { ...urgent, ...Object.fromEntries(lesser) },

@@ -53,16 +53,9 @@ const parseJson = (text) => {
   if (text.length > MAX_IMPORT_LENGTH) refuse(`This is too long. A file can have at most ${MAX_IMPORT_LENGTH / 1_000_000} million characters.`);
   if (text.includes('\0')) refuse('This file is not UTF-8 text. Save it again as UTF-8.');
   try {
-    // Chat and e-mail wrap pasted text in backticks, and indent it with no-break spaces.
-    return JSON.parse(
-      text
-        .replace(/^\s+/gm, '')
-        .trim()
-        .replace(/^```\w*|```$/g, '')
-    );
+    return JSON.parse(text.trim());
   } catch (error) {
-    const hint = /[{,]\s*[“”„]/.test(text) ? 'Its quotation marks were changed to curly ones. Use the exported file itself.' : error.message;
-    return refuse(`This is not valid JSON. ${hint}`);
+    return refuse(`This is not valid JSON. ${error.message}`);
   }
 };
 
@@ -79,10 +72,10 @@ const readFile = (text) => {
   return data;
 };
 
-// The same id, or else the only one of that name.
-const counterpart = (list, id, name, key) => {
-  const namesakes = list.filter((item) => name && fold(item[key]) === fold(name));
-  return (list.find((item) => item.id === id) ?? (namesakes.length === 1 ? namesakes[0] : undefined))?.id;
+// The id of this organization's site or member that has the same id, or else of the only one with that name.
+const findHere = (list, id, name, key) => {
+  const sameName = list.filter((item) => name && fold(item[key]) === fold(name));
+  return (list.find((item) => item.id === id) ?? (sameName.length === 1 ? sameName[0] : undefined))?.id;
 };
 
 /**
@@ -95,7 +88,7 @@ export const importType = (text, { sites, members }) => {
 
   const ourSite = (value) => {
     const name = own(file.sites, fold(String(value)));
-    const found = counterpart(sites, fold(String(value)), name, 'name');
+    const found = findHere(sites, fold(String(value)), name, 'name');
     if (!found)
       notes.add(`${name ? `You have no site named ${quote(name)}` : 'A site in the file is not yours'}. Choose one in the rules that name it.`);
     return found ?? value;
@@ -115,7 +108,7 @@ export const importType = (text, { sites, members }) => {
     const name = own(file.members, automation.assignTo);
     const assignTo =
       automation.assignTo &&
-      counterpart(
+      findHere(
         members.filter((member) => member.active),
         automation.assignTo,
         name,

@@ -29,14 +29,14 @@ test('a new workflow can be published as it is', () => {
   assert.deepEqual(checkWorkflow(newWorkflow('Fleet')), {});
 });
 
-test('F9: a renamed status keeps its transitions and due hours', () => {
+test('a renamed status keeps its transitions and due hours', () => {
   const renamed = rename(standard, 'Investigating', 'constructor');
   assert.deepEqual(checkWorkflow(renamed), {});
   assert.deepEqual(renamed.dueHours, { Open: 24, constructor: 168, 'In review': 72 });
   assert.deepEqual(rename(renamed, 'constructor', 'Investigating'), standard);
 });
 
-test('F9: a status that closed cases only by being named Closed still does after a renaming', () => {
+test('a status that closed cases only by being named Closed still does after a renaming', () => {
   assert.deepEqual(closedStatusesOf(rename({ ...standard, closedStatuses: null }, 'Closed', 'Done')), ['Done']);
 });
 
@@ -135,7 +135,7 @@ test("a role's diagram has every status, and only that role's transitions", () =
   );
 });
 
-test('in any diagram of 12 statuses, each line joins its two boxes, crosses none, and shares a lane only with lines to the same status', () => {
+test('in any diagram of 12 statuses, each line joins its two boxes, crosses none, and shares a track only with lines to the same status', () => {
   const statuses = Array.from({ length: 12 }, (_, index) => `${index} ${'Awaiting supervisor '.repeat(index % 4)}`.trim());
   const status = fc.constantFrom(...statuses);
   const transitions = fc.array(fc.record({ from: status, to: status, label: fc.string({ maxLength: 100 }) }), { maxLength: 30, size: 'max' });

@@ -10,17 +10,17 @@ const one = (kind, more, value) => judge([ask('q', 'Q', kind, more)], { q: value
 const options = ['Red', 'Dark green', 'Blue'];
 const row = { fields: [need('name', 'Name', 'text')] };
 
-test('F3: a hidden required field does not hold up a report', () => {
+test('a hidden required field does not hold up a report', () => {
   assert.deepEqual(judge(FIELDS, { injury: false }), { answers: { injury: false }, fields: {}, remaining: 0 });
 });
 
-test('F4: a hidden value is dropped, even a wrong one, and an unknown key is refused by name', () => {
+test('a hidden value is dropped, even a wrong one, and an unknown key is refused by name', () => {
   const { answers, fields } = judge(FIELDS, { injury: false, hospital: 7, colour: 'red' });
   assert.deepEqual(answers, { injury: false });
   assert.deepEqual(fields, { 'answers.colour': '"colour" is not a question in this form.' });
 });
 
-test('F5: no and 0 are answers; blank text, an empty list and a nameless person are not', () => {
+test('no and 0 are answers; blank text, an empty list and a nameless person are not', () => {
   const fields = ['yesno', 'number', 'text', 'multi', 'person'].map((kind) => need(kind, kind, kind, { options }));
   const checked = judge(fields, { yesno: false, number: 0, text: ' \n', multi: [], person: { name: ' ', role: 'witness' } });
   assert.deepEqual(Object.keys(checked.fields), ['answers.text', 'answers.multi', 'answers.person']);

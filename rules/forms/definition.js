@@ -22,14 +22,18 @@ export const typeInput = formInput.extend({
 /** The first text that another in the list repeats, whatever its letter case; undefined if none. */
 export const firstRepeated = (texts) => {
   const seen = new Set();
-  return texts.find((text) => seen.size === seen.add(fold(text)).size);
+  for (const text of texts) {
+    if (seen.has(fold(text))) return text;
+    seen.add(fold(text));
+  }
+  return undefined;
 };
 
 /** Why a type or workflow cannot take a name that one of `others` has, or undefined. One that shares its name already may keep it. */
 export const nameTakenProblem = (name, publishedName, others) => {
   if (publishedName !== undefined && fold(name) === fold(publishedName)) return undefined;
-  const namesake = others.find((other) => fold(other.name) === fold(name));
-  return namesake && `The name ${quote(namesake.name)} is already in use${namesake.archived ? ', by an archived type' : ''}. Choose another.`;
+  const sameName = others.find((other) => fold(other.name) === fold(name));
+  return sameName && `The name ${quote(sameName.name)} is already in use${sameName.archived ? ', by an archived type' : ''}. Choose another.`;
 };
 
 const optionsProblem = (field) => {
@@ -63,8 +67,8 @@ const cycleProblem = (cycle, position) => {
 
 /** Everything that stops a type's fields and automations from being saved: a sentence for each path, such as `fields.2.showIf`. */
 export const checkType = (type, { removed } = {}) => {
-  const { data, fields: misshapen } = check(formInput, type);
-  if (misshapen) return misshapen;
+  const { data, fields: shapeProblems } = check(formInput, type);
+  if (shapeProblems) return shapeProblems;
   const form = compileForm(data.fields);
   const rules = [...form.nodes.flatMap(({ field }) => [field.showIf, field.requiredIf]), ...data.automations.map(({ when }) => when)];
   if (countParts(rules) > MAX_PARTS_IN_ALL) return { fields: `A type's rules can have at most ${MAX_PARTS_IN_ALL} parts in all.` };

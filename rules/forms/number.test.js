@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { readNumber } from './number.js';
 
-test("F12: a typed number is read by the device's locale", () => {
+test("a typed number is read by the device's locale", () => {
   const cases = [
     ['12,5', 'de-DE', '12.5'],
     [' 12.5 ', 'en-US', '12.5'],
@@ -26,7 +26,7 @@ test("F12: a typed number is read by the device's locale", () => {
     assert.deepEqual(readNumber(typed, locale), { value: Number(decimal), decimal }, `${typed} in ${locale}`);
 });
 
-test('F12: text that could be read as another number is refused with the cause', () => {
+test('text that could be read as another number is refused with the cause', () => {
   const cases = [
     ['12,5', 'en-US', /point for decimals/],
     ['0,250', 'en-US', /point for decimals/],
@@ -39,7 +39,7 @@ test('F12: text that could be read as another number is refused with the cause',
   for (const [typed, locale, cause] of cases) assert.match(readNumber(typed, locale).error ?? '', cause, `${typed} in ${locale}`);
 });
 
-test('F12: a number as its own locale writes it is never read as another', () => {
+test('a number as its own locale writes it is never read as another', () => {
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'sv-SE', 'pt-BR', 'ar-EG', 'fa-IR', 'bn-BD', 'he-IL');
   const property = fc.property(fc.integer(), fc.integer({ min: 0, max: 3 }), locales, (units, places, locale) => {
     const number = units / 10 ** places;

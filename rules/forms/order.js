@@ -1,17 +1,17 @@
 // Depth first, with its own stack: a chain may be 1,000 fields long, and a phone's call stack is short.
 const finishingOrder = (start, neighboursOf, seen) => {
   const finished = [];
-  const trail = [];
+  const stack = [];
   const enter = (node) => {
     if (seen.has(node)) return;
     seen.add(node);
-    trail.push({ node, ahead: [...neighboursOf(node)] });
+    stack.push({ node, ahead: [...neighboursOf(node)] });
   };
   enter(start);
-  while (trail.length) {
-    const { ahead } = trail[trail.length - 1];
+  while (stack.length) {
+    const { ahead } = stack[stack.length - 1];
     if (ahead.length) enter(ahead.pop());
-    else finished.push(trail.pop().node);
+    else finished.push(stack.pop().node);
   }
   return finished;
 };

@@ -5,7 +5,7 @@ import { isMap, own } from './values.js';
 
 const NO_ROWS = [];
 
-// One scope's answers, by slot. `values` is what conditions see; an answer in `invalid` counts as unanswered.
+// A frame holds the answers of the top level or of one row, by slot. `values` is what conditions see; an answer in `invalid` counts as unanswered.
 const newFrame = (scope, given) => ({
   given,
   values: new Array(scope.nodes.length).fill(undefined),
@@ -21,9 +21,16 @@ const settleField = (node, frame, state) => {
   frame.shown[slot] = true;
   if (!kind.hasAnswer) return;
   const value = readAnswer(kind, own(frame.given, node.key), field);
-  if (value instanceof InvalidAnswer) (frame.invalid ??= [])[slot] = value;
-  else frame.values[slot] = value;
-  if (node.rows && frame.values[slot]) (frame.rows ??= [])[slot] = value.map((row) => newFrame(node.rows, row));
+  if (value instanceof InvalidAnswer) {
+    frame.invalid ??= [];
+    frame.invalid[slot] = value;
+    return;
+  }
+  frame.values[slot] = value;
+  if (node.rows && value) {
+    frame.rows ??= [];
+    frame.rows[slot] = value.map((row) => newFrame(node.rows, row));
+  }
 };
 
 /** The frames of a repeat's rows: none if it is hidden or unanswered. */

@@ -14,13 +14,13 @@ test('Acceptance 2: a follow-up appears and is required on yes, and hides and is
   assert.deepEqual([no.isShown('treated'), no.isRequired('treated'), no.answers], [false, false, { injury: false }]);
 });
 
-test('F1: hiding a question also hides what depended on it', () => {
+test('hiding a question also hides what depended on it', () => {
   const settled = settle(chain, { ...INJURED, injury: false });
   assert.equal(settled.isShown('hospital'), false);
   assert.deepEqual(settled.answers, { injury: false });
 });
 
-test('F2: settling leaves the typed answers alone, so they come back with their question', () => {
+test('settling leaves the typed answers alone, so they come back with their question', () => {
   const typed = Object.freeze({ ...INJURED, injury: false });
   settle(chain, typed);
   assert.deepEqual(settle(chain, { ...typed, injury: true }).answers, INJURED);

@@ -26,14 +26,17 @@ const pathsOf = (form, key, answers) => {
 };
 
 // Many transitions may require one key, and a key in a repeat is slow to look for.
-const gapsFound = new WeakMap();
+const missingByKey = new WeakMap();
 
 /** The paths of the answers that a transition requires and the case lacks. Hidden fields, and those not in its form, are skipped. */
 export const missingAnswers = (transition, type, settled) => {
-  const gaps = gapsFound.get(settled) ?? gapsFound.set(settled, new Map()).get(settled);
-  const find = (key) =>
-    pathsOf(compileForm(type.fields), key, settled.answers).flatMap(([path, value]) => (settled.isShown(path) && !isAnswered(value) ? [path] : []));
-  return requiredKeysFor(transition, type).flatMap((key) => gaps.get(key) ?? gaps.set(key, find(key)).get(key));
+  if (!missingByKey.has(settled)) missingByKey.set(settled, new Map());
+  const missing = missingByKey.get(settled);
+  const isMissing = ([path, value]) => settled.isShown(path) && !isAnswered(value);
+  return requiredKeysFor(transition, type).flatMap((key) => {
+    if (!missing.has(key)) missing.set(key, pathsOf(compileForm(type.fields), key, settled.answers).filter(isMissing));
+    return missing.get(key).map(([path]) => path);
+  });
 };
 
 /** What a transition still needs: `{ fields, note, assignee, risk }`. `fields` holds top-level keys. */
@@ -59,31 +62,31 @@ export const labelOf = (transition) => transition.label || transition.to;
 const exitsOf = ({ incident, workflow }) => workflow.transitions.filter((transition) => transition.from === incident.status);
 
 /** The transitions out of a case's status that list this member's role. */
-export const transitionsFor = (file, actor) => exitsOf(file).filter((transition) => transition.roles.includes(actor.role));
+export const transitionsFor = (caseContext, actor) => exitsOf(caseContext).filter((transition) => transition.roles.includes(actor.role));
 
 /** Whether more than one button leads from a case's status to another. */
-export const hasSeveralButtonsTo = (file, to) =>
+export const hasSeveralButtonsTo = (caseContext, to) =>
   new Set(
-    exitsOf(file)
+    exitsOf(caseContext)
       .filter((transition) => transition.to === to)
       .map(labelOf)
   ).size > 1;
 
 // Transitions to one status under the same words cannot be told apart by whoever presses them, so they are one button.
-const buttonsOf = (file, actor) => {
-  if (!canRead(file.incident, actor)) return [];
-  const settled = settleCase(file.type, file.incident);
+const buttonsOf = (caseContext, actor) => {
+  if (!canRead(caseContext.incident, actor)) return [];
+  const settled = settleCase(caseContext.type, caseContext.incident);
   const buttons = new Map();
-  for (const transition of exitsOf(file)) {
+  for (const transition of exitsOf(caseContext)) {
     const button = { to: transition.to, label: labelOf(transition) };
     const name = JSON.stringify(button);
     if (!buttons.has(name)) buttons.set(name, { ...button, roles: [], open: [], barred: [] });
     const { roles, open, barred } = buttons.get(name);
     roles.push(...transition.roles);
     if (!transition.roles.includes(actor.role)) continue;
-    const reason = barrier(transition, file, actor, settled);
+    const reason = barrier(transition, caseContext, actor, settled);
     if (reason) barred.push({ reason, when: transition.when ?? null });
-    else open.push({ needs: needsOf(transition, file, settled) });
+    else open.push({ needs: needsOf(transition, caseContext, settled) });
   }
   return [...buttons.values()];
 };
@@ -99,11 +102,11 @@ const explain = ({ to, label, roles, barred }) => {
  * The ways out of a case's status, for one member. Each of `actions` is `{ to, label, needs }`: of the transitions behind one button,
  * the least demanding. Each of `blockedActions` is `{ to, label, forRole, reason, when }`, where `forRole` says that it lists their role.
  */
-export const stepsFor = (file, actor) => {
-  const buttons = buttonsOf(file, actor);
+export const stepsFor = (caseContext, actor) => {
+  const buttons = buttonsOf(caseContext, actor);
   const isOpen = ({ open }) => open.length > 0;
   return { actions: buttons.filter(isOpen).map(offer), blockedActions: buttons.filter((button) => !isOpen(button)).map(explain) };
 };
 
 /** The moves open to a member on a case. */
-export const actionsFor = (file, actor) => stepsFor(file, actor).actions;
+export const actionsFor = (caseContext, actor) => stepsFor(caseContext, actor).actions;

@@ -74,7 +74,8 @@ const useBuilder = (id) => {
     const entry = [...types, ...workflows].find((other) => other.id === id);
     if (!entry) return undefined;
     const around = { types, workflows, sites, members, removedQuestions };
-    return { ...entry, ...around, ...(entry.kind === 'type' ? forType : forWorkflow)(entry, around), edit: (change) => editEntry(entry, change) };
+    const particular = entry.kind === 'type' ? forType(entry, around) : forWorkflow(entry, around);
+    return { ...entry, ...around, ...particular, edit: (change) => editEntry(entry, change) };
   }, [id, types, workflows, sites, members, removedQuestions]);
   return { source, builder };
 };

@@ -6,7 +6,7 @@ import useBuilder from './useBuilder';
 /** Makes a screen of a component that needs the `builder` of its route's `id`. `find` picks the `part` of it that the route names. */
 const withBuilder = (Component, find = () => true) => {
   const BuilderScreen = ({ route, navigation }) => {
-    // A screen that is covered or sliding away keeps its last look: a keystroke redraws only the one on top, and a removal flashes nothing.
+    // A screen that is covered or sliding away is not redrawn. That keeps typing quick, and a removed part does not flash as missing.
     const shown = useRef(null);
     const isInView = useIsFocused() && navigation.isFocused();
     const { source, builder } = useBuilder(isInView ? route.params.id : undefined);

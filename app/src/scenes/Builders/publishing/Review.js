@@ -52,7 +52,7 @@ const Review = ({ builder, navigation }) => {
         await publishCopy(builder);
       } catch (problem) {
         setUnconfirmed(isUnconfirmed(problem));
-        // The other director's version has made the builder stale, and that is shown in full.
+        // Another director published first. The Conflict screen takes this form's place, so the form shows no error.
         if (problem.current) return showMessage({ message: problem.message, type: 'warning' });
         throw problem;
       }

@@ -15,7 +15,7 @@ const INKS = { title: 'text', label: 'text', note: 'muted' };
 
 const towards = ([x, y], [toX, toY], distance) => [x + Math.sign(toX - x) * distance, y + Math.sign(toY - y) * distance];
 
-// Drawn from the tip backwards, so that the dashes of lines that share a lane fall on each other.
+// Drawn from the tip backwards, so that the dashes of lines that share a track fall on each other.
 const lineOf = (forwards) =>
   [...forwards]
     .reverse()

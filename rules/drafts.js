@@ -3,6 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { draftInput, MAX_REMOVED_MEDIA, suggestTitle } from './cases/content.js';
 import { compileForm, fieldAt } from './forms/compile.js';
+import { kindOf } from './forms/kinds/index.js';
 import { isRows, mergeRows, rivalRows } from './forms/merge-rows.js';
 import { settle } from './forms/settle.js';
 import { isAnswered, isMap, isSame, own, withoutEmpty } from './forms/values.js';
@@ -129,7 +130,7 @@ export const asShown = (content, type) => {
 
 const isFreeText = (form, path) => {
   const field = form && path.startsWith('answers.') && fieldAt(form, path.slice('answers.'.length));
-  return !field || field.kind === 'text';
+  return !field || kindOf(field).isFreeText;
 };
 
 // Words may have been added to, but an option or a date is the same or it is not.

@@ -5,7 +5,7 @@ import { isAnswered, isMap, isSame, own, quote } from '../forms/values.js';
 import { id, text } from '../input.js';
 import { invalid, Problem } from '../problem.js';
 import { fold } from '../text.js';
-import { barrier, byEffort, hasSeveralButtonsTo, labelOf, missingAnswers, needsOf, transitionsFor } from '../workflows/actions.js';
+import { byEffort, hasSeveralButtonsTo, labelOf, missingAnswers, needsOf, transitionsFor, whyBarred } from '../workflows/actions.js';
 import { findStatus, statusName, transitionLabel } from '../workflows/definition.js';
 import { assertReads, permissionsFor } from './access.js';
 import { runAutomations } from './automations.js';
@@ -28,7 +28,7 @@ export const transitionInput = z.object({
 
 const unbarred = (transitions, file, actor) => {
   const settled = settleCase(file.type, file.incident);
-  const barriers = transitions.map((transition) => barrier(transition, file, actor, settled));
+  const barriers = transitions.map((transition) => whyBarred(transition, file, actor, settled));
   if (barriers.every(Boolean)) throw new Problem('refused', barriers[0]);
   return transitions.filter((_, index) => !barriers[index]);
 };

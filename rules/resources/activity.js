@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { MAX_TITLE, occurredAtProblem, suggestTitle } from '../cases/content.js';
 import { contentOf } from '../drafts.js';
+import { kindOf } from '../forms/kinds/index.js';
 import { shorten } from '../forms/values.js';
 import { id, oneOf, text, time } from '../input.js';
 import { Problem } from '../problem.js';
@@ -83,7 +84,7 @@ export const decideActivityLink = (entry, { incidentId, was }) => {
  * long text. If there is none, it gives the title.
  */
 export const reportFromEntry = (type, shift, entry) => {
-  const fits = (field) => field.kind === 'text' && field.multiline && !field.showIf && entry.note.length <= (field.maxLength ?? Infinity);
+  const fits = (field) => kindOf(field).isFreeText && field.multiline && !field.showIf && entry.note.length <= (field.maxLength ?? Infinity);
   const question = entry.note && type.fields.find(fits);
   const answers = question ? { [question.key]: entry.note } : {};
   const content = {

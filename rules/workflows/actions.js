@@ -6,7 +6,7 @@ import { listOf } from '../text.js';
 import { guardFor, isImpossibleFor, requiredKeysFor } from './demands.js';
 
 /** Why a transition that lists this member's role is still closed to them, or undefined. */
-export const barrier = (transition, { incident, type, riskLevel }, actor, settled) => {
+export const whyBarred = (transition, { incident, type, riskLevel }, actor, settled) => {
   if (transition.notBy?.includes('reporter') && incident.reporterId === actor.id) return 'You reported this case, so a second person must do this.';
   if (transition.notBy?.includes('assignee') && (incident.assigneeId === actor.id || incident.pastAssigneeIds.includes(actor.id))) {
     return 'This case has been assigned to you, so a second person must do this.';
@@ -84,7 +84,7 @@ const buttonsOf = (caseContext, actor) => {
     const { roles, open, barred } = buttons.get(name);
     roles.push(...transition.roles);
     if (!transition.roles.includes(actor.role)) continue;
-    const reason = barrier(transition, caseContext, actor, settled);
+    const reason = whyBarred(transition, caseContext, actor, settled);
     if (reason) barred.push({ reason, when: transition.when ?? null });
     else open.push({ needs: needsOf(transition, caseContext, settled) });
   }

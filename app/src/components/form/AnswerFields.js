@@ -6,7 +6,7 @@ import { own, withoutEmpty } from '#rules/forms/values';
 import Stack from '../Stack';
 import KIND_INPUTS from './kinds';
 import Question from './Question';
-import useSteady from './useSteady';
+import useStableCallback from './useStableCallback';
 
 // A long form is drawn a few screens at a time, so that it opens at once and takes typing while the rest arrives.
 const BATCH = 40;
@@ -34,7 +34,7 @@ const AnswerFields = ({ fields, answers, onChange, errors, context, only }) => {
   const form = compileForm(fields);
   const settled = settle(form, answers, context);
   const [atFirst] = useState(settled);
-  const onAnswer = useSteady((path, value) => onChange(withAnswer(answers, path, value)));
+  const onAnswer = useStableCallback((path, value) => onChange(withAnswer(answers, path, value)));
 
   const firstWrong = Object.keys(errors ?? {}).find((path) => path.startsWith('answers.'));
   const reach = Math.max(useDrawn(form.nodes.length), (form.top.byKey.get(firstWrong?.split('.')[1])?.index ?? 0) + 1);

@@ -16,7 +16,7 @@ import Anchor from './Anchor';
 import AnswerFields from './AnswerFields';
 import PersonInputs from './PersonInputs';
 import Rows from './Rows';
-import useSteady from './useSteady';
+import useStableCallback from './useStableCallback';
 
 const SEVERITY_OPTIONS = SEVERITIES.map((severity) => ({ value: severity, label: capitalize(severity) }));
 
@@ -62,7 +62,7 @@ const ReportFields = ({ type, content, onChange, errors: given, reportedSeverity
   const zoneOf = (siteId) => sites.find(({ id }) => id === siteId)?.timeZone ?? deviceZone();
   const [exactTime] = useState(hasExactTime && content.occurredAt);
   const timeAt = (siteId) => (content.occurredAt === exactTime ? exactTime : inOtherZone(content.occurredAt, zoneOf(content.siteId), zoneOf(siteId)));
-  const onSet = useSteady((name, value) => onChange({ ...content, [name]: value, ...(name === 'siteId' && { occurredAt: timeAt(value) }) }));
+  const onSet = useStableCallback((name, value) => onChange({ ...content, [name]: value, ...(name === 'siteId' && { occurredAt: timeAt(value) }) }));
   const part = (name) => ({ name, onSet, value: content[name], error: errors[name] });
 
   return (

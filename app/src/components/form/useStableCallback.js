@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** A function that stays the same from one redraw to the next and calls the latest `handler`, so that memoized fields are left alone. */
-const useSteady = (handler) => {
+const useStableCallback = (handler) => {
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;
@@ -9,4 +9,4 @@ const useSteady = (handler) => {
   return useCallback((...values) => latest.current(...values), []);
 };
 
-export default useSteady;
+export default useStableCallback;

@@ -48,12 +48,14 @@ test('of the work queued around a reassignment, the earlier arrives and the late
 test('an activity that its case refuses can be sent without the case', async () => {
   const org = await signInToStandIn();
   const { id: incidentId } = await org.file(org.director);
-  const shift = await org.member.post('/shifts', { siteId: org.site.id });
+  const shift = { id: crypto.randomUUID(), start: new Date().toISOString() };
+  const received = jest.fn();
+  org.standIn.routes['POST /shifts/:id/activity'] = received;
   const body = { id: crypto.randomUUID(), kind: 'patrol', start: shift.start, note: 'Fence checked', incidentId };
   const problem = { code: 'invalid', message: 'Not yours.', fields: { incidentId: 'Not yours.' } };
   const write = { id: body.id, kind: 'activity', lanes: [shift.id], path: `/shifts/${shift.id}/activity`, body, summary: 'Patrol', problem };
   renderInApp(<EditWrite write={write} onClose={() => {}} />);
   const button = await screen.findByRole('button', { name: 'Send without the case' });
   await act(async () => void fireEvent.press(button));
-  await waitFor(() => expect(org.standIn.activity).toMatchObject([{ note: 'Fence checked', incidentId: null }]));
+  await waitFor(() => expect(received.mock.calls).toMatchObject([[{ id: shift.id, body: { note: 'Fence checked', incidentId: null } }]]));
 });

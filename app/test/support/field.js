@@ -26,7 +26,7 @@ export const pass = async (milliseconds = 0) => {
 export const answered = async (write) => (await Promise.all([write, pass(3000)]))[0];
 
 export const startField = async (role = 'officer') => {
-  const standIn = Object.assign(createStandIn(), { url: 'https://sims.example' });
+  const standIn = createStandIn();
   const org = await createOrganization({ url: standIn.url, handle: standIn.answer });
   phone.network = standIn.handle;
   const field = {

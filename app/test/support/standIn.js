@@ -26,7 +26,7 @@ afterEach(async () => {
  * and `standIn`, `signIn(member)` and `setOffline(boolean)`. Other members' clients work while the phone is offline.
  */
 export const startStandIn = async (options) => {
-  const standIn = Object.assign(createStandIn(), { url: 'https://sims.example' });
+  const standIn = createStandIn();
   phone.network = standIn.handle;
   plugIn(http);
   await act(() => setServerUrl(standIn.url));

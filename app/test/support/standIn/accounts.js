@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { acceptInput, inviteInput, organizationInput, signInInput } from '#rules/accounts/inputs';
+import { signInInput } from '#rules/accounts/inputs';
 import { parse } from '#rules/input';
 import { Problem } from '#rules/problem';
 
-/** Members and their tokens, for one organization. `found` sets up the rest of a new one. */
-export const accountRoutes = (db, found) => {
+/** Members and their tokens, for one organization. `addStarters` sets up the rest of a new one. */
+export const accountRoutes = (db, addStarters) => {
   const passwords = new Map();
-  const invites = new Map();
+  const invites = [];
 
   const issue = (member, session = { member }) => {
     const [accessToken, refreshToken] = [randomUUID(), randomUUID()];
@@ -15,7 +15,7 @@ export const accountRoutes = (db, found) => {
     return { accessToken, refreshToken, member, organization: db.organization };
   };
 
-  const join = ({ displayName, email, password }, role) => {
+  const join = ({ displayName, email, password, role }) => {
     const member = { id: randomUUID(), orgId: db.organization.id, displayName, email, role, active: true };
     db.members.push(member);
     passwords.set(member.id, password);
@@ -23,13 +23,12 @@ export const accountRoutes = (db, found) => {
   };
 
   return {
-    'POST /orgs public': ({ body }) => {
-      const input = parse(organizationInput, body);
-      db.organization = { id: randomUUID(), name: input.name };
-      found(input);
-      return join(input, 'director');
+    'POST /orgs': ({ body }) => {
+      db.organization = { id: randomUUID(), name: body.name };
+      addStarters(db, body.timeZone);
+      return join({ ...body, role: 'director' });
     },
-    'POST /auth/sign-in public': ({ body }) => {
+    'POST /auth/sign-in': ({ body }) => {
       const { email, password } = parse(signInInput, body);
       const member = db.members.find((candidate) => candidate.email === email && passwords.get(candidate.id) === password);
       if (!member) throw new Problem('signed_out', 'The e-mail address or the password is wrong.');
@@ -37,24 +36,19 @@ export const accountRoutes = (db, found) => {
       return issue(member);
     },
     // A token works until its successor has been used. Showing it after that ends the session.
-    'POST /auth/refresh public': ({ body }) => {
+    'POST /auth/refresh': ({ body }) => {
       const { session, generation } = db.refreshTokens.get(body.refreshToken) ?? {};
       if (session?.generation > generation + 1) session.ended = true;
       if (!session || session.ended || !session.member.active) throw new Problem('signed_out');
       session.generation = generation + 1;
       return issue(session.member, session);
     },
-    'POST /auth/sign-out public': ({ body }) => void Object.assign(db.refreshTokens.get(body.refreshToken)?.session ?? {}, { ended: true }),
-    'POST /auth/reset public': () => ({ byEmail: false }),
-    'POST /invites director': ({ body }) => {
-      const code = `${invites.size}`.padStart(12, '2');
-      invites.set(code, parse(inviteInput, body));
-      return { code };
-    },
-    'POST /invites/accept public': ({ body }) => join({ ...parse(acceptInput, body), ...invites.get(body.code) }, invites.get(body.code).role),
+    'POST /auth/sign-out': ({ body }) => void Object.assign(db.refreshTokens.get(body.refreshToken)?.session ?? {}, { ended: true }),
+    'POST /invites': ({ body }) => ({ code: invites.push(body) - 1 }),
+    'POST /invites/accept': ({ body }) => join({ ...body, ...invites[body.code] }),
     'GET /me': ({ actor }) => ({ member: actor, organization: db.organization, notices: [] }),
     'GET /members': () => db.members,
-    'PATCH /members/:id director': ({ id, body }) =>
+    'PATCH /members/:id': ({ id, body }) =>
       Object.assign(
         db.members.find((member) => member.id === id),
         body

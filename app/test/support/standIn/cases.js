@@ -11,12 +11,10 @@ import { decideTransition, transitionInput } from '#rules/cases/transition';
 import { isSame } from '#rules/forms/values';
 import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
-import { fold } from '#rules/text';
 import { stepsFor } from '#rules/workflows/actions';
 import { draftRoutes } from './drafts';
-import { found, pageOf } from './lists';
+import { found } from './found';
 import { mediaRoutes, newMedia } from './media';
-import { resourceRoutes, riskOf } from './resources';
 import { versionIn } from './settings';
 
 export const caseRoutes = (db) => {
@@ -33,22 +31,20 @@ export const caseRoutes = (db) => {
     return db.incidents.get(id);
   };
   const draftFor = ({ id, actor }) => (db.drafts.get(id)?.reporterId === actor.id ? db.drafts.get(id) : undefined);
-  const eventOf = (draft) => db.events.find(({ id }) => id === draft?.sourceEventId) ?? {};
   const of = (rows, request) => incidentFor(request) && rows.filter(({ incidentId }) => incidentId === request.id);
 
-  const fileOf = (incident) => ({
+  const contextOf = (incident) => ({
     incident,
     type: versionIn(db.types, incident.typeId, incident.typeVersion),
     workflow: versionIn(db.workflows, incident.workflowId, incident.workflowVersion),
-    ...riskOf(db, incident.id),
+    riskLevel: null,
     isActiveMember,
   });
 
   const view = ({ id, actor, now }) => {
     const incident = db.incidents.get(id);
     if (!canRead(incident, actor)) return { id, number: incident.number };
-    const file = fileOf(incident);
-    return { ...incident, draft: false, ...riskOf(db, id), overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
+    return { ...incident, draft: false, riskLevel: null, overdue: isOverdue(incident, now), ...stepsFor(contextOf(incident), actor) };
   };
 
   const once = (writeId, { actor, path, body }, write) => {
@@ -76,7 +72,7 @@ export const caseRoutes = (db) => {
     const body = parse(input, { id: randomUUID(), ...request.body });
     once(body.id, request, () => {
       try {
-        store(decide(fileOf(knownIncident(request)), request.actor, body, request.now), request);
+        store(decide(contextOf(knownIncident(request)), request.actor, body, request.now), request);
       } catch (problem) {
         throw Object.assign(problem, problem.current && { current: view(request) });
       }
@@ -86,7 +82,7 @@ export const caseRoutes = (db) => {
   };
 
   return {
-    ...draftRoutes(db, { incidentFor, draftFor, eventOf }),
+    ...draftRoutes(db, { incidentFor, draftFor }),
     'POST /incidents/:id/submit': (request) => {
       const { id, actor, body, device, now } = request;
       once(id, request, () => {
@@ -95,10 +91,9 @@ export const caseRoutes = (db) => {
         if (content.siteId && !db.sites.some((site) => site.id === content.siteId))
           throw invalid({ siteId: "Choose one of your organization's sites." });
         const workflow = versionIn(db.workflows, versionIn(db.types, content.typeId).workflowId);
-        const file = { type: versionIn(db.types, content.typeId, content.typeVersion), workflow, isActiveMember };
-        const filing = { id, content, createdAt: draft?.createdAt, filedAt: device?.madeAt, sourceEventId: draft?.sourceEventId };
-        store(decideSubmit(file, actor, filing, now), request);
-        Object.assign(eventOf(draft), { draftId: null, incidentId: id });
+        const caseContext = { type: versionIn(db.types, content.typeId, content.typeVersion), workflow, isActiveMember };
+        const filing = { id, content, createdAt: draft?.createdAt, filedAt: device?.madeAt };
+        store(decideSubmit(caseContext, actor, filing, now), request);
         const removed = [...(content.removedMedia ?? []), ...(draft?.removedMedia ?? [])];
         const uploaded = db.draftMedia.filter(({ incidentId }) => incidentId === id);
         db.media.push(...uploaded.filter((item) => !removed.includes(item.id)).map((item) => ({ ...item, draft: false })));
@@ -114,32 +109,23 @@ export const caseRoutes = (db) => {
     'POST /incidents/:id/addenda': (request) => {
       const body = parse(addendumInput, { id: randomUUID(), ...request.body });
       once(body.id, request, () => {
-        store(decideAddendum(fileOf(incidentToAddTo(request)), request.actor, body), request);
+        store(decideAddendum(contextOf(incidentToAddTo(request)), request.actor, body), request);
         for (const text of inNotes(body.text)) addNote(request, { id: randomUUID(), text });
         announce(request, body.media);
       });
       return view(request);
     },
-    'GET /incidents': ({ actor, query, now }) => {
-      const { status, typeId, siteId, severity, assignee, q = '' } = query;
-      const wanted = Object.entries({ status, typeId, siteId, severity, assigneeId: assignee && actor.id }).filter(([, value]) => value);
-      const rows = [...db.incidents.values()]
-        .filter(
-          (row) => canRead(row, actor) && wanted.every(([key, value]) => row[key] === value) && fold(`#${row.number} ${row.title}`).includes(fold(q))
-        )
-        .map((row) => ({ ...row, ...riskOf(db, row.id), draft: false, overdue: isOverdue(row, now) }));
-      return pageOf(rows.filter(({ overdue }) => overdue || query.overdue !== 'true').reverse(), query);
+    // One page, with no filter applied.
+    'GET /incidents': ({ actor, now }) => {
+      const readable = [...db.incidents.values()].filter((incident) => canRead(incident, actor));
+      return readable.reverse().map(({ id }) => view({ id, actor, now }));
     },
     'GET /incidents/:id': (request) => draftFor(request) ?? (incidentFor(request) && view(request)),
     'POST /incidents/:id/transitions': work(transitionInput, decideTransition),
     'POST /incidents/:id/assignments': work(assignmentInput, decideAssignment),
     'POST /incidents/:id/corrections': work(correctionInput, decideCorrection),
-    ...resourceRoutes(db, { incidentToAddTo, of, once }),
-    // The stand-in delivers no alert, so no case has any to show.
-    'GET /incidents/:id/alerts': (request) => of([], request),
-    'GET /audit director': ({ query }) => pageOf([...db.audit].reverse(), query),
-    'GET /incidents/:id/audit': (request) => pageOf(of(db.audit, request), request.query),
-    'GET /incidents/:id/notes': (request) => pageOf(of(db.notes, request), request.query),
+    'GET /incidents/:id/audit': (request) => of(db.audit, request),
+    'GET /incidents/:id/notes': (request) => of(db.notes, request),
     'POST /incidents/:id/notes': (request) => {
       const note = parse(noteInput, { id: randomUUID(), ...request.body });
       once(note.id, request, () => incidentToAddTo(request) && addNote(request, note));

@@ -2,12 +2,9 @@ import { draftInput } from '#rules/cases/content';
 import { parse } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
-import { UNHANDLED } from './events';
-import { found, pageOf } from './lists';
+import { found } from './found';
 
-export const draftRoutes = (db, { incidentFor, draftFor, eventOf }) => {
-  db.draftMedia = [];
-
+export const draftRoutes = (db, { incidentFor, draftFor }) => {
   const refuseIfSubmitted = (request) => {
     if (db.incidents.has(request.id) && incidentFor(request)) throw new Problem('refused', 'A submitted incident cannot be changed or deleted.');
   };
@@ -19,24 +16,20 @@ export const draftRoutes = (db, { incidentFor, draftFor, eventOf }) => {
   };
 
   return {
-    'GET /drafts': ({ actor, query }) =>
-      pageOf(
-        [...db.drafts.values()].filter(({ reporterId }) => reporterId === actor.id),
-        query
-      ),
+    'GET /drafts': ({ actor }) => [...db.drafts.values()].filter(({ reporterId }) => reporterId === actor.id),
     'PUT /incidents/:id': (request) => {
       const { id, actor, body, now } = request;
       refuseIfSubmitted(request);
-      const { sourceEventId = null, createdAt = now, updatedAt: last } = db.drafts.has(id) ? unchangedDraft(request) : {};
+      const { createdAt = now, updatedAt: last } = db.drafts.has(id) ? unchangedDraft(request) : {};
       const updatedAt = last >= now ? toIso(Date.parse(last) + 1) : now;
       const content = parse(draftInput, body);
-      db.drafts.set(id, { ...content, id, reporterId: actor.id, sourceEventId, createdAt, updatedAt, draft: true, number: null });
+      db.drafts.set(id, { ...content, id, reporterId: actor.id, sourceEventId: null, createdAt, updatedAt, draft: true, number: null });
       db.draftMedia = db.draftMedia.filter((item) => item.incidentId !== id || !content.removedMedia?.includes(item.id));
       return db.drafts.get(id);
     },
     'DELETE /incidents/:id': (request) => {
       refuseIfSubmitted(request);
-      Object.assign(eventOf(unchangedDraft(request)), UNHANDLED);
+      unchangedDraft(request);
       db.drafts.delete(request.id);
       db.draftMedia = db.draftMedia.filter(({ incidentId }) => incidentId !== request.id);
     },

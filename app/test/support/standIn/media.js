@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Problem } from '#rules/problem';
-import { found, pageOf } from './lists';
+import { found } from './found';
 
 export const newMedia = ({ id, actor, now }, item) => ({
   ...item,
@@ -26,7 +26,7 @@ export const mediaRoutes = (db, { knownIncident, incidentToAddTo, draftFor, of }
   };
 
   return {
-    'GET /incidents/:id/media': (request) => pageOf(ofDraft(request) ?? of(db.media, request), request.query),
+    'GET /incidents/:id/media': (request) => ofDraft(request) ?? of(db.media, request),
     'GET /incidents/:id/media/:id': (request) => found(findItem(request, request.ids[1])),
     'POST /incidents/:id/media/:id/withdraw': (request) => {
       const item = found(findItem(request, request.ids[1]));

@@ -9,7 +9,7 @@ const noServer = { regex: '(^|/)api/(src|test)/', message: 'Only the server impo
 const noApp = { regex: '(^|/)app/(src|test)/', message: 'Only the app imports the app. Share through rules/.' };
 const noNode = { regex: '^node:', message: 'This code also runs on the phone.' };
 const noLayer = (...layers) => ({ regex: `^(\\.\\./)+(${layers.join('|')})/`, message: 'Imports run one way: see docs/architecture.md.' });
-const noHttp = { regex: '^axios$|/services/api$', message: 'A screen reads and writes through recoil/.' };
+const noHttp = { regex: '^axios$|/services/session/api$', message: 'A screen reads and writes through recoil/.' };
 
 export default [
   { ignores: ['**/dist', 'app/android', 'app/ios', 'bench/.work', 'data', 'test-results'] },
@@ -28,9 +28,12 @@ export default [
   { files: ['rules/**/*.test.js'], languageOptions: { globals: globals.node } },
   { files: ['rules/**'], ignores: ['**/*.test.js'], rules: forbid(noServer, noApp, noNode) },
   { files: ['api/**'], rules: forbid(noApp) },
-  { files: ['api/src/{services,middleware}/**'], rules: forbid(noApp, noLayer('controllers', 'commands')) },
+  {
+    files: ['api/src/{accounts,alerts,cases,dashboard,evidence,exports,history,inbox,mail,middleware,settings,shifts,tls}/**'],
+    rules: forbid(noApp, noLayer('controllers', 'commands')),
+  },
   { files: ['api/src/record/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware')) },
-  { files: ['api/src/{db,models}/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware', 'services', 'record')) },
+  { files: ['api/src/{db,models}/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware', 'record')) },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['app/**/*.js'],

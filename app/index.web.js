@@ -2,7 +2,7 @@ import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import App from './src/App';
 import { startAlerts } from './src/services/alerts/receiver';
-import { keepAppForOffline } from './src/services/shell.web';
+import { keepAppForOffline } from './src/services/device/shell.web';
 
 keepAppForOffline();
 startAlerts();

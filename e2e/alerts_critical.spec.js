@@ -27,7 +27,7 @@ const openAlerts = async (page) => {
   await page.getByRole('button', { name: /^Alerts/ }).click();
 };
 
-test('Acceptance 11: a critical incident shows a notification on each director device', async ({ org, device }) => {
+test('a critical incident shows a notification on each director device', async ({ org, device }) => {
   const [dana, omar] = [await allowing(device, org.director), await allowing(device, await org.invite('director', 'Omar Director'))];
   const officer = await device(await org.invite('officer'));
   const alert = (number) => `Critical incident #${number}: ${org.site.name}`;

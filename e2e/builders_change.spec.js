@@ -23,7 +23,7 @@ const publish = async (page, version) => {
   await press(page, `Publish version ${version}`);
 };
 
-test('F6: a rule still fires after its question and option are reworded', async ({ org, device }) => {
+test('a rule still fires after its question and option are reworded', async ({ org, device }) => {
   await createSpill(org);
   const page = await device(org.director);
   await openBuilder(page, 'Incident types', 'Spill');
@@ -41,7 +41,7 @@ test('F6: a rule still fires after its question and option are reworded', async 
   await expect(boxOf(phone, 'Litres')).toBeVisible();
 });
 
-test('F8: the builder names what needs an option or a question, and publishes nothing broken', async ({ org, device }) => {
+test('the builder names what needs an option or a question, and publishes nothing broken', async ({ org, device }) => {
   const transitions = [{ from: 'Open', to: 'Closed', label: 'Close', roles: ['director'], requiresFields: ['substance'] }];
   const workflow = await org.director.post('/workflows', { name: 'Spills', statuses: ['Open', 'Closed'], transitions });
   const automations = [{ name: 'Acid alarm', when: { fieldKey: 'substance', oneOf: ['Acid'] }, severityAtLeast: 'high' }];
@@ -80,7 +80,7 @@ test('F8: the builder names what needs an option or a question, and publishes no
   });
 });
 
-test('F9: cases in a renamed status are moved to the new name, or go on under the old one', async ({ org, device }) => {
+test('cases in a renamed status are moved to the new name, or go on under the old one', async ({ org, device }) => {
   const [waiting, working] = [await org.file(org.director), await org.file(org.director)];
   await org.director.post(`/incidents/${working.id}/transitions`, { from: 'Open', to: 'Investigating' });
   const page = await device(org.director);

@@ -9,7 +9,7 @@ const filterBy = async (page, filter, choice) => {
   await page.getByRole('radio', { name: choice, exact: true }).click();
 };
 
-test('Acceptance 1: a new organization\'s list says "No incidents yet" and offers New', async ({ org, device }) => {
+test('a new organization\'s list says "No incidents yet" and offers New', async ({ org, device }) => {
   const page = await device(org.director);
   await expect(page.getByRole('heading', { name: 'No incidents yet' })).toBeVisible();
   await page.getByRole('button', { name: 'New', exact: true }).click();

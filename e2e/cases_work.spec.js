@@ -6,7 +6,7 @@ import { storedOn } from './support/storage.js';
 
 const notesOf = async (member, { id }) => (await member.get(`/incidents/${id}/notes`)).map(({ text }) => text);
 
-test('Acceptance 4: an officer is not shown Close, and the server rejects a forced call', async ({ org, device }) => {
+test('an officer is not shown Close, and the server rejects a forced call', async ({ org, device }) => {
   const [officer, investigator] = [await org.invite('officer'), await org.invite('investigator')];
   const { id } = await org.file(officer);
 
@@ -23,7 +23,7 @@ test('Acceptance 4: an officer is not shown Close, and the server rejects a forc
   await expect(page.getByRole('toolbar').getByRole('button')).toHaveText(['Reopen']);
 });
 
-test('Acceptance 12: 01:00 UTC at a site in Tokyo shows as 10:00 JST, on a phone in Los Angeles', async ({ server, device }) => {
+test('01:00 UTC at a site in Tokyo shows as 10:00 JST, on a phone in Los Angeles', async ({ server, device }) => {
   const org = await createOrganization(server, { timeZone: 'Asia/Tokyo' });
   await org.file(org.director, { occurredAt: '2026-03-01T01:00:00Z' });
   const page = await device(org.director);
@@ -75,7 +75,7 @@ test('an action says what it needs, and takes the answer, assignee and note in o
     .toMatchObject({ status: 'Closed', assigneeId: org.director.id, answers: { details: 'The lock was worn' } });
 });
 
-test('F10: whoever moves a case second is shown its new state, and keeps what they typed', async ({ org, device }) => {
+test('whoever moves a case second is shown its new state, and keeps what they typed', async ({ org, device }) => {
   const investigator = await org.invite('investigator');
   const incident = await org.file(org.director);
   const page = await device(investigator);

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures.js';
 
 const openDashboard = (page) => page.getByRole('tab', { name: 'Dashboard' }).click();
 
-test('Acceptance 1: a new organization has no incidents, and every widget shows its empty state', async ({ org, device }) => {
+test('a new organization has no incidents, and every widget shows its empty state', async ({ org, device }) => {
   const page = await device(org.director);
   await expect(page.getByText('No incidents yet')).toBeVisible();
   await openDashboard(page);

@@ -25,7 +25,7 @@ const addSource = async (page, name) => {
   return { address, secret };
 };
 
-test('Acceptance 10: the same event posted twice shows once, and converts to an incident with sourceEventId', async ({ server, org, device }) => {
+test('the same event posted twice shows once, and converts to an incident with sourceEventId', async ({ server, org, device }) => {
   await test.step('a director adds a source, whose platform posts one event twice', async () => {
     const page = await device(org.director);
     const { address, secret } = await addSource(page, 'Door controller');

@@ -31,7 +31,7 @@ test('history tells who changed what and why, and any entry opens the case as it
   const opened = [];
   page.on('request', (request) => request.url().includes(`/media/${item.id}`) && opened.push(request.url()));
 
-  await test.step('R1, R2: it reads as sentences, newest first, with the device and both clocks', async () => {
+  await test.step('it reads as sentences, newest first, with the device and both clocks', async () => {
     await openCase(page, 'Door forced', 'History');
     await expect
       .poll(() => timelineOf(page))
@@ -94,7 +94,7 @@ test('an exported bundle verifies, and the export is in the history', async ({ s
   await expect.poll(() => timelineOf(page)).toEqual(matching([/Case bundle exported/, /Report submitted/]));
 });
 
-test('R4: a director filters the audit trail by what, who and when', async ({ org, device }) => {
+test('a director filters the audit trail by what, who and when', async ({ org, device }) => {
   const officer = await org.invite('officer');
   await org.file(officer);
   await org.director.patch(`/members/${officer.id}`, { role: 'investigator' });

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { MAX_BYTES } from '#rules/media';
+import { MAX_BYTES } from '#rules/media/media';
 import { fetchFile, makeHeic, makePhoto, makeVideo, sha256, upload } from '../api/test/support/media.js';
 import { openCase, rowOf } from './support/cases.js';
 import { press } from './support/controls.js';
@@ -23,10 +23,7 @@ const filesOnDevice = (page) =>
     return resultOf(database.transaction('files').objectStore('files').count());
   });
 
-test('Acceptance 7: a report with a photo, submitted offline, is pending sync; back online it gets a number and the photo is uploaded', async ({
-  org,
-  device,
-}) => {
+test('a report with a photo, submitted offline, is pending sync; back online it gets a number and the photo is uploaded', async ({ org, device }) => {
   const officer = await org.invite('officer');
   const page = await device(officer, CAMERA);
 
@@ -69,7 +66,7 @@ test('Acceptance 7: a report with a photo, submitted offline, is pending sync; b
   });
 });
 
-test('C2: a recording added to a case survives a failed upload and a restart, and then plays', async ({ org, device }) => {
+test('a recording added to a case survives a failed upload and a restart, and then plays', async ({ org, device }) => {
   const officer = await org.invite('officer');
   const incident = await org.file(officer);
   const page = await device(officer, CAMERA);
@@ -132,7 +129,7 @@ test('a browser that denies the camera is told how to allow it', async ({ org, d
   await expect(tile(page, 'Take the photo')).toBeEnabled();
 });
 
-test('C12: a HEIC photo that the browser cannot show is offered as a download', async ({ org, device }) => {
+test('a HEIC photo that the browser cannot show is offered as a download', async ({ org, device }) => {
   const heic = makeHeic();
   await upload(org.director, (await org.file(org.director)).id, heic);
   const page = await device(org.director);

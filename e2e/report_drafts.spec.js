@@ -17,7 +17,7 @@ const openDraft = async (page, title) => {
   await page.getByTestId('draft-row').getByText(title).click();
 };
 
-test('Acceptance 6: a deleted draft is gone, and a submitted incident cannot be deleted', async ({ org, device }) => {
+test('a deleted draft is gone, and a submitted incident cannot be deleted', async ({ org, device }) => {
   const officer = await org.invite('officer');
   const filed = await org.file(officer);
   const page = await device(officer);

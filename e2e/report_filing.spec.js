@@ -16,7 +16,7 @@ test('an emergency is filed within five taps of the list, with no scrolling, on 
   expect(await newestOf(org)).toMatchObject({ title: 'Emergency: Fire', severity: 'critical', siteId: org.site.id });
 });
 
-test('Acceptance 2: a follow-up appears and is required on yes, and on no hides and is cleared on submit', async ({ org, device }) => {
+test('a follow-up appears and is required on yes, and on no hides and is cleared on submit', async ({ org, device }) => {
   const page = await device(await org.invite('officer'));
   const followUp = boxOf(page, 'Describe the injury');
   await startReport(page, 'Injury');
@@ -31,7 +31,7 @@ test('Acceptance 2: a follow-up appears and is required on yes, and on no hides 
     await expect(followUp).toBeInViewport({ ratio: 1 });
   });
 
-  await test.step('F2: no hides it, and yes brings its words back', async () => {
+  await test.step('no hides it, and yes brings its words back', async () => {
     await followUp.fill('Cut to the left hand');
     await optionOf(page, 'Injury?', 'No').click();
     await expect(followUp).toBeHidden();
@@ -46,7 +46,7 @@ test('Acceptance 2: a follow-up appears and is required on yes, and on no hides 
   });
 });
 
-test('Acceptance 3: after incident #12, two officers who submit at the same moment get #13 and #14', async ({ org, device }) => {
+test('after incident #12, two officers who submit at the same moment get #13 and #14', async ({ org, device }) => {
   for (let filed = 0; filed < 12; filed++) await org.file(org.director);
   const pages = [await device(await org.invite('officer')), await device(await org.invite('officer', 'Noor Nights'))];
   for (const page of pages) await startReport(page, 'General');
@@ -55,7 +55,7 @@ test('Acceptance 3: after incident #12, two officers who submit at the same mome
   for (const [index, page] of pages.entries()) await expect(rowOf(page, 'General')).toContainText(`#${numbers[index]}`);
 });
 
-test("F12, T3: numbers follow the phone's locale, and times the site's clocks", async ({ org, device }) => {
+test("numbers follow the phone's locale, and times the site's clocks", async ({ org, device }) => {
   await org.director.put(`/sites/${org.site.id}`, { name: 'Pier 9', timeZone: 'America/New_York' });
   const page = await device(await org.invite('officer'), { locale: 'de-DE' });
   await startReport(page, 'Theft');

@@ -3,7 +3,7 @@ import { openCase } from './support/cases.js';
 import { boxOf, optionOf, press, pressRow, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
-test('Acceptance 5: likelihood 4 and impact 5 score 20, which is extreme', async ({ org, device }) => {
+test('likelihood 4 and impact 5 score 20, which is extreme', async ({ org, device }) => {
   const investigator = await org.invite('investigator');
   await org.file(investigator);
   const page = await device(investigator);
@@ -25,7 +25,7 @@ test('Acceptance 5: likelihood 4 and impact 5 score 20, which is extreme', async
   });
 });
 
-test('Acceptance 8: 0 or 1500 minutes show an error, and nothing is saved', async ({ org, device }) => {
+test('0 or 1500 minutes show an error, and nothing is saved', async ({ org, device }) => {
   const officer = await org.invite('officer');
   const { id } = await org.file(officer);
   const page = await device(officer);

@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures.js';
 
 const showTab = (page, name) => page.getByRole('tab', { name }).click();
 
-test('Acceptance 9: an officer with an open shift cannot start another', async ({ org, device }) => {
+test('an officer with an open shift cannot start another', async ({ org, device }) => {
   const officer = await org.invite('officer');
   const page = await device(officer);
   await showTab(page, 'Activity');

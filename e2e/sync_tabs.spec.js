@@ -32,7 +32,7 @@ test('reports queued in several tabs show in all, and go once each and in order,
   expect((await officer.get('/incidents')).map(({ title }) => title)).toEqual(['Three', 'Two', 'One']);
 });
 
-test('C7: tabs whose token expires together share one refresh, and never sign each other out', async ({ device }) => {
+test('tabs whose token expires together share one refresh, and never sign each other out', async ({ device }) => {
   const server = await startServer({ env: { ACCESS_TOKEN_SECONDS: '5' } });
   try {
     const first = await device((await createOrganization(server)).director, { baseURL: server.url });
@@ -51,7 +51,7 @@ test('C7: tabs whose token expires together share one refresh, and never sign ea
   }
 });
 
-test('C5: when the next member signs in, no tab shows or sends what the last one queued', async ({ device, org }) => {
+test('when the next member signs in, no tab shows or sends what the last one queued', async ({ device, org }) => {
   const [night, day] = [await org.invite('officer'), await org.invite('investigator')];
   const first = await device(night);
   const second = await openTab(first);

@@ -33,7 +33,7 @@ test('each problem is reported on its path', () => {
   });
 });
 
-test('R3: U+0000 and half a surrogate pair are refused on their field, and a whole emoji is not', () => {
+test('U+0000 and half a surrogate pair are refused on their field, and a whole emoji is not', () => {
   for (const bad of ['a\0', 'a\ud83d', '\ude00']) {
     assert.throws(
       () => assertStorable({ answers: { notes: bad } }),

@@ -6,8 +6,8 @@ import { config } from './config.js';
 import { prepareDrain } from './drain.js';
 import { OperatorError } from './errors.js';
 import { openInstall } from './record/pairing.js';
-import { loadCertificate } from './services/certificate.js';
-import { addressesOf } from './services/server-names.js';
+import { loadCertificate } from './tls/certificate.js';
+import { addressesOf } from './tls/server-names.js';
 import { acceptTasks } from './tasks.js';
 import { importFolder } from './utils/modules.js';
 

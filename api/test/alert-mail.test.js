@@ -34,7 +34,7 @@ test('each director is e-mailed the number, severity and site, and nothing of th
   }
 });
 
-test("R1: a site's name stays plain text in the e-mail", async () => {
+test("a site's name stays plain text in the e-mail", async () => {
   const org = await createOrganization(server);
   const site = await org.director.post('/sites', { name: '=1+1 <img src=x>\r\nBcc: x@example.com', timeZone: 'Asia/Tokyo' });
   await org.file(org.director, { siteId: site.id, severity: 'critical' });

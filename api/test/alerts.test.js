@@ -29,7 +29,7 @@ test('a critical report reaches each active director at once, and nobody else', 
   assert.equal((await investigator.get(`/incidents/${incident.id}/alerts`))[0].recipients, 2);
 });
 
-test('C1: a report that is sent again raises no second alert', async () => {
+test('a report that is sent again raises no second alert', async () => {
   const org = await createOrganization(server);
   const [path, report] = [`/incidents/${randomUUID()}/submit`, org.report(CRITICAL)];
   await Promise.all([1, 2, 3].map(() => org.director.post(path, report)));

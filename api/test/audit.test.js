@@ -56,7 +56,7 @@ test("history keeps the labels of the case's own form version, and tells times i
   assert.equal(correction.caseNumber, 1);
 });
 
-test('R4: a change of role, site or form is in the trail with who, when, before and after', async () => {
+test('a change of role, site or form is in the trail with who, when, before and after', async () => {
   const org = await createOrganization(server);
   const officer = await org.invite('officer');
   const began = new Date().toISOString();
@@ -72,7 +72,7 @@ test('R4: a change of role, site or form is in the trail with who, when, before 
   for (const event of [type, site, role]) assert.deepEqual([event.words.who, event.at >= began], ['Dana Director', true]);
 });
 
-test('R5: history still names a member who was renamed and deactivated, and by the name they had then', async () => {
+test('history still names a member who was renamed and deactivated, and by the name they had then', async () => {
   const org = await createOrganization(server);
   const officer = await org.invite('officer');
   const { id } = await org.file(officer);

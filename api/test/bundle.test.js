@@ -115,7 +115,7 @@ test('a copy of a photo that was sealed in another case is only a hash too, and 
   assert.equal((await verify(zip)).code, 0);
 });
 
-test('R1, R2, R5: markup stays text, names in any script stay whole, an emoji shows its code point, and a leaver is named', async () => {
+test('markup stays text, names in any script stay whole, an emoji shows its code point, and a leaver is named', async () => {
   const org = await createOrganization(server);
   const officer = await org.invite('officer');
   const { id } = await org.file(officer, {

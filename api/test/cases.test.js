@@ -30,7 +30,7 @@ test('an officer is offered no Close, and forcing it is refused', async () => {
   assert.equal((await officer.send('post', `${path}/transitions`, { from: 'Open', to: 'Closed' })).status, 403);
 });
 
-test('F10: of two transitions at once one wins, and the other sees the new state', async () => {
+test('of two transitions at once one wins, and the other sees the new state', async () => {
   const path = await open();
   const replies = await Promise.all([
     investigator.send('post', `${path}/transitions`, { from: 'Open', to: 'Review' }),
@@ -40,7 +40,7 @@ test('F10: of two transitions at once one wins, and the other sees the new state
   assert.deepEqual([won.status, lost.status, lost.error.current.status], [200, 409, won.data.status]);
 });
 
-test('F11: reopening clears closedAt, a resent close changes nothing, and the past stays readable', async () => {
+test('reopening clears closedAt, a resent close changes nothing, and the past stays readable', async () => {
   const path = await open();
   const close = { id: randomUUID(), from: 'Open', to: 'Closed', note: 'Lock replaced' };
   const closed = await investigator.post(`${path}/transitions`, close);
@@ -54,7 +54,7 @@ test('F11: reopening clears closedAt, a resent close changes nothing, and the pa
   assert.equal((await officer.send('get', `${path}?asOf=2001-01-01T00:00:00Z`)).status, 404);
 });
 
-test('F9: a case in a renamed status is still found, and still closes', async () => {
+test('a case in a renamed status is still found, and still closes', async () => {
   const path = await open();
   const { id } = await investigator.post(`${path}/transitions`, { from: 'Open', to: 'Review' });
   await org.director.put(`/workflows/${workflow.id}`, { ...workflow, ...plan('Checking') });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { restAfter } from '../src/services/alerts/changes.js';
+import { restAfter } from '../src/alerts/changes.js';
 import { connectDevice } from './support/feed.js';
 import { createOrganization } from './support/organization.js';
 import { eventually } from './support/record.js';

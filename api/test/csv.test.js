@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { cell } from '../src/services/csv/cells.js';
+import { cell } from '../src/exports/csv/cells.js';
 import { createOrganization } from './support/organization.js';
 import { startServer } from './support/server.js';
 
@@ -38,7 +38,7 @@ test('an export with no incidents is a UTF-8 file for Excel that holds just the 
   assert.deepEqual([headings.slice(0, 3), rows], [['Number', 'Title', 'Type'], []]);
 });
 
-test("R2: a row holds the case with its names intact, and its time on the site's clock", async () => {
+test("a row holds the case with its names intact, and its time on the site's clock", async () => {
   const org = await createOrganization(server, { timeZone: 'Asia/Tokyo' });
   const officer = await org.invite('officer', 'O’Brien 田中 Иван');
   const details = 'She said "run", then left 🚨\n- by the gate';
@@ -149,7 +149,7 @@ test('a repeat has a count and a column for each of its questions, with a number
   );
 });
 
-test('R1: no cell or heading is a formula, and a negative number stays a number', async () => {
+test('no cell or heading is a formula, and a negative number stays a number', async () => {
   const org = await createOrganization(server);
   const officer = await org.invite('officer', '@SUM(A1)');
   const type = await publish(org, '+Type', [ask('cold', '=2+2', 'number'), ask('said', 'Said', 'text')]);
@@ -161,7 +161,7 @@ test('R1: no cell or heading is a formula, and a negative number stays a number'
   );
 });
 
-test('R1: any text stays one cell that is no formula, also where Excel splits on semicolons', () => {
+test('any text stays one cell that is no formula, also where Excel splits on semicolons', () => {
   const text = fc.string({ unit: fc.constantFrom(...'=+-@＝ \t\r\n",;(a1') });
   const withoutApostrophes = (value) => value.replaceAll("'", '');
   const property = fc.property(text, (typed) => {

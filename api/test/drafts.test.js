@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MAX_NOTE } from '#rules/cases/notes';
 import { DRAFT_LIMITS } from '#rules/drafts';
-import { MAX_MEDIA } from '#rules/media';
+import { MAX_MEDIA } from '#rules/media/media';
 import { announcing, filesIn, makePhoto, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';
 import { tamper } from './support/record.js';

@@ -60,7 +60,7 @@ test('Convert never overwrites a draft that has the id already', async () => {
   assert.deepEqual([(await investigator.get(`/incidents/${id}`)).title, await stateOf(eventId)], ['Mine', 'new']);
 });
 
-test('R6: deleting the draft returns the event to the inbox, and the log holds nothing of the draft', async () => {
+test('deleting the draft returns the event to the inbox, and the log holds nothing of the draft', async () => {
   const eventId = await newEvent();
   const draft = await draftOf(investigator, eventId);
   await investigator.put(`/incidents/${draft.id}`, { ...draft, title: 'A private hunch' });
@@ -101,7 +101,7 @@ test('a submit that races a return leaves the event and the incident in agreemen
   }
 });
 
-test('R4: Dismiss needs a reason, and the trail has who, before and after', async () => {
+test('Dismiss needs a reason, and the trail has who, before and after', async () => {
   const eventId = await newEvent({ externalId: 'drill' });
   const dismiss = (body) => investigator.send('post', `/events/${eventId}/dismiss`, body);
   assert.deepEqual((await dismiss({ reason: '  ' })).error.fields, { reason: 'This is required.' });

@@ -40,7 +40,7 @@ test('a submitted report reads back as it was answered, in the first status with
   assert.deepEqual([filed.title, filed.status, filed.severity, filed.draft], ['O’Brien 田中 Иван 😀', 'Open', 'low', false]);
 });
 
-test('F1, F3 and F4: hidden answers are neither required nor stored, and an unknown key is refused by name', async () => {
+test('hidden answers are neither required nor stored, and an unknown key is refused by name', async () => {
   const hidden = await submit(officer, { typeId: chain.id, answers: { injury: false, treated: true, hospital: 'General' } });
   assert.deepEqual(hidden.data.answers, { injury: false });
   const missing = await submit(officer, { typeId: chain.id, title: '', answers: { injury: true, shoe: 9 } });
@@ -54,7 +54,7 @@ test('a report from the future, or with the type or site of another organization
   assert.equal((await submit(officer, { occurredAt: new Date(Date.now() + 4 * 60_000).toISOString() })).status, 200);
 });
 
-test('C1: a resent submit makes one incident and one event, and the same id with other content is a conflict', async () => {
+test('a resent submit makes one incident and one event, and the same id with other content is a conflict', async () => {
   const [id, report] = [randomUUID(), org.report({ severity: 'critical' })];
   const replies = await Promise.all([1, 2, 3, 4].map(() => officer.post(`/incidents/${id}/submit`, report)));
   assert.equal(new Set(replies.map(({ number }) => number)).size, 1);
@@ -83,7 +83,7 @@ test('a draft is private, keeps its type version (F7), and becomes the incident 
   assert.deepEqual(await officer.get('/drafts'), []);
 });
 
-test('R6: a deleted draft leaves nothing, and nothing submitted can be deleted or overwritten', async () => {
+test('a deleted draft leaves nothing, and nothing submitted can be deleted or overwritten', async () => {
   const path = `/incidents/${randomUUID()}`;
   for (let edit = 0; edit < 10; edit++) await officer.put(path, { typeId: org.type.id, title: `Whispered ${edit}` });
   await officer.delete(path);

@@ -24,7 +24,7 @@ test('an event in the plain shape is stored as sent, at the site that it names i
   );
 });
 
-test('E4: a list becomes several events, and one that cannot be read does not cost the others', async () => {
+test('a list becomes several events, and one that cannot be read does not cost the others', async () => {
   const source = await newSource({ events: '$.alerts[*]', externalId: 'fingerprint', occurredAt: 'startsAt' });
   const alerts = [{ fingerprint: 'd4', startsAt: '2027-01-01T09:00:00+09:00' }, { fingerprint: 'd5' }, { fingerprint: 'd4' }];
   const { data } = await source.deliver({ alerts });
@@ -35,7 +35,7 @@ test('E4: a list becomes several events, and one that cannot be read does not co
   assert.deepEqual((await source.events()).map(({ externalId }) => externalId).sort(), ['d4', 'd5', 'd6']);
 });
 
-test('E5: the secret counts in the URL, in Basic auth, in a header and in the body, and is kept nowhere', async () => {
+test('the secret counts in the URL, in Basic auth, in a header and in the body, and is kept nowhere', async () => {
   const source = await newSource({ externalId: 'id' });
   const { secret, path } = source;
   const basic = Buffer.from(`hook:${secret}`).toString('base64');
@@ -59,7 +59,7 @@ test('E5: the secret counts in the URL, in Basic auth, in a header and in the bo
   assert.equal((await source.events()).length, 6);
 });
 
-test('E6: the same event arriving 20 times at once makes one entry, and another source keeps its own', async () => {
+test('the same event arriving 20 times at once makes one entry, and another source keeps its own', async () => {
   const [source, other] = [await newSource(), await newSource()];
   const event = sampleEvent();
   const statuses = await Promise.all([other, ...Array(20).fill(source)].map(({ deliver }) => statusOf(deliver(event))));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileTypeFromBuffer } from 'file-type';
-import { MEDIA_FORMATS } from '#rules/media';
-import { HEAD_BYTES, kindOfBytes } from '#rules/media-bytes';
+import { MEDIA_FORMATS } from '#rules/media/media';
+import { HEAD_BYTES, kindOfBytes } from '#rules/media/bytes';
 import { makeHeic, makePhoto, makeVideo } from './support/media.js';
 
 const kindOf = (bytes) => kindOfBytes(bytes.toString('latin1', 0, HEAD_BYTES));

@@ -122,7 +122,7 @@ test('only directors administer, and only their own organization', async () => {
   assert.deepEqual(await elsewhere.director.get('/invites'), []);
 });
 
-test('R4: a new role holds at once, and is in the audit trail with who, before and after', async () => {
+test('a new role holds at once, and is in the audit trail with who, before and after', async () => {
   const member = await org.invite('director');
   await director.patch(`/members/${member.id}`, { role: 'officer' });
   assert.equal((await member.send('get', '/invites')).status, 403);
@@ -130,7 +130,7 @@ test('R4: a new role holds at once, and is in the audit trail with who, before a
   assert.deepEqual([event.actorId, event.before, event.after], [director.id, { role: 'director' }, { role: 'officer' }]);
 });
 
-test('R5: a deactivated member is out at once, old tokens stay dead after reactivation, and reports still name them', async () => {
+test('a deactivated member is out at once, old tokens stay dead after reactivation, and reports still name them', async () => {
   const officer = await org.invite('officer');
   const { id } = await org.file(officer);
   assert.equal((await officer.patch('/me', { displayName: 'Olu Renamed', role: 'director' })).role, 'officer');
@@ -177,7 +177,7 @@ test('the members come whole, or page by page', async () => {
   assert.deepEqual(paged, await director.get('/members'));
 });
 
-test('R4: a site is added once however often it is sent, needs a real zone, and its changes are in the audit trail', async () => {
+test('a site is added once however often it is sent, needs a real zone, and its changes are in the audit trail', async () => {
   const body = { id: randomUUID(), name: 'Dock', timeZone: 'america/new york' };
   const site = await director.post('/sites', body);
   assert.deepEqual(await director.post('/sites', body), site);

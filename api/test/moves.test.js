@@ -25,7 +25,7 @@ const setUp = async () => {
   };
 };
 
-test('F9: open cases of older versions are counted by status, each with the status that it became', async () => {
+test('open cases of older versions are counted by status, each with the status that it became', async () => {
   const { director, path, fileIn, renameOpen, file } = await setUp();
   for (const status of ['Open', 'Open', 'Investigating', 'Closed']) await fileIn(status);
   assert.deepEqual(await director.get(path), { version: 1, statuses: [] });

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fact, paragraph, strong, table } from '../src/bundle/pdf/blocks.js';
-import { loadFonts } from '../src/bundle/pdf/fonts.js';
-import { renderPages } from '../src/bundle/pdf/pages.js';
-import { expenses, risk, time } from '../src/bundle/pdf/resources.js';
-import { ADDED_CHARACTERS, createTypesetter } from '../src/bundle/pdf/typeset.js';
+import { fact, paragraph, strong, table } from '../src/exports/bundle/pdf/blocks.js';
+import { loadFonts } from '../src/exports/bundle/pdf/fonts.js';
+import { renderPages } from '../src/exports/bundle/pdf/pages.js';
+import { expenses, risk, time } from '../src/exports/bundle/pdf/resources.js';
+import { ADDED_CHARACTERS, createTypesetter } from '../src/exports/bundle/pdf/typeset.js';
 import { textOfPdf } from './support/bundle.js';
 import { LEFT_TO_RIGHT, RIGHT_TO_LEFT } from './support/scripts.js';
 

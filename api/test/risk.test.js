@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { governingAssessment } from '#rules/resources/risk';
+import { governingAssessment } from '#rules/risk/risk';
 import { DAY, HOUR, toIso } from '#rules/time/clock';
 import { exportCase } from './support/bundle.js';
 import { madeAt } from './support/device.js';

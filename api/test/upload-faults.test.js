@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { MAX_BYTES } from '#rules/media';
+import { MAX_BYTES } from '#rules/media/media';
 import { beginUpload, fetchFile, filesIn, makePhoto, makeVideo, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';
 import { startServer } from './support/server.js';
@@ -38,7 +38,7 @@ test('an upload that is cut off leaves nothing behind', { timeout: 60_000 }, asy
   assert.deepEqual([filesIn(server, 'media'), await officer.get(`/incidents/${incidentId}/media`)], [[], []]);
 });
 
-test('C4: a critical report is filed while a video is still uploading', { timeout: 60_000 }, async () => {
+test('a critical report is filed while a video is still uploading', { timeout: 60_000 }, async () => {
   const sending = await halfSent();
   assert.equal((await org.file(officer, { severity: 'critical' })).number, 2);
   assert.equal(await sending.finish(), 200);

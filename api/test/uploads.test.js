@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { MAX_BYTES, MAX_MEDIA } from '#rules/media';
+import { MAX_BYTES, MAX_MEDIA } from '#rules/media/media';
 import { announcing, fetchFile, filesIn, makeHeic, makePhoto, makeVideo, sha256, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';
 import { startServer } from './support/server.js';
@@ -55,7 +55,7 @@ test('the kind comes from the bytes, whatever the name and type claim', async ()
   await assertRefused(id, '', 422, /empty/);
 });
 
-test('C12: an iPhone’s HEIC photo and QuickTime video are stored unchanged and can be downloaded', async () => {
+test('an iPhone’s HEIC photo and QuickTime video are stored unchanged and can be downloaded', async () => {
   const id = await newCase();
   for (const [bytes, type, extension] of [
     [makeHeic(), 'image/heic', 'heic'],
@@ -188,7 +188,7 @@ test('an upload that races its draft’s submit is on the record either way', as
   await Promise.all(Array.from({ length: 5 }, race));
 });
 
-test('R6: a draft’s uploads vanish with it, or one by one', async () => {
+test('a draft’s uploads vanish with it, or one by one', async () => {
   const id = randomUUID();
   const before = storedFiles();
   await officer.put(`/incidents/${id}`, org.report());

@@ -2,13 +2,13 @@ import { runHeadlessTask } from './support/android';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { feedStore } from '../src/services/alerts/feed';
 import { readinessStore } from '../src/services/alerts/receiver';
-import { sessionStore } from '../src/services/session';
+import { sessionStore } from '../src/services/session/session';
 import { joinServer, openApp, setOffline, titlesShown, tray } from './support/alerts';
 
 const PATIENT = { timeout: 20_000 };
 const eventually = (assertion) => waitFor(assertion, PATIENT);
 
-test('Acceptance 11: with no screen open, a critical incident shows its number and site, and a tap from a cold start opens it', async () => {
+test('with no screen open, a critical incident shows its number and site, and a tap from a cold start opens it', async () => {
   const org = await joinServer();
   const site = await org.director.post('/sites', { name: 'Dock <b>4</b>', timeZone: 'UTC' });
   await org.signIn();

@@ -23,7 +23,7 @@ const Field = () => {
   return <DateTimeField label="When" zone={zone} value={value} onChange={setValue} />;
 };
 
-test("T1: Android's dialog gets the site's digits, opens once however the form redraws, and answers to the latest form", async () => {
+test("Android's dialog gets the site's digits, opens once however the form redraws, and answers to the latest form", async () => {
   let answer;
   TimeDialog.open.mockReturnValue(new Promise((resolve) => (answer = resolve)));
   renderInApp(<Field />);

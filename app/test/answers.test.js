@@ -35,7 +35,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-test('F1, F2: a chain of follow-ups hides together, and comes back with its answers', () => {
+test('a chain of follow-ups hides together, and comes back with its answers', () => {
   renderInApp(<Form fields={CHAIN} />);
   choose('Injury?', 'Yes');
   choose('Treated?', 'Yes');

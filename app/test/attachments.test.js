@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Image, Linking } from 'react-native';
-import { MAX_BYTES } from '#rules/media';
+import { MAX_BYTES } from '#rules/media/media';
 import { queueUploads } from '../src/recoil/uploads';
 import AttachmentsField from '../src/scenes/Media/AttachmentsField';
 import { chooseFromLibrary, keptFiles, phone } from './support/phone';
@@ -138,7 +138,7 @@ test('from the library, a video that is too long or too large is refused with th
   expect([keptFiles().length, temporaryFiles(), onBusy.mock.calls]).toEqual([2, [], [[true], [false]]]);
 });
 
-test('C12: the picker is asked for formats that colleagues on any device can view', async () => {
+test('the picker is asked for formats that colleagues on any device can view', async () => {
   await open();
   await press('From library');
   expect(phone.libraryOptions).toMatchObject({ mediaType: 'mixed', assetRepresentationMode: 'compatible', selectionLimit: 50 });

@@ -7,7 +7,7 @@ import Preview from '../src/scenes/Builders/form/Preview';
 import TypeList from '../src/scenes/Builders/form/TypeList';
 import RuleField from '../src/scenes/Builders/rule/RuleField';
 import useBuilder from '../src/scenes/Builders/useBuilder';
-import { signOut } from '../src/services/signIn';
+import { signOut } from '../src/services/session/signIn';
 import { phone } from './support/phone';
 import { renderInApp } from './support/render';
 import { signInToStandIn, startStandIn } from './support/standIn';

@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { transitionCase, submitReport, useCase, useIncidentList } from '../src/recoil/incidents';
 import { reloadShown } from '../src/recoil/server';
 import IncidentList from '../src/scenes/Incidents/IncidentList';
-import { cacheStore, MAX_RECENT, recall, remember } from '../src/services/cache';
-import { loadOrganization, loadVersion } from '../src/services/organization';
-import { signOut } from '../src/services/signIn';
+import { cacheStore, MAX_RECENT, recall, remember } from '../src/services/sync/cache';
+import { loadOrganization, loadVersion } from '../src/services/sync/organization';
+import { signOut } from '../src/services/session/signIn';
 import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';
 
@@ -72,7 +72,7 @@ test('only the most recently opened cases are kept, each with its tabs, and none
   expect(onDisk('A kept')).toBe(0);
 });
 
-test('F7: the version that a draft began with is still there offline after a director has published the next', async () => {
+test('the version that a draft began with is still there offline after a director has published the next', async () => {
   const org = await signInToStandIn();
   await org.director.put(`/types/${org.type.id}`, { ...org.type, name: 'Renamed' });
   await loadOrganization();

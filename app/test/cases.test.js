@@ -68,7 +68,7 @@ test('an officer is offered neither the inbox, nor assignment, nor a correction 
   await waitFor(() => expect(org.standIn.notes).toMatchObject([{ text: 'The key turned up' }]));
 });
 
-test('F7: Details keeps the labels of the form version that the case was filed under', async () => {
+test('Details keeps the labels of the form version that the case was filed under', async () => {
   const org = await signInToStandIn('officer');
   const { type } = await fileFall(org, { hurt: false });
   await org.director.put(`/types/${type.id}`, { ...type, fields: [ask('hurt', 'Casualties?', 'yesno')] });
@@ -150,7 +150,7 @@ test('a note that cannot be saved says so and stays in its box', async () => {
   expect(screen.getByLabelText('New note')).toHaveDisplayValue('Spoke to Ana');
 });
 
-test('C11: a case raised to critical while offline says that directors have not been alerted', async () => {
+test('a case raised to critical while offline says that directors have not been alerted', async () => {
   const org = await signInToStandIn('officer');
   await org.file(org.member);
   await openCase();

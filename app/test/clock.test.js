@@ -69,7 +69,7 @@ describe.each([
   });
 });
 
-test('C9: a time that the officer took from their own watch is left as typed', async () => {
+test('a time that the officer took from their own watch is left as typed', async () => {
   const field = await startField();
   await field.setOffline(true);
   field.moveClock(2 * HOUR);

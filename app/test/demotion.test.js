@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useCase, useIncidentList } from '../src/recoil/incidents';
 import { reloadShown } from '../src/recoil/server';
-import { loadOrganization } from '../src/services/organization';
-import { sessionStore } from '../src/services/session';
+import { loadOrganization } from '../src/services/sync/organization';
+import { sessionStore } from '../src/services/session/session';
 import { phone } from './support/phone';
 import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';

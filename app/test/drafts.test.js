@@ -14,7 +14,18 @@ const start = async () => {
   kill();
   jest.resetModules();
   const load = (...names) => Object.assign({}, ...names.map((name) => require(`../src/services/${name}`)));
-  app = load('http', 'signIn', 'outbox', 'media/intake', 'media/queue', 'storage', 'drafts/store', 'drafts/sync', 'drafts/actions', 'drafts/submit');
+  app = load(
+    'session/http',
+    'session/signIn',
+    'sync/outbox',
+    'media/intake',
+    'media/queue',
+    'session/storage',
+    'drafts/store',
+    'drafts/sync',
+    'drafts/actions',
+    'drafts/submit'
+  );
   plugIn(app.http);
   await app.startSession();
   await app.openDrafts();
@@ -68,7 +79,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-test('C2: after a kill mid-form, with no signal, every answer and photo is there', async () => {
+test('after a kill mid-form, with no signal, every answer and photo is there', async () => {
   standIn.offline = true;
   const media = [await takePhoto()];
   await Promise.all(['G', 'Ga', 'Gate'].map((location) => edit({ location, media, answers: { details: { typed: '1,2,' } } })));
@@ -77,7 +88,7 @@ test('C2: after a kill mid-form, with no signal, every answer and photo is there
   expect(keptFiles()).toHaveLength(1);
 });
 
-test.each([1, 2, 3, 4, 5, 6])('C2: a kill at write %d of Submit leaves the draft or the report, and in the end one incident', async (fatal) => {
+test.each([1, 2, 3, 4, 5, 6])('a kill at write %d of Submit leaves the draft or the report, and in the end one incident', async (fatal) => {
   await synced({ media: [await takePhoto()] });
   let writes = 0;
   const killed = new Promise((resolve) => {
@@ -123,7 +134,7 @@ test('a draft that was submitted is never saved to the server again', async () =
   expect([standIn.incidents.get(id).location, standIn.drafts.size, draftsOnDisk()]).toEqual(['Roof', 0, []]);
 });
 
-test('R6: a draft deleted offline leaves no words or files, is deleted on the server after a restart, and stays gone', async () => {
+test('a draft deleted offline leaves no words or files, is deleted on the server after a restart, and stays gone', async () => {
   await synced();
   standIn.offline = true;
   await edit({ media: [await takePhoto()] });
@@ -209,7 +220,7 @@ test('a draft that the server will not take stays here and holds up no other', a
   expect([[...standIn.drafts.keys()], app.findDraft(refused).content.location.length]).toEqual([[id], 10_001]);
 });
 
-test("C5: the next member on the phone neither sees nor sends a colleague's draft, which waits for its author", async () => {
+test("the next member on the phone neither sees nor sends a colleague's draft, which waits for its author", async () => {
   await edit();
   await app.signOut();
   await signIn(await org.invite('officer'));

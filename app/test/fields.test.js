@@ -4,7 +4,7 @@ import { check, time } from '#rules/input';
 import DateField from '../src/components/DateField';
 import DateTimeField from '../src/components/DateTimeField';
 import NumberField from '../src/components/NumberField';
-import * as clock from '../src/services/clock';
+import * as clock from '../src/services/session/clock';
 import { renderInApp } from './support/render';
 
 let held;
@@ -45,7 +45,7 @@ describe('a number', () => {
     expect(screen.getByLabelText('Value')).toHaveDisplayValue(text);
   });
 
-  test('F12: text that could mean two numbers is no number, and says why once the officer moves on', () => {
+  test('text that could mean two numbers is no number, and says why once the officer moves on', () => {
     type('de-DE');
     fireEvent(screen.getByLabelText('Value'), 'focus');
     fireEvent.changeText(screen.getByLabelText('Value'), '1.250');
@@ -68,7 +68,7 @@ describe('a number', () => {
 describe('a time', () => {
   const show = (zone, initial) => renderInApp(<Holder as={DateTimeField} label="Occurred at" zone={zone} initial={initial} />);
 
-  test("T1: it is shown and entered on the site's clocks, with their label", () => {
+  test("it is shown and entered on the site's clocks, with their label", () => {
     show('Asia/Tokyo', '2027-01-05T01:00:00.000Z');
     expect(screen.getByText('JST')).toBeVisible();
     pick('Occurred at, time: 10:00', '2000-01-01T08:15');
@@ -77,7 +77,7 @@ describe('a time', () => {
     expect(held).toBe('2027-01-01T23:15:00.000Z');
   });
 
-  test('T3: a time that the clocks skipped says so, and is no time at all until it is changed', () => {
+  test('a time that the clocks skipped says so, and is no time at all until it is changed', () => {
     show('America/New_York', '2026-03-08T06:00:00.000Z');
     pick('Occurred at, time: 01:00', '2000-01-01T02:30');
     expect(screen.getByRole('alert')).toHaveTextContent(/clocks skipped 02:30 on 8 Mar 2026/);
@@ -111,7 +111,7 @@ describe('a time', () => {
   });
 });
 
-test('T4: a date is the day that was tapped, at either end of it', () => {
+test('a date is the day that was tapped, at either end of it', () => {
   renderInApp(<Holder as={DateField} label="Last seen" clearable />);
   pick('Last seen: not set', '2026-12-31T23:59');
   expect(held).toBe('2026-12-31');

@@ -1,6 +1,6 @@
 import { Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { saveFromServer, saveText } from '../src/services/files';
+import { saveFromServer, saveText } from '../src/services/device/files';
 import { phone } from './support/phone';
 import { signInToStandIn } from './support/standIn';
 
@@ -32,7 +32,7 @@ test('on iOS a download is asked for as the member, goes to the share sheet, and
   expect(phone.files.has('/app-1/Caches/all-cases.csv')).toBe(false);
 });
 
-test('C10: a Wi-Fi sign-in page or a refusal is never handed over as the file', async () => {
+test('a Wi-Fi sign-in page or a refusal is never handed over as the file', async () => {
   await signInToStandIn();
   await expect(saveFromServer('/nothing.csv', {}, 'a.csv')).rejects.toMatchObject({ code: 'not_found' });
   phone.network = async () => ({ status: 200, headers: { 'Content-Type': 'text/html' }, body: '<h1>Sign in</h1>' });

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
 import { draftsStore, openDrafts } from '../src/services/drafts/store';
 import { startUploader } from '../src/services/media/uploader';
-import { sendQueued } from '../src/services/outbox';
+import { sendQueued } from '../src/services/sync/outbox';
 import { phone } from './support/phone';
 import { startStandIn } from './support/standIn';
 

@@ -6,7 +6,7 @@ import { kill } from './support/launch';
 const loseReply = async (_request, proceed) => Promise.reject(await proceed());
 const note = (field, incident, text) => answered(field.app.addNote(field.fileOf(incident), { text }));
 
-test('C1: a submit whose reply is lost is resent unchanged, and makes one incident, number, audit event and alert', async () => {
+test('a submit whose reply is lost is resent unchanged, and makes one incident, number, audit event and alert', async () => {
   const field = await startField();
   const sent = [];
   field.intercept(/submit/, (request, proceed) => (sent.push(request) < 3 ? loseReply(request, proceed) : proceed()));
@@ -18,7 +18,7 @@ test('C1: a submit whose reply is lost is resent unchanged, and makes one incide
   expect(sent[2]).toEqual(sent[0]);
 });
 
-test('C2: reports queued offline survive a kill, and go in order with nobody asking', async () => {
+test('reports queued offline survive a kill, and go in order with nobody asking', async () => {
   const field = await startField();
   await field.setOffline(true);
   for (const title of ['First', 'Second', 'Third']) await field.submit({ title });
@@ -29,7 +29,7 @@ test('C2: reports queued offline survive a kill, and go in order with nobody ask
   expect(field.titles()).toEqual(['First', 'Second', 'Third']);
 });
 
-test('C3: a refused report keeps its error and holds only its own notes, until it is edited', async () => {
+test('a refused report keeps its error and holds only its own notes, until it is edited', async () => {
   const field = await startField();
   await field.setOffline(true);
   const { id } = await field.submit({ title: 'Refused', siteId: randomUUID() });
@@ -167,7 +167,7 @@ describe('a correction that loses to a colleague', () => {
   });
 });
 
-test('F10: a conflict that comes back at once goes to the open form, and leaves neither a note nor a queued write', async () => {
+test('a conflict that comes back at once goes to the open form, and leaves neither a note nor a queued write', async () => {
   const field = await startField('investigator');
   const incident = await field.file(field.member);
   await field.director.post(`/incidents/${incident.id}/transitions`, { from: 'Open', to: 'Closed' });

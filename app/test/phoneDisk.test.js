@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fetchPhoto } from '../src/services/media/transfer';
-import { signOut } from '../src/services/signIn';
-import { memberStorage } from '../src/services/storage';
+import { signOut } from '../src/services/session/signIn';
+import { memberStorage } from '../src/services/session/storage';
 import { mediaBytes, phone } from './support/phone';
 import { signInToStandIn } from './support/standIn';
 

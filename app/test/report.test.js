@@ -5,7 +5,7 @@ import { invalid } from '#rules/problem';
 import { ask, need } from '#rules/starters/parts';
 import App from '../src/App';
 import { syncDrafts } from '../src/recoil/drafts';
-import { loadOrganization } from '../src/services/organization';
+import { loadOrganization } from '../src/services/sync/organization';
 import { chooseFromLibrary } from './support/phone';
 import { signInToStandIn } from './support/standIn';
 
@@ -44,7 +44,7 @@ beforeEach(async () => {
   await renderAsync(<App />);
 });
 
-test('C11: a critical report queued offline says that directors have not been alerted, then shows its number', async () => {
+test('a critical report queued offline says that directors have not been alerted, then shows its number', async () => {
   await org.setOffline(true);
   await begin('Emergency');
   await choose('What is happening?', 'Fire');
@@ -57,7 +57,7 @@ test('C11: a critical report queued offline says that directors have not been al
   expect(incidents()).toMatchObject([{ title: 'Emergency: Fire', severity: 'critical', siteId: org.site.id }]);
 });
 
-test('C11: a report that an automation makes critical gets the same warning', async () => {
+test('a report that an automation makes critical gets the same warning', async () => {
   await org.setOffline(true);
   await begin('Facility fault');
   await choose('What is faulty?', 'Lift');
@@ -130,7 +130,7 @@ test('the picker puts the last type first and leaves archived ones out, and the 
   expect(screen.getByText('JST')).toBeOnTheScreen();
 });
 
-test('F7: a draft keeps the form that it began with, offline too, and is accepted on it', async () => {
+test('a draft keeps the form that it began with, offline too, and is accepted on it', async () => {
   await begin('General');
   await type('Details', 'Gate open');
   await press('Save draft');

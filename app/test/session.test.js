@@ -31,14 +31,14 @@ test('the refresh token is in the keychain and nowhere else, and signing out end
   await expect(field.anonymous.post('/auth/refresh', { refreshToken })).rejects.toMatchObject({ status: 401 });
 });
 
-test('C7: five requests that get 401 together share one refresh, and all go on', async () => {
+test('five requests that get 401 together share one refresh, and all go on', async () => {
   const field = await startField();
   field.standIn.accessTokens.clear();
   const replies = await Promise.all(Array.from({ length: 5 }, () => field.app.api.get('/sites')));
   expect([replies, refreshes(field)]).toEqual([Array(5).fill([field.site]), 1]);
 });
 
-test('C7: a 401 that arrives after the refresh has finished needs no second one', async () => {
+test('a 401 that arrives after the refresh has finished needs no second one', async () => {
   const field = await startField();
   field.standIn.accessTokens.clear();
   const release = delayReplies(field, /sites/);
@@ -72,7 +72,7 @@ test('a 401 for a token that was just refreshed leads to Sign in', async () => {
   expect([refreshes(field), signedInId(field)]).toEqual([1, undefined]);
 });
 
-test('C6: when both tokens expire offline, the member returns to Sign in with drafts and queue intact', async () => {
+test('when both tokens expire offline, the member returns to Sign in with drafts and queue intact', async () => {
   const field = await startField();
   await field.setOffline(true);
   await field.submit();
@@ -87,7 +87,7 @@ test('C6: when both tokens expire offline, the member returns to Sign in with dr
   expect([field.standIn.counter, await field.app.currentAccount().storage.get('draft/1')]).toEqual([1, { title: 'Half written' }]);
 });
 
-test("C5: the next member on a phone neither sees nor sends the queue, and it goes as its author's when they return", async () => {
+test("the next member on a phone neither sees nor sends the queue, and it goes as its author's when they return", async () => {
   const field = await startField();
   await field.setOffline(true);
   await field.submit();

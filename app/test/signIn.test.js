@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import SignIn from '../src/scenes/Auth/SignIn';
-import { sessionStore } from '../src/services/session';
+import { sessionStore } from '../src/services/session/session';
 import { renderInApp } from './support/render';
 import { PASSWORD, startStandIn } from './support/standIn';
 

@@ -43,7 +43,7 @@ beforeEach(async () => {
   await renderAsync(<App />);
 });
 
-test('Acceptance 7: offline, a report with a photo is pending sync; back online it gets a number and the photo is uploaded', async () => {
+test('offline, a report with a photo is pending sync; back online it gets a number and the photo is uploaded', async () => {
   await org.setOffline(true);
   await press('New incident');
   await press('General');
@@ -62,7 +62,7 @@ test('Acceptance 7: offline, a report with a photo is pending sync; back online 
   expect(screen.queryByText('pending sync')).toBeNull();
 });
 
-test('C11: while a critical report is queued, the home screen and Sync say that directors have not been alerted', async () => {
+test('while a critical report is queued, the home screen and Sync say that directors have not been alerted', async () => {
   await org.setOffline(true);
   await submit({ severity: 'critical' });
   await press('Directors have not been alerted yet');
@@ -74,7 +74,7 @@ test('C11: while a critical report is queued, the home screen and Sync say that 
   expect(screen.queryByText('Directors have not been alerted yet')).toBeNull();
 });
 
-test('C3: Edit on a refused report opens its form with the error on its field', async () => {
+test('Edit on a refused report opens its form with the error on its field', async () => {
   await org.setOffline(true);
   await submit({ title: 'Wrong site', siteId: randomUUID() });
   await org.setOffline(false);

@@ -7,9 +7,9 @@ import media from '../src/scenes/Media/feature';
 import MediaTab from '../src/scenes/Media/MediaTab';
 import UploadRows from '../src/scenes/Media/UploadRows';
 import { takeIn } from '../src/services/media/intake';
-import { queueWrite } from '../src/services/outbox';
-import { signOut } from '../src/services/signIn';
-import { syncNow } from '../src/services/triggers';
+import { queueWrite } from '../src/services/sync/outbox';
+import { signOut } from '../src/services/session/signIn';
+import { syncNow } from '../src/services/sync/triggers';
 import { plugIn } from './support/network';
 import { chooseFromLibrary, keptFiles, mediaBytes, phone, writeFile, writeTemporary } from './support/phone';
 import { renderInApp } from './support/render';
@@ -107,7 +107,7 @@ test('a receipt waits for its expense, and cannot be removed from under it', asy
   expect(states(org)).toEqual(['uploaded']);
 });
 
-test('C4: neither a critical report nor its photo waits for a video that is uploading', async () => {
+test('neither a critical report nor its photo waits for a video that is uploading', async () => {
   const org = await signInToStandIn();
   onUpload(org, (request, server) => (request.form.file[0] === 0xff ? server(request) : (request.onProgress(40, 100), never())));
   show();
@@ -118,7 +118,7 @@ test('C4: neither a critical report nor its photo waits for a video that is uplo
   await waitFor(() => expect(states(org)).toEqual(['pending', 'uploaded']));
 });
 
-test('C2, C8: killed in mid-upload, with temporary files purged and the app’s folder moved, the upload goes on unaided', async () => {
+test('killed in mid-upload, with temporary files purged and the app’s folder moved, the upload goes on unaided', async () => {
   const org = await signInToStandIn();
   const started = onUpload(org, never);
   show();
@@ -130,8 +130,8 @@ test('C2, C8: killed in mid-upload, with temporary files purged and the app’s 
   onUpload(org);
   let stop;
   await jest.isolateModulesAsync(async () => {
-    plugIn(require('../src/services/http').http);
-    await require('../src/services/signIn').startSession();
+    plugIn(require('../src/services/session/http').http);
+    await require('../src/services/session/signIn').startSession();
     stop = require('../src/services/media/uploader').startUploader();
   });
   await untilAllSent();
@@ -177,7 +177,7 @@ test.each([
   await untilAllSent();
 });
 
-test('C10: a Wi-Fi login page in reply to an upload is not taken for success', async () => {
+test('a Wi-Fi login page in reply to an upload is not taken for success', async () => {
   const org = await signInToStandIn();
   onUpload(org, async () => ({ status: 200, headers: {}, body: '<html>Welcome</html>' }));
   show();
@@ -186,7 +186,7 @@ test('C10: a Wi-Fi login page in reply to an upload is not taken for success', a
   expect(keptFiles()).toHaveLength(1);
 });
 
-test('C5: the next member neither sees nor sends a file, and it goes when its owner returns', async () => {
+test('the next member neither sees nor sends a file, and it goes when its owner returns', async () => {
   const org = await signInToStandIn();
   const colleague = await org.invite('investigator');
   const { id } = await org.file(org.member);

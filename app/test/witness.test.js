@@ -6,9 +6,9 @@ import { fingerprintOf, signNote, verifierKeyOf } from '#rules/proof/note';
 import { DAY } from '#rules/time/clock';
 import Record from '../src/scenes/Record/Record';
 import RecordBanner from '../src/scenes/Record/RecordBanner';
-import { sessionStore } from '../src/services/session';
-import { signOut } from '../src/services/signIn';
-import { checkRecord } from '../src/services/witness';
+import { sessionStore } from '../src/services/session/session';
+import { signOut } from '../src/services/session/signIn';
+import { checkRecord } from '../src/services/record/witness';
 import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';
 

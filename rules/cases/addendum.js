@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { orElse } from '../forms/schema.js';
 import { flag, id, oneOf, requiredText } from '../input.js';
 import { SEVERITIES } from '../vocabulary.js';
-import { permissionsFor } from './access.js';
+import { permissionsFor } from '../access/cases.js';
 import { isLessSevere, runAutomations } from './automations.js';
 import { reportInput } from './content.js';
 import { addStep, begin, criticalAlert } from './decision.js';

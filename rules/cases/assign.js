@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '../input.js';
 import { invalid, Problem } from '../problem.js';
-import { assertReads, permissionsFor } from './access.js';
+import { assertReads, permissionsFor } from '../access/cases.js';
 import { addStep, assignedTo, begin } from './decision.js';
 
 export const ASSIGNED_MEANWHILE = 'Someone else assigned this case first.';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { canRead, permissionsFor, wasAssigned } from './access.js';
+import { canRead, permissionsFor, wasAssigned } from '../access/cases.js';
 import { decideAssignment } from './assign.js';
 import { colleague, director, filed, investigator, leaver, outsider, refusalOf, reporter, decided, step } from './fixtures.js';
 import { decideTransition } from './transition.js';

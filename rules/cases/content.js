@@ -7,7 +7,7 @@ import { boundedList, optionalList, orElse } from '../forms/schema.js';
 import { settle } from '../forms/settle.js';
 import { isAnswered, isMap, own, shorten, unstorable } from '../forms/values.js';
 import { check, id, oneOf, requiredText, text, time } from '../input.js';
-import { announcedMedia, MAX_MEDIA, TOO_MUCH_MEDIA } from '../media.js';
+import { announcedMedia, MAX_MEDIA, TOO_MUCH_MEDIA } from '../media/media.js';
 import { fold } from '../text.js';
 import { MINUTE } from '../time/clock.js';
 import { PERSON_ROLES, SEVERITIES } from '../vocabulary.js';

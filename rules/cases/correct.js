@@ -6,7 +6,7 @@ import { check, id, oneOf, requiredText } from '../input.js';
 import { invalid, Problem } from '../problem.js';
 import { isRetyped } from '../time/wall.js';
 import { SEVERITIES } from '../vocabulary.js';
-import { assertReads, permissionsFor } from './access.js';
+import { assertReads, permissionsFor } from '../access/cases.js';
 import { isLessSevere, runAutomations } from './automations.js';
 import { answersInput, occurredAtProblem, reportInput, versionInput } from './content.js';
 import { addStep, begin } from './decision.js';

@@ -2,7 +2,7 @@ import { own, quote } from '../forms/values.js';
 import { invalid, Problem } from '../problem.js';
 import { HOUR, toIso } from '../time/clock.js';
 import { closedStatusesOf, findStatus } from '../workflows/definition.js';
-import { assertReads } from './access.js';
+import { assertReads } from '../access/cases.js';
 import { addStep, begin } from './decision.js';
 import { enterStatus } from './due.js';
 

@@ -8,7 +8,7 @@ const renamed = { ...workflowWith({ statuses: ['New', 'Closed'], transitions: [s
 const move = (file, actor, statusMap, workflow = renamed) => ({ ...decided(file, decideMove, actor, { workflow, statusMap }), workflow });
 const close = (file) => decided(file, decideTransition, director, { from: file.incident.status, to: 'Closed' });
 
-test('F9: a case in a renamed status still closes, on its own version or once moved to the new one', () => {
+test('a case in a renamed status still closes, on its own version or once moved to the new one', () => {
   const moved = move(filed(), director, { Open: 'New' });
   assert.deepEqual(
     [moved.steps[0].action, moved.steps[0].before.status, moved.incident.status, moved.incident.workflowVersion],

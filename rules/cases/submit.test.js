@@ -16,11 +16,11 @@ test("a report becomes a case in the workflow's first status, recorded whole in 
   assert.deepEqual([status, title, severity, reporterId, version, dueAt, closedAt], ['Open', 'Fall', 'medium', reporter.id, 1, LATER, null]);
 });
 
-test('F1: the answers of hidden questions are not stored', () => {
+test('the answers of hidden questions are not stored', () => {
   assert.deepEqual(filed({ content: { answers: { ...INJURED, injury: false } } }).incident.answers, { injury: false });
 });
 
-test('F7: a report is judged by the version that it began with, and stored as that version', () => {
+test('a report is judged by the version that it began with, and stored as that version', () => {
   const second = { fields: [...FIELDS, need('shift', 'Shift', 'text')] };
   assert.deepEqual(Object.keys(judge({}, second).fields), ['answers.shift']);
   assert.equal(filed({ type: { archived: true }, content: { typeVersion: 1 } }).incident.typeVersion, 1);
@@ -39,7 +39,7 @@ test('an incident may have occurred up to 5 minutes from now, and no later', () 
   assert.match(judge({ occurredAt: '2027-01-06T09:05:01Z' }).fields.occurredAt, /future/);
 });
 
-test('R3: the phone refuses text that the server could not store, on its field', () => {
+test('the phone refuses text that the server could not store, on its field', () => {
   const { fields } = judge({ title: 'a\0', answers: { injury: false, cause: 'b\ud83d' } });
   assert.deepEqual(Object.keys(fields), ['title', 'answers.cause']);
 });
@@ -51,7 +51,7 @@ test('a late report keeps when it was filed on the phone, but no time after its 
   assert.deepEqual(times({ createdAt: LATER, filedAt: LATER }), [NOW, NOW, NOW]);
 });
 
-test('Acceptance 11: a critical report alerts the directors once', () => {
+test('a critical report alerts the directors once', () => {
   const automations = [{ name: 'Always grave', severityAtLeast: 'critical' }];
   for (const setup of [
     { content: { severity: 'critical' } },

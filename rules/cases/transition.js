@@ -7,7 +7,7 @@ import { invalid, Problem } from '../problem.js';
 import { fold } from '../text.js';
 import { byEffort, hasSeveralButtonsTo, labelOf, missingAnswers, needsOf, transitionsFor, whyBarred } from '../workflows/actions.js';
 import { findStatus, statusName, transitionLabel } from '../workflows/definition.js';
-import { assertReads, permissionsFor } from './access.js';
+import { assertReads, permissionsFor } from '../access/cases.js';
 import { runAutomations } from './automations.js';
 import { answersInput } from './content.js';
 import { addStep, begin } from './decision.js';

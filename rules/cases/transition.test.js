@@ -13,7 +13,7 @@ const offered = (file, actor) => actionsFor(file, actor).map((action) => action.
 const blockedActionsFor = (file, actor) => stepsFor(file, actor).blockedActions;
 const closing = (rules, setup) => filed({ workflow: { transitions: [step('Open', 'Closed', rules)] }, ...setup });
 
-test('Acceptance 4: a transition limited to other roles is neither offered nor accepted', () => {
+test('a transition limited to other roles is neither offered nor accepted', () => {
   assert.deepEqual([offered(filed(), reporter), offered(filed(), investigator)], [[], ['Working', 'Closed']]);
   assert.equal(refused(filed(), reporter, 'Closed').status, 403);
 });
@@ -34,7 +34,7 @@ test('a transition is one step with its note as the reason, and statuses match i
   ]);
 });
 
-test('F10: the second of two transitions gets a 409 with the new state', () => {
+test('the second of two transitions gets a 409 with the new state', () => {
   const won = go(filed(), investigator, 'Working');
   const { status, current } = refused(won, director, 'Closed', { from: 'Open' });
   assert.deepEqual([status, current], [409, won.incident]);
@@ -45,7 +45,7 @@ test('a member who may not read a case learns nothing of it from a stale transit
   assert.deepEqual([status, current], [404, undefined]);
 });
 
-test('F11: reopening a case clears closedAt, and the step keeps it', () => {
+test('reopening a case clears closedAt, and the step keeps it', () => {
   const { incident, steps } = go(go(filed(), investigator, 'Closed'), investigator, 'Open');
   assert.deepEqual([incident.closedAt, steps[0].before.closedAt], [null, LATER]);
 });
@@ -66,7 +66,7 @@ test('a case is overdue once it has rested in a status past its hours, and never
   assert.equal(isOverdue(go(open, director, 'Closed').incident, '2030-01-01T00:00:00Z'), false);
 });
 
-test('F5: requiresFields takes no and 0 as filled, and skips what is hidden or not in the form', () => {
+test('requiresFields takes no and 0 as filled, and skips what is hidden or not in the form', () => {
   const file = closing({ requiresFields: ['injury', 'loss', 'hospital', 'elsewhere'] }, { content: { answers: { injury: false, loss: 0 } } });
   assert.deepEqual(actionsFor(file, director), [{ to: 'Closed', label: 'Closed', needs: { fields: [], note: false, assignee: false, risk: false } }]);
   assert.equal(go(file, director, 'Closed').incident.status, 'Closed');

@@ -7,7 +7,7 @@ import { settle } from './settle.js';
 
 const chain = compileForm(FIELDS);
 
-test('Acceptance 2: a follow-up appears and is required on yes, and hides and is cleared on no', () => {
+test('a follow-up appears and is required on yes, and hides and is cleared on no', () => {
   const yes = settle(chain, { injury: true });
   assert.deepEqual([yes.isShown('treated'), yes.isRequired('treated')], [true, true]);
   const no = settle(chain, { injury: false, treated: false });

@@ -77,7 +77,7 @@ test('a long value stands beneath the sentence, whole', () => {
   assert.deepEqual(corrected({ answers: { cause } }), ['"Root cause" corrected: checked the log', 'Before: Not answered', `After: ${cause}`]);
 });
 
-test('F11: closing and reopening each have their sentence, with the note and the answers given on the way', () => {
+test('closing and reopening each have their sentence, with the note and the answers given on the way', () => {
   const closed = decided(filed(), decideTransition, investigator, { from: 'Open', to: 'Closed', answers: { cause: 'Ice' }, note: 'Gritted' });
   assert.deepEqual(linesOf(lastStep(closed)), ['Moved from Open to Closed: Gritted', '"Root cause" given as Ice']);
   assert.equal(lastStep(decided(closed, decideTransition, investigator, { from: 'Closed', to: 'Open' })).sentence, 'Reopened, from Closed to Open');
@@ -104,7 +104,7 @@ test('an automation acts under its own name', () => {
   assert.deepEqual(linesOf(words), ['Severity raised from Low to High', 'Assigned to Ivo', 'Directors alerted', 'Set off by Ivo']);
 });
 
-test('C9: both clocks are told when they differ, and not when they agree', () => {
+test('both clocks are told when they differ, and not when they agree', () => {
   const clocksOf = (device) => wordsOf({ entity: 'note', action: 'create', after: { text: 'Hello' }, device }).clocks;
   assert.deepEqual(clocksOf({ madeAt: '2027-01-06T14:59:30.000Z', clock: '2027-01-06T15:00:20.000Z' }), []);
   assert.deepEqual(clocksOf({ madeAt: '2027-01-06T01:00:00.000Z', clock: '2027-01-06T03:00:00.000Z' }), [

@@ -1,6 +1,6 @@
-import { titleOf } from '../events/inbox.js';
-import { MAPPED_PARTS } from '../events/inputs.js';
-import { shownEvent } from '../events/payload.js';
+import { titleOf } from '../inbox/inbox.js';
+import { MAPPED_PARTS } from '../inbox/inputs.js';
+import { shownEvent } from '../inbox/payload.js';
 import { quote } from '../forms/values.js';
 import { formatDateTime } from '../time/clock.js';
 import { describeAnyEvent } from './generic.js';

@@ -1,4 +1,4 @@
-import { formatSize } from '../media.js';
+import { formatSize } from '../media/media.js';
 import { capitalize, countOf } from '../text.js';
 
 const aboutFile = (verb) => (_event, context) => {

@@ -1,7 +1,7 @@
-import { ACTIVITY_LABELS } from '../resources/activity.js';
-import { formatWorkedAt } from '../resources/costs.js';
-import { WIDGET_TITLES } from '../resources/dashboard.js';
-import { formatMoney } from '../resources/money.js';
+import { ACTIVITY_LABELS } from '../shifts/activity.js';
+import { formatWorkedAt } from '../costs/costs.js';
+import { WIDGET_TITLES } from '../dashboard/layout.js';
+import { formatMoney } from '../costs/money.js';
 import { formatDate, formatDateTime, formatDuration, minutesBetween } from '../time/clock.js';
 
 const aboutTime =

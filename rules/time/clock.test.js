@@ -12,26 +12,26 @@ test('a site in a zone that only a newer server knows has its times in UTC, and 
   assert.deepEqual(timesShowing('2027-01-06', '01:00', 'America/Newtown'), ['2027-01-06T01:00:00.000Z']);
 });
 
-test('T1: 01:00 UTC at a site in Tokyo reads 10:00 JST on a device in Los Angeles', () => {
+test('01:00 UTC at a site in Tokyo reads 10:00 JST on a device in Los Angeles', () => {
   assert.equal(formatDateTime('2027-01-06T01:00:00Z', 'Asia/Tokyo'), '6 Jan 2027, 10:00 JST');
 });
 
-test('T2: a night shift over the end of summer time lasts 9 hours', () => {
+test('a night shift over the end of summer time lasts 9 hours', () => {
   const [start] = timesShowing('2026-10-24', '22:00', 'Europe/Berlin');
   const [end] = timesShowing('2026-10-25', '06:00', 'Europe/Berlin');
   assert.equal(formatDuration(minutesBetween(start, end)), '9 h');
 });
 
-test('T3: a skipped time never happened, and a repeated one happened twice', () => {
+test('a skipped time never happened, and a repeated one happened twice', () => {
   assert.deepEqual(timesShowing('2026-03-08', '02:30', 'America/New_York'), []);
   assert.deepEqual(timesShowing('2026-11-01', '01:30', 'America/New_York'), ['2026-11-01T05:30:00.000Z', '2026-11-01T06:30:00.000Z']);
 });
 
-test('T4: a date is the same calendar day in any zone', () => {
+test('a date is the same calendar day in any zone', () => {
   assert.equal(formatDate('2027-01-01'), '1 Jan 2027');
 });
 
-test('T5: times are right on an engine whose locale functions are of no use', (t) => {
+test('times are right on an engine whose locale functions are of no use', (t) => {
   t.mock.method(Date.prototype, 'toLocaleString', () => 'unreadable');
   t.mock.method(Intl, 'DateTimeFormat', () => assert.fail('Intl was asked'));
   assert.equal(formatTime('2027-07-01T12:00:00Z', 'Asia/Kathmandu'), '17:45 UTC+5:45');

@@ -1,4 +1,4 @@
-import { canRead } from '../cases/access.js';
+import { canRead } from '../access/cases.js';
 import { settleCase } from '../cases/form.js';
 import { compileForm } from '../forms/compile.js';
 import { isAnswered, own } from '../forms/values.js';

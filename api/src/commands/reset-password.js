@@ -6,9 +6,9 @@ import { runOnInstall } from '../record/install.js';
 export const task = async ({ address }, say) => {
   const [{ record }, { findGrant, withCode }, { memberByEmail }, { issueReset }] = await Promise.all([
     import('../record/write.js'),
-    import('../services/codes.js'),
-    import('../services/members.js'),
-    import('../services/resets.js'),
+    import('../accounts/codes.js'),
+    import('../accounts/members.js'),
+    import('../accounts/resets.js'),
   ]);
   const member = await memberByEmail(address);
   if (!member) throw new OperatorError(`No account has the address ${address}. Check it, and that DATA_DIR is the server's.`);

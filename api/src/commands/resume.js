@@ -31,7 +31,7 @@ export const task = async ({ reason, newKeys }, say) => {
     say(`${await titleOf(orgId)}: the break is on the record, and new events are signed.`);
     if (findings.broken) say('  Phones that saw the earlier history will warn until a director acknowledges it, under Settings, Record.');
   }
-  const { resealAccounts } = await import('../services/credentials.js');
+  const { resealAccounts } = await import('../accounts/credentials.js');
   if (newKeys && (await resealAccounts()))
     say('Passwords and ingest secrets went with the old keys. Begin with "sims reset-password" for a director.');
   if (failed.length === 0) say('The record verifies and is being signed. There was nothing to resume.');

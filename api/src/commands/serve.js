@@ -1,6 +1,6 @@
 import { DAY, toIso } from '#rules/time/clock';
 import { config } from '../config.js';
-import { listensOutside } from '../services/server-names.js';
+import { listensOutside } from '../tls/server-names.js';
 
 const EXPIRY_NOTICE_MS = 90 * DAY;
 // Longer than the time that requests in flight are given.
@@ -31,7 +31,7 @@ const stopOnSignal = (stop) => {
 
 /** Starts the server, says where it is, and stops it cleanly on Ctrl-C or SIGTERM. */
 export const serve = async () => {
-  const [{ startServer }, { printSetupLink }] = await Promise.all([import('../server.js'), import('../services/setup-code.js')]);
+  const [{ startServer }, { printSetupLink }] = await Promise.all([import('../server.js'), import('../accounts/setup-code.js')]);
   const { addresses, uncovered, generated, stop } = await startServer();
   stopOnSignal(stop);
 

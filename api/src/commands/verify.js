@@ -78,6 +78,6 @@ export const register = (program) =>
     .action(async (bundle, options) => {
       const given = readOptions(options);
       const verified =
-        bundle === undefined ? runOnInstall('verify', given) : (await import('../bundle/verify.js')).verifyBundle(bundle, given, console.log);
+        bundle === undefined ? runOnInstall('verify', given) : (await import('../exports/bundle/verify.js')).verifyBundle(bundle, given, console.log);
       if (!(await verified)) process.exitCode = 1;
     });

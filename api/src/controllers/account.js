@@ -3,11 +3,11 @@ import { invalid, Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { updated } from '../record/changes.js';
-import { tryPassword } from '../services/limits.js';
-import { readMember, signIn, withOrganization } from '../services/members.js';
-import { hashPassword } from '../services/credentials.js';
-import { noticesOf, replacePassword } from '../services/resets.js';
-import { memberOfSession } from '../services/sessions.js';
+import { tryPassword } from '../accounts/limits.js';
+import { readMember, signIn, withOrganization } from '../accounts/members.js';
+import { hashPassword } from '../accounts/credentials.js';
+import { noticesOf, replacePassword } from '../accounts/resets.js';
+import { memberOfSession } from '../accounts/sessions.js';
 
 const router = createRouter();
 

@@ -7,16 +7,16 @@ import {
   decideActivity,
   decideActivityCorrection,
   decideActivityLink,
-} from '#rules/resources/activity';
-import { decideVoid } from '#rules/resources/amend';
+} from '#rules/shifts/activity';
+import { decideVoid } from '#rules/record/amend';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { findActivity, readActivity, storedActivity } from '../models/activity-entry.js';
 import { nextStartAfter, readShift } from '../models/shift.js';
 import { created, updated } from '../record/changes.js';
-import { clockAt } from '../services/clock.js';
-import { assertMayLink } from '../services/late-work.js';
-import { decided, pageByStart, pagingByStart } from '../services/shifts.js';
+import { clockAt } from '../settings/clock.js';
+import { assertMayLink } from '../cases/late-work.js';
+import { decided, pageByStart, pagingByStart } from '../shifts/shared.js';
 
 const router = createRouter();
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { addendumInput, decideAddendum, inNotes } from '#rules/cases/addendum';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
-import { announceMissing } from '../services/attachments.js';
-import { caseView, decisionChanges, fileOf, findIncident } from '../services/cases.js';
-import { incidentToAddTo } from '../services/late-work.js';
-import { noteChange } from '../services/notes.js';
+import { announceMissing } from '../evidence/attachments.js';
+import { caseView, decisionChanges, fileOf, findIncident } from '../cases/cases.js';
+import { incidentToAddTo } from '../cases/late-work.js';
+import { noteChange } from '../cases/notes.js';
 
 const router = createRouter();
 

@@ -1,11 +1,11 @@
 import { acknowledgeInput, alertsQuery } from '#rules/alerts';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, Page } from '../middleware/router.js';
-import { acknowledging } from '../services/alerts/acknowledge.js';
-import { latestAlertMail } from '../services/alerts/mail.js';
-import { raiseTestAlert } from '../services/alerts/raise.js';
-import { listAlerts, readAlert, roundsOfAlerts } from '../services/alerts/read.js';
-import { findIncident, readIncident } from '../services/cases.js';
+import { acknowledging } from '../alerts/acknowledge.js';
+import { latestAlertMail } from '../alerts/mail.js';
+import { raiseTestAlert } from '../alerts/raise.js';
+import { listAlerts, readAlert, roundsOfAlerts } from '../alerts/read.js';
+import { findIncident, readIncident } from '../cases/cases.js';
 
 const router = createRouter();
 

@@ -1,11 +1,11 @@
-import { withoutSendersSecrets } from '#rules/events/payload';
+import { withoutSendersSecrets } from '#rules/inbox/payload';
 import { historyQuery, trailQuery } from '#rules/history/requests';
 import { ROLES } from '#rules/vocabulary';
 import { join, row, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
 import { readPage } from '../record/pages.js';
-import { readIncident } from '../services/cases.js';
-import { withWords } from '../services/history.js';
+import { readIncident } from '../cases/cases.js';
+import { withWords } from '../history/words.js';
 
 const router = createRouter();
 

@@ -1,14 +1,14 @@
 import { pipeline } from 'node:stream/promises';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
-import { gatherCase } from '../bundle/gather.js';
-import { prepareExport } from '../bundle/prepare.js';
-import { bundleStream } from '../bundle/write.js';
+import { gatherCase } from '../exports/bundle/gather.js';
+import { prepareExport } from '../exports/bundle/prepare.js';
+import { bundleStream } from '../exports/bundle/write.js';
 import { config } from '../config.js';
 import { createRouter } from '../middleware/router.js';
 import { sealsOn } from '../models/media.js';
 import { noted } from '../record/changes.js';
-import { readIncident } from '../services/cases.js';
+import { readIncident } from '../cases/cases.js';
 
 const router = createRouter();
 

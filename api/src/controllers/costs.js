@@ -1,16 +1,16 @@
 import { reasonInput } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
-import { decideVoid, NOT_VOIDED } from '#rules/resources/amend';
-import { canVoid, checkExpenseDate, decideWorkedAt, expenseInput, timeEntryInput } from '#rules/resources/costs';
+import { decideVoid, NOT_VOIDED } from '#rules/record/amend';
+import { canVoid, checkExpenseDate, decideWorkedAt, expenseInput, timeEntryInput } from '#rules/costs/costs';
 import { ROLES } from '#rules/vocabulary';
 import { raw, row, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { created, updated } from '../record/changes.js';
-import { announce, findMedia } from '../services/attachments.js';
-import { readIncident } from '../services/cases.js';
-import { clockAt } from '../services/clock.js';
-import { entriesQuery, listEntries } from '../services/entries.js';
-import { incidentToAddTo } from '../services/late-work.js';
+import { announce, findMedia } from '../evidence/attachments.js';
+import { readIncident } from '../cases/cases.js';
+import { clockAt } from '../settings/clock.js';
+import { entriesQuery, listEntries } from '../cases/entries.js';
+import { incidentToAddTo } from '../cases/late-work.js';
 
 const router = createRouter();
 

@@ -2,8 +2,8 @@ import { pipeline } from 'node:stream/promises';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { noted } from '../record/changes.js';
-import { csvChunks, surveyExport } from '../services/csv/export.js';
-import { filterInput } from '../services/listing.js';
+import { csvChunks, surveyExport } from '../exports/csv/export.js';
+import { filterInput } from '../cases/listing.js';
 
 const router = createRouter();
 

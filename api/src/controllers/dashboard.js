@@ -1,12 +1,12 @@
 import { invalid } from '#rules/problem';
-import { decideLayout, layoutInput, spanInput } from '#rules/resources/dashboard';
+import { decideLayout, layoutInput, spanInput } from '#rules/dashboard/layout';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { readLayout } from '../models/dashboard.js';
 import { Site } from '../models/site.js';
 import { Type } from '../models/type.js';
 import { created, updated } from '../record/changes.js';
-import { withFigures } from '../services/figures.js';
+import { withFigures } from '../dashboard/figures.js';
 
 const router = createRouter();
 

@@ -11,8 +11,8 @@ import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
 import { Member } from '../models/member.js';
 import { Type } from '../models/type.js';
 import { Workflow } from '../models/workflow.js';
-import { definitionVersion, firstVersion, nextVersion, versionHistory } from '../services/definitions.js';
-import { roster, rosterQuery } from '../services/roster.js';
+import { definitionVersion, firstVersion, nextVersion, versionHistory } from '../settings/definitions.js';
+import { roster, rosterQuery } from '../settings/lists.js';
 
 const router = createRouter();
 

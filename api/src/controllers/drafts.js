@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { canRead } from '#rules/cases/access';
+import { canRead } from '#rules/access/cases';
 import { draftInput } from '#rules/cases/content';
 import { paging, time } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
-import { detachDraftMedia } from '../services/attachments.js';
-import { findIncident } from '../services/cases.js';
-import { draftView, findDraft, listDrafts, removeDraft, saveDraft, savedElsewhere } from '../services/drafts.js';
-import { eventOfDraft, returned } from '../services/events.js';
-import { sweepDraftMedia } from '../services/evidence.js';
-import { assertOwnSite } from '../services/sites.js';
+import { detachDraftMedia } from '../evidence/attachments.js';
+import { findIncident } from '../cases/cases.js';
+import { draftView, findDraft, listDrafts, removeDraft, saveDraft, savedElsewhere } from '../cases/drafts.js';
+import { eventOfDraft, returned } from '../inbox/external-events.js';
+import { sweepDraftMedia } from '../evidence/storage.js';
+import { assertOwnSite } from '../settings/sites.js';
 
 const router = createRouter();
 const unrecorded = 'a draft is private scratch, and never enters the log';

@@ -1,6 +1,6 @@
-import { canReturn, reportFrom } from '#rules/events/inbox';
-import { convertInput, inboxQuery, stepInput } from '#rules/events/inputs';
-import { shownEvent } from '#rules/events/payload';
+import { canReturn, reportFrom } from '#rules/inbox/inbox';
+import { convertInput, inboxQuery, stepInput } from '#rules/inbox/inputs';
+import { shownEvent } from '#rules/inbox/payload';
 import { reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { CASE_ROLES } from '#rules/vocabulary';
@@ -8,11 +8,11 @@ import { empty, raw, row, rows, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
 import { Type } from '../models/type.js';
 import { updated } from '../record/changes.js';
-import { caseView, fileOf, findIncident } from '../services/cases.js';
-import { draftView, findDraft, saveDraft, unknownType } from '../services/drafts.js';
-import { derivedId, readEvent, returned, untieDrafts } from '../services/events.js';
-import { readMember } from '../services/members.js';
-import { sitesOf } from '../services/sites.js';
+import { caseView, fileOf, findIncident } from '../cases/cases.js';
+import { draftView, findDraft, saveDraft, unknownType } from '../cases/drafts.js';
+import { derivedId, readEvent, returned, untieDrafts } from '../inbox/external-events.js';
+import { readMember } from '../accounts/members.js';
+import { sitesOf } from '../settings/sites.js';
 
 const router = createRouter();
 const roles = CASE_ROLES;

@@ -2,7 +2,7 @@ import { Problem } from '#rules/problem';
 import { rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { Type } from '../models/type.js';
-import { removedQuestionsOf } from '../services/definitions.js';
+import { removedQuestionsOf } from '../settings/definitions.js';
 
 const router = createRouter();
 

@@ -1,6 +1,6 @@
 import { CASE_ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
-import { countNewEvents } from '../services/inbox.js';
+import { countNewEvents } from '../inbox/count.js';
 
 const router = createRouter();
 

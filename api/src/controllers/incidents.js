@@ -10,14 +10,14 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { raw } from '../db/query.js';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
-import { acknowledgingToo } from '../services/alerts/acknowledge.js';
-import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, readIncident } from '../services/cases.js';
-import { draftView, findDraft } from '../services/drafts.js';
-import { knownIncident } from '../services/late-work.js';
-import { filterInput, findIncidents } from '../services/listing.js';
-import { noteChange } from '../services/notes.js';
-import { assertOwnSite } from '../services/sites.js';
-import { prepareSubmit } from '../services/submission.js';
+import { acknowledgingToo } from '../alerts/acknowledge.js';
+import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, readIncident } from '../cases/cases.js';
+import { draftView, findDraft } from '../cases/drafts.js';
+import { knownIncident } from '../cases/late-work.js';
+import { filterInput, findIncidents } from '../cases/listing.js';
+import { noteChange } from '../cases/notes.js';
+import { assertOwnSite } from '../settings/sites.js';
+import { prepareSubmit } from '../cases/submission.js';
 
 const router = createRouter();
 

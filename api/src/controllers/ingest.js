@@ -1,15 +1,15 @@
 import { unescape } from 'node:querystring';
 import express from 'express';
-import { createAllowance, EVENTS_A_SECOND } from '#rules/events/allowance';
-import { countEvents, readDelivery } from '#rules/events/delivery';
-import { plainEvent } from '#rules/events/inputs';
-import { keptPayload, MAX_DELIVERY_KB, parsePayload, sampleOf, secretsIn } from '#rules/events/payload';
+import { createAllowance, EVENTS_A_SECOND } from '#rules/inbox/allowance';
+import { countEvents, readDelivery } from '#rules/inbox/delivery';
+import { plainEvent } from '#rules/inbox/inputs';
+import { keptPayload, MAX_DELIVERY_KB, parsePayload, sampleOf, secretsIn } from '#rules/inbox/payload';
 import { Problem } from '#rules/problem';
 import { createRouter, PUBLIC } from '../middleware/router.js';
 import { loggedRow } from '../record/as-logged.js';
-import { receiveEvents } from '../services/events.js';
-import { sitesOf } from '../services/sites.js';
-import { findSender, isSecretOf, noteDelivery } from '../services/sources.js';
+import { receiveEvents } from '../inbox/external-events.js';
+import { sitesOf } from '../settings/sites.js';
+import { findSender, isSecretOf, noteDelivery } from '../inbox/sources.js';
 
 const MOST_SECRETS_TRIED = 10;
 

@@ -6,10 +6,10 @@ import { sql } from '../db/query.js';
 import { createRouter, PUBLIC } from '../middleware/router.js';
 import { Organization } from '../models/organization.js';
 import { created } from '../record/changes.js';
-import { findGrant, revoked, revokeGrants, storeCode, used, withCode } from '../services/codes.js';
-import { tryCode } from '../services/limits.js';
-import { assertStillDirects, enrol, memberByEmail } from '../services/members.js';
-import { roster, rosterQuery } from '../services/roster.js';
+import { findGrant, revoked, revokeGrants, storeCode, used, withCode } from '../accounts/codes.js';
+import { tryCode } from '../accounts/limits.js';
+import { assertStillDirects, enrol, memberByEmail } from '../accounts/members.js';
+import { roster, rosterQuery } from '../settings/lists.js';
 
 const LIFE = 7 * DAY;
 const REMEDY = 'ask your director for a new one';

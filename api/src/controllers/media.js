@@ -1,5 +1,5 @@
 import { reasonInput } from '#rules/input';
-import { canOpenMedia, mediaFileName } from '#rules/media';
+import { canOpenMedia, mediaFileName } from '#rules/media/media';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { dataPath } from '../config.js';
@@ -7,12 +7,12 @@ import { rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { copiesOf } from '../models/media.js';
 import { updated } from '../record/changes.js';
-import { findMedia } from '../services/attachments.js';
-import { readIncident } from '../services/cases.js';
-import { findDraft } from '../services/drafts.js';
-import { sweepDraftMedia } from '../services/evidence.js';
-import { withSeals } from '../services/seals.js';
-import { forgetThumbnail, thumbnailOf } from '../services/thumbnails.js';
+import { findMedia } from '../evidence/attachments.js';
+import { readIncident } from '../cases/cases.js';
+import { findDraft } from '../cases/drafts.js';
+import { sweepDraftMedia } from '../evidence/storage.js';
+import { withSeals } from '../evidence/seals.js';
+import { forgetThumbnail, thumbnailOf } from '../evidence/thumbnails.js';
 
 const router = createRouter();
 

@@ -8,9 +8,9 @@ import { findStatus } from '#rules/workflows/definition';
 import { row, rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { loggedRow } from '../record/as-logged.js';
-import { decisionChanges } from '../services/cases.js';
-import { definitionVersion } from '../services/definitions.js';
-import { visibleTo } from '../services/visibility.js';
+import { decisionChanges } from '../cases/cases.js';
+import { definitionVersion } from '../settings/definitions.js';
+import { visibleTo } from '../cases/visibility.js';
 
 // A request moves this many, so that filing never waits long for the organization's log.
 const BATCH = 200;

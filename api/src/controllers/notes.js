@@ -3,9 +3,9 @@ import { invalid } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { Note } from '../models/note.js';
-import { entriesQuery, listEntries } from '../services/entries.js';
-import { incidentToAddTo } from '../services/late-work.js';
-import { noteChange } from '../services/notes.js';
+import { entriesQuery, listEntries } from '../cases/entries.js';
+import { incidentToAddTo } from '../cases/late-work.js';
+import { noteChange } from '../cases/notes.js';
 
 const router = createRouter();
 

@@ -4,10 +4,10 @@ import { createRouter, PUBLIC } from '../middleware/router.js';
 import { Member } from '../models/member.js';
 import { Organization } from '../models/organization.js';
 import { created, updated } from '../record/changes.js';
-import { starterChanges } from '../services/definitions.js';
-import { limitCodes, limitNewOrganizations } from '../services/limits.js';
-import { enrol } from '../services/members.js';
-import { lockSetup, opensSetup, printSetupLink, setupRefusal } from '../services/setup-code.js';
+import { starterChanges } from '../settings/definitions.js';
+import { limitCodes, limitNewOrganizations } from '../accounts/limits.js';
+import { enrol } from '../accounts/members.js';
+import { lockSetup, opensSetup, printSetupLink, setupRefusal } from '../accounts/setup-code.js';
 
 const router = createRouter();
 

@@ -1,11 +1,11 @@
-import { rateRisk, replaces, riskInput } from '#rules/resources/risk';
-import { timeMade } from '#rules/resources/times';
+import { rateRisk, replaces, riskInput } from '#rules/risk/risk';
+import { timeMade } from '#rules/time/judging';
 import { CASE_ROLES, ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { findAssessment, nextOrdinal, riskOf } from '../models/risk-assessment.js';
 import { created } from '../record/changes.js';
-import { readIncident } from '../services/cases.js';
-import { entriesQuery, listEntries } from '../services/entries.js';
+import { readIncident } from '../cases/cases.js';
+import { entriesQuery, listEntries } from '../cases/entries.js';
 
 const router = createRouter();
 

@@ -9,15 +9,15 @@ import {
   shiftCorrectionInput,
   shiftEndInput,
   shiftInput,
-} from '#rules/resources/shifts';
+} from '#rules/shifts/shifts';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { findActivity } from '../models/activity-entry.js';
 import { findShifts, readShift } from '../models/shift.js';
 import { created } from '../record/changes.js';
-import { clockAt } from '../services/clock.js';
-import { decided, pageByStart, pagingByStart } from '../services/shifts.js';
-import { assertOwnSite } from '../services/sites.js';
+import { clockAt } from '../settings/clock.js';
+import { decided, pageByStart, pagingByStart } from '../shifts/shared.js';
+import { assertOwnSite } from '../settings/sites.js';
 
 const router = createRouter();
 

@@ -5,8 +5,8 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { Site } from '../models/site.js';
 import { created, updated } from '../record/changes.js';
-import { roster, rosterQuery } from '../services/roster.js';
-import { sitesOf } from '../services/sites.js';
+import { roster, rosterQuery } from '../settings/lists.js';
+import { sitesOf } from '../settings/sites.js';
 
 const router = createRouter();
 const roles = ['director'];

@@ -1,8 +1,8 @@
-import { sourceChangeInput, sourceInput, stepInput } from '#rules/events/inputs';
+import { sourceChangeInput, sourceInput, stepInput } from '#rules/inbox/inputs';
 import { createRouter } from '../middleware/router.js';
 import { created, updated } from '../record/changes.js';
-import { roster, rosterQuery } from '../services/roster.js';
-import { forgetRefusal, mendsRefusal, newSecret, readSource, storeSecret, withDeliveries } from '../services/sources.js';
+import { roster, rosterQuery } from '../settings/lists.js';
+import { forgetRefusal, mendsRefusal, newSecret, readSource, storeSecret, withDeliveries } from '../inbox/sources.js';
 
 const router = createRouter();
 const roles = ['director'];

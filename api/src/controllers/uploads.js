@@ -6,11 +6,11 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter, Page } from '../middleware/router.js';
 import { receiveFile } from '../middleware/upload.js';
 import { updated } from '../record/changes.js';
-import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } from '../services/attachments.js';
-import { findDraft } from '../services/drafts.js';
-import { entriesQuery, listEntries } from '../services/entries.js';
-import { hashFile, inspect, settleIncoming, store } from '../services/evidence.js';
-import { withSeals } from '../services/seals.js';
+import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } from '../evidence/attachments.js';
+import { findDraft } from '../cases/drafts.js';
+import { entriesQuery, listEntries } from '../cases/entries.js';
+import { hashFile, inspect, settleIncoming, store } from '../evidence/storage.js';
+import { withSeals } from '../evidence/seals.js';
 
 const router = createRouter();
 const fields = z.object({ id: id.default(randomUUID) });

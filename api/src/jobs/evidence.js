@@ -1,7 +1,7 @@
 // Clears what a crash left of an upload or of a deleted draft.
 import { MINUTE } from '#rules/time/clock';
 import { isEmbedded } from '../db/sequelize.js';
-import { sweepDraftMedia, sweepIncoming } from '../services/evidence.js';
+import { sweepDraftMedia, sweepIncoming } from '../evidence/storage.js';
 import { repeat } from '../utils/repeat.js';
 
 // The server drops a silent connection well before this, so no process can still be receiving such a file.

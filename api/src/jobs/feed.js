@@ -5,12 +5,12 @@ import { BEAT_MS, FEED_PATH, feedGreeting, SIGNED_OUT_CODE } from '#rules/alerts
 import { check } from '#rules/input';
 import { listen } from '../db/listen.js';
 import { logError } from '../errors.js';
-import { createChangeNotices } from '../services/alerts/changes.js';
-import { CHANNEL } from '../services/alerts/raise.js';
-import { seqOfAlert } from '../services/alerts/read.js';
-import { createSwitchboard, hangUpAfter, tell } from '../services/alerts/switchboard.js';
-import { canMail } from '../services/mail.js';
-import { memberOfToken } from '../services/sessions.js';
+import { createChangeNotices } from '../alerts/changes.js';
+import { CHANNEL } from '../alerts/raise.js';
+import { seqOfAlert } from '../alerts/read.js';
+import { createSwitchboard, hangUpAfter, tell } from '../alerts/subscribers.js';
+import { canMail } from '../mail/send.js';
+import { memberOfToken } from '../accounts/sessions.js';
 import { repeat } from '../utils/repeat.js';
 
 const GREETING_MS = 10_000;

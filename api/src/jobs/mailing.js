@@ -1,7 +1,7 @@
-import { alertMail } from '../services/alerts/mail.js';
-import { startMailQueue } from '../services/mail-queue.js';
-import { canMail } from '../services/mail.js';
-import { resetMail } from '../services/resets.js';
+import { alertMail } from '../alerts/mail.js';
+import { startMailQueue } from '../mail/queue.js';
+import { canMail } from '../mail/send.js';
+import { resetMail } from '../accounts/resets.js';
 
 // Anyone can ask for a reset, so those have a queue of their own and never keep an alert waiting.
 export const start = () => {

@@ -2,8 +2,8 @@ import passport from 'passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import { Problem } from '#rules/problem';
 import { listOf } from '#rules/text';
-import { keyFor } from '../services/secrets.js';
-import { memberOfSession } from '../services/sessions.js';
+import { keyFor } from '../secrets.js';
+import { memberOfSession } from '../accounts/sessions.js';
 
 passport.use(
   new Strategy(

@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import multer from 'multer';
-import { formatSize, MAX_BYTES } from '#rules/media';
+import { formatSize, MAX_BYTES } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
-import { INCOMING } from '../services/evidence.js';
-import { withRoom } from '../services/upload-room.js';
+import { INCOMING } from '../evidence/storage.js';
+import { withRoom } from '../evidence/upload-room.js';
 
 const FORM_BYTES = 64 * 1024;
 const ONE_FILE = 'Send one photo or video, as the part "file" of a multipart form.';

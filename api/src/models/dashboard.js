@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { FIRST_WIDGETS } from '#rules/resources/dashboard';
+import { FIRST_WIDGETS } from '#rules/dashboard/layout';
 import { row, sql } from '../db/query.js';
 import { defineRecorded } from './define.js';
 

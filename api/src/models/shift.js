@@ -1,6 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { Problem } from '#rules/problem';
-import { seesAllShifts } from '#rules/resources/shifts';
+import { seesAllShifts } from '#rules/shifts/shifts';
 import { empty, row, rows, sql } from '../db/query.js';
 import { correctionColumns, voidColumns } from './amendments.js';
 import { defineRecorded } from './define.js';

@@ -1,6 +1,6 @@
 // What an event must show before it is signed. From then on its hash in the tree vouches for it.
 import { row, rows, sql } from '../db/query.js';
-import { sameHash } from '../services/secrets.js';
+import { sameHash } from '../secrets.js';
 import { opensIncident, tagOf } from './event.js';
 import { faultOf, missing } from './log.js';
 

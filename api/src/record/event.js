@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import canonical from 'safe-stable-stringify';
 import { raw } from '../db/query.js';
-import { keyedHash } from '../services/secrets.js';
+import { keyedHash } from '../secrets.js';
 
 export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
 

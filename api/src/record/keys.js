@@ -2,7 +2,7 @@
 import { createPrivateKey, createPublicKey, sign } from 'node:crypto';
 import { originOf } from '#rules/proof/checkpoint';
 import { signNote, verifierKeyOf } from '#rules/proof/note';
-import { keyFor } from '../services/secrets.js';
+import { keyFor } from '../secrets.js';
 
 // What precedes the seed in an Ed25519 key's PKCS #8 form (RFC 8410).
 const PKCS8_PREFIX = Buffer.from('302e020100300506032b657004220420', 'hex');

@@ -8,7 +8,7 @@ import { DATABASE_NAME, EMBEDDED_FOLDER, EMBEDDED_NAME, openDatabase } from '../
 import { row, rows, sql } from '../db/query.js';
 import { isEmbedded } from '../db/sequelize.js';
 import { OperatorError } from '../errors.js';
-import { someSealFits } from '../services/credentials.js';
+import { someSealFits } from '../accounts/credentials.js';
 import { replaceFile } from '../utils/files.js';
 import { alarmOf } from './alarm.js';
 import { PAIRING_FILE } from './install.js';

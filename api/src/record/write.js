@@ -9,7 +9,7 @@ import { inTransaction, row, rows, sql } from '../db/query.js';
 import { tableOfEntity } from '../db/tables.js';
 import { codeOf } from '../errors.js';
 import { Member } from '../models/member.js';
-import { keyedHash } from '../services/secrets.js';
+import { keyedHash } from '../secrets.js';
 import { appendEvents } from './append.js';
 import { assertAsLogged, faultAmong } from './as-logged.js';
 import { tagOf } from './event.js';

@@ -1,6 +1,6 @@
 // Run with a stopped server's settings. It stores one event with nothing taken out of it, secrets included, and prints its id.
 import { openDatabase } from '../../src/db/open.js';
-import { receiveEvents } from '../../src/services/events.js';
+import { receiveEvents } from '../../src/inbox/external-events.js';
 
 const { source, sent } = JSON.parse(process.argv[2]);
 const now = new Date().toISOString();

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { dateInZone, formatDate, formatTime, MINUTE, toIso, zoneLabel } from '#rules/time/clock';
 import { fromWall, isWhole, timesAt, wallOf } from '#rules/time/wall';
-import { now } from '../services/clock';
+import { now } from '../services/session/clock';
 import Button from './Button';
 import ChoiceField from './ChoiceField';
 import Field from './Field';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { decimalMark, readNumber } from '#rules/forms/number';
 import { isSame } from '#rules/forms/values';
-import { deviceLocale } from '../services/clock';
+import { deviceLocale } from '../services/session/clock';
 import TextField from './TextField';
 
 // The decimal pad of an iPhone has no minus sign.

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { formatTime } from '#rules/time/clock';
 import { zoneNames } from '#rules/time/zones';
-import { now } from '../services/clock';
+import { now } from '../services/session/clock';
 import SelectField from './SelectField';
 
 export const zoneInWords = (zone) => zone.replace(/_/g, ' ');

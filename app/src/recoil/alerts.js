@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { byUrgency } from '#rules/alerts';
 import { MAX_PAGE } from '#rules/input';
-import { api } from '../services/api';
+import { api } from '../services/session/api';
 import { emitTestAlert, feedStore, onAcknowledged, onAlert } from '../services/alerts/feed';
 import { newAlerts, readinessStore, takeLaunchingTap, tapStore } from '../services/alerts/receiver';
 import { atomOfStore } from './mirror';

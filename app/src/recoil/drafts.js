@@ -4,7 +4,7 @@ import { watchDrafts } from '../services/drafts/actions';
 import { readHabits } from '../services/drafts/habits';
 import { attachingStore, draftsStore, findDraft, isAttaching, unsavedStore } from '../services/drafts/store';
 import { isAhead } from '../services/drafts/sync';
-import { outboxStore } from '../services/queue';
+import { outboxStore } from '../services/sync/queue';
 import { atomOfStore } from './mirror';
 import { useUploads } from './uploads';
 

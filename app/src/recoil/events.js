@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { sharedZone } from '#rules/events/sites';
+import { sharedZone } from '#rules/inbox/sites';
 import { CASE_ROLES } from '#rules/vocabulary';
-import { deviceZone } from '../services/clock';
+import { deviceZone } from '../services/session/clock';
 import { syncDrafts } from '../services/drafts/sync';
 import { useSites } from './organization';
 import { reloadShown, useServerData, useServerList } from './server';

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
-import { MEDIA_FORMATS } from '#rules/media';
-import { saveFromServer } from '../services/files';
-import { newId } from '../services/ids';
+import { MEDIA_FORMATS } from '#rules/media/media';
+import { saveFromServer } from '../services/device/files';
+import { newId } from '../services/device/ids';
 import { findFile } from '../services/media/files';
 import { startUploader } from '../services/media/uploader';
 import { forgetViewed, openMedia } from '../services/media/viewing';
-import { memberStorage } from '../services/storage';
-import { onChanceToSync } from '../services/triggers';
+import { memberStorage } from '../services/session/storage';
+import { onChanceToSync } from '../services/sync/triggers';
 import { useEntries } from './outbox';
 import { reloadShown, send } from './server';
 import { isStaged, useUploads } from './uploads';

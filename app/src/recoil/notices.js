@@ -2,9 +2,9 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { DAY } from '#rules/time/clock';
-import { now } from '../services/clock';
-import { sessionStore } from '../services/session';
-import { memberStorage } from '../services/storage';
+import { now } from '../services/session/clock';
+import { sessionStore } from '../services/session/session';
+import { memberStorage } from '../services/session/storage';
 import { createStore } from '../services/store';
 import { atomOfStore } from './mirror';
 import { useServerData } from './server';

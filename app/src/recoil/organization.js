@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { freshenList, loadVersion, versionKey } from '../services/organization';
+import { freshenList, loadVersion, versionKey } from '../services/sync/organization';
 import { useKept, useReloads, useSource } from './source';
 
 const NONE = [];

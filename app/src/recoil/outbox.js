@@ -1,17 +1,17 @@
 import { useEffect, useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
-import { api } from '../services/api';
-import { amend } from '../services/cache';
-import { setbacks } from '../services/courier';
-import { reachableStore } from '../services/http';
-import { leaverStore } from '../services/leaver';
-import { onDelivered, sendQueued } from '../services/outbox';
-import { outboxStore } from '../services/queue';
-import { syncNow } from '../services/triggers';
+import { api } from '../services/session/api';
+import { amend } from '../services/sync/cache';
+import { setbacks } from '../services/sync/sendQueue';
+import { reachableStore } from '../services/session/http';
+import { leaverStore } from '../services/session/leaver';
+import { onDelivered, sendQueued } from '../services/sync/outbox';
+import { outboxStore } from '../services/sync/queue';
+import { syncNow } from '../services/sync/triggers';
 import { atomOfStore } from './mirror';
 import { listKey, useServerList } from './server';
 
-export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/outbox';
+export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/sync/outbox';
 
 const outboxState = atomOfStore('outbox', outboxStore);
 const reachableState = atomOfStore('reachable', reachableStore);

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useRecoilValue } from 'recoil';
 import { MINUTE } from '#rules/time/clock';
-import { onDelivered } from '../services/outbox';
-import { currentAccount } from '../services/session';
-import { onChanceToSync } from '../services/triggers';
-import { checkRecord, witnessStore } from '../services/witness';
+import { onDelivered } from '../services/sync/outbox';
+import { currentAccount } from '../services/session/session';
+import { onChanceToSync } from '../services/sync/triggers';
+import { checkRecord, witnessStore } from '../services/record/witness';
 import { atomOfStore } from './mirror';
 import { send, useServerData } from './server';
 
-export { acknowledgeChange, markChangesRead } from '../services/witness';
+export { acknowledgeChange, markChangesRead } from '../services/record/witness';
 
 const SOON = 500;
 // Long enough for a queue of writes to share one check.

@@ -1,13 +1,13 @@
 // Time, expenses and risk on a case. Every write goes through the outbox.
-import { checkExpenseDate, decideWorkedAt, formatWorkedAt } from '#rules/resources/costs';
-import { formatMoney } from '#rules/resources/money';
-import { rateRisk } from '#rules/resources/risk';
+import { checkExpenseDate, decideWorkedAt, formatWorkedAt } from '#rules/costs/costs';
+import { formatMoney } from '#rules/costs/money';
+import { rateRisk } from '#rules/risk/risk';
 import { formatDate, formatDuration, toIso } from '#rules/time/clock';
-import { amend } from '../services/cache';
-import { now } from '../services/clock';
-import { newId } from '../services/ids';
-import { onDelivered } from '../services/outbox';
-import { sessionStore } from '../services/session';
+import { amend } from '../services/sync/cache';
+import { now } from '../services/session/clock';
+import { newId } from '../services/device/ids';
+import { onDelivered } from '../services/sync/outbox';
+import { sessionStore } from '../services/session/session';
 import { queueAndWait, useEntries, useQueued } from './outbox';
 import { listKey } from './server';
 import { useKept } from './source';

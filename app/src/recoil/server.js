@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { api } from '../services/api';
-import { keyOf } from '../services/cache';
-import { loadOrganization } from '../services/organization';
+import { api } from '../services/session/api';
+import { keyOf } from '../services/sync/cache';
+import { loadOrganization } from '../services/sync/organization';
 import { reloadShown, useSource } from './source';
 
 export { reloadShown };

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
-import { FIXED_SERVER } from '../services/device';
-import { sessionStore } from '../services/session';
-import { startSession } from '../services/signIn';
+import { FIXED_SERVER } from '../services/device/device';
+import { sessionStore } from '../services/session/session';
+import { startSession } from '../services/session/signIn';
 import { atomOfStore } from './mirror';
 
-export { enter, setServerUrl, signOut } from '../services/signIn';
+export { enter, setServerUrl, signOut } from '../services/session/signIn';
 
 export const CAN_CHOOSE_SERVER = FIXED_SERVER === null;
 

@@ -4,11 +4,11 @@ import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { selectorFamily, useRecoilValue } from 'recoil';
 import { onChanged } from '../services/alerts/feed';
-import { cacheStore, emptiedStore, forget, recall, remember } from '../services/cache';
-import { setbacks } from '../services/courier';
-import { onDelivered } from '../services/outbox';
+import { cacheStore, emptiedStore, forget, recall, remember } from '../services/sync/cache';
+import { setbacks } from '../services/sync/sendQueue';
+import { onDelivered } from '../services/sync/outbox';
 import { createSignal } from '../services/store';
-import { onChanceToSync } from '../services/triggers';
+import { onChanceToSync } from '../services/sync/triggers';
 import { atomOfStore } from './mirror';
 
 const cacheState = atomOfStore('cache', cacheStore);

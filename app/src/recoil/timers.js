@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { showMessage } from 'react-native-flash-message';
 import { useRecoilValue } from 'recoil';
 import { toIso } from '#rules/time/clock';
-import { now } from '../services/clock';
-import { createSavedMap } from '../services/savedMap';
+import { now } from '../services/session/clock';
+import { createSavedMap } from '../services/session/savedMap';
 import { atomOfStore } from './mirror';
 
 // By case id. Only a timer's start and stop are kept, so it runs on while the app is closed.

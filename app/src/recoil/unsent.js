@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { memberStorage } from '../services/storage';
+import { memberStorage } from '../services/session/storage';
 
 const warn = () => showMessage({ message: 'This device could not save what you typed. Send it before you leave this screen.', type: 'danger' });
 

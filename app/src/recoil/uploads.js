@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 import { addUploads, dropUpload, findUpload, JOINS, saveUpload, uploadsStore } from '../services/media/queue';
-import { memberStorage } from '../services/storage';
+import { memberStorage } from '../services/session/storage';
 import { atomOfStore } from './mirror';
 
 const uploadsState = atomOfStore('uploads', uploadsStore);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { MINUTE } from '#rules/time/clock';
-import { now } from '../services/clock';
+import { now } from '../services/session/clock';
 
 /** The time, renewed every so often, for ages and due times that stay on screen. */
 const useNow = (every = MINUTE) => {

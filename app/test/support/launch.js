@@ -1,7 +1,21 @@
 // Starts the app's services afresh, as after a kill: memory is gone, while the disk, the keychain and the files remain.
 import { plugIn } from './network';
 
-const SERVICES = ['api', 'cache', 'cases', 'clock', 'http', 'leaver', 'outbox', 'queue', 'session', 'shifts', 'signIn', 'triggers', 'writes'];
+const SERVICES = [
+  'session/api',
+  'sync/cache',
+  'cases/writes',
+  'session/clock',
+  'session/http',
+  'session/leaver',
+  'sync/outbox',
+  'sync/queue',
+  'session/session',
+  'shifts/writes',
+  'session/signIn',
+  'sync/triggers',
+  'sync/rewrites',
+];
 const DRAFTS = ['drafts/actions', 'drafts/store', 'drafts/submit', 'drafts/sync'];
 const MEDIA = ['media/files', 'media/intake', 'media/queue', 'media/uploader'];
 

@@ -1,5 +1,5 @@
 // A network is a function from `{ method, url, headers, body?, form? }` to `{ status, headers, body }`, which rejects if nothing answers.
-import { readReply } from '../../src/services/http';
+import { readReply } from '../../src/services/session/http';
 import { phone } from './phone';
 
 export const PASSWORD = 'north gate at night';

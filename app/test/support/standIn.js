@@ -1,9 +1,9 @@
 // Importing this file gives every test a clean phone, and signs the app out afterwards.
 import { act, cleanup } from '@testing-library/react-native';
-import { http, reachableStore } from '../../src/services/http';
-import { leaverStore } from '../../src/services/leaver';
-import { currentAccount } from '../../src/services/session';
-import { enter, setServerUrl, signOut } from '../../src/services/signIn';
+import { http, reachableStore } from '../../src/services/session/http';
+import { leaverStore } from '../../src/services/session/leaver';
+import { currentAccount } from '../../src/services/session/session';
+import { enter, setServerUrl, signOut } from '../../src/services/session/signIn';
 import { createOrganization, PASSWORD, plugIn, reportNetwork } from './network';
 import { phone, resetPhone } from './phone';
 import { createStandIn } from './standIn/server';

@@ -5,7 +5,7 @@ import { capitalize } from '#rules/text';
 import { inOtherZone } from '#rules/time/wall';
 import { SEVERITIES } from '#rules/vocabulary';
 import { useSites } from '../../recoil/organization';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 import ChoiceField from '../ChoiceField';
 import DateTimeField from '../DateTimeField';
 import Section from '../Section';

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { dateInZone, formatDate, formatInZone } from '#rules/time/clock';
 import { isDate } from '#rules/time/dates';
 import Icon from '../../icons/Icon';
-import { deviceZone, now } from '../../services/clock';
+import { deviceZone, now } from '../../services/session/clock';
 import Text from '../Text';
 import { inputOutline } from '../TextField';
 import Touchable from '../Touchable';

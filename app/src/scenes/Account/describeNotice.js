@@ -1,5 +1,5 @@
 import { formatDateTime } from '#rules/time/clock';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 
 const whatOf = ({ action, via, issuerName }) => {
   if (action === 'change') return 'Your password was changed';

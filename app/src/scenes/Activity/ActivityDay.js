@@ -1,5 +1,5 @@
 import { check, date as dateInput } from '#rules/input';
-import { seesAllShifts } from '#rules/resources/shifts';
+import { seesAllShifts } from '#rules/shifts/shifts';
 import { dateInZone } from '#rules/time/clock';
 import DateField from '../../components/DateField';
 import Screen from '../../components/Screen';
@@ -9,7 +9,7 @@ import { useMembers } from '../../recoil/organization';
 import { reloadShown } from '../../recoil/server';
 import { useMember } from '../../recoil/session';
 import { useShiftsAround } from '../../recoil/shifts';
-import { deviceZone, now } from '../../services/clock';
+import { deviceZone, now } from '../../services/session/clock';
 import Timeline from './Timeline';
 
 const EVERYONE = { value: undefined, label: 'Everyone' };

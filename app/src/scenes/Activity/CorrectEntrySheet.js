@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { reason } from '#rules/input';
-import { activityInput } from '#rules/resources/activity';
+import { activityInput } from '#rules/shifts/activity';
 import FormSheet from '../../components/FormSheet';
 import TextField from '../../components/TextField';
 import { correctActivity } from '../../recoil/shifts';

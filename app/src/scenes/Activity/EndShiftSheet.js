@@ -1,5 +1,5 @@
 import { reason, time } from '#rules/input';
-import { shiftEndInput } from '#rules/resources/shifts';
+import { shiftEndInput } from '#rules/shifts/shifts';
 import { toIso } from '#rules/time/clock';
 import DateTimeField from '../../components/DateTimeField';
 import FormSheet from '../../components/FormSheet';
@@ -7,7 +7,7 @@ import TextField from '../../components/TextField';
 import { useMemberName, useSite } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
 import { endForgottenShift, endShift, useActivity } from '../../recoil/shifts';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 
 const EndShiftSheet = ({ shift, onClose }) => {

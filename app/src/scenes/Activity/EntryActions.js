@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ACTIVITY_LABELS } from '#rules/resources/activity';
+import { ACTIVITY_LABELS } from '#rules/shifts/activity';
 import { formatDateTime } from '#rules/time/clock';
 import FormSheet from '../../components/FormSheet';
 import LinkRow from '../../components/LinkRow';

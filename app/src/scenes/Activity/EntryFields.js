@@ -1,4 +1,4 @@
-import { ACTIVITY_LABELS } from '#rules/resources/activity';
+import { ACTIVITY_LABELS } from '#rules/shifts/activity';
 import CheckField from '../../components/CheckField';
 import ChoiceField from '../../components/ChoiceField';
 import DateTimeField from '../../components/DateTimeField';

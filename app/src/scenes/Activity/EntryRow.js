@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { ACTIVITY_LABELS } from '#rules/resources/activity';
+import { ACTIVITY_LABELS } from '#rules/shifts/activity';
 import { dateInZone, formatInZone } from '#rules/time/clock';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';

@@ -1,10 +1,10 @@
-import { activityInput } from '#rules/resources/activity';
-import { latestTimeOnDay } from '#rules/resources/shifts';
+import { activityInput } from '#rules/shifts/activity';
+import { latestTimeOnDay } from '#rules/shifts/shifts';
 import { toIso } from '#rules/time/clock';
 import FormSheet from '../../components/FormSheet';
 import { useSite } from '../../recoil/organization';
 import { logActivity } from '../../recoil/shifts';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 import CaseField from './CaseField';
 import EntryFields from './EntryFields';

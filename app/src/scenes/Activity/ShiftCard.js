@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isOverlong, touchesDay } from '#rules/resources/shifts';
+import { isOverlong, touchesDay } from '#rules/shifts/shifts';
 import { countOf } from '#rules/text';
 import { formatDateTime, formatDuration, minutesBetween } from '#rules/time/clock';
 import Button from '../../components/Button';

@@ -1,5 +1,5 @@
 import { sitesInUse } from '#rules/accounts/sites';
-import { isOverlong, shiftInput } from '#rules/resources/shifts';
+import { isOverlong, shiftInput } from '#rules/shifts/shifts';
 import { check, time } from '#rules/input';
 import { formatAge, toIso } from '#rules/time/clock';
 import DateTimeField from '../../components/DateTimeField';
@@ -7,7 +7,7 @@ import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
 import { useSites } from '../../recoil/organization';
 import { startShift } from '../../recoil/shifts';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 import ShiftSiteField from './ShiftSiteField';
 

@@ -1,4 +1,4 @@
-import { isShiftOnDay } from '#rules/resources/shifts';
+import { isShiftOnDay } from '#rules/shifts/shifts';
 import { dateInZone, toIso } from '#rules/time/clock';
 import EmptyState from '../../components/EmptyState';
 import LoadState from '../../components/LoadState';

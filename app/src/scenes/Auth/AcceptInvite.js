@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import { send } from '../../recoil/server';
 import { enter } from '../../recoil/session';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 import AuthForm from './AuthForm';
 import CodeField from './CodeField';

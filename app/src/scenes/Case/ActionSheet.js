@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { permissionsFor } from '#rules/cases/access';
+import { permissionsFor } from '#rules/access/cases';
 import { decideAssignment } from '#rules/cases/assign';
 import { changesBetween, correctionFor, editableOf } from '#rules/cases/changes';
 import { formContext } from '#rules/cases/form';
@@ -17,8 +17,8 @@ import TextField from '../../components/TextField';
 import { assignCase, transitionCase } from '../../recoil/incidents';
 import { useMemberName } from '../../recoil/organization';
 import { useMember } from '../../recoil/session';
-import { now } from '../../services/clock';
-import { newId } from '../../services/ids';
+import { now } from '../../services/session/clock';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 import AssigneeField from './AssigneeField';
 import useEntryWords from './useEntryWords';

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { permissionsFor } from '#rules/cases/access';
+import { permissionsFor } from '#rules/access/cases';
 import CaseTags from '../../components/CaseTags';
 import HeaderStrip from '../../components/HeaderStrip';
 import Stack from '../../components/Stack';

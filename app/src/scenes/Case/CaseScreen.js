@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { permissionsFor } from '#rules/cases/access';
+import { permissionsFor } from '#rules/access/cases';
 import HeaderTabs from '../../components/HeaderTabs';
 import LoadState from '../../components/LoadState';
 import Screen from '../../components/Screen';

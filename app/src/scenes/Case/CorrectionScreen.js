@@ -16,7 +16,7 @@ import Text from '../../components/Text';
 import { useCase } from '../../recoil/incidents';
 import { useMember } from '../../recoil/session';
 import { useUnsent } from '../../recoil/unsent';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import ReviewSheet from './ReviewSheet';
 
 const TITLE = 'Correction';

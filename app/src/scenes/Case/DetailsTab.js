@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { permissionsFor } from '#rules/cases/access';
+import { permissionsFor } from '#rules/access/cases';
 import Button from '../../components/Button';
 import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';

@@ -11,7 +11,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { correctCase } from '../../recoil/incidents';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 import { useEntryContext } from './useEntryWords';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { standing } from '#rules/resources/amend';
-import { formatWorkedAt } from '#rules/resources/costs';
-import { formatMoney, totalsByCurrency } from '#rules/resources/money';
+import { standing } from '#rules/record/amend';
+import { formatWorkedAt } from '#rules/costs/costs';
+import { formatMoney, totalsByCurrency } from '#rules/costs/money';
 import { formatDate, formatDuration } from '#rules/time/clock';
 import Button from '../../components/Button';
 import LoadState from '../../components/LoadState';

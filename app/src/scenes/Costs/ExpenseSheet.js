@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { EXPENSE_CATEGORIES, expenseInput } from '#rules/resources/costs';
-import { CURRENCIES } from '#rules/resources/money';
+import { EXPENSE_CATEGORIES, expenseInput } from '#rules/costs/costs';
+import { CURRENCIES } from '#rules/costs/money';
 import { dateInZone } from '#rules/time/clock';
 import DateField from '../../components/DateField';
 import FormSheet from '../../components/FormSheet';
@@ -9,7 +9,7 @@ import PickerField from '../../components/PickerField';
 import { bookExpense } from '../../recoil/resources';
 import { useUnsent } from '../../recoil/unsent';
 import { discardAttachments } from '../../recoil/uploads';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 import AttachmentsField from '../Media/AttachmentsField';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { readTimer, timerMinutes } from '#rules/resources/costs';
+import { readTimer, timerMinutes } from '#rules/costs/costs';
 import { toIso } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Card from '../../components/Card';

@@ -1,11 +1,11 @@
-import { TIME_CATEGORIES, timeEntryInput } from '#rules/resources/costs';
+import { TIME_CATEGORIES, timeEntryInput } from '#rules/costs/costs';
 import { dateInZone } from '#rules/time/clock';
 import DateField from '../../components/DateField';
 import FormSheet from '../../components/FormSheet';
 import NumberField from '../../components/NumberField';
 import PickerField from '../../components/PickerField';
 import { bookTime } from '../../recoil/resources';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 
 /** `timed` is a timer's `{ startedAt, minutes }`. */

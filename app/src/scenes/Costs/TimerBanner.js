@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { readTimer } from '#rules/resources/costs';
+import { readTimer } from '#rules/costs/costs';
 import Banner from '../../components/Banner';
 import { useTimers } from '../../recoil/timers';
 import useNow from '../../utils/useNow';

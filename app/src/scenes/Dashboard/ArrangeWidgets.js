@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { moveWidget, replaceWidget } from '#rules/resources/arranging';
-import { MAX_WIDGETS, WIDGET_TITLES } from '#rules/resources/dashboard';
+import { moveWidget, replaceWidget } from '#rules/dashboard/arranging';
+import { MAX_WIDGETS, WIDGET_TITLES } from '#rules/dashboard/layout';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';

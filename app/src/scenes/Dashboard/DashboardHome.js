@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ThemeProvider } from 'styled-components/native';
-import { spanInput, USUAL_DAYS } from '#rules/resources/dashboard';
+import { spanInput, USUAL_DAYS } from '#rules/dashboard/layout';
 import { check, date } from '#rules/input';
 import { addDays, dateInZone, formatDate } from '#rules/time/clock';
 import DateField from '../../components/DateField';

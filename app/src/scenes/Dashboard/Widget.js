@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { appliesToShifts, bookedTimeOnly, WIDGET_TITLES } from '#rules/resources/dashboard';
-import { formatMoney } from '#rules/resources/money';
+import { appliesToShifts, bookedTimeOnly, WIDGET_TITLES } from '#rules/dashboard/layout';
+import { formatMoney } from '#rules/costs/money';
 import { capitalize } from '#rules/text';
 import { formatDuration, formatInZone } from '#rules/time/clock';
 import Card from '../../components/Card';

@@ -1,4 +1,4 @@
-import { WIDGET_TITLES } from '#rules/resources/dashboard';
+import { WIDGET_TITLES } from '#rules/dashboard/layout';
 import { capitalize } from '#rules/text';
 import { SEVERITIES } from '#rules/vocabulary';
 import FormSheet from '../../components/FormSheet';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { payloadText } from '#rules/events/payload';
+import { payloadText } from '#rules/inbox/payload';
 import { shorten } from '#rules/forms/values';
 import { formatDateTime } from '#rules/time/clock';
 import Button from '../../components/Button';

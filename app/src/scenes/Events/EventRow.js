@@ -1,4 +1,4 @@
-import { titleOf } from '#rules/events/inbox';
+import { titleOf } from '#rules/inbox/inbox';
 import { formatTime } from '#rules/time/clock';
 import Card from '../../components/Card';
 import DateBlock from '../../components/DateBlock';

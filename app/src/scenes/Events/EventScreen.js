@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { titleOf } from '#rules/events/inbox';
+import { titleOf } from '#rules/inbox/inbox';
 import LoadState from '../../components/LoadState';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { convertInput } from '#rules/events/inputs';
+import { convertInput } from '#rules/inbox/inputs';
 import ChoiceField from '../../components/ChoiceField';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import FormSheet from '../../components/FormSheet';
 import ReasonSheet from '../../components/ReasonSheet';
 import { useTypes } from '../../recoil/organization';
 import { send } from '../../recoil/server';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 
 const Convert = ({ post, onClose }) => {

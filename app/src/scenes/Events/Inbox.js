@@ -1,4 +1,4 @@
-import { EVENT_STATES } from '#rules/events/inputs';
+import { EVENT_STATES } from '#rules/inbox/inputs';
 import { capitalize } from '#rules/text';
 import EmptyState from '../../components/EmptyState';
 import HeaderTabs from '../../components/HeaderTabs';

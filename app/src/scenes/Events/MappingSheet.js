@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { pathChoices, readDelivery } from '#rules/events/delivery';
-import { titleOf } from '#rules/events/inbox';
-import { MAPPED_PARTS, mappingInput } from '#rules/events/inputs';
+import { pathChoices, readDelivery } from '#rules/inbox/delivery';
+import { titleOf } from '#rules/inbox/inbox';
+import { MAPPED_PARTS, mappingInput } from '#rules/inbox/inputs';
 import { shorten } from '#rules/forms/values';
 import { check } from '#rules/input';
 import { formatDateTime, toIso } from '#rules/time/clock';
@@ -13,7 +13,7 @@ import TextField from '../../components/TextField';
 import { useEventPlace } from '../../recoil/events';
 import { useSites } from '../../recoil/organization';
 import { send } from '../../recoil/server';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 
 const EXAMPLES = { events: 'alerts', externalId: 'data.event_id', eventType: 'data.type', occurredAt: 'data.created', siteName: 'data.site.name' };

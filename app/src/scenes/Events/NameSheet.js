@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { sourceInput } from '#rules/events/inputs';
+import { sourceInput } from '#rules/inbox/inputs';
 import FormSheet from '../../components/FormSheet';
 import TextField from '../../components/TextField';
 import { send } from '../../recoil/server';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 
 /** Renames `source`, or without one adds a source and hands it to `onAdded`. */

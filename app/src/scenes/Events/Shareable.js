@@ -4,7 +4,7 @@ import IconButton from '../../components/IconButton';
 import LabelledValue from '../../components/LabelledValue';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { shareText } from '../../services/files';
+import { shareText } from '../../services/device/files';
 
 /** A value that has to be pasted into another platform. */
 const Shareable = ({ label, value, testID }) => {

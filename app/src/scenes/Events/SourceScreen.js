@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { MAPPED_PARTS } from '#rules/events/inputs';
+import { MAPPED_PARTS } from '#rules/inbox/inputs';
 import { formatDateTime } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -13,7 +13,7 @@ import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { send, useServerData } from '../../recoil/server';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 import Address from './Address';
 import MappingSheet from './MappingSheet';
 import NameSheet from './NameSheet';

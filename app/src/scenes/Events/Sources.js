@@ -7,7 +7,7 @@ import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import { useServerList } from '../../recoil/server';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import NameSheet from './NameSheet';
 import SecretSheet from './SecretSheet';
 import { statusOf } from './status';

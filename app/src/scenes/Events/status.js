@@ -1,5 +1,5 @@
 import { MINUTE } from '#rules/time/clock';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 
 // A source that sent too fast is let in again by itself, within seconds.
 const hasPassed = ({ status, at }) => status === 429 && now() - Date.parse(at) > MINUTE;

@@ -10,7 +10,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useTrail } from '../../recoil/history';
 import { useMembers } from '../../recoil/organization';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 import EventRow from './EventRow';
 import EventWords from './EventWords';
 import PeriodPill from './PeriodPill';

@@ -5,7 +5,7 @@ import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
 import { reloadShown } from '../../recoil/server';
 import { useUploads } from '../../recoil/uploads';
-import { saveFromServer } from '../../services/files';
+import { saveFromServer } from '../../services/device/files';
 import useForm from '../../utils/useForm';
 
 const CONTENTS = [

@@ -1,8 +1,8 @@
 import { dateInZone } from '#rules/time/clock';
 import FormSheet from '../../components/FormSheet';
 import Text from '../../components/Text';
-import { deviceZone, now } from '../../services/clock';
-import { saveFromServer } from '../../services/files';
+import { deviceZone, now } from '../../services/session/clock';
+import { saveFromServer } from '../../services/device/files';
 import useForm from '../../utils/useForm';
 
 const ExportSheet = ({ filters, onClose }) => {

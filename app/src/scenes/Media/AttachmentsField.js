@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
 import styled from 'styled-components/native';
-import { formatSize, MAX_MEDIA, MEDIA_KINDS } from '#rules/media';
+import { formatSize, MAX_MEDIA, MEDIA_KINDS } from '#rules/media/media';
 import { countOf } from '#rules/text';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import styled from 'styled-components/native';
-import { formatLength, MAX_VIDEO_SECONDS } from '#rules/media';
+import { formatLength, MAX_VIDEO_SECONDS } from '#rules/media/media';
 import { capitalize } from '#rules/text';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { mediaTitle } from '#rules/media';
+import { mediaTitle } from '#rules/media/media';
 import Tag from '../../components/Tag';
 import Touchable from '../../components/Touchable';
 import { tagOf } from './state';

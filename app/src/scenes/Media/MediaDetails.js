@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { permissionsFor } from '#rules/cases/access';
-import { canOpenMedia, formatLength, formatSize } from '#rules/media';
+import { permissionsFor } from '#rules/access/cases';
+import { canOpenMedia, formatLength, formatSize } from '#rules/media/media';
 import { formatDateTime } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showMessage } from 'react-native-flash-message';
-import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
+import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media/media';
 import { countOf } from '#rules/text';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';

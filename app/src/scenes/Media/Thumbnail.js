@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { formatLength, formatSize } from '#rules/media';
+import { formatLength, formatSize } from '#rules/media/media';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
 import { useMediaSource } from '../../recoil/media';

@@ -1,7 +1,7 @@
 import { showMessage } from 'react-native-flash-message';
 import { ProgressBar } from 'react-native-paper';
 import styled from 'styled-components/native';
-import { formatSize } from '#rules/media';
+import { formatSize } from '#rules/media/media';
 import { capitalize } from '#rules/text';
 import Button from '../../components/Button';
 import Card from '../../components/Card';

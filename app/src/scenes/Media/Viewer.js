@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { canOpenMedia, mediaTitle } from '#rules/media';
+import { canOpenMedia, mediaTitle } from '#rules/media/media';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';

@@ -1,5 +1,5 @@
 import { showMessage } from 'react-native-flash-message';
-import { saveText } from '../../services/files';
+import { saveText } from '../../services/device/files';
 
 export const attempt = (action) => action().catch(({ message }) => showMessage({ message, type: 'danger' }));
 

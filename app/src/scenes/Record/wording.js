@@ -1,6 +1,6 @@
 import { unacknowledged } from '#rules/proof/witness';
 import { DAY, formatDateTime } from '#rules/time/clock';
-import { deviceZone, now } from '../../services/clock';
+import { deviceZone, now } from '../../services/session/clock';
 
 export const when = (time) => formatDateTime(time, deviceZone());
 

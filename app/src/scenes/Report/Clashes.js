@@ -11,7 +11,7 @@ import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import { saveDraft } from '../../recoil/drafts';
 import { useSites } from '../../recoil/organization';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 
 const describe = ({ path, value }, { type, sites, siteId }) => {
   const siteOf = (id) => sites.find((site) => site.id === id);

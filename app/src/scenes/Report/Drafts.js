@@ -15,7 +15,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { syncDrafts, useDrafts, useSaveProblem, useUnsynced } from '../../recoil/drafts';
 import { useSite, useTypes } from '../../recoil/organization';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 import useNow from '../../utils/useNow';
 import DeleteDraft from './DeleteDraft';
 

@@ -1,6 +1,6 @@
 import { formatDateTime } from '#rules/time/clock';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import { zoneOfSite } from '../../services/wording';
+import { zoneOfSite } from '../../services/sync/wording';
 
 /** Asks before a report is filed with a time so far back that its year or month may be a slip. */
 const LongAgo = ({ content, ...sheet }) => (

@@ -9,7 +9,7 @@ import FormBody from '../../components/form/FormBody';
 import ReportFields from '../../components/form/ReportFields';
 import Screen from '../../components/Screen';
 import { saveDraft, submitDraft, syncDrafts, useAttaching, useSaveProblem, useUnsynced } from '../../recoil/drafts';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import DeleteDraft from './DeleteDraft';
 import DraftAttachments from './DraftAttachments';
 import DraftNotices from './DraftNotices';

@@ -13,7 +13,7 @@ import TextField from '../../components/TextField';
 import Icon from '../../icons/Icon';
 import { useHabits } from '../../recoil/drafts';
 import { useTypes } from '../../recoil/organization';
-import { syncNow } from '../../services/triggers';
+import { syncNow } from '../../services/sync/triggers';
 
 const SEARCH_FROM = 9;
 

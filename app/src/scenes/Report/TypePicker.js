@@ -1,5 +1,5 @@
 import Screen from '../../components/Screen';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/device/ids';
 import TypeList from './TypeList';
 
 const TypePicker = ({ navigation }) => (

@@ -7,7 +7,7 @@ import { fromServer, syncDrafts, useDraft, useHabits } from '../../recoil/drafts
 import { useSites, useTypes } from '../../recoil/organization';
 import { useQueued } from '../../recoil/outbox';
 import { useServerData } from '../../recoil/server';
-import { deviceZone, now } from '../../services/clock';
+import { deviceZone, now } from '../../services/session/clock';
 
 const LOOK_EVERY = 10_000;
 

@@ -5,7 +5,7 @@ import { compileForm, fieldAt } from '#rules/forms/compile';
 import { isSame, own } from '#rules/forms/values';
 import { toIso } from '#rules/time/clock';
 import { checkDraft } from '../../recoil/drafts';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 
 const ON_SCREEN = ['clashes', 'title', 'siteId', 'severity', 'location', 'occurredAt', 'persons', 'media'];
 

@@ -1,4 +1,4 @@
-import { IMPACTS, LIKELIHOODS, rateRisk, riskInput } from '#rules/resources/risk';
+import { IMPACTS, LIKELIHOODS, rateRisk, riskInput } from '#rules/risk/risk';
 import Card from '../../components/Card';
 import ChoiceField from '../../components/ChoiceField';
 import FormSheet from '../../components/FormSheet';

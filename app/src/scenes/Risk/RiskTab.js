@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { permissionsFor } from '#rules/cases/access';
-import { governingAssessment, IMPACTS, LIKELIHOODS } from '#rules/resources/risk';
+import { permissionsFor } from '#rules/access/cases';
+import { governingAssessment, IMPACTS, LIKELIHOODS } from '#rules/risk/risk';
 import { formatDateTime } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Card from '../../components/Card';

@@ -8,8 +8,8 @@ import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useSession } from '../../recoil/session';
-import { deviceZone } from '../../services/clock';
-import { shareText } from '../../services/files';
+import { deviceZone } from '../../services/session/clock';
+import { shareText } from '../../services/device/files';
 
 /** Hands over the code of a new invite or reset. `action` is what its holder chooses on Sign in. */
 const CodeSheet = ({ title, grant, holder, action, onClose }) => {

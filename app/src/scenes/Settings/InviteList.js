@@ -7,7 +7,7 @@ import LinkRow from '../../components/LinkRow';
 import List from '../../components/List';
 import { useMemberName } from '../../recoil/organization';
 import { send, useServerList } from '../../recoil/server';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 import ConfirmSheet from '../../components/ConfirmSheet';
 
 const InviteList = ({ onInvite }) => {

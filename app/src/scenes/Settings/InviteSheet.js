@@ -3,7 +3,7 @@ import { inviteInput } from '#rules/accounts/inputs';
 import EmailField from '../../components/EmailField';
 import FormSheet from '../../components/FormSheet';
 import { send } from '../../recoil/server';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 import RoleField from './RoleField';
 

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { useServerList } from '../../recoil/server';
 import { useMember } from '../../recoil/session';
-import { deviceZone } from '../../services/clock';
+import { deviceZone } from '../../services/session/clock';
 import MemberActions from './MemberActions';
 import MemberRow from './MemberRow';
 

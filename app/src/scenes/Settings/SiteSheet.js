@@ -8,8 +8,8 @@ import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import ZoneField from '../../components/ZoneField';
 import { send } from '../../recoil/server';
-import { deviceZone } from '../../services/clock';
-import { newId } from '../../services/ids';
+import { deviceZone } from '../../services/session/clock';
+import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 
 // Only these are sent, so that what another director has changed meanwhile stays.

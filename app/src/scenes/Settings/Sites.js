@@ -7,7 +7,7 @@ import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import { zoneInWords } from '../../components/ZoneField';
 import { useServerList } from '../../recoil/server';
-import { now } from '../../services/clock';
+import { now } from '../../services/session/clock';
 import SiteSheet from './SiteSheet';
 
 const Sites = () => {

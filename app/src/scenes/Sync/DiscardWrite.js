@@ -3,10 +3,10 @@ import FormSheet from '../../components/FormSheet';
 import Text from '../../components/Text';
 import { deleteDraft, useDraft } from '../../recoil/drafts';
 import { discardWrite, useQueued } from '../../recoil/outbox';
-import { lanesNeeded } from '../../services/lanes';
+import { lanesNeeded } from '../../services/sync/writesByCase';
 import { useMember } from '../../recoil/session';
 import { discardAttachments } from '../../recoil/uploads';
-import { describeWrite } from '../../services/wording';
+import { describeWrite } from '../../services/sync/wording';
 import useForm from '../../utils/useForm';
 import ShareButton from './ShareButton';
 

@@ -8,8 +8,8 @@ import Notice from '../../components/Notice';
 import NumberField from '../../components/NumberField';
 import TextField from '../../components/TextField';
 import { queueAndWait } from '../../recoil/outbox';
-import { deviceZone } from '../../services/clock';
-import { withEdits } from '../../services/writes';
+import { deviceZone } from '../../services/session/clock';
+import { withEdits } from '../../services/sync/rewrites';
 import useForm from '../../utils/useForm';
 
 const words = { Input: TextField, multiline: true };

@@ -1,6 +1,6 @@
 import { showMessage } from 'react-native-flash-message';
 import Button from '../../components/Button';
-import { shareText } from '../../services/files';
+import { shareText } from '../../services/device/files';
 
 const warn = () => showMessage({ message: 'This could not be shared. Select the text and copy it instead.', type: 'danger' });
 

@@ -10,7 +10,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { syncAndWait, useQueued, useReachable } from '../../recoil/outbox';
 import { useUploads } from '../../recoil/uploads';
-import { heldIds } from '../../services/lanes';
+import { heldIds } from '../../services/sync/writesByCase';
 import UploadRows from '../Media/UploadRows';
 import DiscardWrite from './DiscardWrite';
 import EditWrite from './EditWrite';

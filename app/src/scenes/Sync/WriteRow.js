@@ -9,8 +9,8 @@ import Touchable from '../../components/Touchable';
 import Icon from '../../icons/Icon';
 import { resendReport, useDraft } from '../../recoil/drafts';
 import { retryWrite } from '../../recoil/outbox';
-import { isStuck } from '../../services/lanes';
-import { timeOfWrite } from '../../services/wording';
+import { isStuck } from '../../services/sync/writesByCase';
+import { timeOfWrite } from '../../services/sync/wording';
 import { canEdit } from './EditWrite';
 import { needsAttention } from './status';
 

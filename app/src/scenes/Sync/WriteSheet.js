@@ -6,8 +6,8 @@ import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useMember } from '../../recoil/session';
-import { describeWrite } from '../../services/wording';
-import { caseOf } from '../../services/writes';
+import { describeWrite } from '../../services/sync/wording';
+import { caseOf } from '../../services/sync/rewrites';
 import ShareButton from './ShareButton';
 import { needsAttention } from './status';
 

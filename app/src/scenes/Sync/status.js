@@ -1,7 +1,7 @@
 import { countOf } from '#rules/text';
 import { useQueued, useReachable } from '../../recoil/outbox';
 import { awaitsChoice, useUploads } from '../../recoil/uploads';
-import { isStuck } from '../../services/lanes';
+import { isStuck } from '../../services/sync/writesByCase';
 
 export const needsAttention = (write) => Boolean(write.problem) || isStuck(write);
 

@@ -1,11 +1,11 @@
 // How alerts reach this device. A push vendor would replace `registerDevice` and `onAlert`, and nothing else.
 import { BEAT_MS, FEED_PATH, SIGNED_OUT_CODE } from '#rules/alerts';
 import { Problem } from '#rules/problem';
-import { withToken } from '../api';
-import { reachableStore } from '../http';
-import { newId } from '../ids';
+import { withToken } from '../session/api';
+import { reachableStore } from '../session/http';
+import { newId } from '../device/ids';
 import { createSignal, createStore } from '../store';
-import { onChanceToSync } from '../triggers';
+import { onChanceToSync } from '../sync/triggers';
 
 const FIRST_PAUSE = 500;
 const LONGEST_PAUSE = 15_000;

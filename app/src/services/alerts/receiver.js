@@ -1,12 +1,12 @@
 // Shows each alert once on this device. It follows the session and not the screens, which Android removes while the app lives on.
 import { byUrgency, wordAlert } from '#rules/alerts';
 import { countOf } from '#rules/text';
-import { loadOrganization } from '../organization';
-import { currentAccount, sessionStore } from '../session';
-import { startSession } from '../signIn';
+import { loadOrganization } from '../sync/organization';
+import { currentAccount, sessionStore } from '../session/session';
+import { startSession } from '../session/signIn';
 import { createSignal, createStore } from '../store';
-import { exclusively } from '../tabs';
-import { onChanceToSync } from '../triggers';
+import { exclusively } from '../device/tabs';
+import { onChanceToSync } from '../sync/triggers';
 import { feedStore, onAcknowledged, onAlert, onBeat, onChanged, reconnect, registerDevice } from './feed';
 import * as notifications from './notifications';
 

@@ -1,12 +1,12 @@
 import { changedParts, digestOf, hasItem, isUndecided, withEdit, withoutMedia } from '#rules/drafts';
-import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media';
+import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
-import { now } from '../clock';
+import { now } from '../session/clock';
 import { filesHere, findUpload, forgetUpload, JOINS, uploadRefusals } from '../media/queue';
-import { isQueued, onDelivered } from '../outbox';
-import { requireAccount } from '../session';
-import { onChanceToSync } from '../triggers';
+import { isQueued, onDelivered } from '../sync/outbox';
+import { requireAccount } from '../session/session';
+import { onChanceToSync } from '../sync/triggers';
 import { dropFiles } from './files';
 import { attachingStore, findDraft, isAttaching, putDraft, typedParts } from './store';
 import { cancelDraftSync, syncDrafts, syncDraftsSoon } from './sync';

@@ -1,9 +1,9 @@
 // A draft's files. Each is uploaded once the server's draft lists it, and stays on this device until it is on the record or removed.
 import { hasItem } from '#rules/drafts';
 import { MAX_PAGE } from '#rules/input';
-import { api } from '../api';
+import { api } from '../session/api';
 import { dropUpload, filesHere, findUpload, forgetUpload, JOINS, queueUpload } from '../media/queue';
-import { isQueued } from '../outbox';
+import { isQueued } from '../sync/outbox';
 import { findDraft } from './store';
 
 /** Makes the queue of uploads match what the server's draft lists: `listed`, which is nothing if it has no such draft. */

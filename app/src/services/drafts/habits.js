@@ -1,5 +1,5 @@
 // What this member reported last, so that the next report starts from it.
-import { memberStorage } from '../storage';
+import { memberStorage } from '../session/storage';
 
 const KEY = 'habits';
 const RECENT_TYPES = 3;

@@ -15,9 +15,9 @@
 //   files        its attachments. The only copy of one that another device may have submitted is kept until that is known
 //   removed      the ids of the attachments that were removed from it, for which a case may be waiting
 import { partsOf } from '#rules/drafts';
-import { currentAccount, sessionStore } from '../session';
+import { currentAccount, sessionStore } from '../session/session';
 import { createStore } from '../store';
-import { onTabs, tellTabs } from '../tabs';
+import { onTabs, tellTabs } from '../device/tabs';
 
 const FOLDER = 'draft/';
 

@@ -3,12 +3,12 @@ import { changedParts, contentOf, digestOf, hasItem, isUndecided, mergeDrafts, u
 import { isSame } from '#rules/forms/values';
 import { MAX_PAGE } from '#rules/input';
 import { toIso } from '#rules/time/clock';
-import { api } from '../api';
+import { api } from '../session/api';
 import { filesHere } from '../media/queue';
-import { loadVersion } from '../organization';
-import { isQueued } from '../outbox';
-import { currentAccount, requireAccount } from '../session';
-import { exclusively } from '../tabs';
+import { loadVersion } from '../sync/organization';
+import { isQueued } from '../sync/outbox';
+import { currentAccount, requireAccount } from '../session/session';
+import { exclusively } from '../device/tabs';
 import { dropFiles, handFilesToCase, queueListedFiles, withdrawFiles } from './files';
 import { amendDraft, draftsStore, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './store';
 

@@ -2,7 +2,7 @@ import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { AppState, Linking, StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, useCameraPermission, useMicrophonePermission, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
-import { MAX_VIDEO_SECONDS } from '#rules/media';
+import { MAX_VIDEO_SECONDS } from '#rules/media/media';
 import { hasBytes } from './files';
 import { VIDEO_BIT_RATE } from './quality';
 

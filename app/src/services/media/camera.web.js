@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { MAX_VIDEO_SECONDS } from '#rules/media';
+import { MAX_VIDEO_SECONDS } from '#rules/media/media';
 import { encodePicture } from './pictures';
 import { VIDEO_BIT_RATE } from './quality';
 

@@ -1,7 +1,7 @@
 // Attachments in the app's own storage. Here a `file` is a path; in the browser's twin it is a Blob.
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { newId } from '../ids';
+import { newId } from '../device/ids';
 
 const { fs } = BlobUtil;
 

@@ -1,7 +1,7 @@
-import { lengthProblem, MAX_BYTES, NOT_MEDIA, scaledTo, SHRINK_STEPS, sizeProblem } from '#rules/media';
+import { lengthProblem, MAX_BYTES, NOT_MEDIA, scaledTo, SHRINK_STEPS, sizeProblem } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
-import { newId } from '../ids';
-import { memberStorage } from '../storage';
+import { newId } from '../device/ids';
+import { memberStorage } from '../session/storage';
 import { dropFile, hashOf, keepFile, sizeOf } from './files';
 import { decodePicture, encodePicture } from './pictures';
 

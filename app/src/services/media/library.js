@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { SHRINK_STEPS } from '#rules/media';
-import { HEAD_BYTES, kindOfBytes } from '#rules/media-bytes';
+import { SHRINK_STEPS } from '#rules/media/media';
+import { HEAD_BYTES, kindOfBytes } from '#rules/media/bytes';
 import { Problem } from '#rules/problem';
 import { hasBytes, headOf } from './files';
 

@@ -1,7 +1,7 @@
 import { fileTypeFromBlob } from 'file-type';
 import { BlobSource } from 'mediabunny';
-import { MEDIA_FORMATS } from '#rules/media';
-import { measureVideo } from '#rules/video';
+import { MEDIA_FORMATS } from '#rules/media/media';
+import { measureVideo } from '#rules/media/video';
 
 const askForFiles = ({ kinds, limit }) =>
   new Promise((resolve) => {

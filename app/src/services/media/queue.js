@@ -3,10 +3,10 @@
 // A draft can still be deleted, so a file that the server holds only for a draft stays here too, marked `inDraft`.
 import { invalid } from '#rules/problem';
 import { countOf } from '#rules/text';
-import { currentAccount, sessionStore } from '../session';
-import { memberStorage } from '../storage';
+import { currentAccount, sessionStore } from '../session/session';
+import { memberStorage } from '../session/storage';
 import { createSignal, createStore } from '../store';
-import { exclusively, onTabs, tellTabs } from '../tabs';
+import { exclusively, onTabs, tellTabs } from '../device/tabs';
 import { findFile, removeFile } from './files';
 
 /** By a report or an expense that announces it; by its own upload; with the draft that lists it; or not until the member confirms. */

@@ -1,6 +1,6 @@
 // On Android, blob-util first copies a whole upload into the cache. If that fails it sends an empty body, and leaves the part that it copied.
 import BlobUtil from 'react-native-blob-util';
-import { formatSize } from '#rules/media';
+import { formatSize } from '#rules/media/media';
 import { Problem } from '#rules/problem';
 import { dropCached, sizeOf } from './files';
 

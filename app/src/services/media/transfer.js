@@ -1,9 +1,9 @@
 // Files to and from the server, moved by native code so that they never pass through JavaScript.
 import BlobUtil from 'react-native-blob-util';
-import { api } from '../api';
-import { download } from '../download';
-import { newId } from '../ids';
-import { onDemotion, onSessionEnd } from '../session';
+import { api } from '../session/api';
+import { download } from '../session/download';
+import { newId } from '../device/ids';
+import { onDemotion, onSessionEnd } from '../session/session';
 import { dropCached, dropFile, showFile } from './files';
 import { withRoomToSend } from './transfer-room';
 

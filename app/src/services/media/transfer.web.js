@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { download } from '../download';
+import { download } from '../session/download';
 import { showFile } from './files';
 
 export const postFile = async (target, { id, file, onProgress, signal }) => {

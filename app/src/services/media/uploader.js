@@ -1,14 +1,14 @@
 // Sends queued files, apart from the outbox, so that no report ever waits for a video.
 import { Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
-import { api } from '../api';
-import { now } from '../clock';
-import { readReply } from '../http';
-import { onDelivered } from '../outbox';
-import { outboxStore } from '../queue';
-import { memberStorage } from '../storage';
-import { exclusively } from '../tabs';
-import { onChanceToSync } from '../triggers';
+import { api } from '../session/api';
+import { now } from '../session/clock';
+import { readReply } from '../session/http';
+import { onDelivered } from '../sync/outbox';
+import { outboxStore } from '../sync/queue';
+import { memberStorage } from '../session/storage';
+import { exclusively } from '../device/tabs';
+import { onChanceToSync } from '../sync/triggers';
 import { findFile } from './files';
 import { amendUpload, dropUpload, findUpload, isCurrent, JOINS, loadUploads, noteUpload, uploadRefusals, uploadsStore } from './queue';
 import { postFile } from './transfer';

@@ -1,4 +1,4 @@
-import { memberStorage } from '../storage';
+import { memberStorage } from '../session/storage';
 import { findFile, showFile } from './files';
 import { fetchPhoto, fetchVideo, forgetPhoto } from './transfer';
 

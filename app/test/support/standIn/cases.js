@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addingProblem, canRead, wasAssigned } from '#rules/cases/access';
+import { addingProblem, canRead, wasAssigned } from '#rules/access/cases';
 import { addendumInput, decideAddendum, inNotes } from '#rules/cases/addendum';
 import { assignmentInput, decideAssignment } from '#rules/cases/assign';
 import { draftInput } from '#rules/cases/content';

@@ -1,7 +1,7 @@
 import { showMessage } from 'react-native-flash-message';
 import { exportType } from '#rules/editing/transfer';
 import LinkRow from '../../../components/LinkRow';
-import { saveText } from '../../../services/files';
+import { saveText } from '../../../services/device/files';
 
 /** Exports a type with its workflow: as it is in use, or with the unpublished edits to either. Each row says which. */
 const ExportRows = ({ builder, onExported }) => {

@@ -6,7 +6,7 @@ import FormSheet from '../../../components/FormSheet';
 import TextField from '../../../components/TextField';
 import { beginCopy } from '../../../recoil/editing';
 import { useMembers, useSites } from '../../../recoil/organization';
-import { pickText } from '../../../services/pickText';
+import { pickText } from '../../../services/device/pickText';
 import useForm from '../../../utils/useForm';
 
 // UTF-8 takes at most three bytes for a character, so this much of a longer file is enough to have it refused.

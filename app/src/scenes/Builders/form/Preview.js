@@ -11,7 +11,7 @@ import ReportFields from '../../../components/form/ReportFields';
 import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
 import { useMembers, useSites } from '../../../recoil/organization';
-import { now } from '../../../services/clock';
+import { now } from '../../../services/session/clock';
 import Bullets from '../Bullets';
 
 /** The officer's own form for a type, to try out. It tells which automations the answers would set off. */

@@ -5,7 +5,7 @@ import Screen from '../../../components/Screen';
 import Tag from '../../../components/Tag';
 import { useMemberName } from '../../../recoil/organization';
 import { useServerList } from '../../../recoil/server';
-import { deviceZone } from '../../../services/clock';
+import { deviceZone } from '../../../services/session/clock';
 import withBuilder from '../withBuilder';
 
 const Versions = ({ builder: { kind, id, value, published }, navigation }) => {

@@ -1,0 +1,54 @@
+import { decideSubmit } from '#rules/cases/submit';
+import { invalid, Problem } from '#rules/problem';
+import { rowFinder } from '../db/batches.js';
+import { raw, sql } from '../db/query.js';
+import { detachDraftMedia, draftMediaOf, mediaAtSubmit, takeDraftMedia } from '../evidence/attachments.js';
+import { activeMemberTest, decisionChanges } from './cases.js';
+import { definitionVersion, newestVersions } from '../settings/definitions.js';
+import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
+import { eventOfDraft, filed } from '../inbox/external-events.js';
+import { unknownSite } from '../settings/sites.js';
+
+const lastEventOf = (entity) => raw(`(SELECT max(seq) FROM audit_events WHERE "orgId" = asked."orgId" AND entity = '${entity}')`);
+
+// All that a submit must read, in one round trip.
+const findSetting = rowFinder(
+  'submit setting',
+  ['id', 'orgId', 'siteId'],
+  sql`SELECT greatest(${lastEventOf('type')}, ${lastEventOf('workflow')}) AS "lastPublish",
+        (SELECT true FROM sites WHERE id = asked."siteId" AND "orgId" = asked."orgId") AS "hasSite",
+        (SELECT to_jsonb(d) FROM drafts d WHERE id = asked.id) AS draft`
+);
+
+/** Decides a submit: `{ file, changes, alongside }`, where the file's incident still lacks its number. */
+export const prepareSubmit = async (actor, id, content, now) => {
+  const { draft, hasSite, lastPublish } = await findSetting({ id, orgId: actor.orgId, siteId: content.siteId });
+  const newest = content.typeId && (await newestVersions(actor.orgId, content.typeId, lastPublish));
+  if (!newest) throw unknownType();
+  if (draft && draft.reporterId !== actor.id) throw new Problem('not_found');
+  if (content.siteId && !hasSite) throw unknownSite();
+  const type = await definitionVersion('type', actor.orgId, content.typeId, typeVersionOf(content, draft, newest.typeVersion));
+  if (!type) throw invalid({ typeVersion: `This type has versions 1 to ${newest.typeVersion}.` });
+  const workflow = await definitionVersion('workflow', actor.orgId, newest.workflowId, newest.workflowVersion);
+
+  const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
+  const createdAt = draft && new Date(draft.createdAt).toISOString();
+  const removed = [...(content.removedMedia ?? []), ...(draft?.content.removedMedia ?? [])];
+  const isWanted = (item) => !removed.includes(item.id);
+  const uploaded = draft ? (await draftMediaOf(id)).filter(isWanted) : [];
+  const event = draft && (await eventOfDraft(draft));
+  const decision = decideSubmit(
+    file,
+    actor,
+    { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: event?.id },
+    now
+  );
+  const media = mediaAtSubmit(actor, id, content.media.filter(isWanted), uploaded, now);
+  const { changes, alongside: alert } = decisionChanges(decision, [...media, event && filed(event)]);
+  const alertAndClear = async () => {
+    await alert?.();
+    await detachDraftMedia(id, removed);
+    await takeDraftMedia(id, uploaded, await removeDraft(actor, id));
+  };
+  return { file: { ...file, incident: decision.incident }, changes, alongside: draft ? alertAndClear : alert };
+};

@@ -1,0 +1,81 @@
+// The files themselves. An upload is written to incoming/ under a name of its own, and linked into media/ before its row is committed.
+// That name stays in incoming/ until the outcome is known, so after a crash it shows which stored file may have no row.
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileTypeFromFile } from 'file-type';
+import { lengthProblem, MEDIA_FORMATS, NOT_MEDIA, sizeProblem } from '#rules/media/media';
+import { invalid, Problem } from '#rules/problem';
+import { dataPath } from '../config.js';
+import { row, rows, sql } from '../db/query.js';
+import { makeFolder, syncPath } from '../utils/files.js';
+
+export const INCOMING = dataPath('incoming');
+
+const keyOf = (name) => `${name.slice(0, 2)}/${name}`;
+const remove = (file) => fs.promises.rm(file, { force: true });
+
+/** Where a stored item's file is. */
+export const mediaPath = (storageKey) => dataPath('media', storageKey);
+
+export const hashFile = async (file) => {
+  const hash = createHash('sha256');
+  for await (const chunk of fs.createReadStream(file, { highWaterMark: 256 * 1024 })) hash.update(chunk);
+  return hash.digest('hex');
+};
+
+// The video library is heavy, so the first video loads it.
+const secondsOf = async (file) => {
+  const [{ FilePathSource }, { measureVideo }] = await Promise.all([import('mediabunny'), import('#rules/media/video')]);
+  return measureVideo(new FilePathSource(file));
+};
+
+/** What a received file is, by its bytes alone. It throws if the file breaks a limit. */
+export const inspect = async ({ path: file, size: sizeBytes }) => {
+  const mimeType = (await fileTypeFromFile(file).catch(() => undefined))?.mime;
+  const kind = MEDIA_FORMATS.get(mimeType)?.kind;
+  if (!kind) throw invalid({ file: sizeBytes === 0 ? sizeProblem(kind, 0) : NOT_MEDIA });
+  const tooLarge = sizeProblem(kind, sizeBytes);
+  if (tooLarge) throw new Problem('too_large', tooLarge, { fields: { file: tooLarge } });
+  const seconds = kind === 'video' ? await secondsOf(file) : null;
+  if (lengthProblem(seconds)) throw invalid({ file: lengthProblem(seconds) });
+  return { kind, mimeType, sizeBytes, durationSeconds: seconds && Math.max(1, Math.floor(seconds)) };
+};
+
+/** Gives an incoming file its lasting place, safe from a power cut, and returns its storage key. */
+export const store = async (name) => {
+  const target = mediaPath(keyOf(name));
+  await fs.promises.chmod(path.join(INCOMING, name), 0o400);
+  syncPath(INCOMING);
+  makeFolder(path.dirname(target));
+  await fs.promises.link(path.join(INCOMING, name), target);
+  syncPath(path.dirname(target));
+  return keyOf(name);
+};
+
+/** Ends an upload, however it went: its stored file stays only if a row names it. */
+export const settleIncoming = async (name) => {
+  const key = keyOf(name);
+  const named = await row(sql`SELECT FROM media WHERE "storageKey" = ${key} UNION ALL SELECT FROM draft_media WHERE "storageKey" = ${key}`);
+  if (!named) await remove(mediaPath(key));
+  await remove(path.join(INCOMING, name));
+};
+
+/** Ends the uploads that nobody has written to since a time. */
+export const sweepIncoming = async (silentSince) => {
+  makeFolder(INCOMING);
+  for (const name of await fs.promises.readdir(INCOMING)) {
+    if (fs.statSync(path.join(INCOMING, name), { throwIfNoEntry: false })?.mtimeMs < silentSince) await settleIncoming(name);
+  }
+};
+
+/** Removes the uploads of deleted drafts. The row goes last, so that a crash leaves no file unaccounted for. */
+export const sweepDraftMedia = async () => {
+  const left = await rows(
+    sql`UPDATE draft_media m SET "incidentId" = NULL WHERE NOT EXISTS (SELECT FROM drafts WHERE id = m."incidentId") RETURNING "storageKey"`
+  );
+  for (const { storageKey } of left) {
+    await remove(mediaPath(storageKey));
+    await rows(sql`DELETE FROM draft_media WHERE "storageKey" = ${storageKey}`);
+  }
+};

@@ -20,7 +20,7 @@ const fileNow = async (field, content) => {
 describe.each([
   ['fast', 2 * HOUR],
   ['slow', -2 * HOUR],
-])('C9: with a clock that is 2 hours %s, "now" is filed as the true time, beside the phone\'s own', (_name, error) => {
+])('with a clock that is 2 hours %s, "now" is filed as the true time, beside the phone\'s own', (_name, error) => {
   test('when the server has been heard since, also after a restart offline', async () => {
     const field = await startField();
     field.moveClock(error);

@@ -39,7 +39,7 @@ describe('a number', () => {
     ['en-US', ' 12.5 ', 12.5],
     ['en-US', '1,250.00', 1250],
     ['en-US', '0', 0],
-  ])('F12: in %s, "%s" is %d and stays on screen as typed', (locale, text, number) => {
+  ])('in %s, "%s" is %d and stays on screen as typed', (locale, text, number) => {
     type(locale, text);
     expect(held).toBe(number);
     expect(screen.getByLabelText('Value')).toHaveDisplayValue(text);
@@ -59,7 +59,7 @@ describe('a number', () => {
     [{ typed: '12,5,0' }, '12,5,0'],
     [1.125, '1,125'],
     [0.0000001, '0,0000001'],
-  ])('F12: %j comes back from a draft as "%s"', (saved, shown) => {
+  ])('%j comes back from a draft as "%s"', (saved, shown) => {
     type('de-DE', undefined, saved);
     expect(screen.getByLabelText('Value')).toHaveDisplayValue(shown);
   });

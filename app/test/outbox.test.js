@@ -50,7 +50,7 @@ test.each([
   ['a 401', { status: 401, headers: {}, body: 'Sign in to Wi-Fi' }],
   ['a 403', { status: 403, headers: {}, body: '{"ok":false}' }],
   ['an empty 502', { status: 502, headers: {}, body: '' }],
-])('C10: Wi-Fi that answers with %s counts as offline, and nothing is marked as sent or refused', async (_name, reply) => {
+])('Wi-Fi that answers with %s counts as offline, and nothing is marked as sent or refused', async (_name, reply) => {
   const field = await startField();
   field.intercept(/./, async () => reply);
   await field.submit();

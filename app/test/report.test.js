@@ -145,7 +145,7 @@ test('a draft keeps the form that it began with, offline too, and is accepted on
   expect(incidents()).toMatchObject([{ typeVersion: 1, answers: { details: 'Gate open' } }]);
 });
 
-test.each(['at once', 'after it was queued'])('C3: a report refused %s shows the error on its field, and goes once put right', async (when) => {
+test.each(['at once', 'after it was queued'])('a report refused %s shows the error on its field, and goes once put right', async (when) => {
   const route = 'POST /incidents/:id/submit';
   const accept = org.standIn.routes[route];
   org.standIn.routes[route] = (request) => (request.body.location === 'Moon' ? Promise.reject(invalid({ location: 'Not here.' })) : accept(request));

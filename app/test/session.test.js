@@ -106,7 +106,7 @@ test("the next member on a phone neither sees nor sends the queue, and it goes a
 test.each([
   ['a write', false],
   ['a write that meets a 401', true],
-])('C5: %s that is under way at sign-out is never sent, shown or kept as the next member', async (_name, isExpired) => {
+])('%s that is under way at sign-out is never sent, shown or kept as the next member', async (_name, isExpired) => {
   const field = await startField();
   const next = await field.invite('officer');
   if (isExpired) field.standIn.accessTokens.clear();

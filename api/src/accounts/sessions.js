@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { Problem } from '#rules/problem';
 import { config } from '../config.js';
-import { rowFinder } from '../db/batches.js';
 import { row, rows, sql } from '../db/query.js';
 import { fitsSeal } from './credentials.js';
 import { keyedHash, keyFor, sameHash } from '../secrets.js';
@@ -32,14 +31,14 @@ export const startSession = async (member, passwordHash) => {
   return { member, ...tokensOf(session) };
 };
 
-const findMember = rowFinder(
-  'member of session',
-  ['sid', 'sub'],
-  sql`SELECT m.*, s.id AS "sessionId", c.seal,
-        (SELECT seq FROM audit_events WHERE "orgId" = m."orgId" ORDER BY seq DESC LIMIT 1) AS "seenSeq"
-      FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
-      WHERE s.id = asked.sid AND m.id = asked.sub AND m.active`
-);
+const findMember = ({ sid, sub }) =>
+  row(
+    sql`SELECT m.*, s.id AS "sessionId", c.seal,
+          (SELECT seq FROM audit_events WHERE "orgId" = m."orgId" ORDER BY seq DESC LIMIT 1) AS "seenSeq"
+        FROM sessions s JOIN members m ON m.id = s."memberId" JOIN credentials c ON c."memberId" = m.id
+        WHERE s.id = ${sid} AND m.id = ${sub} AND m.active`,
+    'member of session'
+  );
 
 /** The active member behind an access token's claims, with `sessionId`, and the log's last event as `seenSeq`. Asked on every request. */
 export const memberOfSession = async (claims) => {

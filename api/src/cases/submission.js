@@ -1,7 +1,6 @@
 import { decideSubmit } from '#rules/cases/submit';
 import { invalid, Problem } from '#rules/problem';
-import { rowFinder } from '../db/batches.js';
-import { raw, sql } from '../db/query.js';
+import { raw, row, sql } from '../db/query.js';
 import { detachDraftMedia, draftMediaOf, mediaAtSubmit, takeDraftMedia } from '../evidence/attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion, newestVersions } from '../settings/definitions.js';
@@ -9,16 +8,16 @@ import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
 import { eventOfDraft, filed } from '../inbox/external-events.js';
 import { unknownSite } from '../settings/sites.js';
 
-const lastEventOf = (entity) => raw(`(SELECT max(seq) FROM audit_events WHERE "orgId" = asked."orgId" AND entity = '${entity}')`);
+const lastEventOf = (orgId, entity) => sql`(SELECT max(seq) FROM audit_events WHERE "orgId" = ${orgId} AND entity = '${raw(entity)}')`;
 
 // All that a submit must read, in one round trip.
-const findSetting = rowFinder(
-  'submit setting',
-  ['id', 'orgId', 'siteId'],
-  sql`SELECT greatest(${lastEventOf('type')}, ${lastEventOf('workflow')}) AS "lastPublish",
-        (SELECT true FROM sites WHERE id = asked."siteId" AND "orgId" = asked."orgId") AS "hasSite",
-        (SELECT to_jsonb(d) FROM drafts d WHERE id = asked.id) AS draft`
-);
+const findSetting = ({ id, orgId, siteId }) =>
+  row(
+    sql`SELECT greatest(${lastEventOf(orgId, 'type')}, ${lastEventOf(orgId, 'workflow')}) AS "lastPublish",
+          (SELECT true FROM sites WHERE id = ${siteId} AND "orgId" = ${orgId}) AS "hasSite",
+          (SELECT to_jsonb(d) FROM drafts d WHERE id = ${id}) AS draft`,
+    'submit setting'
+  );
 
 /** Decides a submit: `{ file, changes, alongside }`, where the file's incident still lacks its number. */
 export const prepareSubmit = async (actor, id, content, now) => {

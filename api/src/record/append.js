@@ -16,6 +16,6 @@ const queues = new Map();
 
 /** Stores one write's events, all or none, and returns the `seq` and any incident `number` that each was given. */
 export const appendEvents = (orgId, events) => {
-  if (!queues.has(orgId)) queues.set(orgId, inBatches(appendTogether, { oneAtATime: true }));
+  if (!queues.has(orgId)) queues.set(orgId, inBatches(appendTogether));
   return queues.get(orgId)(events);
 };

@@ -27,7 +27,7 @@ export const contentOf = (draft) => ({
 });
 
 /** The value that an error path such as `answers.injured.0.name` names in some content. */
-export const valueAt = (content, path) => path.split('.').reduce(own, content);
+export const contentAt = (content, path) => path.split('.').reduce(own, content);
 
 /** Content with one of its parts, such as `location` or `answers.injury`, replaced. */
 export const withPart = (content, path, value) => {
@@ -42,12 +42,12 @@ export const partsOf = (...contents) => {
 };
 
 /** The paths of the parts that differ between two contents. */
-export const changedParts = (before, after) => partsOf(before, after).filter((path) => !isSame(valueAt(before, path), valueAt(after, path)));
+export const changedParts = (before, after) => partsOf(before, after).filter((path) => !isSame(contentAt(before, path), contentAt(after, path)));
 
 /** `present` with the edit that turned `before` into `after`, so that an edit of an older copy undoes nothing that came since. */
 export const withEdit = (present, before, after) => {
   const paths = [...changedParts(before, after), ...(isSame(before.media, after.media) ? [] : ['media'])];
-  return paths.reduce((content, path) => withPart(content, path, valueAt(after, path)), present);
+  return paths.reduce((content, path) => withPart(content, path, contentAt(after, path)), present);
 };
 
 const inKeyOrder = (_key, value) => (isMap(value) ? Object.entries(withoutEmpty(value)).sort(([a], [b]) => (a < b ? -1 : 1)) : value);
@@ -81,7 +81,7 @@ const mergeTyped = (base, mine, theirs, filesHere) => {
   let content = mergeMedia(base, mine, theirs, filesHere);
   const clashes = [];
   for (const path of partsOf(base, mine, theirs)) {
-    const [before, here, there] = [base, mine, theirs].map((side) => valueAt(side, path));
+    const [before, here, there] = [base, mine, theirs].map((side) => contentAt(side, path));
     if (isSame(there, before) || isSame(there, here)) continue;
     if (isSame(here, before)) content = withPart(content, path, there);
     else if ([before, here, there].every(isRows)) {
@@ -109,7 +109,7 @@ export const mergeDrafts = (base, mine, theirs, { type, filesHere = [] } = {}) =
 /** Content after its author has chosen `'mine'`, `'theirs'` or, of two versions of a row, `'both'`. */
 export const withChoice = (content, { path, value, myRow }, choice) => {
   if (!myRow) return choice === 'theirs' ? withPart(content, path, value) : content;
-  const rows = valueAt(content, path);
+  const rows = contentAt(content, path);
   const unwanted = rows.findIndex((row) => isSame(row, { mine: value, theirs: myRow }[choice]));
   return withPart(
     content,
@@ -120,7 +120,7 @@ export const withChoice = (content, { path, value, myRow }, choice) => {
 
 /** Whether a clash still needs a choice. One about a row is over once either version has been edited or removed. */
 export const isUndecided = (content, { path, value, myRow }) =>
-  !myRow || [myRow, value].every((version) => valueAt(content, path)?.some((row) => isSame(row, version)));
+  !myRow || [myRow, value].every((version) => contentAt(content, path)?.some((row) => isSame(row, version)));
 
 /** A draft's content as its form shows it. The answers to questions that are now hidden were withdrawn, so they are left out. */
 export const asShown = (content, type) => {
@@ -148,7 +148,7 @@ const isSaid = (incident, path, value, form) => {
   if (path === 'typeVersion' || value == null) return true;
   if (path === 'severity') return [incident.severity, incident.reportedSeverity].includes(value);
   if (path === 'occurredAt') return Date.parse(value) === Date.parse(incident.occurredAt);
-  return isWithin(path === 'persons' ? value.filter(isAnswered) : value, valueAt(incident, path), form, path);
+  return isWithin(path === 'persons' ? value.filter(isAnswered) : value, contentAt(incident, path), form, path);
 };
 
 /** Those of a draft's `typed` parts that the incident made from it does not say. `base` is the draft as the server last held it. */
@@ -157,10 +157,10 @@ export const unsaidParts = (incident, { content, base, typed }, type) => {
   const shown = withoutSuggestion(type, type ? asShown(content, type) : content);
   // "Gate 31" holds "Gate 3", but if it is what this device had already changed, the change is missing.
   const isUndone = (path) => {
-    const [before, here, filed] = [base, shown, incident].map((side) => valueAt(side, path));
+    const [before, here, filed] = [base, shown, incident].map((side) => contentAt(side, path));
     return isAnswered(here) && !isRows(here) && !isSame(here, filed) && isSame(before, filed);
   };
-  return typed.filter((path) => isUndone(path) || !isSaid(incident, path, valueAt(shown, path), form));
+  return typed.filter((path) => isUndone(path) || !isSaid(incident, path, contentAt(shown, path), form));
 };
 
 /** Whether a time is so far back that it is more likely a slip than a late report, and is worth a question. */

@@ -10,7 +10,7 @@ import {
   mergeDrafts,
   partsOf,
   unsaidParts,
-  valueAt,
+  contentAt,
   withChoice,
   withEdit,
   withoutMedia,
@@ -35,8 +35,8 @@ test('whatever either device typed is in the merged draft or offered as a clash'
   const property = fc.property(draft, draft, draft, (base, mine, theirs) => {
     const { content, clashes } = mergeDrafts(base, mine, theirs);
     for (const path of ['location', 'answers.a', 'answers.toString']) {
-      const kept = [valueAt(content, path), clashes.find((clash) => clash.path === path)?.value];
-      const typed = [mine, theirs].map((side) => valueAt(side, path)).filter((value) => value && value !== valueAt(base, path));
+      const kept = [contentAt(content, path), clashes.find((clash) => clash.path === path)?.value];
+      const typed = [mine, theirs].map((side) => contentAt(side, path)).filter((value) => value && value !== contentAt(base, path));
       for (const value of typed) assert.ok(kept.includes(value), `${value} was lost from ${path}`);
     }
   });

@@ -70,7 +70,7 @@ for (const route of ROUTES) {
   });
 }
 
-const valueAt = (request, at) => at.reduce((value, key) => value[key], request);
+const partOf = (request, at) => at.reduce((value, key) => value[key], request);
 
 // Each id of the example is replaced by the one that stands in its place in someone else's. An id that is to name something new is
 // replaced by one that they have used.
@@ -82,8 +82,8 @@ const tryIdsOf = async (theirScene, route, own, places, secrets) => {
 
   const before = await stateOf(home, theirScene);
   for (const at of places) {
-    const foreignId = valueAt(isNewId(at) ? spent : theirs, at);
-    if (foreignId === valueAt(own, at)) continue;
+    const foreignId = partOf(isNewId(at) ? spent : theirs, at);
+    if (foreignId === partOf(own, at)) continue;
     const [label, request] = [`${route.name} with their ${at.join('.')}`, withValue(own, at, foreignId)];
     const reply = await send(home, route, request);
     assertUntold(reply, request, secrets, label);

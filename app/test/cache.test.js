@@ -23,7 +23,7 @@ const watch = (useValue) => {
 
 const openCase = async (id) => {
   const opened = watch(() => useCase(id));
-  await waitFor(() => expect(opened.now().file).toBeDefined());
+  await waitFor(() => expect(opened.now().caseContext).toBeDefined());
   return opened;
 };
 
@@ -34,13 +34,13 @@ test('a case that was opened can be read and worked offline, with queued steps a
   await org.setOffline(true);
   await emptyMemory();
   const opened = await openCase(id);
-  await act(() => transitionCase(opened.now().file, { to: 'Closed' }));
-  expect(opened.now().file.incident).toMatchObject({ status: 'Closed', pending: true, actions: [{ to: 'Open' }] });
+  await act(() => transitionCase(opened.now().caseContext, { to: 'Closed' }));
+  expect(opened.now().caseContext.incident).toMatchObject({ status: 'Closed', pending: true, actions: [{ to: 'Open' }] });
 
   const since = opened.seen.length;
   await org.setOffline(false);
-  await waitFor(() => expect(opened.now().file.incident.pending).toBe(false));
-  expect(new Set(opened.seen.slice(since).map(({ file }) => file.incident.status))).toEqual(new Set(['Closed']));
+  await waitFor(() => expect(opened.now().caseContext.incident.pending).toBe(false));
+  expect(new Set(opened.seen.slice(since).map(({ caseContext }) => caseContext.incident.status))).toEqual(new Set(['Closed']));
 });
 
 test('a case that is no longer theirs to see leaves the screen and the phone', async () => {
@@ -51,7 +51,7 @@ test('a case that is no longer theirs to see leaves the screen and the phone', a
   expect(onDisk('Payroll theft')).toBe(1);
   await org.director.post(`/incidents/${id}/assignments`, { assigneeId: null });
   await act(async () => reloadShown());
-  await waitFor(() => expect(opened.now()).toMatchObject({ file: undefined, error: { code: 'not_found' } }));
+  await waitFor(() => expect(opened.now()).toMatchObject({ caseContext: undefined, error: { code: 'not_found' } }));
   expect(onDisk(id)).toBe(0);
 });
 

@@ -13,7 +13,7 @@ const showCaseAndList = async (role) => {
   const org = await signInToStandIn(role);
   const { id } = await org.file(org.director, { title: 'Locker theft' });
   const shown = {};
-  const Probe = () => void Object.assign(shown, { title: useCase(id).file?.incident.title, rows: useIncidentList({}).items.length });
+  const Probe = () => void Object.assign(shown, { title: useCase(id).caseContext?.incident.title, rows: useIncidentList({}).items.length });
   renderInApp(<Probe />);
   await waitFor(() => expect([shown, isOnDisk('Locker theft')]).toEqual([{ title: 'Locker theft', rows: 1 }, true]));
 

@@ -4,7 +4,7 @@ import { answered, failure, pass, startField } from './support/field';
 import { kill } from './support/launch';
 
 const loseReply = async (_request, proceed) => Promise.reject(await proceed());
-const note = (field, incident, text) => answered(field.app.addNote(field.fileOf(incident), { text }));
+const note = (field, incident, text) => answered(field.app.addNote(field.caseContextOf(incident), { text }));
 
 test('a submit whose reply is lost is resent unchanged, and makes one incident, number, audit event and alert', async () => {
   const field = await startField();
@@ -118,9 +118,9 @@ test("a member's own queued changes to one field never conflict, even on a repor
   const field = await startField('investigator');
   await field.setOffline(true);
   await field.submit();
-  const file = () => field.fileOf(field.queued()[0].preview);
-  for (const location of ['Gate 4', 'Gate 5']) await field.app.correctCase(file(), { changes: { location }, reason: 'Mistyped' });
-  for (const to of ['Investigating', 'Closed']) await field.app.transitionCase(file(), { to });
+  const caseContext = () => field.caseContextOf(field.queued()[0].preview);
+  for (const location of ['Gate 4', 'Gate 5']) await field.app.correctCase(caseContext(), { changes: { location }, reason: 'Mistyped' });
+  for (const to of ['Investigating', 'Closed']) await field.app.transitionCase(caseContext(), { to });
   await field.setOffline(false);
   expect([...field.standIn.incidents.values()]).toMatchObject([{ location: 'Gate 5', status: 'Closed' }]);
   expect([field.standIn.notes, field.queued()]).toEqual([[], []]);
@@ -132,7 +132,7 @@ describe('a correction that loses to a colleague', () => {
     const incident = await field.file(field.member);
     await field.setOffline(true);
     const changes = { location: 'Gate 5', answers: { details: 'Hinge torn off' } };
-    await field.app.correctCase(field.fileOf(incident), { changes, reason: 'I misread the sign' });
+    await field.app.correctCase(field.caseContextOf(incident), { changes, reason: 'I misread the sign' });
     await field.director.post(`/incidents/${incident.id}/corrections`, { baseVersion: 1, changes: { location: 'Gate 4' }, reason: 'Camera' });
     return field;
   };
@@ -171,7 +171,9 @@ test('a conflict that comes back at once goes to the open form, and leaves neith
   const field = await startField('investigator');
   const incident = await field.file(field.member);
   await field.director.post(`/incidents/${incident.id}/transitions`, { from: 'Open', to: 'Closed' });
-  await expect(field.app.transitionCase(field.fileOf(incident), { to: 'Investigating' })).rejects.toMatchObject({ current: { status: 'Closed' } });
+  await expect(field.app.transitionCase(field.caseContextOf(incident), { to: 'Investigating' })).rejects.toMatchObject({
+    current: { status: 'Closed' },
+  });
   expect([field.standIn.notes, field.queued()]).toEqual([[], []]);
 });
 
@@ -189,7 +191,7 @@ test('a change to critical that loses to a colleague’s leaves their severity, 
   const field = await startField();
   const incident = await field.file(field.member);
   await field.setOffline(true);
-  await answered(field.app.correctCase(field.fileOf(incident), { changes: { severity: 'critical' }, reason: 'He has died' }));
+  await answered(field.app.correctCase(field.caseContextOf(incident), { changes: { severity: 'critical' }, reason: 'He has died' }));
   await field.director.post(`/incidents/${incident.id}/corrections`, { baseVersion: 1, changes: { severity: 'high' }, reason: 'Serious' });
   await field.setOffline(false);
   expect(field.standIn).toMatchObject({ alerts: [{ cause: 'critical' }], notes: [{ text: expect.stringContaining('He has died') }] });

@@ -16,8 +16,8 @@ import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';
 
 const CaseMedia = ({ id }) => {
-  const { file } = useCase(id);
-  return file?.site && <MediaTab file={file} />;
+  const { caseContext } = useCase(id);
+  return caseContext?.site && <MediaTab caseContext={caseContext} />;
 };
 
 const SignedIn = ({ children }) =>

@@ -30,13 +30,13 @@ export const inNotes = (text) => {
 };
 
 /** Raises the severity, as a correction, if the member may correct the case. A critical addendum alerts even if they may not. */
-export const decideAddendum = (file, actor, { id: writeId, severity, critical }) => {
-  const { incident } = file;
+export const decideAddendum = (caseContext, actor, { id: writeId, severity, critical }) => {
+  const { incident } = caseContext;
   let decision = begin(incident);
   const isGraver = Boolean(severity) && isLessSevere(incident.severity, severity);
-  if (isGraver && permissionsFor(file, actor).correct) {
+  if (isGraver && permissionsFor(caseContext, actor).correct) {
     const raised = withRevisions(incident, { severity }, { writeId, corrected: true });
-    decision = runAutomations(addStep(decision, 'correct', raised, { reason: REASON }), file, incident, writeId);
+    decision = runAutomations(addStep(decision, 'correct', raised, { reason: REASON }), caseContext, incident, writeId);
   }
   const mustAlert = critical || (isGraver && severity === 'critical');
   const hasAlerted = decision.alerts.some(({ cause }) => cause === 'critical');

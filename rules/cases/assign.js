@@ -18,14 +18,14 @@ export const isAssignable = ({ incident, workflow }) =>
   (!incident.assigneeId && workflow.transitions.some(({ from, requires }) => from === incident.status && requires?.includes('assignee')));
 
 /** Gives a case to an active member, or with null to nobody. Naming the present assignee is still a step, so that a resend is known. */
-export const decideAssignment = (file, actor, { assigneeId, from }) => {
-  const { incident } = file;
+export const decideAssignment = (caseContext, actor, { assigneeId, from }) => {
+  const { incident } = caseContext;
   assertReads(incident, actor);
-  if (!permissionsFor(file, actor).assign) throw new Problem('refused', 'Only investigators and directors can assign a case.');
-  if (!isAssignable(file)) throw new Problem('conflict', 'This case is closed. Reopen it to assign it.', { current: incident });
+  if (!permissionsFor(caseContext, actor).assign) throw new Problem('refused', 'Only investigators and directors can assign a case.');
+  if (!isAssignable(caseContext)) throw new Problem('conflict', 'This case is closed. Reopen it to assign it.', { current: incident });
   if (from !== undefined && ![from, assigneeId].includes(incident.assigneeId)) {
     throw new Problem('conflict', ASSIGNED_MEANWHILE, { current: incident });
   }
-  if (assigneeId && !file.isActiveMember(assigneeId)) throw invalid({ assigneeId: 'Choose an active member of your organization.' });
+  if (assigneeId && !caseContext.isActiveMember(assigneeId)) throw invalid({ assigneeId: 'Choose an active member of your organization.' });
   return addStep(begin(incident), 'assign', assignedTo(incident, assigneeId), { always: ['assigneeId'] });
 };

@@ -5,7 +5,7 @@ import { decideAssignment } from './assign.js';
 import { colleague, director, filed, investigator, leaver, outsider, refusalOf, reporter, decided, step } from './fixtures.js';
 import { decideTransition } from './transition.js';
 
-const assign = (file, actor, assigneeId, from) => decided(file, decideAssignment, actor, { assigneeId, from });
+const assign = (caseContext, actor, assigneeId, from) => decided(caseContext, decideAssignment, actor, { assigneeId, from });
 
 test('officers read only their own cases, and nobody reads those of another organization', () => {
   const readers = [reporter, colleague, investigator, director, outsider].filter((member) => canRead(filed().incident, member));

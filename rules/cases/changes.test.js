@@ -6,8 +6,8 @@ import { filed, INJURED, decided, investigator } from './fixtures.js';
 import { pathsMoved } from './revisions.js';
 import { threadsOf } from './threads.js';
 
-const file = filed({ content: { answers: { ...INJURED, cause: 'Wet floor' } } });
-const { type, incident } = file;
+const caseContext = filed({ content: { answers: { ...INJURED, cause: 'Wet floor' } } });
+const { type, incident } = caseContext;
 const edited = (changes) => withChanges(incident, changes);
 
 test('content that was only retyped, or answered where the form hides it, is no change', () => {
@@ -19,7 +19,7 @@ test('content that was only retyped, or answered where the form hides it, is no 
 test('a correction holds only what differs, with null for an answer that was cleared or hidden', () => {
   const changes = changesBetween(type, incident, edited({ location: 'Gate 4', answers: { treated: false, cause: '', loss: 0 } }));
   assert.deepEqual(changes, { location: 'Gate 4', answers: { treated: false, hospital: null, cause: null, loss: 0 } });
-  const corrected = decided(file, decideCorrection, investigator, { baseVersion: 1, changes, reason: 'Checked the log' });
+  const corrected = decided(caseContext, decideCorrection, investigator, { baseVersion: 1, changes, reason: 'Checked the log' });
   assert.deepEqual(contentOf(corrected.incident), { ...contentOf(incident), location: 'Gate 4', answers: { injury: true, treated: false, loss: 0 } });
 });
 

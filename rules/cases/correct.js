@@ -60,10 +60,10 @@ const readRequest = (incident, request) => {
 };
 
 /** Corrects a filed case, with a reason. The form's rules apply again, and the value first reported is kept in `revisions`. */
-export const decideCorrection = (file, actor, request, now) => {
-  const { incident, type } = file;
+export const decideCorrection = (caseContext, actor, request, now) => {
+  const { incident, type } = caseContext;
   assertReads(incident, actor);
-  const may = permissionsFor(file, actor);
+  const may = permissionsFor(caseContext, actor);
   if (!may.correct) throw new Problem('refused', 'Only investigators and directors can correct a closed case.');
 
   const { answers: changedAnswers, ...plain } = readRequest(incident, request);
@@ -84,5 +84,5 @@ export const decideCorrection = (file, actor, request, now) => {
   assertUnmoved(incident, moved, request);
 
   const revised = withRevisions(incident, changes, { writeId: request.id, corrected: true });
-  return runAutomations(addStep(begin(incident), 'correct', revised, { reason: request.reason }), file, incident, request.id);
+  return runAutomations(addStep(begin(incident), 'correct', revised, { reason: request.reason }), caseContext, incident, request.id);
 };

@@ -6,12 +6,12 @@ import { correctionInput, decideCorrection } from './correct.js';
 import { colleague, director, filed, INJURED, investigator, refusalOf, reporter, decided, uuid } from './fixtures.js';
 import { decideTransition } from './transition.js';
 
-const correct = (file, actor, changes, more) =>
+const correct = (caseContext, actor, changes, more) =>
   decided(
-    file,
+    caseContext,
     decideCorrection,
     actor,
-    parse(correctionInput, { id: uuid(70), baseVersion: file.incident.version, changes, reason: 'Checked the log', ...more })
+    parse(correctionInput, { id: uuid(70), baseVersion: caseContext.incident.version, changes, reason: 'Checked the log', ...more })
   );
 const refused = (...correction) => refusalOf(() => correct(...correction));
 
@@ -40,17 +40,17 @@ test('a correction needs a reason, must change something, and can change only th
 
 test("the form's rules apply again: new follow-ups are demanded, hidden answers cleared, and null clears an optional one", () => {
   assert.deepEqual(Object.keys(refused(filed(), reporter, { answers: { injury: true } }).fields), ['answers.treated']);
-  const file = filed({ content: { answers: { ...INJURED, loss: 5, cause: 'Ice' } } });
-  assert.deepEqual(Object.keys(refused(file, reporter, { answers: { hospital: null } }).fields), ['answers.hospital']);
-  const { incident } = correct(file, reporter, { answers: { injury: false, loss: null } });
+  const caseContext = filed({ content: { answers: { ...INJURED, loss: 5, cause: 'Ice' } } });
+  assert.deepEqual(Object.keys(refused(caseContext, reporter, { answers: { hospital: null } }).fields), ['answers.hospital']);
+  const { incident } = correct(caseContext, reporter, { answers: { injury: false, loss: null } });
   assert.deepEqual([incident.answers, incident.revisions['answers.hospital'].original], [{ injury: false, cause: 'Ice' }, 'St Mary']);
 });
 
 test('a corrected site changes what the form asks, and a corrected severity does not', () => {
   const fields = [need('dock', 'Dock', 'text', { showIf: { any: [is('$siteId', uuid(31)), is('$severity', 'high')] } })];
-  const file = filed({ type: { fields }, content: { answers: {} } });
-  assert.deepEqual(Object.keys(refused(file, director, { siteId: uuid(31) }).fields), ['answers.dock']);
-  assert.equal(correct(file, director, { severity: 'high' }).incident.reportedSeverity, 'medium');
+  const caseContext = filed({ type: { fields }, content: { answers: {} } });
+  assert.deepEqual(Object.keys(refused(caseContext, director, { siteId: uuid(31) }).fields), ['answers.dock']);
+  assert.equal(correct(caseContext, director, { severity: 'high' }).incident.reportedSeverity, 'medium');
 });
 
 test('two corrections from one version conflict only if they touch the same field', () => {
@@ -86,8 +86,8 @@ test('an officer can raise a severity, but not lower one, correct a closed case 
 });
 
 test('an automation fires when its rule becomes true, and not again while it stays true', () => {
-  const file = filed({ type: { automations: [{ name: 'Hospital', when: is('treated'), severityAtLeast: 'high' }] } });
-  const raised = correct(file, reporter, { answers: INJURED });
+  const caseContext = filed({ type: { automations: [{ name: 'Hospital', when: is('treated'), severityAtLeast: 'high' }] } });
+  const raised = correct(caseContext, reporter, { answers: INJURED });
   assert.deepEqual([raised.incident.severity, raised.steps[1].reason], ['high', 'Hospital']);
   const lowered = correct(raised, investigator, { severity: 'low', answers: { hospital: 'General' } });
   assert.deepEqual([lowered.incident.severity, lowered.steps.length], ['low', 1]);

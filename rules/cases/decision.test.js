@@ -42,16 +42,16 @@ const busyCase = () =>
 
 const forRandomHistories = (seed, visit) => {
   const property = fc.property(fc.array(fc.tuple(members, requests), { minLength: 5, maxLength: 25 }), (history) => {
-    let file = busyCase();
-    const log = [...file.steps];
+    let caseContext = busyCase();
+    const log = [...caseContext.steps];
     for (const [actor, [decide, request]] of history) {
-      const { status: from, version: baseVersion } = file.incident;
+      const { status: from, version: baseVersion } = caseContext.incident;
       const refusal = refusalOf(() => {
-        file = decided(file, decide, actor, { from, baseVersion, ...request });
-        log.push(...file.steps);
+        caseContext = decided(caseContext, decide, actor, { from, baseVersion, ...request });
+        log.push(...caseContext.steps);
       });
       assert.ok(!refusal || refusal instanceof Problem, refusal);
-      visit(file, log, actor);
+      visit(caseContext, log, actor);
     }
   });
   fc.assert(property, { seed, numRuns: 100 });
@@ -68,10 +68,10 @@ test('after any history, replaying the steps rebuilds the case, one version at a
 });
 
 test('after any history, a transition is accepted exactly when it is offered with nothing missing', () => {
-  forRandomHistories(2, (file, _log, actor) => {
-    const ready = actionsFor(file, actor).filter(({ needs }) => !needs.fields.length && !needs.assignee);
-    const accepted = file.workflow.statuses.filter(
-      (to) => !refusalOf(() => decided(file, decideTransition, actor, { from: file.incident.status, to }))
+  forRandomHistories(2, (caseContext, _log, actor) => {
+    const ready = actionsFor(caseContext, actor).filter(({ needs }) => !needs.fields.length && !needs.assignee);
+    const accepted = caseContext.workflow.statuses.filter(
+      (to) => !refusalOf(() => decided(caseContext, decideTransition, actor, { from: caseContext.incident.status, to }))
     );
     assert.deepEqual(
       ready.map(({ to }) => to),
@@ -139,16 +139,16 @@ test('no report or correction of any shape makes the rules throw anything but a 
     aggressor: { name: 'Bo' },
   };
   const report = reportWith({ answers: given, persons: [{ name: 'Bo', role: 'suspect' }] });
-  const file = filed({ type: { fields, automations: injury.automations }, content: report });
+  const caseContext = filed({ type: { fields, automations: injury.automations }, content: report });
   const { typeId: _typeId, ...correctable } = report;
 
   const property = fc.property(spoiled(report), spoiled(given), spoiled(correctable), (content, typed, changed) => {
-    assert.equal(typeof checkReport(content, { type: file.type, now: NOW }).remaining, 'number');
-    assert.equal(typeof suggestTitle(file.type, { ...content, answers: typed }), 'string');
+    assert.equal(typeof checkReport(content, { type: caseContext.type, now: NOW }).remaining, 'number');
+    assert.equal(typeof suggestTitle(caseContext.type, { ...content, answers: typed }), 'string');
     for (const { text } of answerRows(compileForm(fields), typed)) assert.equal(typeof text, 'string');
     for (const each of [changed, { answers: typed }]) {
       const { data } = check(correctionInput, { baseVersion: 1, reason: 'Checked', changes: each });
-      const refusal = data && refusalOf(() => decided(file, decideCorrection, director, data));
+      const refusal = data && refusalOf(() => decided(caseContext, decideCorrection, director, data));
       assert.ok(!refusal || refusal instanceof Problem, refusal);
     }
   });

@@ -61,15 +61,15 @@ export const reportWith = (more) => ({
   ...more,
 });
 
-/** The file of a case that the reporter has just submitted, with the decision that made it. */
+/** The context of a case that the reporter has just submitted, with the decision that made it. */
 export const filed = ({ type, workflow, content, by = reporter, ...request } = {}) => {
-  const file = { type: typeWith(type), workflow: workflowWith(workflow), riskLevel: null, isActiveMember: (id) => id !== leaver.id };
-  const decision = decideSubmit(file, by, { id: uuid(40), content: reportWith(content), ...request }, NOW);
-  return { ...file, ...decision };
+  const caseContext = { type: typeWith(type), workflow: workflowWith(workflow), riskLevel: null, isActiveMember: (id) => id !== leaver.id };
+  const decision = decideSubmit(caseContext, by, { id: uuid(40), content: reportWith(content), ...request }, NOW);
+  return { ...caseContext, ...decision };
 };
 
-/** The file after a decision, with that decision's steps and alerts. */
-export const decided = (file, decide, actor, request, now = LATER) => ({ ...file, ...decide(file, actor, request, now) });
+/** The context after a decision, with that decision's steps and alerts. */
+export const decided = (caseContext, decide, actor, request, now = LATER) => ({ ...caseContext, ...decide(caseContext, actor, request, now) });
 
 /** What a call throws; undefined if it does not. */
 export const refusalOf = (call) => {

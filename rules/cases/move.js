@@ -13,8 +13,8 @@ const restingSince = ({ incident, workflow }, now) => {
 };
 
 /** Moves an open case to a newer workflow. `statusMap` gives each old status its new one; a status that kept its name needs no entry. */
-export const decideMove = (file, actor, { workflow, statusMap }, now) => {
-  const { incident } = file;
+export const decideMove = (caseContext, actor, { workflow, statusMap }, now) => {
+  const { incident } = caseContext;
   assertReads(incident, actor);
   if (actor.role !== 'director') throw new Problem('refused', 'Only directors can move a case to another workflow.');
   if (incident.closedAt) throw new Problem('conflict', 'A closed case keeps its workflow.', { current: incident });
@@ -28,6 +28,6 @@ export const decideMove = (file, actor, { workflow, statusMap }, now) => {
   if (closedStatusesOf(workflow).includes(status))
     throw invalid({ [path]: `${quote(status)} would close these cases without the workflow's checks. Choose an open status.` });
 
-  const changes = { workflowId: workflow.id, workflowVersion: workflow.version, ...enterStatus(workflow, status, restingSince(file, now)) };
+  const changes = { workflowId: workflow.id, workflowVersion: workflow.version, ...enterStatus(workflow, status, restingSince(caseContext, now)) };
   return addStep(begin(incident), 'move', changes, { always: ['status', 'workflowVersion'] });
 };

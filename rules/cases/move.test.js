@@ -5,8 +5,11 @@ import { decideMove } from './move.js';
 import { decideTransition } from './transition.js';
 
 const renamed = { ...workflowWith({ statuses: ['New', 'Closed'], transitions: [step('New', 'Closed')], dueHours: { New: 4 } }), version: 2 };
-const move = (file, actor, statusMap, workflow = renamed) => ({ ...decided(file, decideMove, actor, { workflow, statusMap }), workflow });
-const close = (file) => decided(file, decideTransition, director, { from: file.incident.status, to: 'Closed' });
+const move = (caseContext, actor, statusMap, workflow = renamed) => ({
+  ...decided(caseContext, decideMove, actor, { workflow, statusMap }),
+  workflow,
+});
+const close = (caseContext) => decided(caseContext, decideTransition, director, { from: caseContext.incident.status, to: 'Closed' });
 
 test('a case in a renamed status still closes, on its own version or once moved to the new one', () => {
   const moved = move(filed(), director, { Open: 'New' });
@@ -14,7 +17,7 @@ test('a case in a renamed status still closes, on its own version or once moved 
     [moved.steps[0].action, moved.steps[0].before.status, moved.incident.status, moved.incident.workflowVersion],
     ['move', 'Open', 'New', 2]
   );
-  for (const file of [filed(), moved]) assert.equal(close(file).incident.status, 'Closed');
+  for (const caseContext of [filed(), moved]) assert.equal(close(caseContext).incident.status, 'Closed');
 });
 
 test('a status that kept its name needs no mapping, and one that did not is asked for', () => {

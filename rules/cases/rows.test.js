@@ -18,8 +18,13 @@ const persons = [
 const start = filed({ type: { fields: CASUALTIES }, content: { answers: { injured: [ANA, BO, CY] }, persons } });
 
 let writes = 100;
-const correct = (file, request) =>
-  decided(file, decideCorrection, director, parse(correctionInput, { id: uuid(writes++), baseVersion: 1, changes: {}, reason: 'Asked', ...request }));
+const correct = (caseContext, request) =>
+  decided(
+    caseContext,
+    decideCorrection,
+    director,
+    parse(correctionInput, { id: uuid(writes++), baseVersion: 1, changes: {}, reason: 'Asked', ...request })
+  );
 
 // What the correction screen sends when its form was opened on `base` and the device last saw `seen`.
 const edit = (change, { list = LIST, base = start, seen = base } = {}) => {
@@ -128,7 +133,7 @@ test('a change to rows is refused if its list is also replaced, is no repeat, or
   const fields = [need('injury', 'Injury?', 'yesno'), { ...CASUALTIES[0], showIf: is('injury') }];
   const unhurt = filed({ type: { fields } });
   const add = (list) => [{ list, rowId: 'a', action: 'add', values: CY }];
-  const problems = (file, request) => Object.keys(refusalOf(() => correct(file, request)).fields);
+  const problems = (caseContext, request) => Object.keys(refusalOf(() => correct(caseContext, request)).fields);
   assert.deepEqual(problems(start, { changes: { answers: { injured: [ANA] } }, rows: add(LIST) }), ['rows']);
   assert.deepEqual(problems(unhurt, { rows: add('answers.injury') }), ['answers.injury']);
   assert.deepEqual(problems(unhurt, { changes: { title: 'Fall' }, rows: add(LIST) }), [LIST]);

@@ -8,8 +8,8 @@ import { enterStatus } from './due.js';
 const noLaterThan = (time, limit) => (time && new Date(time) < new Date(limit) ? time : limit);
 
 /** Files a report as a case, in the workflow's first status. Its number is the store's to give. */
-export const decideSubmit = (file, actor, request, now) => {
-  const { type, workflow } = file;
+export const decideSubmit = (caseContext, actor, request, now) => {
+  const { type, workflow } = caseContext;
   const { content, fields } = checkReport(request.content, { type, now, mediaCount: request.mediaCount });
   if (Object.keys(fields).length) throw invalid(fields);
 
@@ -48,5 +48,5 @@ export const decideSubmit = (file, actor, request, now) => {
     steps: [{ action: 'submit', before: null, after: filed, reason: null }],
     alerts: severity === 'critical' ? [criticalAlert()] : [],
   };
-  return runAutomations(decision, file, null, request.id);
+  return runAutomations(decision, caseContext, null, request.id);
 };

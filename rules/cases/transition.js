@@ -26,19 +26,19 @@ export const transitionInput = z.object({
   note: text(MAX_TEXT).nullish(),
 });
 
-const unbarred = (transitions, file, actor) => {
-  const settled = settleCase(file.type, file.incident);
-  const barriers = transitions.map((transition) => whyBarred(transition, file, actor, settled));
+const unbarred = (transitions, caseContext, actor) => {
+  const settled = settleCase(caseContext.type, caseContext.incident);
+  const barriers = transitions.map((transition) => whyBarred(transition, caseContext, actor, settled));
   if (barriers.every(Boolean)) throw new Problem('refused', barriers[0]);
   return transitions.filter((_, index) => !barriers[index]);
 };
 
 // A request that names no button may take any transition to its status.
-const listedTransitions = (file, actor, { to, label }) => {
-  const { incident, workflow } = file;
+const listedTransitions = (caseContext, actor, { to, label }) => {
+  const { incident, workflow } = caseContext;
   const status = findStatus(workflow, to);
   const isMeant = (transition) => transition.to === status && (!label || labelOf(transition) === label);
-  const listed = transitionsFor(file, actor).filter(isMeant);
+  const listed = transitionsFor(caseContext, actor).filter(isMeant);
   if (listed.length) return listed;
   const exists = workflow.transitions.some((transition) => transition.from === incident.status && isMeant(transition));
   const move = `move a case from ${incident.status} to ${status ?? to}${label ? ` by ${quote(label)}` : ''}`;
@@ -66,13 +66,13 @@ const unmet = ({ transition, needs }, type, settled, note) => ({
  * Moves a case to another status, taking any answers that it needs in the same step. Changing an earlier answer is a correction.
  * Where the two statuses do not tell which button was pressed, the step records its words.
  */
-export const decideTransition = (file, actor, request, now) => {
-  const { incident, type, workflow } = file;
+export const decideTransition = (caseContext, actor, request, now) => {
+  const { incident, type, workflow } = caseContext;
   assertReads(incident, actor);
   if (fold(request.from) !== fold(incident.status)) {
     throw new Problem('conflict', `Someone else moved this case first. It is now ${incident.status}.`, { current: incident });
   }
-  const offered = unbarred(listedTransitions(file, actor, request), file, actor);
+  const offered = unbarred(listedTransitions(caseContext, actor, request), caseContext, actor);
   const { to } = offered[0];
   const note = isAnswered(request.note) ? request.note.trim() : null;
 
@@ -80,22 +80,22 @@ export const decideTransition = (file, actor, request, now) => {
   const { answers, fields } = checkChangedAnswers(type, incident, given);
   assertRowsKept({ answers }, request.rows);
   const revise = (corrected) => withRevisions(incident, { answers, rowIds }, { writeId: request.id, corrected });
-  const pressed = request.label && hasSeveralButtonsTo(file, to) ? request.label : null;
+  const pressed = request.label && hasSeveralButtonsTo(caseContext, to) ? request.label : null;
   const moved = { ...enterStatus(workflow, to, now, incident.closedAt), transitionLabel: pressed };
   const options = { reason: note, always: pressed ? ['status', 'transitionLabel'] : ['status'] };
   let decision = begin(incident);
   if (onlyAdds(incident.answers, answers)) {
     decision = addStep(decision, 'transition', { ...moved, ...revise(false) }, options);
   } else {
-    if (!permissionsFor(file, actor).correct)
+    if (!permissionsFor(caseContext, actor).correct)
       throw new Problem('refused', 'Only investigators and directors can change the answers of a closed case.');
     decision = addStep(decision, 'correct', revise(true), { reason: note ?? `Changed while moving to ${to}` });
     decision = addStep(decision, 'transition', moved, options);
   }
-  decision = runAutomations(decision, file, incident, request.id);
+  decision = runAutomations(decision, caseContext, incident, request.id);
 
   // A guard must also hold for the case as it will be, so that an answer given in this step cannot slip past it.
-  const after = { ...file, incident: decision.incident };
+  const after = { ...caseContext, incident: decision.incident };
   const settled = settleCase(type, decision.incident);
   const ways = (Object.keys(fields).length ? offered : unbarred(offered, after, actor))
     .map((transition) => ({ transition, needs: needsOf(transition, after, settled) }))

@@ -7,10 +7,11 @@ import { isOverdue } from './due.js';
 import { colleague, director, filed, INJURED, investigator, LATER, NOW, refusalOf, reporter, step, decided, uuid } from './fixtures.js';
 import { decideTransition } from './transition.js';
 
-const go = (file, actor, to, more, now) => decided(file, decideTransition, actor, { id: uuid(60), from: file.incident.status, to, ...more }, now);
+const go = (caseContext, actor, to, more, now) =>
+  decided(caseContext, decideTransition, actor, { id: uuid(60), from: caseContext.incident.status, to, ...more }, now);
 const refused = (...move) => refusalOf(() => go(...move));
-const offered = (file, actor) => actionsFor(file, actor).map((action) => action.to);
-const blockedActionsFor = (file, actor) => stepsFor(file, actor).blockedActions;
+const offered = (caseContext, actor) => actionsFor(caseContext, actor).map((action) => action.to);
+const blockedActionsFor = (caseContext, actor) => stepsFor(caseContext, actor).blockedActions;
 const closing = (rules, setup) => filed({ workflow: { transitions: [step('Open', 'Closed', rules)] }, ...setup });
 
 test('a transition limited to other roles is neither offered nor accepted', () => {
@@ -67,29 +68,31 @@ test('a case is overdue once it has rested in a status past its hours, and never
 });
 
 test('requiresFields takes no and 0 as filled, and skips what is hidden or not in the form', () => {
-  const file = closing({ requiresFields: ['injury', 'loss', 'hospital', 'elsewhere'] }, { content: { answers: { injury: false, loss: 0 } } });
-  assert.deepEqual(actionsFor(file, director), [{ to: 'Closed', label: 'Closed', needs: { fields: [], note: false, assignee: false, risk: false } }]);
-  assert.equal(go(file, director, 'Closed').incident.status, 'Closed');
+  const caseContext = closing({ requiresFields: ['injury', 'loss', 'hospital', 'elsewhere'] }, { content: { answers: { injury: false, loss: 0 } } });
+  assert.deepEqual(actionsFor(caseContext, director), [
+    { to: 'Closed', label: 'Closed', needs: { fields: [], note: false, assignee: false, risk: false } },
+  ]);
+  assert.equal(go(caseContext, director, 'Closed').incident.status, 'Closed');
 });
 
 test('an action says all that it still needs, and takes the answers and the note in the same step', () => {
-  const file = closing({ label: 'Close', requiresFields: ['cause'], requires: ['note', 'assignee', 'risk'] });
-  assert.deepEqual(actionsFor(file, director), [
+  const caseContext = closing({ label: 'Close', requiresFields: ['cause'], requires: ['note', 'assignee', 'risk'] });
+  assert.deepEqual(actionsFor(caseContext, director), [
     { to: 'Closed', label: 'Close', needs: { fields: ['cause'], note: true, assignee: true, risk: true } },
   ]);
-  assert.deepEqual(Object.keys(refused(file, director, 'Closed', { note: ' ' }).fields), ['answers.cause', 'note', 'assignee', 'risk']);
+  assert.deepEqual(Object.keys(refused(caseContext, director, 'Closed', { note: ' ' }).fields), ['answers.cause', 'note', 'assignee', 'risk']);
 
-  const ready = { ...decided(file, decideAssignment, director, { assigneeId: investigator.id }), riskLevel: 'low' };
+  const ready = { ...decided(caseContext, decideAssignment, director, { assigneeId: investigator.id }), riskLevel: 'low' };
   const { incident, steps } = go(ready, director, 'Closed', { answers: { cause: 'Wet floor' }, note: 'Done' });
   assert.deepEqual([steps.length, incident.answers.cause, incident.revisions['answers.cause'].corrected], [1, 'Wet floor', false]);
 });
 
 test('a required key inside a repeat is needed in every row, and filling it is no correction', () => {
   const fields = [ask('items', 'Item', 'repeat', { fields: [ask('name', 'Name', 'text'), ask('value', 'Value', 'number')] })];
-  const file = closing({ requiresFields: ['value'] }, { type: { fields }, content: { answers: { items: [{ value: 1 }, { name: 'Key' }] } } });
-  assert.deepEqual(actionsFor(file, director)[0].needs.fields, ['items']);
-  assert.deepEqual(Object.keys(refused(file, director, 'Closed').fields), ['answers.items.1.value']);
-  assert.equal(go(file, director, 'Closed', { answers: { items: [{ value: 1 }, { name: 'Key', value: 5 }] } }).steps.length, 1);
+  const caseContext = closing({ requiresFields: ['value'] }, { type: { fields }, content: { answers: { items: [{ value: 1 }, { name: 'Key' }] } } });
+  assert.deepEqual(actionsFor(caseContext, director)[0].needs.fields, ['items']);
+  assert.deepEqual(Object.keys(refused(caseContext, director, 'Closed').fields), ['answers.items.1.value']);
+  assert.equal(go(caseContext, director, 'Closed', { answers: { items: [{ value: 1 }, { name: 'Key', value: 5 }] } }).steps.length, 1);
 });
 
 test("answers given with a transition obey the form's rules", () => {
@@ -100,8 +103,8 @@ test("answers given with a transition obey the form's rules", () => {
 });
 
 test('changing an earlier answer with a transition is recorded as a correction, and sets off automations', () => {
-  const file = filed({ type: { automations: [{ name: 'Hurt', when: is('injury'), severityAtLeast: 'high' }] } });
-  const { incident, steps } = go(file, director, 'Working', { answers: INJURED, note: 'Spoke to her' });
+  const caseContext = filed({ type: { automations: [{ name: 'Hurt', when: is('injury'), severityAtLeast: 'high' }] } });
+  const { incident, steps } = go(caseContext, director, 'Working', { answers: INJURED, note: 'Spoke to her' });
   assert.deepEqual(
     steps.map(({ action, reason }) => `${action}: ${reason}`),
     ['correct: Spoke to her', 'transition: Spoke to her', 'automation: Hurt']
@@ -121,19 +124,19 @@ test("an officer who may reopen a case still cannot change a closed case's answe
 
 test('a guard sees the present severity and the risk level', () => {
   const when = { all: [is('$severity', 'high'), { fieldKey: '$riskLevel', lt: 'high' }] };
-  const file = closing({ when }, { type: { automations: [{ name: 'Raise', severityAtLeast: 'high' }] } });
+  const caseContext = closing({ when }, { type: { automations: [{ name: 'Raise', severityAtLeast: 'high' }] } });
   assert.deepEqual(
-    [null, 'moderate', 'extreme'].map((riskLevel) => offered({ ...file, riskLevel }, director)),
+    [null, 'moderate', 'extreme'].map((riskLevel) => offered({ ...caseContext, riskLevel }, director)),
     [[], ['Closed'], []]
   );
-  assert.equal(refused(file, director, 'Closed').status, 403);
+  assert.equal(refused(caseContext, director, 'Closed').status, 403);
 });
 
 test('an answer given in the same step cannot slip past a guard', () => {
-  const file = closing({ when: { not: { fieldKey: 'loss', gt: 1000 } } });
-  assert.equal(refused(file, director, 'Closed', { answers: { loss: 5000 } }).status, 403);
-  assert.equal(go(file, director, 'Closed', { answers: { loss: 50 } }).incident.status, 'Closed');
-  const costly = { ...file, incident: { ...file.incident, answers: { injury: false, loss: 5000 } } };
+  const caseContext = closing({ when: { not: { fieldKey: 'loss', gt: 1000 } } });
+  assert.equal(refused(caseContext, director, 'Closed', { answers: { loss: 5000 } }).status, 403);
+  assert.equal(go(caseContext, director, 'Closed', { answers: { loss: 50 } }).incident.status, 'Closed');
+  const costly = { ...caseContext, incident: { ...caseContext.incident, answers: { injury: false, loss: 5000 } } };
   assert.equal(refused(costly, director, 'Closed', { answers: { loss: 50 } }).status, 403);
 });
 
@@ -142,7 +145,7 @@ test('second-person approval shuts out the reporter, and an assignee who has sin
   assert.deepEqual([offered(own, director), offered(own, investigator)], [[], ['Closed']]);
   assert.match(refused(own, director, 'Closed').message, /second person/);
 
-  const assign = (file, assigneeId) => decided(file, decideAssignment, investigator, { assigneeId });
+  const assign = (caseContext, assigneeId) => decided(caseContext, decideAssignment, investigator, { assigneeId });
   const handedOn = assign(assign(closing({ notBy: ['assignee'] }), investigator.id), null);
   assert.deepEqual([offered(handedOn, investigator), offered(handedOn, director)], [[], ['Closed']]);
   assert.equal(refused(handedOn, investigator, 'Closed').status, 403);
@@ -151,25 +154,25 @@ test('second-person approval shuts out the reporter, and an assignee who has sin
 const twoWays = (first, second) => filed({ workflow: { transitions: [step('Open', 'Closed', first), step('Open', 'Closed', second)] } });
 
 test('two transitions to one status are two buttons, and the one that was pressed is the one taken', () => {
-  const file = twoWays({ label: 'Quick close' }, { label: 'False alarm', requires: ['note'] });
+  const caseContext = twoWays({ label: 'Quick close' }, { label: 'False alarm', requires: ['note'] });
   assert.deepEqual(
-    actionsFor(file, director).map(({ label, needs }) => [label, needs.note]),
+    actionsFor(caseContext, director).map(({ label, needs }) => [label, needs.note]),
     [
       ['Quick close', false],
       ['False alarm', true],
     ]
   );
-  assert.deepEqual(Object.keys(refused(file, director, 'Closed', { label: 'False alarm' }).fields), ['note']);
-  assert.equal(go(file, director, 'Closed', { label: 'False alarm', note: 'A cat' }).incident.status, 'Closed');
+  assert.deepEqual(Object.keys(refused(caseContext, director, 'Closed', { label: 'False alarm' }).fields), ['note']);
+  assert.equal(go(caseContext, director, 'Closed', { label: 'False alarm', note: 'A cat' }).incident.status, 'Closed');
 });
 
 test("a button that is not this member's, or not there, is refused although another leads to the same status", () => {
-  const file = twoWays({ label: 'Close' }, { label: 'Write off', roles: ['director'] });
+  const caseContext = twoWays({ label: 'Close' }, { label: 'Write off', roles: ['director'] });
   assert.equal(
-    refused(file, investigator, 'Closed', { label: 'Write off' }).message,
+    refused(caseContext, investigator, 'Closed', { label: 'Write off' }).message,
     'As investigator, you cannot move a case from Open to Closed by "Write off".'
   );
-  assert.equal(refused(file, director, 'Closed', { label: 'Dismiss' }).status, 403);
+  assert.equal(refused(caseContext, director, 'Closed', { label: 'Dismiss' }).status, 403);
 });
 
 test('the record says which button was pressed wherever two lead to one status, each time', () => {
@@ -184,15 +187,17 @@ test('the record says which button was pressed wherever two lead to one status, 
 });
 
 test('a request that names no button may take either transition', () => {
-  const file = twoWays({ label: 'Close', requires: ['risk'] }, { label: 'Dismiss', requires: ['note'] });
-  assert.deepEqual(Object.keys(refused(file, director, 'Closed').fields), ['note']);
-  assert.equal(go({ ...file, riskLevel: 'low' }, director, 'Closed').incident.status, 'Closed');
+  const caseContext = twoWays({ label: 'Close', requires: ['risk'] }, { label: 'Dismiss', requires: ['note'] });
+  assert.deepEqual(Object.keys(refused(caseContext, director, 'Closed').fields), ['note']);
+  assert.equal(go({ ...caseContext, riskLevel: 'low' }, director, 'Closed').incident.status, 'Closed');
 });
 
 test('two transitions under the same words are one button, which asks for the least', () => {
-  const file = twoWays({ label: 'Close', requires: ['risk'] }, { label: 'Close', requires: ['note'] });
-  assert.deepEqual(actionsFor(file, director), [{ to: 'Closed', label: 'Close', needs: { fields: [], note: true, assignee: false, risk: false } }]);
-  assert.deepEqual(blockedActionsFor(file, director), []);
+  const caseContext = twoWays({ label: 'Close', requires: ['risk'] }, { label: 'Close', requires: ['note'] });
+  assert.deepEqual(actionsFor(caseContext, director), [
+    { to: 'Closed', label: 'Close', needs: { fields: [], note: true, assignee: false, risk: false } },
+  ]);
+  assert.deepEqual(blockedActionsFor(caseContext, director), []);
 });
 
 test('each step that is not offered says why', () => {
@@ -203,8 +208,8 @@ test('each step that is not offered says why', () => {
     step('Open', 'Closed', { label: 'Towed', when: is('towed') }),
     step('Open', 'Working'),
   ];
-  const file = filed({ workflow: { transitions }, by: director });
-  const blocked = blockedActionsFor(file, director);
+  const caseContext = filed({ workflow: { transitions }, by: director });
+  const blocked = blockedActionsFor(caseContext, director);
   assert.deepEqual(
     blocked.map(({ label, forRole, when }) => [label, forRole, when]),
     [
@@ -217,8 +222,8 @@ test('each step that is not offered says why', () => {
   [/is for investigators/, /second person/, /does not meet the conditions/, /form does not ask/].forEach((words, index) =>
     assert.match(blocked[index].reason, words)
   );
-  assert.equal(refused(file, director, 'Closed', { label: 'Towed' }).message, blocked[3].reason);
-  assert.deepEqual(blockedActionsFor(file, colleague), []);
+  assert.equal(refused(caseContext, director, 'Closed', { label: 'Towed' }).message, blocked[3].reason);
+  assert.deepEqual(blockedActionsFor(caseContext, colleague), []);
 });
 
 test("a rule that names types reads its question only in those, and takes another type's as not asked", () => {

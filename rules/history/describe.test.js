@@ -46,10 +46,14 @@ test('a correction that hides other answers lists each, in the order of the form
 });
 
 test('a correction of a list tells only the row and value that changed, also from an event of 1.0.0', () => {
-  const file = filed({ type: { fields: CASUALTIES }, content: { answers: { injured: [ANA, BO] } } });
+  const caseContext = filed({ type: { fields: CASUALTIES }, content: { answers: { injured: [ANA, BO] } } });
   const told = (injured) => {
-    const { steps, type } = decided(file, decideCorrection, investigator, { baseVersion: 1, changes: { answers: { injured } }, reason: 'asked' });
-    const released = { ...steps[0], before: { answers: file.incident.answers }, after: { answers: { injured } } };
+    const { steps, type } = decided(caseContext, decideCorrection, investigator, {
+      baseVersion: 1,
+      changes: { answers: { injured } },
+      reason: 'asked',
+    });
+    const released = { ...steps[0], before: { answers: caseContext.incident.answers }, after: { answers: { injured } } };
     assert.deepEqual(lastStep({ steps: [released], type }), lastStep({ steps, type }));
     return linesOf(lastStep({ steps, type }));
   };
@@ -84,8 +88,8 @@ test('closing and reopening each have their sentence, with the note and the answ
 });
 
 test('assignments name the members', () => {
-  let file = filed();
-  const assign = (assigneeId) => lastStep((file = decided(file, decideAssignment, investigator, { assigneeId }))).sentence;
+  let caseContext = filed();
+  const assign = (assigneeId) => lastStep((caseContext = decided(caseContext, decideAssignment, investigator, { assigneeId }))).sentence;
   assert.deepEqual([reporter.id, investigator.id, null].map(assign), ['Assigned to Olu', 'Reassigned from Olu to Ivo', 'Unassigned from Ivo']);
 });
 

@@ -33,17 +33,17 @@ export const activeMemberTest = async (type, ...others) => {
 };
 
 /** All that the engine needs to decide about a case. `assigneeId` is a member whom the decision may name. */
-export const fileOf = async (incident, assigneeId) => {
+export const caseContextOf = async (incident, assigneeId) => {
   const type = await definitionVersion('type', incident.orgId, incident.typeId, incident.typeVersion);
   const workflow = await definitionVersion('workflow', incident.orgId, incident.workflowId, incident.workflowVersion);
   return { incident, type, workflow, ...(await riskOf(incident.id)), isActiveMember: await activeMemberTest(type, assigneeId) };
 };
 
 /** A case as the API shows it. One who may no longer read it, such as a past assignee resending a write, learns only its number. */
-export const caseView = (file, actor, now) => {
-  const { incident, riskLevel, riskAssessedAt = null } = file;
+export const caseView = (caseContext, actor, now) => {
+  const { incident, riskLevel, riskAssessedAt = null } = caseContext;
   if (!canRead(incident, actor)) return { id: incident.id, number: incident.number };
-  return { ...incident, draft: false, riskLevel, riskAssessedAt, overdue: isOverdue(incident, now), ...stepsFor(file, actor) };
+  return { ...incident, draft: false, riskLevel, riskAssessedAt, overdue: isOverdue(incident, now), ...stepsFor(caseContext, actor) };
 };
 
 const STEPS = raw(`seq, at, CASE WHEN entity = 'incident' THEN before END AS before, CASE WHEN entity = 'incident' THEN after END AS after`);

@@ -19,7 +19,7 @@ const findSetting = ({ id, orgId, siteId }) =>
     'submit setting'
   );
 
-/** Decides a submit: `{ file, changes, alongside }`, where the file's incident still lacks its number. */
+/** Decides a submit: `{ caseContext, changes, alongside }`, where the incident still lacks its number. */
 export const prepareSubmit = async (actor, id, content, now) => {
   const { draft, hasSite, lastPublish } = await findSetting({ id, orgId: actor.orgId, siteId: content.siteId });
   const newest = content.typeId && (await newestVersions(actor.orgId, content.typeId, lastPublish));
@@ -30,14 +30,14 @@ export const prepareSubmit = async (actor, id, content, now) => {
   if (!type) throw invalid({ typeVersion: `This type has versions 1 to ${newest.typeVersion}.` });
   const workflow = await definitionVersion('workflow', actor.orgId, newest.workflowId, newest.workflowVersion);
 
-  const file = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
+  const caseContext = { type, workflow, riskLevel: null, isActiveMember: await activeMemberTest(type) };
   const createdAt = draft && new Date(draft.createdAt).toISOString();
   const removed = [...(content.removedMedia ?? []), ...(draft?.content.removedMedia ?? [])];
   const isWanted = (item) => !removed.includes(item.id);
   const uploaded = draft ? (await draftMediaOf(id)).filter(isWanted) : [];
   const event = draft && (await eventOfDraft(draft));
   const decision = decideSubmit(
-    file,
+    caseContext,
     actor,
     { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: event?.id },
     now
@@ -49,5 +49,5 @@ export const prepareSubmit = async (actor, id, content, now) => {
     await detachDraftMedia(id, removed);
     await takeDraftMedia(id, uploaded, await removeDraft(actor, id));
   };
-  return { file: { ...file, incident: decision.incident }, changes, alongside: draft ? alertAndClear : alert };
+  return { caseContext: { ...caseContext, incident: decision.incident }, changes, alongside: draft ? alertAndClear : alert };
 };

@@ -3,7 +3,7 @@ import { addendumInput, decideAddendum, inNotes } from '#rules/cases/addendum';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { announceMissing } from '../evidence/attachments.js';
-import { caseView, decisionChanges, fileOf, findIncident } from '../cases/cases.js';
+import { caseView, decisionChanges, caseContextOf, findIncident } from '../cases/cases.js';
 import { incidentToAddTo } from '../cases/late-work.js';
 import { noteChange } from '../cases/notes.js';
 
@@ -14,13 +14,13 @@ router.post(
   { summary: 'Add a version that came second to its case: its words, severity and files', roles: ROLES, body: addendumInput, records: 'note' },
   async ({ actor, params, body, now, writeId, write }) => {
     const decide = async () => {
-      const file = await fileOf(await incidentToAddTo(actor, params.id));
+      const caseContext = await caseContextOf(await incidentToAddTo(actor, params.id));
       const notes = inNotes(body.text).map((text) => noteChange(actor, params.id, { id: randomUUID(), text }, now));
       const media = await announceMissing(actor, params.id, body.media, now);
-      return decisionChanges(decideAddendum(file, actor, { ...body, id: writeId }), [...notes, ...media]);
+      return decisionChanges(decideAddendum(caseContext, actor, { ...body, id: writeId }), [...notes, ...media]);
     };
     await write(decide, { locked: true });
-    return caseView(await fileOf(await findIncident(actor, params.id)), actor, now);
+    return caseView(await caseContextOf(await findIncident(actor, params.id)), actor, now);
   }
 );
 

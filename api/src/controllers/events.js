@@ -8,7 +8,7 @@ import { empty, raw, row, rows, sql } from '../db/query.js';
 import { createRouter, Page } from '../middleware/router.js';
 import { Type } from '../models/type.js';
 import { updated } from '../record/changes.js';
-import { caseView, fileOf, findIncident } from '../cases/cases.js';
+import { caseView, caseContextOf, findIncident } from '../cases/cases.js';
 import { draftView, findDraft, saveDraft, unknownType } from '../cases/drafts.js';
 import { derivedId, readEvent, returned, untieDrafts } from '../inbox/external-events.js';
 import { readMember } from '../accounts/members.js';
@@ -70,7 +70,7 @@ router.post(
     const draft = await findDraft(actor, draftId);
     if (draft) return draftView(draft);
     const incident = await findIncident(actor, draftId);
-    return incident && caseView(await fileOf(incident), actor, now);
+    return incident && caseView(await caseContextOf(incident), actor, now);
   }
 );
 

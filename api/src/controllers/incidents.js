@@ -11,7 +11,7 @@ import { ROLES } from '#rules/vocabulary';
 import { raw } from '../db/query.js';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
 import { acknowledgingToo } from '../alerts/acknowledge.js';
-import { caseAsOf, caseView, decisionChanges, fileOf, findIncident, readIncident } from '../cases/cases.js';
+import { caseAsOf, caseView, decisionChanges, caseContextOf, findIncident, readIncident } from '../cases/cases.js';
 import { draftView, findDraft } from '../cases/drafts.js';
 import { knownIncident } from '../cases/late-work.js';
 import { filterInput, findIncidents } from '../cases/listing.js';
@@ -24,7 +24,7 @@ const router = createRouter();
 const ROW = raw(
   `id, number, title, "typeId", "siteId", severity, status, location, "reporterId", "assigneeId", "occurredAt", "submittedAt", "closedAt", "dueAt"`
 );
-const viewNow = async (actor, id, now) => caseView(await fileOf(await findIncident(actor, id)), actor, now);
+const viewNow = async (actor, id, now) => caseView(await caseContextOf(await findIncident(actor, id)), actor, now);
 
 router.get(
   '/incidents',
@@ -49,7 +49,7 @@ router.get(
     const draft = await findDraft(actor, params.id);
     if (draft) return draftView(draft);
     const incident = await readIncident(actor, params.id);
-    return query.asOf === undefined ? caseView(await fileOf(incident), actor, now) : caseAsOf(incident.id, query.asOf);
+    return query.asOf === undefined ? caseView(await caseContextOf(incident), actor, now) : caseAsOf(incident.id, query.asOf);
   }
 );
 
@@ -66,8 +66,8 @@ router.post(
     let prepared;
     const { resent, events } = await write(async () => (prepared = await prepareSubmit(actor, id, content, now)), { id, content });
     if (resent) return viewNow(actor, id, now);
-    const { file } = prepared;
-    return caseView({ ...file, incident: { ...file.incident, number: events[0].after.number } }, actor, now);
+    const { caseContext } = prepared;
+    return caseView({ ...caseContext, incident: { ...caseContext.incident, number: events[0].after.number } }, actor, now);
   }
 );
 
@@ -76,14 +76,14 @@ const work = (step, summary, input, decide, more) =>
   router.post(`/incidents/:id/${step}`, { summary, roles: ROLES, body: input, records: 'incident' }, async (request) => {
     const { actor, params, body, now, writeId, write } = request;
     await write(async () => {
-      const file = await fileOf(await knownIncident(actor, params.id), body.assigneeId);
+      const caseContext = await caseContextOf(await knownIncident(actor, params.id), body.assigneeId);
       try {
-        const decision = decide(file, actor, { ...body, id: writeId }, now);
+        const decision = decide(caseContext, actor, { ...body, id: writeId }, now);
         const written = decisionChanges(decision, await more?.(request, decision.incident));
-        const closes = decision.incident.closedAt && !file.incident.closedAt;
-        return closes ? await acknowledgingToo(written, actor, file.incident, now) : written;
+        const closes = decision.incident.closedAt && !caseContext.incident.closedAt;
+        return closes ? await acknowledgingToo(written, actor, caseContext.incident, now) : written;
       } catch (problem) {
-        if (problem.current) problem.current = caseView(file, actor, now);
+        if (problem.current) problem.current = caseView(caseContext, actor, now);
         throw problem;
       }
     });

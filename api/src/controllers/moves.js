@@ -86,8 +86,8 @@ router.post(
       const chosen = await casesToMove(actor, workflow, body);
       const changes = [];
       for (const incident of await rows(sql`SELECT i.* ${chosen} ORDER BY i.number LIMIT ${BATCH}`)) {
-        const file = { incident, workflow: await workflowOf(actor, incident) };
-        changes.push(...decisionChanges(decideMove(file, actor, { workflow, statusMap }, now)).changes);
+        const caseContext = { incident, workflow: await workflowOf(actor, incident) };
+        changes.push(...decisionChanges(decideMove(caseContext, actor, { workflow, statusMap }, now)).changes);
       }
       return changes;
     });

@@ -4,7 +4,7 @@ import account from '../scenes/Account/feature';
 import activity from '../scenes/Activity/feature';
 import alerts from '../scenes/Alerts/feature';
 import builders from '../scenes/Builders/feature';
-import caseFile from '../scenes/Case/feature';
+import cases from '../scenes/Case/feature';
 import costs from '../scenes/Costs/feature';
 import dashboard from '../scenes/Dashboard/feature';
 import events from '../scenes/Events/feature';
@@ -21,7 +21,7 @@ export const features = [
   activity,
   alerts,
   builders,
-  caseFile,
+  cases,
   costs,
   dashboard,
   events,

@@ -14,14 +14,14 @@ export const useCaseEvents = (id) => {
 /** The organization's audit events with their words, newest first. `filters` are those of `GET /audit`. */
 export const useTrail = (filters) => useServerList('/audit', { params: { ...filters, words: true } });
 
-/** A case as the event with some `seq` left it: `{ file, error, refresh }`, where `file` has the `incident`, its `type` and its `site`. */
+/** A case as the event with some `seq` left it: `{ caseContext, error, refresh }`, where `caseContext` has the `incident`, its `type` and its `site`. */
 export const usePastCase = (id, seq) => {
   const past = useServerData(`/incidents/${id}`, { params: { asOf: seq } });
   const incident = past.data;
   const type = useTypeVersion(incident?.typeId, incident?.typeVersion);
   const site = useSite(incident?.siteId);
   return {
-    file: incident && type.data && site && { incident, type: type.data, site },
+    caseContext: incident && type.data && site && { incident, type: type.data, site },
     error: past.error ?? type.error,
     refresh: () => Promise.all([past.refresh(), type.refresh()]),
   };

@@ -92,7 +92,7 @@ const loadCase = async (id) => {
   return incident;
 };
 
-/** A case with this member's queued writes applied: `{ file, loading, error, refresh }`. `file.base` is what the server last confirmed. */
+/** A case with this member's queued writes applied: `{ caseContext, loading, error, refresh }`. `caseContext.base` is what the server last confirmed. */
 export const useCase = (id) => {
   const member = useMember();
   const queued = useQueued({ lane: id });
@@ -113,17 +113,21 @@ export const useCase = (id) => {
       riskLevel: stored.riskLevel ?? null,
       riskAssessedAt: stored.riskAssessedAt,
     };
-    const file = withQueued({ ...confirmed, isActiveMember: activeAmong(members) }, member, queued);
+    const caseContext = withQueued({ ...confirmed, isActiveMember: activeAmong(members) }, member, queued);
     const own = queued.filter((write) => caseOf(write) === id);
     const sync = { pending: own.length > 0, refused: own.some(({ problem }) => problem) };
-    const derived = { riskLevel: file.riskLevel, overdue: isOverdue(file.incident, toIso(now())), actions: actionsFor(file, member) };
+    const derived = {
+      riskLevel: caseContext.riskLevel,
+      overdue: isOverdue(caseContext.incident, toIso(now())),
+      actions: actionsFor(caseContext, member),
+    };
     const base = { version: report ? 1 : stored.version, follows: changesQueued(queued) };
-    return { ...file, base, incident: { ...file.incident, ...derived, ...sync, draft: false } };
+    return { ...caseContext, base, incident: { ...caseContext.incident, ...derived, ...sync, draft: false } };
   }, [id, member, stored, type.data, workflow.data, members, queued, report]);
 
   const site = useSite(judged?.incident.siteId);
-  const file = useMemo(() => judged && { ...judged, site }, [judged, site]);
+  const caseContext = useMemo(() => judged && { ...judged, site }, [judged, site]);
   const error = source.error ?? type.error ?? workflow.error;
   const refresh = () => Promise.all([source.refresh(), type.refresh(), workflow.refresh()]);
-  return { file, loading: !file && !error, error, refresh };
+  return { caseContext, loading: !caseContext && !error, error, refresh };
 };

@@ -13,15 +13,15 @@ import { listKey } from './server';
 import { useKept } from './source';
 import { queueUploads } from './uploads';
 
-const pathOf = (file, list) => `/incidents/${file.incident.id}/${list}`;
+const pathOf = (caseContext, list) => `/incidents/${caseContext.incident.id}/${list}`;
 const myId = () => sessionStore.get().member.id;
-const clockOf = (file) => ({ now: toIso(now()), zone: file.site.timeZone });
+const clockOf = (caseContext) => ({ now: toIso(now()), zone: caseContext.site.timeZone });
 
-const queueOn = (file, list, kind, entry, { summary, text = summary, shown }) => {
+const queueOn = (caseContext, list, kind, entry, { summary, text = summary, shown }) => {
   const body = { ...entry, id: newId() };
   const preview = shown && { ...body, ...shown, memberId: myId(), createdAt: toIso(now()) };
-  const words = { summary: `${summary} on "${file.incident.title}"`, text, zone: file.site?.timeZone };
-  return queueAndWait({ id: body.id, kind, lanes: [file.incident.id], path: pathOf(file, list), body, preview, ...words });
+  const words = { summary: `${summary} on "${caseContext.incident.title}"`, text, zone: caseContext.site?.timeZone };
+  return queueAndWait({ id: body.id, kind, lanes: [caseContext.incident.id], path: pathOf(caseContext, list), body, preview, ...words });
 };
 
 // The voided entry takes the place of the queued void at once, so it never comes back into the total meanwhile.
@@ -32,10 +32,10 @@ onDelivered(({ kind, path }, voided) => {
 });
 
 /** A case's 'time', 'expenses' or 'risk' as a source, newest first, with this member's queued entries and voids. Unless it `isWhole`, some may be missing. */
-export const useCaseEntries = (file, list) => {
-  const source = useEntries(pathOf(file, list));
-  const isKept = useKept(listKey(pathOf(file, list))) !== undefined;
-  const voids = useQueued({ kind: 'void', lane: file.incident.id }).filter(({ problem }) => !problem);
+export const useCaseEntries = (caseContext, list) => {
+  const source = useEntries(pathOf(caseContext, list));
+  const isKept = useKept(listKey(pathOf(caseContext, list))) !== undefined;
+  const voids = useQueued({ kind: 'void', lane: caseContext.incident.id }).filter(({ problem }) => !problem);
   const items = source.items.map((entry) => {
     const write = voids.find(({ path }) => path.includes(entry.id));
     return write ? { ...entry, voidedAt: write.stamp.madeAt, voidedBy: myId(), voidReason: write.body.reason, pending: true } : entry;
@@ -43,34 +43,34 @@ export const useCaseEntries = (file, list) => {
   return { ...source, items: items.reverse(), isWhole: isKept || !(source.loading || source.error) };
 };
 
-export const bookTime = async (file, entry) => {
-  const workedAt = decideWorkedAt(entry, clockOf(file));
+export const bookTime = async (caseContext, entry) => {
+  const workedAt = decideWorkedAt(entry, clockOf(caseContext));
   const summary = `${formatDuration(entry.minutes)} (${entry.category})`;
-  const text = `${summary}, ${formatWorkedAt({ ...entry, workedAt }, file.site.timeZone)}`;
-  return queueOn(file, 'time', 'time', entry, { summary, text, shown: { workedAt } });
+  const text = `${summary}, ${formatWorkedAt({ ...entry, workedAt }, caseContext.site.timeZone)}`;
+  return queueOn(caseContext, 'time', 'time', entry, { summary, text, shown: { workedAt } });
 };
 
-export const bookExpense = async (file, expense) => {
-  checkExpenseDate(expense, clockOf(file));
+export const bookExpense = async (caseContext, expense) => {
+  checkExpenseDate(expense, clockOf(caseContext));
   const summary = `${formatMoney(expense)} (${expense.category})`;
-  await queueUploads(file.incident.id, expense.receipt ? [expense.receipt] : []);
+  await queueUploads(caseContext.incident.id, expense.receipt ? [expense.receipt] : []);
   const details = { summary, text: `${summary}, ${formatDate(expense.date)}`, shown: { receiptMediaId: expense.receipt?.id } };
-  return queueOn(file, 'expenses', 'expense', expense, details);
+  return queueOn(caseContext, 'expenses', 'expense', expense, details);
 };
 
-export const voidEntry = (file, list, entry, { reason }) =>
+export const voidEntry = (caseContext, list, entry, { reason }) =>
   queueOn(
-    file,
+    caseContext,
     `${list}/${entry.id}/void`,
     'void',
     { reason },
     { summary: `Void an entry (${entry.category})`, text: `Void an entry (${entry.category}): ${reason}` }
   );
 
-export const assessRisk = (file, assessment) => {
+export const assessRisk = (caseContext, assessment) => {
   const { likelihood, impact, mitigation } = assessment;
   const text = `Likelihood ${likelihood}, impact ${impact}\n${mitigation}`;
-  return queueOn(file, 'risk', 'risk', assessment, {
+  return queueOn(caseContext, 'risk', 'risk', assessment, {
     summary: 'Risk assessment',
     text,
     shown: { ...rateRisk(assessment), assessedBy: myId(), assessedAt: toIso(now()) },

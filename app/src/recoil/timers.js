@@ -17,22 +17,22 @@ export const useTimerLoading = () =>
     timers.load();
   }, []);
 
-/** The member's timers on this device, or null until read. Each has its `file`: enough of its case to be booked without opening that. */
+/** The member's timers on this device, or null until read. Each has its `caseContext`: enough of its case to be booked without opening that. */
 export const useTimers = () => {
   const saved = useRecoilValue(timersState);
   return (
     saved &&
     [...saved].map(([id, { title = 'a case', zone = 'UTC', ...timer }]) => ({
       ...timer,
-      file: { incident: { id, title }, site: { timeZone: zone } },
+      caseContext: { incident: { id, title }, site: { timeZone: zone } },
     }))
   );
 };
 
 const save = ({ incident, site }, times) => timers.set(incident.id, { ...times, title: incident.title, zone: site.timeZone }).catch(warn);
 
-export const startTimer = (file) => save(file, { startedAt: toIso(now()) });
+export const startTimer = (caseContext) => save(caseContext, { startedAt: toIso(now()) });
 
-export const stopTimer = ({ file, startedAt }) => save(file, { startedAt, stoppedAt: toIso(now()) });
+export const stopTimer = ({ caseContext, startedAt }) => save(caseContext, { startedAt, stoppedAt: toIso(now()) });
 
-export const dropTimer = ({ file }) => timers.remove(file.incident.id).catch(warn);
+export const dropTimer = ({ caseContext }) => timers.remove(caseContext.incident.id).catch(warn);

@@ -57,8 +57,8 @@ export const startField = async (role = 'officer') => {
       const occurredAt = new Date(field.app.now()).toISOString();
       return { id, ...(await answered(field.app.submitReport(id, org.report({ occurredAt, ...content }), org.type))) };
     },
-    /** A case's file as the phone holds it, with its queued writes applied. */
-    fileOf: (incident) => {
+    /** A case's context as the phone holds it, with its queued writes applied. */
+    caseContextOf: (incident) => {
       const writes = field.queued().filter(({ lanes }) => lanes.includes(incident.id));
       const stored = { incident, type: org.type, workflow: org.workflow, riskLevel: null, isActiveMember: () => true };
       return { ...field.app.withQueued(stored, field.member, writes), base: { version: incident.version, follows: [] } };

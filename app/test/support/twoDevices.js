@@ -2,7 +2,7 @@
 // the running app wherever it is. Every word and photo has a mark of its own, by which it is looked for afterwards.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { contentOf, valueAt, withPart } from '#rules/drafts';
+import { contentOf, contentAt, withPart } from '#rules/drafts';
 import { reportNetwork } from './network';
 import { beginNight } from './night';
 import { keptFiles, phone, writeTemporary } from './phone';
@@ -37,7 +37,7 @@ const actionsOf = (org, log, random) => {
   return {
     type: (app, draft) => {
       const path = random() < 0.5 ? 'location' : 'answers.details';
-      return enter(app, draft, (mark) => withPart(draft.content, path, `${valueAt(draft.content, path) ?? ''} ${mark}`));
+      return enter(app, draft, (mark) => withPart(draft.content, path, `${contentAt(draft.content, path) ?? ''} ${mark}`));
     },
     addPerson: (app, draft) => enter(app, draft, (name) => ({ ...draft.content, persons: [...draft.content.persons, { name, role: 'victim' }] })),
     escalate: (app, draft) => app.saveDraft(draft, { content: { ...draft.content, severity: 'critical' } }),
@@ -60,7 +60,7 @@ const actionsOf = (org, log, random) => {
     },
     submit: async (app, draft) => {
       if (draft.clashes?.length) {
-        const both = (content, { path, value }) => withPart(content, path, [...new Set(`${valueAt(content, path)} ${value}`.split(' '))].join(' '));
+        const both = (content, { path, value }) => withPart(content, path, [...new Set(`${contentAt(content, path)} ${value}`.split(' '))].join(' '));
         return app.saveDraft(draft, { content: draft.clashes.reduce(both, draft.content), clashes: [] });
       }
       if (draft.filedAs) await app.addDraftToCase(draft, org.type, { incident: await org.director.get(`/incidents/${draft.id}`) });

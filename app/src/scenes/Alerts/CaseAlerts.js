@@ -39,7 +39,7 @@ const Round = ({ round: { cause, createdAt, recipients, acknowledgements, openAl
 };
 
 /** Whether anyone has taken note of a case's alerts. An overdue alert shows only to those who have yet to acknowledge it. */
-const CaseAlerts = ({ file: { incident, site } }) =>
+const CaseAlerts = ({ caseContext: { incident, site } }) =>
   useAlertRounds(incident)
     .filter(({ cause, openAlertId }) => cause !== 'overdue' || openAlertId)
     .map((round) => <Round key={round.createdAt} round={round} severity={incident.severity} zone={site?.timeZone ?? 'UTC'} />);

@@ -37,21 +37,21 @@ const needsSentence = ({ to, needs }, wordsFor) => {
 
 // The whole step is tried on this device first, so that a case is never assigned for a move that is then refused.
 // The move needs only some assignee, so one that the case has got meanwhile stays.
-const takeStep = async (file, member, { assigneeId, ...step }) => {
-  if (!assigneeId || file.incident.assigneeId) return transitionCase(file, step);
-  const assigned = { ...file, incident: decideAssignment(file, member, { assigneeId }).incident };
-  decideTransition(assigned, member, { ...step, from: file.incident.status }, toIso(now()));
-  await assignCase(file, assigneeId);
+const takeStep = async (caseContext, member, { assigneeId, ...step }) => {
+  if (!assigneeId || caseContext.incident.assigneeId) return transitionCase(caseContext, step);
+  const assigned = { ...caseContext, incident: decideAssignment(caseContext, member, { assigneeId }).incident };
+  decideTransition(assigned, member, { ...step, from: caseContext.incident.status }, toIso(now()));
+  await assignCase(caseContext, assigneeId);
   return transitionCase(assigned, step);
 };
 
 /** Confirms a move through the workflow, and asks in the same step for whatever it still needs. */
-const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
-  const { incident, type } = file;
+const ActionSheet = ({ caseContext, action, onAssessRisk, onClose }) => {
+  const { incident, type } = caseContext;
   const { to, label, needs } = action;
   const member = useMember();
   const nameOf = useMemberName();
-  const wordsFor = useEntryWords(file);
+  const wordsFor = useEntryWords(caseContext);
   const [opened] = useState(incident);
   const [problems, setProblems] = useState({});
   const newAnswers = (answers) => changesBetween(type, opened, { answers }).answers;
@@ -63,7 +63,7 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
   const form = useForm({
     initial: { answers: editableOf(opened).answers },
     onSubmit: ({ answers, note, assignee }) =>
-      takeStep(file, member, { to, label, ...changesOf(answers), note, assigneeId: assignee }).catch((problem) => {
+      takeStep(caseContext, member, { to, label, ...changesOf(answers), note, assigneeId: assignee }).catch((problem) => {
         const entries = Object.entries(problem.fields ?? {});
         const isAnswer = ([path]) => path.startsWith('answers.');
         setProblems(Object.fromEntries(entries.filter(isAnswer)));
@@ -79,10 +79,10 @@ const ActionSheet = ({ file, action, onAssessRisk, onClose }) => {
   if (incident.status !== opened.status && !form.busy) {
     const answers = Object.entries(newAnswers(form.values.answers) ?? {}).map(([key, value]) => wordsFor(`answers.${key}`, value));
     const typed = [...answers.map((words) => labelled(words.label, words.text)), form.values.note?.trim()].filter(Boolean).join('\n');
-    return <OvertakenSheet file={file} action={action} typed={typed} onClose={onClose} />;
+    return <OvertakenSheet caseContext={caseContext} action={action} typed={typed} onClose={onClose} />;
   }
 
-  const may = permissionsFor(file, member);
+  const may = permissionsFor(caseContext, member);
   const sentence = needsSentence(action, wordsFor);
   const needsColleague = (needs.risk && !may.assessRisk) || (needs.assignee && !may.assign);
   if (needs.risk || needsColleague) {

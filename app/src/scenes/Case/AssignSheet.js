@@ -12,18 +12,18 @@ import AssigneeField from './AssigneeField';
 
 const TITLE = 'Assign the case';
 
-const AssignSheet = ({ file, onClose }) => {
+const AssignSheet = ({ caseContext, onClose }) => {
   const member = useMember();
   const nameOf = useMemberName();
-  const present = file.incident.assigneeId;
+  const present = caseContext.incident.assigneeId;
   const [seen] = useState(present);
   const form = useForm({
     schema: assignmentInput,
     initial: { assigneeId: present ?? undefined },
-    onSubmit: ({ assigneeId }) => assigneeId !== present && assignCase(file, assigneeId),
+    onSubmit: ({ assigneeId }) => assigneeId !== present && assignCase(caseContext, assigneeId),
   });
 
-  if (!isAssignable(file)) {
+  if (!isAssignable(caseContext)) {
     return (
       <Sheet title={TITLE} onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>
         <Notice tone="warning" title="This case has just been closed" message="Its assignee was not changed. Reopen it to assign it." />

@@ -32,12 +32,12 @@ const ReasonsSheet = ({ type, blocked, onClose }) => {
 };
 
 /** Says that a step which this member might expect is not offered, and opens the reasons. */
-const BlockedActions = ({ file }) => {
+const BlockedActions = ({ caseContext }) => {
   const member = useMember();
   const [open, setOpen] = useState(false);
-  const { actions, blockedActions: blocked } = useMemo(() => stepsFor(file, member), [file, member]);
+  const { actions, blockedActions: blocked } = useMemo(() => stepsFor(caseContext, member), [caseContext, member]);
   // Another role's step is no news, unless it leaves someone who works cases with nothing to press.
-  const isWaiting = actions.length === 0 && !file.incident.closedAt && CASE_ROLES.includes(member.role);
+  const isWaiting = actions.length === 0 && !caseContext.incident.closedAt && CASE_ROLES.includes(member.role);
   const missed = blocked.filter(({ forRole }) => forRole || isWaiting);
   if (missed.length === 0) return null;
   return (
@@ -48,7 +48,7 @@ const BlockedActions = ({ file }) => {
           {`${missed.length === 1 ? `“${missed[0].label}” is` : `${countOf(missed.length, 'step')} are`} not offered. Why?`}
         </Text>
       </Line>
-      {open && <ReasonsSheet type={file.type} blocked={blocked} onClose={() => setOpen(false)} />}
+      {open && <ReasonsSheet type={caseContext.type} blocked={blocked} onClose={() => setOpen(false)} />}
     </>
   );
 };

@@ -12,10 +12,10 @@ import { color, TOUCH_SIZE } from '../../utils/theme';
 import useNow from '../../utils/useNow';
 import BlockedActions from './BlockedActions';
 
-const Assignee = ({ file, onAssign }) => {
-  const { assigneeId, closedAt } = file.incident;
+const Assignee = ({ caseContext, onAssign }) => {
+  const { assigneeId, closedAt } = caseContext.incident;
   const name = useMemberName()(assigneeId);
-  const mayAssign = permissionsFor(file, useMember()).assign && !closedAt;
+  const mayAssign = permissionsFor(caseContext, useMember()).assign && !closedAt;
   if (!name && !mayAssign) return null;
   const control = mayAssign && { as: Touchable, onPress: onAssign, 'aria-label': name ? `Assigned to ${name}. Reassign` : 'Assign' };
   return (
@@ -30,14 +30,14 @@ const Assignee = ({ file, onAssign }) => {
 };
 
 /** Where the case stands, who has it, and just the steps that this member may take. */
-const CaseHeader = ({ file, onAction, onAssign }) => {
-  const { incident } = file;
+const CaseHeader = ({ caseContext, onAction, onAssign }) => {
+  const { incident } = caseContext;
   const now = useNow();
   return (
     <>
       <Standing row>
         <CaseTags grow incident={incident} now={now} testID="case-status" />
-        <Assignee file={file} onAssign={onAssign} />
+        <Assignee caseContext={caseContext} onAssign={onAssign} />
       </Standing>
       {incident.actions.length > 0 && (
         <Steps role="toolbar" aria-label="Actions">
@@ -50,7 +50,7 @@ const CaseHeader = ({ file, onAction, onAssign }) => {
           ))}
         </Steps>
       )}
-      <BlockedActions file={file} />
+      <BlockedActions caseContext={caseContext} />
     </>
   );
 };

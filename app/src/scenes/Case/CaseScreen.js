@@ -30,8 +30,8 @@ const TABS = [
 ];
 
 const OpenCase = ({ source, tab, navigation }) => {
-  const { file } = source;
-  const { incident } = file;
+  const { caseContext } = source;
+  const { incident } = caseContext;
   const [sheet, setSheet] = useState(null);
   const typing = useKeyboardOpen();
   const isLow = useWindowDimensions().height < LOW_WINDOW;
@@ -46,31 +46,35 @@ const OpenCase = ({ source, tab, navigation }) => {
   };
 
   const actions = [
-    permissionsFor(file, member).correct && { icon: 'pencil-outline', label: 'Correct', onPress: onCorrect },
+    permissionsFor(caseContext, member).correct && { icon: 'pencil-outline', label: 'Correct', onPress: onCorrect },
     Boolean(incident.number) && { icon: 'tray-arrow-up', label: 'Export case', caption: 'Export', onPress: () => setSheet({ name: 'export' }) },
   ];
   // On a small phone the keyboard and the whole header would leave no room to type, nor would a phone on its side leave room to read.
   const header = (
     <>
       {!typing && !(isLow && Content) && (
-        <CaseHeader file={file} onAssign={() => setSheet({ name: 'assign' })} onAction={(action) => setSheet({ name: 'action', action })} />
+        <CaseHeader
+          caseContext={caseContext}
+          onAssign={() => setSheet({ name: 'assign' })}
+          onAction={(action) => setSheet({ name: 'action', action })}
+        />
       )}
       <HeaderTabs tabs={TABS} value={value} onChange={onTab} />
     </>
   );
   return (
     <Screen title={incident.number ? `Case #${incident.number}` : 'New report'} subtitle={incident.title} actions={actions} header={header}>
-      {Content ? <Content file={file} /> : <DetailsTab source={source} />}
-      {sheet?.name === 'action' && <ActionSheet file={file} action={sheet.action} onAssessRisk={assessRisk} onClose={close} />}
-      {sheet?.name === 'assign' && <AssignSheet file={file} onClose={close} />}
-      {sheet?.name === 'export' && <ExportCase file={file} onClose={close} />}
+      {Content ? <Content caseContext={caseContext} /> : <DetailsTab source={source} />}
+      {sheet?.name === 'action' && <ActionSheet caseContext={caseContext} action={sheet.action} onAssessRisk={assessRisk} onClose={close} />}
+      {sheet?.name === 'assign' && <AssignSheet caseContext={caseContext} onClose={close} />}
+      {sheet?.name === 'export' && <ExportCase caseContext={caseContext} onClose={close} />}
     </Screen>
   );
 };
 
 const CaseScreen = ({ navigation, route: { params } }) => {
   const source = useCase(params.id);
-  if (source.file?.site) return <OpenCase key={params.id} source={source} tab={params.tab} navigation={navigation} />;
+  if (source.caseContext?.site) return <OpenCase key={params.id} source={source} tab={params.tab} navigation={navigation} />;
   return (
     <Screen title="Case">
       <LoadState source={source} />

@@ -22,8 +22,8 @@ import ReviewSheet from './ReviewSheet';
 const TITLE = 'Correction';
 
 // `base` is the case as it stood when the editing began. Only what differs from it is sent, so a colleague's other changes survive.
-const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
-  const { incident, type } = file;
+const CorrectionForm = ({ navigation, caseContext, unsent, setUnsent }) => {
+  const { incident, type } = caseContext;
   const member = useMember();
   const [refusal, setRefusal] = useState(null);
   const [errors, setErrors] = useState(undefined);
@@ -44,7 +44,7 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
   const problemOn = (version, content) => {
     const request = { ...correctionFor(type, { base: correction.base, content }, version), baseVersion: version.version };
     try {
-      decideCorrection({ ...file, incident: version }, member, request, toIso(now()));
+      decideCorrection({ ...caseContext, incident: version }, member, request, toIso(now()));
       return null;
     } catch (problem) {
       return problem;
@@ -114,7 +114,7 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
       )}
       {sheet === 'review' && (
         <ReviewSheet
-          file={file}
+          caseContext={caseContext}
           correction={correction}
           onReason={(reason) => setUnsent({ ...correction, reason })}
           onSaved={finish}
@@ -128,8 +128,8 @@ const CorrectionForm = ({ navigation, file, unsent, setUnsent }) => {
 const CorrectionScreen = ({ navigation, route: { params } }) => {
   const source = useCase(params.id);
   const [unsent, setUnsent] = useUnsent(`correction/${params.id}`);
-  if (source.file?.site && unsent !== undefined)
-    return <CorrectionForm navigation={navigation} file={source.file} unsent={unsent} setUnsent={setUnsent} />;
+  if (source.caseContext?.site && unsent !== undefined)
+    return <CorrectionForm navigation={navigation} caseContext={source.caseContext} unsent={unsent} setUnsent={setUnsent} />;
   return (
     <Screen title={TITLE}>
       <LoadState source={source} />

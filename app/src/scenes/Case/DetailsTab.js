@@ -30,15 +30,15 @@ const SyncNotice = ({ incident }) => {
 const DetailsTab = ({ source }) => {
   const navigation = useNavigation();
   const member = useMember();
-  const { file, error, refresh } = source;
-  const { incident } = file;
+  const { caseContext, error, refresh } = source;
+  const { incident } = caseContext;
   return (
     <ScrollBody onRefresh={refresh}>
       <SyncNotice incident={incident} />
       {Boolean(error && incident.number) && <LoadState source={source} compact />}
-      <CaseAlerts file={file} />
-      <ReportDetails file={file} />
-      {permissionsFor(file, member).correct && (
+      <CaseAlerts caseContext={caseContext} />
+      <ReportDetails caseContext={caseContext} />
+      {permissionsFor(caseContext, member).correct && (
         <Button
           kind="secondary"
           icon="pencil-outline"

@@ -10,11 +10,11 @@ import Revised from './Revised';
 import { useEntryContext } from './useEntryWords';
 
 /** One entry of a report. A corrected one is marked, and a tap shows what it replaced. */
-const Entry = ({ file, path }) => {
-  const context = useEntryContext(file);
+const Entry = ({ caseContext, path }) => {
+  const context = useEntryContext(caseContext);
   const [open, setOpen] = useState(false);
-  const revision = file.incident.revisions[path];
-  const { label, text } = describeEntryIn(file.incident, path, context);
+  const revision = caseContext.incident.revisions[path];
+  const { label, text } = describeEntryIn(caseContext.incident, path, context);
   const value = <LabelledValue label={label} value={text} />;
   if (!revision?.corrected) return value;
   return (
@@ -31,7 +31,7 @@ const Entry = ({ file, path }) => {
           <Text variant="caption" tone="info" bold>
             Originally
           </Text>
-          <Text selectable>{describeOriginal(file.incident, path, context).text}</Text>
+          <Text selectable>{describeOriginal(caseContext.incident, path, context).text}</Text>
         </Original>
       )}
     </Revised>

@@ -17,14 +17,14 @@ import NoteThread from './NoteThread';
 
 const AT_REST = { minHeight: 52, height: 52 };
 
-const NewNote = ({ file }) => {
-  const [text, setText] = useUnsent(`note/${file.incident.id}`);
+const NewNote = ({ caseContext }) => {
+  const [text, setText] = useUnsent(`note/${caseContext.incident.id}`);
   // The box empties at once, since the note shows below it at once. A refusal brings the text back.
   const form = useForm({
     onSubmit: async () => {
       const note = parse(noteInput, { text });
       setText(null);
-      await addNote(file, note).catch((problem) => {
+      await addNote(caseContext, note).catch((problem) => {
         setText(text);
         throw problem;
       });
@@ -56,8 +56,8 @@ const NewNote = ({ file }) => {
   );
 };
 
-const AmendSheet = ({ file, note, onClose }) => {
-  const form = useForm({ schema: noteInput, onSubmit: ({ text }) => addNote(file, { text, amendsId: note.id }) });
+const AmendSheet = ({ caseContext, note, onClose }) => {
+  const form = useForm({ schema: noteInput, onSubmit: ({ text }) => addNote(caseContext, { text, amendsId: note.id }) });
   return (
     <FormSheet title="Amend a note" form={form} submitLabel="Add amendment" onClose={onClose}>
       <Text tone="muted" numberOfLines={3}>{`“${note.text}”`}</Text>
@@ -66,19 +66,19 @@ const AmendSheet = ({ file, note, onClose }) => {
   );
 };
 
-const NotesTab = ({ file }) => {
-  const source = useEntries(`/incidents/${file.incident.id}/notes`);
+const NotesTab = ({ caseContext }) => {
+  const source = useEntries(`/incidents/${caseContext.incident.id}/notes`);
   const threads = useMemo(() => threadsOf(source.items), [source.items]);
   const [amending, setAmending] = useState(null);
   return (
     <>
       <List
         source={{ ...source, items: threads }}
-        header={<NewNote file={file} />}
+        header={<NewNote caseContext={caseContext} />}
         empty={<EmptyState icon="note-text-outline" title="No notes yet" message="Write down who you spoke to and what you found." />}
-        renderItem={(thread) => <NoteThread thread={thread} zone={file.site.timeZone} onAmend={() => setAmending(thread)} />}
+        renderItem={(thread) => <NoteThread thread={thread} zone={caseContext.site.timeZone} onAmend={() => setAmending(thread)} />}
       />
-      {amending && <AmendSheet file={file} note={amending} onClose={() => setAmending(null)} />}
+      {amending && <AmendSheet caseContext={caseContext} note={amending} onClose={() => setAmending(null)} />}
     </>
   );
 };

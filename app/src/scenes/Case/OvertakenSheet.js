@@ -5,12 +5,16 @@ import { addNote } from '../../recoil/incidents';
 import useForm from '../../utils/useForm';
 
 /** Takes the place of a move that a colleague's has overtaken. The colleague's stands, and what was `typed` can become a note. */
-const OvertakenSheet = ({ file, action, typed, onClose }) => {
+const OvertakenSheet = ({ caseContext, action, typed, onClose }) => {
   const text = `My move to ${action.to} was not applied, because someone else moved the case first.\n\n${typed}`;
-  const form = useForm({ onSubmit: () => typed && addNote(file, { text }) });
+  const form = useForm({ onSubmit: () => typed && addNote(caseContext, { text }) });
   return (
     <FormSheet title={action.label} form={{ ...form, dirty: Boolean(typed) }} submitLabel={typed ? 'Keep this as a note' : 'OK'} onClose={onClose}>
-      <Notice tone="warning" title="Someone else moved this case first" message={`It is now ${file.incident.status}. Your move was not applied.`} />
+      <Notice
+        tone="warning"
+        title="Someone else moved this case first"
+        message={`It is now ${caseContext.incident.status}. Your move was not applied.`}
+      />
       {Boolean(typed) && <LabelledValue label="What you entered" value={typed} />}
     </FormSheet>
   );

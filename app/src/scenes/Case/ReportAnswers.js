@@ -16,26 +16,26 @@ const hasContent = (field, incident) => {
   return isRepeat ? removedRows(incident, `answers.${key}`).length > 0 : Boolean(incident.revisions[`answers.${key}`]?.corrected);
 };
 
-const answersTo = (fields, file) =>
+const answersTo = (fields, caseContext) =>
   fields
-    .filter((field) => hasContent(field, file.incident))
+    .filter((field) => hasContent(field, caseContext.incident))
     .map((field) => {
       const { key, label, fields: inner } = field;
       const { isSection, isRepeat } = kindOf(field);
-      if (isRepeat) return <ReportRows key={key} file={file} list={`answers.${key}`} />;
-      if (!isSection) return <Entry key={key} file={file} path={`answers.${key}`} />;
+      if (isRepeat) return <ReportRows key={key} caseContext={caseContext} list={`answers.${key}`} />;
+      if (!isSection) return <Entry key={key} caseContext={caseContext} path={`answers.${key}`} />;
       return (
         <Stack key={key} gap={16}>
           <Text variant="label" role="heading">
             {label}
           </Text>
-          {answersTo(inner, file)}
+          {answersTo(inner, caseContext)}
         </Stack>
       );
     });
 
-const ReportAnswers = ({ file }) => {
-  const answers = answersTo(file.type.fields, file);
+const ReportAnswers = ({ caseContext }) => {
+  const answers = answersTo(caseContext.type.fields, caseContext);
   return (
     answers.length > 0 && (
       <Section title="Answers" gap={16}>

@@ -46,12 +46,12 @@ const PersonCard = ({ person: { name, role, contact } }) => (
 );
 
 // A person is shown in brief, unless a correction needs the room to mark what it changed.
-const Person = ({ file, list, path }) => {
-  const isCorrected = Object.entries(file.incident.revisions).some(([other, { corrected }]) => corrected && isWithin(other, path));
-  return isCorrected ? <RowValues file={file} list={list} path={path} /> : <PersonCard person={valueAt(file.incident, path)} />;
+const Person = ({ caseContext, list, path }) => {
+  const isCorrected = Object.entries(caseContext.incident.revisions).some(([other, { corrected }]) => corrected && isWithin(other, path));
+  return isCorrected ? <RowValues caseContext={caseContext} list={list} path={path} /> : <PersonCard person={valueAt(caseContext.incident, path)} />;
 };
 
-const Handling = ({ file: { incident, type, site } }) => {
+const Handling = ({ caseContext: { incident, type, site } }) => {
   const nameOf = useMemberName();
   const navigation = useNavigation();
   const canSeeEvent = CASE_ROLES.includes(useMember()?.role) && Boolean(incident.sourceEventId);
@@ -77,31 +77,31 @@ const Handling = ({ file: { incident, type, site } }) => {
   );
 };
 
-/** Everything reported, read-only, for the present or a past state. `file` needs `incident`, its `type` version and its `site`. */
-const ReportDetails = ({ file: stored }) => {
-  const file = { ...stored, incident: { ...stored.incident, revisions: revisionsOf(stored.incident) } };
-  const { persons, revisions } = file.incident;
+/** Everything reported, read-only, for the present or a past state. `caseContext` needs `incident`, its `type` version and its `site`. */
+const ReportDetails = ({ caseContext: stored }) => {
+  const caseContext = { ...stored, incident: { ...stored.incident, revisions: revisionsOf(stored.incident) } };
+  const { persons, revisions } = caseContext.incident;
   return (
     <Stack gap={24}>
       <Stack gap={16}>
-        <Entry file={file} path="title" />
+        <Entry caseContext={caseContext} path="title" />
         <Pair apart={revisions.severity?.corrected}>
-          <LabelledValue label="Type" value={file.type.name} />
-          <Entry file={file} path="severity" />
+          <LabelledValue label="Type" value={caseContext.type.name} />
+          <Entry caseContext={caseContext} path="severity" />
         </Pair>
         <Pair apart={revisions.siteId?.corrected || revisions.location?.corrected}>
-          <Entry file={file} path="siteId" />
-          <Entry file={file} path="location" />
+          <Entry caseContext={caseContext} path="siteId" />
+          <Entry caseContext={caseContext} path="location" />
         </Pair>
-        <Entry file={file} path="occurredAt" />
+        <Entry caseContext={caseContext} path="occurredAt" />
       </Stack>
-      <ReportAnswers file={file} />
-      {(persons.length > 0 || removedRows(file.incident, 'persons').length > 0) && (
+      <ReportAnswers caseContext={caseContext} />
+      {(persons.length > 0 || removedRows(caseContext.incident, 'persons').length > 0) && (
         <Section title="Persons involved">
-          <ReportRows file={file} list="persons" Row={Person} />
+          <ReportRows caseContext={caseContext} list="persons" Row={Person} />
         </Section>
       )}
-      <Handling file={file} />
+      <Handling caseContext={caseContext} />
     </Stack>
   );
 };

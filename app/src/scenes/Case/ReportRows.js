@@ -20,8 +20,8 @@ const RowCard = ({ title, mark, children }) => (
 );
 
 /** One row of a list with each of its values. A value that a correction took away still shows, so that its original can be read. */
-export const RowValues = ({ file, list, path }) => {
-  const { incident, type } = file;
+export const RowValues = ({ caseContext, list, path }) => {
+  const { incident, type } = caseContext;
   const revision = incident.revisions[path];
   const paths = rowFieldsOf(list, type).map(({ key }) => `${path}.${key}`);
   return (
@@ -29,20 +29,20 @@ export const RowValues = ({ file, list, path }) => {
       {paths
         .filter((inner) => isAnswered(valueAt(incident, inner)) || incident.revisions[inner]?.corrected)
         .map((inner) => (
-          <Entry key={inner} file={file} path={inner} />
+          <Entry key={inner} caseContext={caseContext} path={inner} />
         ))}
     </RowCard>
   );
 };
 
 /** A list's rows, each drawn by `Row`, and then those that corrections removed. */
-const ReportRows = ({ file, list, Row = RowValues }) => {
-  const { incident, type } = file;
-  const context = useEntryContext(file);
+const ReportRows = ({ caseContext, list, Row = RowValues }) => {
+  const { incident, type } = caseContext;
+  const context = useEntryContext(caseContext);
   return (
     <Stack>
       {idsAt(incident, list).map((id) => (
-        <Row key={id} file={file} list={list} path={`${list}.${id}`} />
+        <Row key={id} caseContext={caseContext} list={list} path={`${list}.${id}`} />
       ))}
       {removedRows(incident, list).map(({ path }) => (
         <RowCard key={path} title={rowTitleAt(path, type)} mark="Removed by a correction">

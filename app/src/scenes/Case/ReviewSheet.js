@@ -32,20 +32,20 @@ const Change = ({ change, first, clashes }) => {
 };
 
 /** What a correction would do to the case as it stands, and its reason. Closing it loses nothing: the reason is kept with the rest. */
-const ReviewSheet = ({ file, correction, onReason, onSaved, onClose }) => {
+const ReviewSheet = ({ caseContext, correction, onReason, onSaved, onClose }) => {
   const { base, reason } = correction;
-  const context = useEntryContext(file);
+  const context = useEntryContext(caseContext);
   // Once it is queued the case shows the correction as made, which would leave nothing here to read.
   const [sentFrom, setSentFrom] = useState(null);
   const form = useForm({
     initial: { reason },
     onSubmit: async (values) => {
-      setSentFrom(file.incident);
-      onSaved(await correctCase(file, { ...values, ...correctionFor(file.type, correction, file.incident, newId()) }));
+      setSentFrom(caseContext.incident);
+      onSaved(await correctCase(caseContext, { ...values, ...correctionFor(caseContext.type, correction, caseContext.incident, newId()) }));
     },
   });
-  const present = form.busy ? sentFrom : file.incident;
-  const after = correctedCase(file.type, present, correctionFor(file.type, correction, present));
+  const present = form.busy ? sentFrom : caseContext.incident;
+  const after = correctedCase(caseContext.type, present, correctionFor(caseContext.type, correction, present));
   const paths = pathsMoved(present, after);
   const clashes = clashingPaths(paths, base, present);
   const reasonField = form.field('reason');

@@ -5,8 +5,8 @@ import { useSites } from '../../recoil/organization';
 export const useEntryContext = ({ type, site }) => ({ type, sites: useSites(), zone: site.timeZone });
 
 /** `(path, value) => { label, text }`, in the words of the case's own form version and its site's zone. */
-const useEntryWords = (file) => {
-  const context = useEntryContext(file);
+const useEntryWords = (caseContext) => {
+  const context = useEntryContext(caseContext);
   return (path, value) => describeEntry(path, value, context);
 };
 

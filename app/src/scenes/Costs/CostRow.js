@@ -13,7 +13,7 @@ import { useMember } from '../../recoil/session';
 
 const STRUCK = { textDecorationLine: 'line-through' };
 
-const CostRow = ({ file, list, entry, figure, when, children }) => {
+const CostRow = ({ caseContext, list, entry, figure, when, children }) => {
   const member = useMember();
   const nameOf = useMemberName();
   const [voiding, setVoiding] = useState(false);
@@ -43,7 +43,7 @@ const CostRow = ({ file, list, entry, figure, when, children }) => {
           message="It stays on the record with your reason, and leaves the totals."
           submitLabel="Void entry"
           danger
-          onSubmit={(why) => voidEntry(file, list, entry, why)}
+          onSubmit={(why) => voidEntry(caseContext, list, entry, why)}
           onClose={() => setVoiding(false)}
         />
       )}

@@ -33,13 +33,13 @@ const Ledger = ({ title, total, source, none, controls, row }) => (
   </Section>
 );
 
-const CostsTab = ({ file }) => {
-  const time = useCaseEntries(file, 'time');
-  const expenses = useCaseEntries(file, 'expenses');
+const CostsTab = ({ caseContext }) => {
+  const time = useCaseEntries(caseContext, 'time');
+  const expenses = useCaseEntries(caseContext, 'expenses');
   const [adding, setAdding] = useState(null);
   const counted = (source) => standing(source.items).filter(({ refused }) => !refused);
   const minutes = counted(time).reduce((sum, entry) => sum + entry.minutes, 0);
-  const zone = file.site?.timeZone ?? 'UTC';
+  const zone = caseContext.site?.timeZone ?? 'UTC';
   const close = () => setAdding(null);
 
   return (
@@ -49,11 +49,11 @@ const CostsTab = ({ file }) => {
         total={minutes > 0 && formatDuration(minutes)}
         source={time}
         none="No time booked yet."
-        controls={<Timer file={file} onAddTime={() => setAdding('time')} />}
+        controls={<Timer caseContext={caseContext} onAddTime={() => setAdding('time')} />}
         row={(entry) => (
           <CostRow
             key={entry.id}
-            file={file}
+            caseContext={caseContext}
             list="time"
             entry={entry}
             figure={formatDuration(entry.minutes)}
@@ -68,13 +68,13 @@ const CostsTab = ({ file }) => {
         none="No expenses yet."
         controls={<Button kind="secondary" icon="plus" label="Add expense" onPress={() => setAdding('expense')} />}
         row={(entry) => (
-          <CostRow key={entry.id} file={file} list="expenses" entry={entry} figure={formatMoney(entry)} when={formatDate(entry.date)}>
-            {Boolean(entry.receiptMediaId) && <Receipt file={file} mediaId={entry.receiptMediaId} />}
+          <CostRow key={entry.id} caseContext={caseContext} list="expenses" entry={entry} figure={formatMoney(entry)} when={formatDate(entry.date)}>
+            {Boolean(entry.receiptMediaId) && <Receipt caseContext={caseContext} mediaId={entry.receiptMediaId} />}
           </CostRow>
         )}
       />
-      {adding === 'time' && <TimeSheet file={file} onClose={close} />}
-      {adding === 'expense' && <ExpenseSheet file={file} onClose={close} />}
+      {adding === 'time' && <TimeSheet caseContext={caseContext} onClose={close} />}
+      {adding === 'expense' && <ExpenseSheet caseContext={caseContext} onClose={close} />}
     </ScrollBody>
   );
 };

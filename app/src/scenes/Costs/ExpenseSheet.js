@@ -16,15 +16,15 @@ import AttachmentsField from '../Media/AttachmentsField';
 // No currency is guessed: an amount booked in the wrong one cannot be edited.
 const UNCHOSEN = 'Choose';
 
-const ExpenseForm = ({ file, usualCurrency, setUsualCurrency, onClose }) => {
+const ExpenseForm = ({ caseContext, usualCurrency, setUsualCurrency, onClose }) => {
   const booked = useRef(false);
   const [keeping, setKeeping] = useState(false);
-  const today = dateInZone(now(), file.site.timeZone);
+  const today = dateInZone(now(), caseContext.site.timeZone);
   const form = useForm({
     schema: expenseInput,
     initial: { currency: usualCurrency ?? undefined, category: EXPENSE_CATEGORIES[0], date: today },
     onSubmit: async (expense) => {
-      await bookExpense(file, expense);
+      await bookExpense(caseContext, expense);
       booked.current = true;
       setUsualCurrency(expense.currency);
     },

@@ -2,9 +2,9 @@ import { useCaseMedia } from '../../recoil/media';
 import Gallery from '../Media/Gallery';
 import MediaDetails from '../Media/MediaDetails';
 
-const Receipt = ({ file, mediaId }) => {
-  const items = useCaseMedia(file.incident).items.filter(({ id }) => id === mediaId);
-  return items.length > 0 && <Gallery items={items} details={(item, name) => <MediaDetails file={file} item={item} name={name} />} />;
+const Receipt = ({ caseContext, mediaId }) => {
+  const items = useCaseMedia(caseContext.incident).items.filter(({ id }) => id === mediaId);
+  return items.length > 0 && <Gallery items={items} details={(item, name) => <MediaDetails caseContext={caseContext} item={item} name={name} />} />;
 };
 
 export default Receipt;

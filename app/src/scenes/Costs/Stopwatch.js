@@ -14,7 +14,7 @@ const TIMER_STATES = { running: 'Running', stopped: 'Stopped, and not booked yet
 
 /** A timer, to stop, book or discard. Children go above it. */
 const Stopwatch = ({ timer, children }) => {
-  const { file, startedAt, stoppedAt } = timer;
+  const { caseContext, startedAt, stoppedAt } = timer;
   const [sheet, setSheet] = useState(null);
   const time = useNow(1000);
   const { elapsed, state } = readTimer(timer, time);
@@ -40,7 +40,7 @@ const Stopwatch = ({ timer, children }) => {
       </Stack>
       {sheet === 'book' && (
         <TimeSheet
-          file={file}
+          caseContext={caseContext}
           timed={{ startedAt, minutes: timerMinutes(startedAt, stoppedAt ?? time) }}
           onBooked={() => dropTimer(timer)}
           onClose={() => setSheet(null)}

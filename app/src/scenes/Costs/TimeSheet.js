@@ -9,13 +9,13 @@ import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 
 /** `timed` is a timer's `{ startedAt, minutes }`. */
-const TimeSheet = ({ file, timed, onBooked, onClose }) => {
-  const today = dateInZone(now(), file.site.timeZone);
+const TimeSheet = ({ caseContext, timed, onBooked, onClose }) => {
+  const today = dateInZone(now(), caseContext.site.timeZone);
   const form = useForm({
     schema: timed ? timeEntryInput : timeEntryInput.required({ date: true }),
     initial: { category: TIME_CATEGORIES[0], ...(timed ?? { date: today }) },
     onSubmit: async (entry) => {
-      await bookTime(file, entry);
+      await bookTime(caseContext, entry);
       await onBooked?.();
     },
   });

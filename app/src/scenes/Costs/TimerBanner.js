@@ -16,7 +16,7 @@ const TimerBanner = () => {
       tone={allRun ? 'info' : 'warning'}
       icon="timer-outline"
       title={`${subject} ${allRun ? 'running' : 'not booked yet'}`}
-      detail={`On ${timers.map(({ file }) => file.incident.title).join(', ')}`}
+      detail={`On ${timers.map(({ caseContext }) => caseContext.incident.title).join(', ')}`}
       onPress={() => navigation.navigate('Timers')}
     />
   );

@@ -12,8 +12,8 @@ const Timers = () => {
     <Screen title="Timers">
       <ScrollBody gap={12}>
         {timers?.map((timer) => (
-          <Stopwatch key={timer.file.incident.id} timer={timer}>
-            <Text bold center>{`Time on ${timer.file.incident.title}`}</Text>
+          <Stopwatch key={timer.caseContext.incident.id} timer={timer}>
+            <Text bold center>{`Time on ${timer.caseContext.incident.title}`}</Text>
           </Stopwatch>
         ))}
         {timers?.length === 0 && <EmptyState icon="timer-outline" title="No timers" message="Start one on a case, under Time & Expenses." />}

@@ -14,7 +14,7 @@ const CONTENTS = [
   { icon: 'shield-check-outline', title: 'Proof that nothing was altered', detail: "Anyone can check it with your organization's key." },
 ];
 
-const ExportCase = ({ file: { incident }, onClose }) => {
+const ExportCase = ({ caseContext: { incident }, onClose }) => {
   const isBehind = useUploads(incident.id).length > 0 || incident.pending;
   const form = useForm({ onSubmit: () => saveFromServer(`/incidents/${incident.id}/export`, {}, `case-${incident.number}.zip`).then(reloadShown) });
   return (

@@ -21,7 +21,7 @@ const QueuedRow = ({ write: { summary, stamp, problem }, zone, last }) => (
   </TimelineRow>
 );
 
-const HistoryTab = ({ file: { incident, site } }) => {
+const HistoryTab = ({ caseContext: { incident, site } }) => {
   const navigation = useNavigation();
   const source = useCaseEvents(incident.id);
   const queued = useQueued({ lane: incident.id });

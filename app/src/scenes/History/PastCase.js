@@ -13,17 +13,17 @@ import ReportDetails from '../Case/ReportDetails';
 import EventWords from './EventWords';
 import PastEvidence from './PastEvidence';
 
-const PastState = ({ file, events }) => {
-  const { incident } = file;
+const PastState = ({ caseContext, events }) => {
+  const { incident } = caseContext;
   return (
     <>
       <Stack gap={16}>
         <LabelledValue label="Where it stood">
           <CaseTags incident={incident} now={incident.asOf.at} testID="past-status" />
         </LabelledValue>
-        <ReportDetails file={file} />
+        <ReportDetails caseContext={caseContext} />
       </Stack>
-      <PastEvidence file={file} events={events} />
+      <PastEvidence caseContext={caseContext} events={events} />
     </>
   );
 };
@@ -62,7 +62,7 @@ const PastCase = ({ navigation, route: { params } }) => {
             <EventWords event={event} />
           </Card>
         )}
-        {source.file ? <PastState file={source.file} events={events} /> : <LoadState source={source} />}
+        {source.caseContext ? <PastState caseContext={source.caseContext} events={events} /> : <LoadState source={source} />}
       </ScrollBody>
     </Screen>
   );

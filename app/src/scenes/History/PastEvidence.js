@@ -11,14 +11,14 @@ import MediaDetails from '../Media/MediaDetails';
 const openings = (events, entity) => events.filter((event) => event.entity === entity && event.before === null);
 
 // The present rows decide what is sealed, so that going back before the seal does not show the photo.
-const PastMedia = ({ file, ids }) => {
-  const source = useEntries(`/incidents/${file.incident.id}/media`);
+const PastMedia = ({ caseContext, ids }) => {
+  const source = useEntries(`/incidents/${caseContext.incident.id}/media`);
   const items = source.items.filter(({ id }) => ids.includes(id));
   const open = items.filter(({ sealedAt }) => !sealedAt);
   return (
     <Section title="Photos and videos">
       {(source.error || source.loading) && <LoadState source={source} compact />}
-      {open.length > 0 && <Gallery items={open} details={(item, name) => <MediaDetails file={file} item={item} name={name} />} />}
+      {open.length > 0 && <Gallery items={open} details={(item, name) => <MediaDetails caseContext={caseContext} item={item} name={name} />} />}
       {items
         .filter(({ sealedAt }) => sealedAt)
         .map(({ id, kind, sha256 }) => (
@@ -32,18 +32,18 @@ const PastMedia = ({ file, ids }) => {
 };
 
 /** The photos, videos and notes that a case had after some `events`. */
-const PastEvidence = ({ file, events }) => {
+const PastEvidence = ({ caseContext, events }) => {
   const mediaIds = openings(events, 'media').map(({ entityId }) => entityId);
   const notes = openings(events, 'note');
   return (
     <>
-      {mediaIds.length > 0 && <PastMedia file={file} ids={mediaIds} />}
+      {mediaIds.length > 0 && <PastMedia caseContext={caseContext} ids={mediaIds} />}
       {notes.length > 0 && (
         <Section title="Notes">
           {notes.map(({ id, at, after, words }) => (
             <Card key={id} gap={2}>
               <Text variant="caption" tone="muted">
-                {[after.amendsId && 'Amendment', words.who, formatDateTime(at, file.site.timeZone)].filter(Boolean).join(' · ')}
+                {[after.amendsId && 'Amendment', words.who, formatDateTime(at, caseContext.site.timeZone)].filter(Boolean).join(' · ')}
               </Text>
               <Text selectable>{after.text}</Text>
             </Card>

@@ -15,17 +15,17 @@ import useForm from '../../utils/useForm';
 import { tagOf } from './state';
 
 /** What the viewer says under an item of a case: where it came from, its hash, and what can be done with it. */
-const MediaDetails = ({ file, item, name }) => {
+const MediaDetails = ({ caseContext, item, name }) => {
   const member = useMember();
   const nameOf = useMemberName();
   const [sealing, setSealing] = useState(false);
-  const download = useForm({ onSubmit: () => downloadMedia(item, `Incident ${file.incident.number} ${name}`) });
+  const download = useForm({ onSubmit: () => downloadMedia(item, `Incident ${caseContext.incident.number} ${name}`) });
   const withdrawal = useForm({ onSubmit: () => withdrawMedia(item) });
   const problem = download.error ?? withdrawal.error;
-  const timeOf = (time) => time && formatDateTime(time, file.site.timeZone);
+  const timeOf = (time) => time && formatDateTime(time, caseContext.site.timeZone);
   const tag = !item.sealedAt && tagOf(item);
   const facts = [timeOf(item.createdAt), item.durationSeconds && formatLength(item.durationSeconds), formatSize(item.sizeBytes)];
-  const canSeal = permissionsFor(file, member).seal && Boolean(item.createdAt) && !item.sealedAt;
+  const canSeal = permissionsFor(caseContext, member).seal && Boolean(item.createdAt) && !item.sealedAt;
   const canWithdraw = item.uploadState === 'pending' && item.memberId === member.id && !item.upload;
 
   return (

@@ -43,8 +43,8 @@ const AddMedia = ({ incidentId, staged, max }) => {
   );
 };
 
-const MediaTab = ({ file }) => {
-  const { items, staged, loading, error, refresh } = useCaseMedia(file.incident);
+const MediaTab = ({ caseContext }) => {
+  const { items, staged, loading, error, refresh } = useCaseMedia(caseContext.incident);
   const failed = items.filter(({ upload }) => upload?.failure);
   const room = MAX_MEDIA - items.filter(({ uploadState }) => uploadState !== 'failed').length;
   return (
@@ -52,10 +52,14 @@ const MediaTab = ({ file }) => {
       {failed.map(({ upload }) => (
         <UploadRow key={upload.id} upload={upload} />
       ))}
-      {room + staged.length > 0 ? <AddMedia incidentId={file.incident.id} staged={staged} max={room} /> : <Text tone="muted">{TOO_MUCH_MEDIA}</Text>}
+      {room + staged.length > 0 ? (
+        <AddMedia incidentId={caseContext.incident.id} staged={staged} max={room} />
+      ) : (
+        <Text tone="muted">{TOO_MUCH_MEDIA}</Text>
+      )}
       {items.length > 0 && (
         <Field label={`On this case (${items.length})`}>
-          <Gallery items={items} details={(item, name) => <MediaDetails file={file} item={item} name={name} />} />
+          <Gallery items={items} details={(item, name) => <MediaDetails caseContext={caseContext} item={item} name={name} />} />
         </Field>
       )}
       {error || (loading && items.length === 0) ? (

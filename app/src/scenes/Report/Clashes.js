@@ -1,4 +1,4 @@
-import { valueAt, withChoice } from '#rules/drafts';
+import { contentAt, withChoice } from '#rules/drafts';
 import { compileForm, fieldAt } from '#rules/forms/compile';
 import { formatAnswer } from '#rules/forms/format';
 import { isAnswered } from '#rules/forms/values';
@@ -35,7 +35,7 @@ const Clashes = ({ draft, type, error }) => {
     <Notice tone={error ? 'danger' : 'warning'} title={error ?? 'Also edited on another device'}>
       {clashes.map((clash, index) => {
         const { path, value, myRow } = clash;
-        const [here, there] = myRow ? [[myRow], [value]] : [valueAt(content, path), value];
+        const [here, there] = myRow ? [[myRow], [value]] : [contentAt(content, path), value];
         const [label, theirs] = describe({ path, value: there }, setting);
         const mine = isAnswered(here) ? describe({ path, value: here }, setting)[1] : 'Nothing';
         return (

@@ -31,16 +31,16 @@ const whatIsMissing = ({ unsaid = [] }, type) => {
 
 /** Takes the place of Submit when the report went in from another device, without what was added on this one. */
 const FiledElsewhere = ({ draft, type, onDone }) => {
-  const { file, error } = useCase(draft.id);
+  const { caseContext, error } = useCase(draft.id);
   const form = useForm({
     onSubmit: async () => {
-      await addDraftToCase(draft, type, file);
+      await addDraftToCase(draft, type, caseContext);
       showMessage({ message: `Added to #${draft.filedAs}`, type: 'success' });
       onDone();
     },
   });
-  const problem = form.error ?? (!file && error?.message);
-  const isUnalerted = severityOf(draft, type) === 'critical' && file?.incident.severity !== 'critical';
+  const problem = form.error ?? (!caseContext && error?.message);
+  const isUnalerted = severityOf(draft, type) === 'critical' && caseContext?.incident.severity !== 'critical';
   const advice = isUnalerted
     ? 'Directors have not been alerted to this as critical. Adding it alerts them.'
     : 'Add this to it, or delete this draft.';
@@ -51,7 +51,7 @@ const FiledElsewhere = ({ draft, type, onDone }) => {
         title={`Already submitted as #${draft.filedAs}`}
         message={problem || `It went in without ${whatIsMissing(draft, type)}. ${advice}`}
       />
-      <Button label={`Add to #${draft.filedAs} as a note`} busy={form.busy} disabled={!file} onPress={form.submit} />
+      <Button label={`Add to #${draft.filedAs} as a note`} busy={form.busy} disabled={!caseContext} onPress={form.submit} />
     </Stack>
   );
 };

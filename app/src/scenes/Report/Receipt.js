@@ -42,7 +42,7 @@ const Receipt = ({ navigation, route: { params } }) => {
   const [queued] = useQueued({ kind: 'submit', id: params.id });
   const [addendum] = useQueued({ kind: 'addendum', id: params.id });
   const uploads = useUploads(params.id);
-  const incident = queued?.preview ?? source.file?.incident;
+  const incident = queued?.preview ?? source.caseContext?.incident;
   if (!incident) {
     return (
       <Screen title="Submitted">
@@ -52,7 +52,7 @@ const Receipt = ({ navigation, route: { params } }) => {
   }
 
   const { title, icon, tone, headline, words } = outcomeOf(incident, queued, addendum);
-  const zone = queued?.zone ?? source.file?.site?.timeZone;
+  const zone = queued?.zone ?? source.caseContext?.site?.timeZone;
   const footer = (
     <Stack row wrap align="stretch">
       {queued?.problem ? (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { occurredAtProblem } from '#rules/cases/content';
-import { valueAt } from '#rules/drafts';
+import { contentAt } from '#rules/drafts';
 import { compileForm, fieldAt } from '#rules/forms/compile';
 import { isSame, own } from '#rules/forms/values';
 import { toIso } from '#rules/time/clock';
@@ -28,7 +28,7 @@ const useProblems = (draft, type, refused) => {
   const { content, fields: present, remaining } = checkDraft(draft, type);
 
   // Only the server can judge what the rules here did not foresee, so that stands until the field is changed.
-  const stillStands = (path) => !own(attempt.foreseen, path) && isSame(valueAt(draft.content, path), valueAt(attempt.content, path));
+  const stillStands = (path) => !own(attempt.foreseen, path) && isSame(contentAt(draft.content, path), contentAt(attempt.content, path));
   const marks = Object.entries(attempt?.fields ?? {}).map(([path, message]) => [path, own(present, path) ?? (stillStands(path) && message)]);
 
   const early = ['occurredAt', occurredAtProblem(content.occurredAt, toIso(now()))];

@@ -14,8 +14,8 @@ const Rating = ({ words, ...field }) => (
   <ChoiceField options={RATINGS} help={words[field.value - 1] ?? `From 1, ${words[0].toLowerCase()}, to 5, ${words[4].toLowerCase()}`} {...field} />
 );
 
-const RiskSheet = ({ file, onClose }) => {
-  const form = useForm({ schema: riskInput, onSubmit: (assessment) => assessRisk(file, assessment) });
+const RiskSheet = ({ caseContext, onClose }) => {
+  const form = useForm({ schema: riskInput, onSubmit: (assessment) => assessRisk(caseContext, assessment) });
   const { likelihood, impact } = form.values;
   return (
     <FormSheet title="Assess risk" form={form} onClose={onClose}>

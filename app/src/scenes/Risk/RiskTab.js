@@ -34,11 +34,11 @@ const Assessment = ({ assessment, governs, zone }) => {
   );
 };
 
-const RiskTab = ({ file }) => {
+const RiskTab = ({ caseContext }) => {
   const member = useMember();
-  const source = useCaseEntries(file, 'risk');
+  const source = useCaseEntries(caseContext, 'risk');
   const [assessing, setAssessing] = useState(false);
-  const mayAssess = Boolean(member) && permissionsFor(file, member).assessRisk;
+  const mayAssess = Boolean(member) && permissionsFor(caseContext, member).assessRisk;
   const current = governingAssessment(source.items.filter(({ refused }) => !refused).reverse());
   const items = [...source.items].sort((a, b) => b.assessedAt.localeCompare(a.assessedAt));
   return (
@@ -55,7 +55,9 @@ const RiskTab = ({ file }) => {
             />
           )
         }
-        renderItem={(assessment) => <Assessment assessment={assessment} governs={assessment === current} zone={file.site?.timeZone ?? 'UTC'} />}
+        renderItem={(assessment) => (
+          <Assessment assessment={assessment} governs={assessment === current} zone={caseContext.site?.timeZone ?? 'UTC'} />
+        )}
         empty={
           <EmptyState
             icon="shield-alert-outline"
@@ -66,7 +68,7 @@ const RiskTab = ({ file }) => {
           />
         }
       />
-      {assessing && <RiskSheet file={file} onClose={() => setAssessing(false)} />}
+      {assessing && <RiskSheet caseContext={caseContext} onClose={() => setAssessing(false)} />}
     </>
   );
 };

@@ -24,15 +24,15 @@ export const activeAmong = (members) => (id) => members.some((member) => member.
 /** The ids of the queued writes that change a case's fields. */
 export const changesQueued = (writes) => writes.filter(({ kind }) => kind === 'submit' || kind in DECISIONS).map(({ id }) => id);
 
-/** A file with a member's queued writes applied. One that no longer fits is left out: the server has it already, or will refuse it. */
+/** A case context with a member's queued writes applied. One that no longer fits is left out: the server has it already, or will refuse it. */
 export const withQueued = (stored, member, writes) =>
-  writes.reduce((file, { kind, path, body, stamp, preview, problem }) => {
-    if (problem || !path.startsWith(`/incidents/${file.incident.id}/`)) return file;
-    if (path.endsWith('/risk')) return { ...file, ...riskAfter(file, preview) };
+  writes.reduce((caseContext, { kind, path, body, stamp, preview, problem }) => {
+    if (problem || !path.startsWith(`/incidents/${caseContext.incident.id}/`)) return caseContext;
+    if (path.endsWith('/risk')) return { ...caseContext, ...riskAfter(caseContext, preview) };
     try {
-      return kind in DECISIONS ? { ...file, incident: DECISIONS[kind](file, member, body, stamp.madeAt).incident } : file;
+      return kind in DECISIONS ? { ...caseContext, incident: DECISIONS[kind](caseContext, member, body, stamp.madeAt).incident } : caseContext;
     } catch (error) {
-      if (error instanceof Problem) return file;
+      if (error instanceof Problem) return caseContext;
       throw error;
     }
   }, stored);
@@ -46,8 +46,8 @@ export const submitReport = async (id, report, type) => {
   const workflows = settings.get('/workflows') ?? [];
   const { workflowId } = settings.get('/types')?.find((present) => present.id === type.id) ?? type;
   const workflow = workflows.find((candidate) => candidate.id === workflowId) ?? { statuses: ['Submitted'], transitions: [] };
-  const file = { type, workflow, isActiveMember: activeAmong(settings.get('/members') ?? []) };
-  const { incident: preview } = decideSubmit(file, sessionStore.get().member, { id, content }, time);
+  const caseContext = { type, workflow, isActiveMember: activeAmong(settings.get('/members') ?? []) };
+  const { incident: preview } = decideSubmit(caseContext, sessionStore.get().member, { id, content }, time);
   const write = { id, kind: 'submit', lanes: [id], path: `/incidents/${id}/submit`, body: content, preview, zone: zoneOfSite(content.siteId) };
   const words = { summary: `Report: ${content.title}`, text: describeReport(content, type) };
   return queueAndWait({ ...write, ...words, urgent: preview.severity === 'critical' }, { keep: true });
@@ -64,32 +64,35 @@ const queueOnCase = ({ incident }, kind, body, details) =>
     ...details,
   });
 
-const change = (file, kind, body, describe) => {
-  const { alerts } = DECISIONS[kind](file, sessionStore.get().member, body, toIso(now()));
-  return queueOnCase(file, kind, body, { ...describe(nameOfCase(file.incident)), urgent: alerts.some(({ cause }) => cause === 'critical') });
+const change = (caseContext, kind, body, describe) => {
+  const { alerts } = DECISIONS[kind](caseContext, sessionStore.get().member, body, toIso(now()));
+  return queueOnCase(caseContext, kind, body, {
+    ...describe(nameOfCase(caseContext.incident)),
+    urgent: alerts.some(({ cause }) => cause === 'critical'),
+  });
 };
 
-export const transitionCase = async (file, request) => {
-  const body = parse(transitionInput, { ...request, id: newId(), from: file.incident.status });
-  return change(file, 'transition', body, (name) => ({ summary: `Move ${name} to ${body.to}`, text: describeTransition(file, body) }));
+export const transitionCase = async (caseContext, request) => {
+  const body = parse(transitionInput, { ...request, id: newId(), from: caseContext.incident.status });
+  return change(caseContext, 'transition', body, (name) => ({ summary: `Move ${name} to ${body.to}`, text: describeTransition(caseContext, body) }));
 };
 
-export const assignCase = async (file, assigneeId) =>
-  change(file, 'assignment', parse(assignmentInput, { id: newId(), assigneeId, from: file.incident.assigneeId }), (name) => {
+export const assignCase = async (caseContext, assigneeId) =>
+  change(caseContext, 'assignment', parse(assignmentInput, { id: newId(), assigneeId, from: caseContext.incident.assigneeId }), (name) => {
     const summary = assigneeId ? `Assign ${name} to ${nameOfMember(assigneeId)}` : `Unassign ${name}`;
     return { summary, text: summary };
   });
 
-/** Corrects the case as `file` shows it: from the server's version in it, after this member's own queued changes. */
-export const correctCase = async (file, { changes, rows, reason }) => {
-  const queued = changesQueued(outboxStore.get().filter(({ lanes }) => lanes.includes(file.incident.id)));
-  const follows = [...new Set([...file.base.follows, ...queued])];
-  const body = parse(correctionInput, { id: newId(), baseVersion: file.base.version, follows, changes, rows, reason });
-  return change(file, 'correction', body, (name) => ({ summary: `Correction to ${name}`, text: describeCorrection(file, body) }));
+/** Corrects the case as `caseContext` shows it: from the server's version in it, after this member's own queued changes. */
+export const correctCase = async (caseContext, { changes, rows, reason }) => {
+  const queued = changesQueued(outboxStore.get().filter(({ lanes }) => lanes.includes(caseContext.incident.id)));
+  const follows = [...new Set([...caseContext.base.follows, ...queued])];
+  const body = parse(correctionInput, { id: newId(), baseVersion: caseContext.base.version, follows, changes, rows, reason });
+  return change(caseContext, 'correction', body, (name) => ({ summary: `Correction to ${name}`, text: describeCorrection(caseContext, body) }));
 };
 
-export const addNote = async (file, note) => {
+export const addNote = async (caseContext, note) => {
   const body = parse(noteInput, { ...note, id: newId() });
-  const preview = { amendsId: null, ...body, incidentId: file.incident.id, authorId: sessionStore.get().member.id, createdAt: toIso(now()) };
-  return queueOnCase(file, 'note', body, { summary: `Note on ${nameOfCase(file.incident)}`, text: body.text, preview });
+  const preview = { amendsId: null, ...body, incidentId: caseContext.incident.id, authorId: sessionStore.get().member.id, createdAt: toIso(now()) };
+  return queueOnCase(caseContext, 'note', body, { summary: `Note on ${nameOfCase(caseContext.incident)}`, text: body.text, preview });
 };

@@ -64,11 +64,11 @@ const rowLines = ({ incident, type }, rows = []) =>
     return [`${title} (${row})`, ...changed.map(({ label, text, given }) => labelled(label, given && text))];
   });
 
-export const describeTransition = (file, { from, to, answers, rows, note }) =>
-  lines(`Move from ${from} to ${to}`, changeLines(file, { answers }), rowLines(file, rows), note && labelled('Note', note));
+export const describeTransition = (caseContext, { from, to, answers, rows, note }) =>
+  lines(`Move from ${from} to ${to}`, changeLines(caseContext, { answers }), rowLines(caseContext, rows), note && labelled('Note', note));
 
-export const describeCorrection = (file, { changes, rows, reason }) =>
-  lines('Correction', changeLines(file, changes), rowLines(file, rows), labelled('Reason', reason));
+export const describeCorrection = (caseContext, { changes, rows, reason }) =>
+  lines('Correction', changeLines(caseContext, changes), rowLines(caseContext, rows), labelled('Reason', reason));
 
 /** When a queued write was made, on its site's clocks. */
 export const timeOfWrite = ({ stamp, zone }) => formatDateTime(stamp.madeAt, zone ?? deviceZone());

@@ -9,16 +9,16 @@ import { expenses, risk, time } from './resources.js';
 const SECTIONS = [alterations, cover, answers, persons, corrections, photosAndVideos, notes, time, expenses, risk, history, proof];
 
 /** A gathered case as a PDF for people. */
-export const casePdf = async (gathered) => {
-  const { incident, organization, exported, members, zone } = gathered;
-  const file = {
-    ...gathered,
+export const casePdf = async (gatheredCase) => {
+  const { incident, organization, exported, members, zone } = gatheredCase;
+  const gathered = {
+    ...gatheredCase,
     nameOf: (id) => members.find((member) => member.id === id)?.displayName ?? 'An unknown member',
     when: (moment) => formatDateTime(moment, zone),
   };
-  const rows = await Promise.all(SECTIONS.map((rowsOf) => rowsOf(file)));
+  const rows = await Promise.all(SECTIONS.map((rowsOf) => rowsOf(gathered)));
   return renderPages(rows.flat(), {
-    footer: `${organization.name} · Case #${incident.number} · Exported ${file.when(exported.at)}`,
+    footer: `${organization.name} · Case #${incident.number} · Exported ${gathered.when(exported.at)}`,
     info: { Title: `Case #${incident.number}: ${incident.title}`, Author: organization.name, Creator: 'SIMS', CreationDate: new Date(exported.at) },
   });
 };

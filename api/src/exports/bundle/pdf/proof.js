@@ -8,12 +8,12 @@ export const alterations = ({ altered }) =>
     paragraph(warning(`Take note: event ${seq} rests on values that were changed outside the record. The record does not vouch for them.`))
   );
 
-export const history = (file) =>
+export const history = (gathered) =>
   section(
     'History',
-    file.history.map(({ words: { sentence, details, who, device, clocks }, ...event }) =>
+    gathered.history.map(({ words: { sentence, details, who, device, clocks }, ...event }) =>
       entry(
-        [strong(who), small(file.when(event.at)), small(device)],
+        [strong(who), small(gathered.when(event.at)), small(device)],
         strong(sentence),
         ...details,
         ...clocks.map(remark),

@@ -13,22 +13,22 @@ const CORRECTED = 'Corrected. See Corrections for the original.';
 
 const marked = ({ incident }, path) => incident.revisions[path]?.corrected && remark(CORRECTED);
 
-const entryFact = (file, path) => {
-  const { label: name, text } = describeEntry(path, valueAt(file.incident, path), file);
-  return fact(name, text, marked(file, path));
+const entryFact = (gathered, path) => {
+  const { label: name, text } = describeEntry(path, valueAt(gathered.incident, path), gathered);
+  return fact(name, text, marked(gathered, path));
 };
 
-export const cover = (file) => {
-  const { incident, organization, type, workflow, exported, nameOf, when } = file;
+export const cover = (gathered) => {
+  const { incident, organization, type, workflow, exported, nameOf, when } = gathered;
   const { number, severity, reportedSeverity, status, closedAt, assigneeId, filedAt, submittedAt } = incident;
   return [
-    paragraph(label(`${organization.name} · Case #${number}`), title(incident.title), marked(file, 'title')),
-    paragraph(small(`Exported by ${nameOf(exported.actorId)} on ${when(exported.at)}. Times are those of the site, in ${file.zone}.`)),
+    paragraph(label(`${organization.name} · Case #${number}`), title(incident.title), marked(gathered, 'title')),
+    paragraph(small(`Exported by ${nameOf(exported.actorId)} on ${when(exported.at)}. Times are those of the site, in ${gathered.zone}.`)),
     ...section('Summary', [
       fact('Type', type.name, small(`Form version ${type.version}`)),
       fact('Status', closedAt ? `${status}, on ${when(closedAt)}` : status, small(`Workflow "${workflow.name}", version ${workflow.version}`)),
-      fact('Severity', capitalize(severity), severity !== reportedSeverity && small(`Reported as ${reportedSeverity}`), marked(file, 'severity')),
-      ...['siteId', 'location', 'occurredAt'].map((path) => entryFact(file, path)),
+      fact('Severity', capitalize(severity), severity !== reportedSeverity && small(`Reported as ${reportedSeverity}`), marked(gathered, 'severity')),
+      ...['siteId', 'location', 'occurredAt'].map((path) => entryFact(gathered, path)),
       fact('Reported by', nameOf(incident.reporterId), incident.sourceEventId && small('From an event of another security platform')),
       fact('Submitted', when(filedAt), when(filedAt) !== when(submittedAt) && small(`Reached the server on ${when(submittedAt)}`)),
       fact('Assigned to', assigneeId ? nameOf(assigneeId) : 'Nobody'),
@@ -36,24 +36,24 @@ export const cover = (file) => {
   ];
 };
 
-const withRowRevisions = (file) => ({ ...file, incident: { ...file.incident, revisions: revisionsOf(file.incident) } });
+const withRowRevisions = (gathered) => ({ ...gathered, incident: { ...gathered.incident, revisions: revisionsOf(gathered.incident) } });
 
 const addedMark = ({ incident }, rowPath) => incident.revisions[rowPath]?.corrected && remark('Added by a correction. See Corrections.');
 
 // `answerRows` names a row by its place, and a revision by its id.
-const answerFact = (file, { path, label: name, text }, startsGroup) => {
+const answerFact = (gathered, { path, label: name, text }, startsGroup) => {
   const [key, place, rowKey] = path.split('.');
-  if (rowKey === undefined) return fact(name, text, marked(file, `answers.${key}`));
-  const rowPath = `answers.${key}.${idsAt(file.incident, `answers.${key}`)[place]}`;
-  return fact(name, text, marked(file, `${rowPath}.${rowKey}`), startsGroup && addedMark(file, rowPath));
+  if (rowKey === undefined) return fact(name, text, marked(gathered, `answers.${key}`));
+  const rowPath = `answers.${key}.${idsAt(gathered.incident, `answers.${key}`)[place]}`;
+  return fact(name, text, marked(gathered, `${rowPath}.${rowKey}`), startsGroup && addedMark(gathered, rowPath));
 };
 
 export const answers = (stored) => {
-  const file = withRowRevisions(stored);
-  const answered = answerRows(compileForm(file.type.fields), file.incident.answers);
+  const gathered = withRowRevisions(stored);
+  const answered = answerRows(compileForm(gathered.type.fields), gathered.incident.answers);
   const rows = answered.flatMap((answer, index) => {
     const startsGroup = answer.group !== (answered[index - 1]?.group ?? null);
-    return [...(startsGroup ? [subheading(answer.group ?? 'Further questions')] : []), answerFact(file, answer, startsGroup)];
+    return [...(startsGroup ? [subheading(answer.group ?? 'Further questions')] : []), answerFact(gathered, answer, startsGroup)];
   });
   return section('Answers', rows, 'No question was answered.');
 };
@@ -90,9 +90,9 @@ const correctionsByPath = (history) => {
   return byPath;
 };
 
-const whatChanged = (file, path) => {
-  const { incident, type } = file;
-  const [was, is] = [describeOriginal(incident, path, file), describeEntry(path, valueAt(incident, path), file)];
+const whatChanged = (gathered, path) => {
+  const { incident, type } = gathered;
+  const [was, is] = [describeOriginal(incident, path, gathered), describeEntry(path, valueAt(incident, path), gathered)];
   const row = rowTitleAt(path, type, incident);
   const both = [small('Originally'), was.text, small('Now'), is.text];
   if (!row) return [is.label, ...both];
@@ -102,12 +102,12 @@ const whatChanged = (file, path) => {
 };
 
 export const corrections = (stored) => {
-  const file = withRowRevisions(stored);
-  const byPath = correctionsByPath(file.history);
-  const rows = Object.entries(file.incident.revisions).flatMap(([path, { corrected }]) => {
+  const gathered = withRowRevisions(stored);
+  const byPath = correctionsByPath(gathered.history);
+  const rows = Object.entries(gathered.incident.revisions).flatMap(([path, { corrected }]) => {
     if (!corrected) return [];
-    const reasons = (byPath.get(path) ?? []).map(({ words, at, reason }) => remark(`Corrected by ${words.who} on ${file.when(at)}: ${reason}`));
-    return [fact(...whatChanged(file, path), ...reasons)];
+    const reasons = (byPath.get(path) ?? []).map(({ words, at, reason }) => remark(`Corrected by ${words.who} on ${gathered.when(at)}: ${reason}`));
+    return [fact(...whatChanged(gathered, path), ...reasons)];
   });
   return section('Corrections', rows, 'Nothing has been corrected.');
 };

@@ -17,12 +17,12 @@ const COLUMNS = [
 const voidMark = ({ voidedAt, voidedBy, voidReason }, { nameOf, when }) =>
   voidedAt ? [warning('Voided, and not counted'), small(`${nameOf(voidedBy)}, ${when(voidedAt)}: ${voidReason}`)] : [];
 
-export const time = (file) => {
-  const entries = foldRows(file.history, 'time');
+export const time = (gathered) => {
+  const entries = foldRows(gathered.history, 'time');
   const rows = entries.map((spent) => [
-    formatWorkedAt(spent, file.zone),
-    file.nameOf(spent.memberId),
-    [capitalize(spent.category), ...voidMark(spent, file)],
+    formatWorkedAt(spent, gathered.zone),
+    gathered.nameOf(spent.memberId),
+    [capitalize(spent.category), ...voidMark(spent, gathered)],
     formatDuration(spent.minutes),
   ]);
   const total = standing(entries).reduce((sum, { minutes }) => sum + minutes, 0);
@@ -30,13 +30,13 @@ export const time = (file) => {
   return section('Time', table([...COLUMNS, ['Time', 0.18, 'right']], rows), 'No time was recorded.');
 };
 
-export const expenses = (file) => {
-  const entries = foldRows(file.history, 'expense');
-  const names = mediaNames(file.media);
+export const expenses = (gathered) => {
+  const entries = foldRows(gathered.history, 'expense');
+  const names = mediaNames(gathered.media);
   const rows = entries.map((expense) => [
     formatDate(expense.date),
-    file.nameOf(expense.memberId),
-    [capitalize(expense.category), expense.receiptMediaId && small(`Receipt: ${names.get(expense.receiptMediaId)}`), ...voidMark(expense, file)],
+    gathered.nameOf(expense.memberId),
+    [capitalize(expense.category), expense.receiptMediaId && small(`Receipt: ${names.get(expense.receiptMediaId)}`), ...voidMark(expense, gathered)],
     formatMoney(expense),
   ]);
   for (const total of totalsByCurrency(standing(entries))) rows.push([strong(`Total in ${total.currency}`), '', '', strong(formatMoney(total))]);

@@ -1,5 +1,6 @@
 // Hashes new events into an organization's tree and signs it. The tree only ever grows from the hashes that were signed before,
 // so no checkpoint can contradict an earlier one.
+import pLimit from 'p-limit';
 import { Problem } from '#rules/problem';
 import { sameBytes } from '#rules/proof/merkle';
 import { ProofError } from '#rules/proof/note';
@@ -20,6 +21,11 @@ const STEP = 20 * PAGE;
 const turns = new Map();
 const waiting = new Map();
 
+const inTurn = (orgId, action) => {
+  if (!turns.has(orgId)) turns.set(orgId, pLimit(1));
+  return turns.get(orgId)(action);
+};
+
 // The embedded database admits one process, and a transaction there would keep every request waiting for the disk.
 const amongProcesses = (orgId, action) =>
   isEmbedded
@@ -30,14 +36,7 @@ const amongProcesses = (orgId, action) =>
       });
 
 /** Runs an action while nobody else, in any process, writes this organization's tree. */
-export const holdingTree = (orgId, action) => {
-  const turn = (turns.get(orgId) ?? Promise.resolve()).then(() => amongProcesses(orgId, action));
-  turns.set(
-    orgId,
-    turn.catch(() => {})
-  );
-  return turn;
-};
+export const holdingTree = (orgId, action) => inTurn(orgId, () => amongProcesses(orgId, action));
 
 /** The last `checkpoint` (null before the first), or the `fault` that keeps it from being used. */
 export const signedSoFar = (orgId) => {
@@ -104,10 +103,7 @@ const catchUp = async (orgId) => {
 /** Signs every event committed before the call, unless the history is broken. Callers who arrive together share one run. */
 export const signNewEvents = (orgId) => {
   if (!waiting.has(orgId)) {
-    const run = (turns.get(orgId) ?? Promise.resolve()).then(() => {
-      waiting.delete(orgId);
-      return catchUp(orgId);
-    });
+    const run = inTurn(orgId, () => waiting.delete(orgId)).then(() => catchUp(orgId));
     waiting.set(orgId, run);
   }
   return waiting.get(orgId);

@@ -1,5 +1,6 @@
 // Checks that run inside a serving process: the background round, and those that members ask for.
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { logError } from '../errors.js';
 import { alarmOf, clearState, logAlarm, readState, writeState } from './alarm.js';
 import { checkRecord } from './check/run.js';
@@ -17,7 +18,7 @@ const REST_AFTER_ASKED = 4;
 const stopping = new AbortController();
 const restsUntil = new Map();
 const answering = new Set();
-let lastTurn = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Runs a check that rests `restFactor` times as long as it works. It ends early, and quietly, when the server stops. */
 export const checkAtPace = async (restFactor, { only, onProgress } = {}) => {
@@ -51,7 +52,7 @@ export const checkUnderWay = (orgId) => {
 // Organizations take turns, and leave half the time to filing. One that must rest does so outside the queue.
 const checkInTurn = async (orgId, onProgress) => {
   await sleep(Math.max(0, (restsUntil.get(orgId) ?? 0) - performance.now()), null, { signal: stopping.signal });
-  const turn = lastTurn.then(async () => {
+  await inTurn(async () => {
     const startedAt = performance.now();
     clearState(orgId, 'asked');
     try {
@@ -60,8 +61,6 @@ const checkInTurn = async (orgId, onProgress) => {
       restsUntil.set(orgId, performance.now() + (performance.now() - startedAt) * REST_AFTER_ASKED);
     }
   });
-  lastTurn = turn.catch(() => {});
-  await turn;
 };
 
 const answerRequest = async (orgId) => {
@@ -69,9 +68,11 @@ const answerRequest = async (orgId) => {
   const beat = () => writeState(orgId, 'checking', { ...progress, at: Date.now() });
   beat();
   const heart = setInterval(() => {
-    Promise.resolve()
-      .then(beat)
-      .catch((error) => logError('checking', error));
+    try {
+      beat();
+    } catch (error) {
+      logError('checking', error);
+    }
   }, HEARTBEAT_MS);
   try {
     await checkInTurn(orgId, ({ stage, done, total }) => (progress = { stage, done, total }));

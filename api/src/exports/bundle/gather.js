@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { Problem } from '#rules/problem';
-import { foldRows } from '#rules/record/fold';
+import { applyEvent, foldRows } from '#rules/record/fold';
 import { row, sql } from '../../db/query.js';
 import { hashOfLeaf, leafOf } from '../../record/event.js';
 import { verifierKey } from '../../record/keys.js';
@@ -56,9 +56,10 @@ const eventsOf = (proven) => proven.map(({ event }) => event);
 // The publishes of the form and workflow versions that the case has followed: they prove what was asked, and what the rules were.
 const definitionsOf = async (prove, events) => {
   const wanted = new Map();
-  const state = {};
-  for (const { after } of events.filter(({ entity }) => entity === 'incident')) {
-    const { typeId, typeVersion, workflowId, workflowVersion } = Object.assign(state, after);
+  let incident;
+  for (const step of events.filter(({ entity }) => entity === 'incident')) {
+    incident = applyEvent(incident, step);
+    const { typeId, typeVersion, workflowId, workflowVersion } = incident;
     wanted.set('type', [typeId, typeVersion]).set(`${workflowId} ${workflowVersion}`, [workflowId, workflowVersion]);
   }
   const found = [];

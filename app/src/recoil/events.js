@@ -5,7 +5,7 @@ import { CASE_ROLES } from '#rules/vocabulary';
 import { deviceZone } from '../services/session/clock';
 import { syncDrafts } from '../services/drafts/sync';
 import { useSites } from './organization';
-import { reloadShown, useServerData, useServerList } from './server';
+import { reloadShown, send, useServerData, useServerList } from './server';
 import { useMember } from './session';
 
 // A draft deleted on this device frees its event only once the server has heard of it.
@@ -25,10 +25,13 @@ export const useInbox = (state) => {
 /** How many new events wait, for those who have an inbox. */
 export const useInboxCount = () => useServerData(CASE_ROLES.includes(useMember()?.role) ? '/inbox' : null).data?.new ?? 0;
 
-export const useEvent = (id) => {
+export const useExternalEvent = (id) => {
   useDraftsSent();
   return useServerData(`/events/${id}`);
 };
+
+/** `step` is convert, dismiss or return. Converting gives the new draft. */
+export const handleExternalEvent = (id, step, body) => send('post', `/events/${id}/${step}`, body);
 
 /** Where an event happened, and the zone to show its times in. */
 export const useEventPlace = ({ siteId, siteName }) => {

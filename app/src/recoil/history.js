@@ -6,7 +6,7 @@ import { useServerData, useServerList } from './server';
 const WHOLE = { params: { words: true, limit: MAX_PAGE }, keep: true, all: true };
 
 /** A case's audit events with their words, oldest first, as a source that works offline. A report that is still queued has none. */
-export const useCaseEvents = (id) => {
+export const useCaseAuditEvents = (id) => {
   const unsent = useQueued({ kind: 'submit', id }).length > 0;
   return useServerList(unsent ? null : `/incidents/${id}/audit`, WHOLE);
 };

@@ -8,15 +8,15 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Stack from '../../components/Stack';
 import TextField from '../../components/TextField';
-import { reloadShown, send } from '../../recoil/server';
-import { enter, useSession } from '../../recoil/session';
+import { changePassword, changeProfile } from '../../recoil/account';
+import { useSession } from '../../recoil/session';
 import useForm from '../../utils/useForm';
 import MemberRow from '../Settings/MemberRow';
 import PasswordHistory from './PasswordHistory';
 import SignOut from './SignOut';
 
 const NameSheet = ({ member, onClose }) => {
-  const form = useForm({ schema: profileInput, initial: { displayName: member.displayName }, onSubmit: (values) => send('patch', '/me', values) });
+  const form = useForm({ schema: profileInput, initial: { displayName: member.displayName }, onSubmit: changeProfile });
   return (
     <FormSheet title="Change your name" form={form} onClose={onClose}>
       <TextField label="Your name" help="The audit trail keeps your earlier name." autoCapitalize="words" {...form.field('displayName')} />
@@ -28,8 +28,7 @@ const PasswordSheet = ({ onClose }) => {
   const form = useForm({
     schema: passwordChangeInput,
     onSubmit: async (values) => {
-      await enter('/me/password', values);
-      reloadShown();
+      await changePassword(values);
       showMessage({ message: 'Password changed. Your other devices are signed out.', type: 'success' });
     },
   });

@@ -6,8 +6,7 @@ import LabelledValue from '../../components/LabelledValue';
 import PasswordField from '../../components/PasswordField';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
-import { send } from '../../recoil/server';
-import { enter } from '../../recoil/session';
+import { acceptInvite, previewInvite } from '../../recoil/account';
 import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 import AuthForm from './AuthForm';
@@ -17,7 +16,7 @@ import useAuthForm from './useAuthForm';
 const CodeStep = ({ onFound }) => {
   const form = useAuthForm({
     schema: codeInput,
-    onSubmit: async ({ code }) => onFound({ ...(await send('post', '/invites/preview', { code })), code }),
+    onSubmit: async ({ code }) => onFound({ ...(await previewInvite(code)), code }),
   });
   return (
     <AuthForm form={form} submitLabel="Continue">
@@ -28,7 +27,7 @@ const CodeStep = ({ onFound }) => {
 
 const AccountStep = ({ invite }) => {
   const [id] = useState(newId);
-  const form = useForm({ schema: acceptInput, initial: { id, code: invite.code }, onSubmit: (values) => enter('/invites/accept', values) });
+  const form = useForm({ schema: acceptInput, initial: { id, code: invite.code }, onSubmit: acceptInvite });
   return (
     <AuthForm form={form} submitLabel="Join">
       <Card gap={12}>

@@ -5,7 +5,7 @@ import PasswordField from '../../components/PasswordField';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import ZoneField from '../../components/ZoneField';
-import { enter } from '../../recoil/session';
+import { createOrganization } from '../../recoil/account';
 import { deviceZone } from '../../services/session/clock';
 import { newId } from '../../services/device/ids';
 import AuthForm from './AuthForm';
@@ -19,7 +19,7 @@ const NewOrganization = ({ route }) => {
   const [asksForCode, setAsksForCode] = useState(false);
   const create = async (values) => {
     try {
-      await enter('/orgs', values);
+      await createOrganization(values);
     } catch (problem) {
       if (problem.fields?.setupCode) setAsksForCode(true);
       throw problem;

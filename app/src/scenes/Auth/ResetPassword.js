@@ -6,8 +6,7 @@ import Notice from '../../components/Notice';
 import PasswordField from '../../components/PasswordField';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import { send } from '../../recoil/server';
-import { enter } from '../../recoil/session';
+import { requestResetCode, resetPassword } from '../../recoil/account';
 import AuthForm from './AuthForm';
 import CodeField from './CodeField';
 import useAuthForm from './useAuthForm';
@@ -18,7 +17,7 @@ const RequestStep = ({ onNext }) => {
   const form = useAuthForm({
     schema: resetRequestInput,
     onSubmit: async ({ email }) => {
-      const { byEmail } = await send('post', '/auth/reset', { email });
+      const { byEmail } = await requestResetCode(email);
       const mailed = { tone: 'primary', title: 'Check your e-mail', message: `If ${email} has an account, a code is on its way there.` };
       onNext({ notice: byEmail ? mailed : { title: 'This server sends no e-mail', message: NO_MAIL } });
     },
@@ -35,7 +34,7 @@ const RequestStep = ({ onNext }) => {
 };
 
 const PasswordStep = ({ notice }) => {
-  const form = useAuthForm({ schema: resetInput, onSubmit: (values) => enter('/auth/reset/confirm', values) });
+  const form = useAuthForm({ schema: resetInput, onSubmit: resetPassword });
   return (
     <AuthForm form={form} submitLabel="Set password and sign in" intro={notice && <Notice {...notice} />}>
       <CodeField label="Reset code" {...form.field('code')} />

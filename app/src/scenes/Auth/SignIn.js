@@ -10,7 +10,8 @@ import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import LineIcon from '../../icons/LineIcon';
-import { enter, useSession } from '../../recoil/session';
+import { signIn } from '../../recoil/account';
+import { useSession } from '../../recoil/session';
 import UndeliveredWork from '../Sync/UndeliveredWork';
 import AuthForm from './AuthForm';
 import useAuthForm from './useAuthForm';
@@ -19,7 +20,7 @@ const SignIn = ({ navigation }) => {
   const { colors } = useTheme();
   const { endedBecause } = useSession();
   const password = useRef(null);
-  const form = useAuthForm({ schema: signInInput, onSubmit: (values) => enter('/auth/sign-in', values) });
+  const form = useAuthForm({ schema: signInInput, onSubmit: signIn });
 
   const crest = (
     <Brand row gap={10}>

@@ -5,10 +5,10 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useMember } from '../../recoil/session';
 
-const EventActions = ({ event, onStep }) => {
+const EventActions = ({ externalEvent, onStep }) => {
   const navigation = useNavigation();
   const member = useMember();
-  const { state, draftId, incidentId, incidentNumber, handledBy } = event;
+  const { state, draftId, incidentId, incidentNumber, handledBy } = externalEvent;
   if (incidentId) return <Button label={`Open incident #${incidentNumber}`} onPress={() => navigation.navigate('Case', { id: incidentId })} />;
   if (state === 'new') {
     return (
@@ -18,7 +18,7 @@ const EventActions = ({ event, onStep }) => {
       </Stack>
     );
   }
-  if (!member || !canReturn(event, member)) return <Text tone="muted">A director can return it to the inbox.</Text>;
+  if (!member || !canReturn(externalEvent, member)) return <Text tone="muted">A director can return it to the inbox.</Text>;
   return (
     <Stack row wrap>
       <Button grow kind="secondary" label="Return to inbox" onPress={() => onStep('return')} />

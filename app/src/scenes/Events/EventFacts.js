@@ -29,9 +29,9 @@ const Payload = ({ payload }) => {
   );
 };
 
-const EventFacts = ({ event }) => {
-  const { occurredAt, receivedAt, timeNote, siteId, externalId, eventType, draftId, dismissReason, handledBy } = event;
-  const { place, zone } = useEventPlace(event);
+const EventFacts = ({ externalEvent }) => {
+  const { occurredAt, receivedAt, timeNote, siteId, externalId, eventType, draftId, dismissReason, handledBy } = externalEvent;
+  const { place, zone } = useEventPlace(externalEvent);
   const nameOf = useMemberName();
   return (
     <>
@@ -51,7 +51,7 @@ const EventFacts = ({ event }) => {
         <LabelledValue label="Received" value={formatDateTime(receivedAt, zone)} />
         <LabelledValue label="Sender's type and id" value={`${eventType} · ${externalId}`} />
       </Card>
-      <Payload payload={event.payload} />
+      <Payload payload={externalEvent.payload} />
     </>
   );
 };

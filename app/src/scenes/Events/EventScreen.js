@@ -3,16 +3,16 @@ import { titleOf } from '#rules/inbox/inbox';
 import LoadState from '../../components/LoadState';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import { useEvent } from '../../recoil/events';
+import { useExternalEvent } from '../../recoil/events';
 import EventActions from './EventActions';
 import EventFacts from './EventFacts';
 import EventSheet from './EventSheet';
 
 const EventScreen = ({ route }) => {
-  const source = useEvent(route.params.id);
+  const source = useExternalEvent(route.params.id);
   const [step, setStep] = useState(null);
-  const event = source.data;
-  if (!event) {
+  const externalEvent = source.data;
+  if (!externalEvent) {
     return (
       <Screen title="Event">
         <LoadState source={source} />
@@ -20,12 +20,15 @@ const EventScreen = ({ route }) => {
     );
   }
   return (
-    <Screen title={titleOf(event)} subtitle={`From ${event.sourceName}`} footer={<EventActions event={event} onStep={setStep} />}>
+    <Screen
+      title={titleOf(externalEvent)}
+      subtitle={`From ${externalEvent.sourceName}`}
+      footer={<EventActions externalEvent={externalEvent} onStep={setStep} />}>
       <ScrollBody onRefresh={source.refresh}>
         {source.error && <LoadState source={source} compact />}
-        <EventFacts event={event} />
+        <EventFacts externalEvent={externalEvent} />
       </ScrollBody>
-      {step && <EventSheet step={step} event={event} onClose={() => setStep(null)} />}
+      {step && <EventSheet step={step} externalEvent={externalEvent} onClose={() => setStep(null)} />}
     </Screen>
   );
 };

@@ -6,7 +6,7 @@ import List from '../../components/List';
 import Screen from '../../components/Screen';
 import { useInbox } from '../../recoil/events';
 import { useMember } from '../../recoil/session';
-import EventRow from './EventRow';
+import ExternalEventRow from './ExternalEventRow';
 
 const TABS = EVENT_STATES.map((value) => ({ value, label: capitalize(value) }));
 
@@ -18,15 +18,17 @@ const MESSAGES = {
 
 const Inbox = ({ navigation, route: { params } }) => {
   const state = EVENT_STATES.includes(params?.state) ? params.state : 'new';
-  const events = useInbox(state);
+  const externalEvents = useInbox(state);
   const canConnect = useMember()?.role === 'director' && state === 'new';
   const connect = canConnect && { label: 'Integrations', onPress: () => navigation.navigate('Sources') };
   return (
     <Screen title="Inbox" header={<HeaderTabs tabs={TABS} value={state} onChange={(chosen) => navigation.setParams({ state: chosen })} />}>
       <List
         key={state}
-        source={events}
-        renderItem={(event) => <EventRow event={event} onPress={() => navigation.navigate('Event', { id: event.id })} />}
+        source={externalEvents}
+        renderItem={(externalEvent) => (
+          <ExternalEventRow externalEvent={externalEvent} onPress={() => navigation.navigate('Event', { id: externalEvent.id })} />
+        )}
         empty={<EmptyState icon="inbox-arrow-down-outline" title={`No ${state} events`} message={MESSAGES[state]} action={connect} />}
       />
     </Screen>

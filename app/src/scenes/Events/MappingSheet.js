@@ -10,37 +10,45 @@ import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
+import { changeEventSource } from '../../recoil/eventSources';
 import { useEventPlace } from '../../recoil/events';
 import { useSites } from '../../recoil/organization';
-import { send } from '../../recoil/server';
 import { now } from '../../services/session/clock';
 import useForm from '../../utils/useForm';
 
 const EXAMPLES = { events: 'alerts', externalId: 'data.event_id', eventType: 'data.type', occurredAt: 'data.created', siteName: 'data.site.name' };
 
-const optionsOf = (choices, chosen) => [
-  { value: '', label: 'Not mapped' },
-  ...(chosen && !choices.some(({ path }) => path === chosen) ? [{ value: chosen, label: chosen, detail: 'Not in the last request' }] : []),
-  ...choices.map(({ path, value }) => ({ value: path, label: path, detail: Array.isArray(value) ? 'A list' : shorten(String(value), 80) })),
-];
+const optionOf = ({ path, value }) => ({ value: path, label: path, detail: Array.isArray(value) ? 'A list' : shorten(String(value), 80) });
 
-const Reading = ({ event }) => {
-  const { place, zone } = useEventPlace(event);
-  const site = event.siteId ? place : `${place || 'No site'}${place && ' (not one of your sites)'}`;
-  const lines = [titleOf(event), event.timeNote ?? formatDateTime(event.occurredAt, zone), site, `Id: ${event.externalId}`];
+const optionsOf = (choices, chosen) => {
+  const options = choices.map(optionOf);
+  const isAbsent = chosen && !choices.some(({ path }) => path === chosen);
+  if (isAbsent) options.unshift({ value: chosen, label: chosen, detail: 'Not in the last request' });
+  return [{ value: '', label: 'Not mapped' }, ...options];
+};
+
+const Reading = ({ externalEvent }) => {
+  const { place, zone } = useEventPlace(externalEvent);
+  const site = externalEvent.siteId ? place : `${place || 'No site'}${place && ' (not one of your sites)'}`;
+  const lines = [
+    titleOf(externalEvent),
+    externalEvent.timeNote ?? formatDateTime(externalEvent.occurredAt, zone),
+    site,
+    `Id: ${externalEvent.externalId}`,
+  ];
   return <Notice tone="primary" title="The last request reads as" message={lines.join('\n')} />;
 };
 
 const Preview = ({ sample, mapping }) => {
   const { found, problem } = readDelivery(sample, { mapping, sites: useSites(), now: toIso(now()) });
-  if (found.length > 0) return <Reading event={found[0].event} />;
+  if (found.length > 0) return <Reading externalEvent={found[0].event} />;
   return <Notice tone="warning" title="The last request cannot be read yet" message={problem?.message ?? 'It held no events.'} />;
 };
 
 /** Edits where a source's payloads hold each part of an event, by picking from the last one that it sent or by typing. */
 const MappingSheet = ({ source: { id, mapping: saved, sample }, onClose }) => {
   const [typing, setTyping] = useState(!sample);
-  const form = useForm({ schema: mappingInput, initial: saved, onSubmit: (mapping) => send('patch', `/sources/${id}`, { mapping }) });
+  const form = useForm({ schema: mappingInput, initial: saved, onSubmit: (mapping) => changeEventSource(id, { mapping }) });
   const mapping = check(mappingInput, form.values).data ?? {};
   const input = ([part, label]) => {
     const field = { label, ...form.field(part), value: form.values[part] ?? '' };

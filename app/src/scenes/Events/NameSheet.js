@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { sourceInput } from '#rules/inbox/inputs';
 import FormSheet from '../../components/FormSheet';
 import TextField from '../../components/TextField';
-import { send } from '../../recoil/server';
+import { addEventSource, changeEventSource } from '../../recoil/eventSources';
 import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 
@@ -12,7 +12,7 @@ const NameSheet = ({ source, onAdded, onClose }) => {
   const form = useForm({
     schema: sourceInput,
     initial: { name: source?.name },
-    onSubmit: ({ name }) => (source ? send('patch', `/sources/${source.id}`, { name }) : send('post', '/sources', { id, name }).then(onAdded)),
+    onSubmit: ({ name }) => (source ? changeEventSource(source.id, { name }) : addEventSource({ id, name }).then(onAdded)),
   });
   return (
     <FormSheet title={source ? 'Rename source' : 'New source'} submitLabel={source ? 'Save' : 'Create'} form={form} onClose={onClose}>

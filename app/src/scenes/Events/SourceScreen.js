@@ -12,7 +12,7 @@ import ScrollBody from '../../components/ScrollBody';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { send, useServerData } from '../../recoil/server';
+import { changeEventSource, replaceSecret, useEventSource } from '../../recoil/eventSources';
 import { deviceZone } from '../../services/session/clock';
 import Address from './Address';
 import MappingSheet from './MappingSheet';
@@ -58,8 +58,7 @@ const Mapping = ({ mapping, onEdit }) => {
 };
 
 const SourceScreen = ({ route }) => {
-  const path = `/sources/${route.params.id}`;
-  const loaded = useServerData(path);
+  const loaded = useEventSource(route.params.id);
   const [sheet, setSheet] = useState(null);
   const [rotated, setRotated] = useState(null);
   const source = loaded.data;
@@ -98,7 +97,7 @@ const SourceScreen = ({ route }) => {
           title="Replace the secret?"
           message="The old one stops at once. Events are refused until the platform has the new one."
           submitLabel="Replace"
-          onConfirm={() => send('post', `${path}/rotate`).then(setRotated)}
+          onConfirm={() => replaceSecret(source.id).then(setRotated)}
           onClose={close}
         />
       )}
@@ -108,7 +107,7 @@ const SourceScreen = ({ route }) => {
           title={`${switchLabel} this source?`}
           message={source.active ? 'Its events are refused until you switch it on again. Those in the inbox stay.' : 'Its secret works again.'}
           submitLabel={switchLabel}
-          onConfirm={() => send('patch', path, { active: !source.active })}
+          onConfirm={() => changeEventSource(source.id, { active: !source.active })}
           onClose={close}
         />
       )}

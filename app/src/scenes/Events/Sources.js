@@ -6,14 +6,14 @@ import List from '../../components/List';
 import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
-import { useServerList } from '../../recoil/server';
+import { useEventSources } from '../../recoil/eventSources';
 import { now } from '../../services/session/clock';
 import NameSheet from './NameSheet';
 import SecretSheet from './SecretSheet';
 import { statusOf } from './status';
 
 const Sources = ({ navigation }) => {
-  const sources = useServerList('/sources');
+  const sources = useEventSources();
   const [adding, setAdding] = useState(false);
   const [added, setAdded] = useState(null);
   const open = ({ id }) => navigation.navigate('Source', { id });

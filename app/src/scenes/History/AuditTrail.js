@@ -11,8 +11,8 @@ import Text from '../../components/Text';
 import { useTrail } from '../../recoil/history';
 import { useMembers } from '../../recoil/organization';
 import { deviceZone } from '../../services/session/clock';
-import EventRow from './EventRow';
-import EventWords from './EventWords';
+import AuditEventRow from './AuditEventRow';
+import AuditEventWords from './AuditEventWords';
 import PeriodPill from './PeriodPill';
 
 const byLabel = (a, b) => a.label.localeCompare(b.label);
@@ -32,8 +32,8 @@ const AuditTrail = ({ navigation }) => {
     setFilters({});
     setPeriod({});
   };
-  const open = (event) =>
-    event.words.caseNumber ? navigation.navigate('PastCase', { id: event.incidentId, seq: String(event.seq) }) : setOpened(event);
+  const open = (auditEvent) =>
+    auditEvent.words.caseNumber ? navigation.navigate('PastCase', { id: auditEvent.incidentId, seq: String(auditEvent.seq) }) : setOpened(auditEvent);
 
   return (
     <Screen
@@ -46,16 +46,16 @@ const AuditTrail = ({ navigation }) => {
       <List
         source={source}
         empty={<EmptyState icon="history" title="Nothing matches" action={{ label: 'Clear the filters', onPress: clear }} />}
-        renderItem={(event, index) => (
-          <EventRow event={event} last={index === source.items.length - 1} onPress={() => open(event)}>
-            {Boolean(event.words.caseNumber) && <Text variant="caption" tone="primary" bold>{`Case #${event.words.caseNumber}`}</Text>}
-          </EventRow>
+        renderItem={(auditEvent, index) => (
+          <AuditEventRow auditEvent={auditEvent} last={index === source.items.length - 1} onPress={() => open(auditEvent)}>
+            {Boolean(auditEvent.words.caseNumber) && <Text variant="caption" tone="primary" bold>{`Case #${auditEvent.words.caseNumber}`}</Text>}
+          </AuditEventRow>
         )}
       />
       {opened && (
         <Sheet title={`Event ${opened.seq}`} onClose={() => setOpened(null)}>
           <Stack>
-            <EventWords event={opened} />
+            <AuditEventWords auditEvent={opened} />
           </Stack>
         </Sheet>
       )}

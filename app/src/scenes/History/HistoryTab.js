@@ -5,9 +5,9 @@ import List from '../../components/List';
 import PendingTag from '../../components/PendingTag';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { useCaseEvents } from '../../recoil/history';
+import { useCaseAuditEvents } from '../../recoil/history';
 import { useQueued } from '../../recoil/outbox';
-import EventRow from './EventRow';
+import AuditEventRow from './AuditEventRow';
 import TimelineRow from './TimelineRow';
 
 const QueuedRow = ({ write: { summary, stamp, problem }, zone, last }) => (
@@ -23,7 +23,7 @@ const QueuedRow = ({ write: { summary, stamp, problem }, zone, last }) => (
 
 const HistoryTab = ({ caseContext: { incident, site } }) => {
   const navigation = useNavigation();
-  const source = useCaseEvents(incident.id);
+  const source = useCaseAuditEvents(incident.id);
   const queued = useQueued({ lane: incident.id });
   // A write whose reply was lost is in the record already, under its own id.
   const items = useMemo(() => {
@@ -34,7 +34,9 @@ const HistoryTab = ({ caseContext: { incident, site } }) => {
   const renderItem = (item, index) => {
     const last = index === items.length - 1;
     if (!item.words) return <QueuedRow write={item} zone={site.timeZone} last={last} />;
-    return <EventRow event={item} last={last} onPress={() => navigation.navigate('PastCase', { id: incident.id, seq: String(item.seq) })} />;
+    return (
+      <AuditEventRow auditEvent={item} last={last} onPress={() => navigation.navigate('PastCase', { id: incident.id, seq: String(item.seq) })} />
+    );
   };
   const hint = source.items.length > 0 && (
     <Text variant="caption" tone="muted">

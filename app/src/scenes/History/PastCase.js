@@ -8,12 +8,12 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { useCaseEvents, usePastCase } from '../../recoil/history';
+import { useCaseAuditEvents, usePastCase } from '../../recoil/history';
 import ReportDetails from '../Case/ReportDetails';
-import EventWords from './EventWords';
+import AuditEventWords from './AuditEventWords';
 import PastEvidence from './PastEvidence';
 
-const PastState = ({ caseContext, events }) => {
+const PastState = ({ caseContext, auditEvents }) => {
   const { incident } = caseContext;
   return (
     <>
@@ -23,20 +23,20 @@ const PastState = ({ caseContext, events }) => {
         </LabelledValue>
         <ReportDetails caseContext={caseContext} />
       </Stack>
-      <PastEvidence caseContext={caseContext} events={events} />
+      <PastEvidence caseContext={caseContext} auditEvents={auditEvents} />
     </>
   );
 };
 
 const PastCase = ({ navigation, route: { params } }) => {
-  const { items: all } = useCaseEvents(params.id);
+  const { items: all } = useCaseAuditEvents(params.id);
   const source = usePastCase(params.id, params.seq);
-  const events = all.filter(({ seq }) => seq <= Number(params.seq));
-  const [earlier, event, later] = [events[events.length - 2], events[events.length - 1], all[events.length]];
-  const number = event?.words.caseNumber;
+  const auditEvents = all.filter(({ seq }) => seq <= Number(params.seq));
+  const [earlier, auditEvent, later] = [auditEvents[auditEvents.length - 2], auditEvents[auditEvents.length - 1], all[auditEvents.length]];
+  const number = auditEvent?.words.caseNumber;
   const goTo = ({ seq }) => navigation.setParams({ seq: String(seq) });
 
-  const footer = Boolean(event) && (
+  const footer = Boolean(auditEvent) && (
     <Stack row>
       <Button grow kind="secondary" icon="arrow-left" label="Earlier" disabled={!earlier} onPress={() => goTo(earlier)} />
       <Button grow kind="secondary" icon="arrow-right" label="Later" disabled={!later} onPress={() => goTo(later)} />
@@ -45,7 +45,7 @@ const PastCase = ({ navigation, route: { params } }) => {
   return (
     <Screen
       title={number ? `Case #${number}, as it was` : 'Case, as it was'}
-      subtitle={event && `On ${formatDateTime(event.at, event.words.zone)}`}
+      subtitle={auditEvent && `On ${formatDateTime(auditEvent.at, auditEvent.words.zone)}`}
       actions={[
         {
           icon: 'file-document-outline',
@@ -56,13 +56,13 @@ const PastCase = ({ navigation, route: { params } }) => {
       ]}
       footer={footer}>
       <ScrollBody gap={24}>
-        {Boolean(event) && (
+        {Boolean(auditEvent) && (
           <Card gap={4} testID="past-event">
-            <Text variant="caption" tone="primary" bold>{`After entry ${events.length} of ${all.length}`}</Text>
-            <EventWords event={event} />
+            <Text variant="caption" tone="primary" bold>{`After entry ${auditEvents.length} of ${all.length}`}</Text>
+            <AuditEventWords auditEvent={auditEvent} />
           </Card>
         )}
-        {source.caseContext ? <PastState caseContext={source.caseContext} events={events} /> : <LoadState source={source} />}
+        {source.caseContext ? <PastState caseContext={source.caseContext} auditEvents={auditEvents} /> : <LoadState source={source} />}
       </ScrollBody>
     </Screen>
   );

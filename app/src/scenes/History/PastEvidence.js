@@ -8,7 +8,7 @@ import { useEntries } from '../../recoil/outbox';
 import Gallery from '../Media/Gallery';
 import MediaDetails from '../Media/MediaDetails';
 
-const openings = (events, entity) => events.filter((event) => event.entity === entity && event.before === null);
+const creationsOf = (auditEvents, entity) => auditEvents.filter((auditEvent) => auditEvent.entity === entity && auditEvent.before === null);
 
 // The present rows decide what is sealed, so that going back before the seal does not show the photo.
 const PastMedia = ({ caseContext, ids }) => {
@@ -31,10 +31,10 @@ const PastMedia = ({ caseContext, ids }) => {
   );
 };
 
-/** The photos, videos and notes that a case had after some `events`. */
-const PastEvidence = ({ caseContext, events }) => {
-  const mediaIds = openings(events, 'media').map(({ entityId }) => entityId);
-  const notes = openings(events, 'note');
+/** The photos, videos and notes that a case had after some `auditEvents`. */
+const PastEvidence = ({ caseContext, auditEvents }) => {
+  const mediaIds = creationsOf(auditEvents, 'media').map(({ entityId }) => entityId);
+  const notes = creationsOf(auditEvents, 'note');
   return (
     <>
       {mediaIds.length > 0 && <PastMedia caseContext={caseContext} ids={mediaIds} />}

@@ -10,10 +10,10 @@ const Breaks = ({ breaks }) => {
   const nameOf = useMemberName();
   return (
     <Section title="On the record">
-      {[...breaks].reverse().map((event) => (
-        <Card key={event.id} gap={4}>
-          <Text>{describeBreak(event, event.actorId ? nameOf(event.actorId) : undefined)}</Text>
-          <Text variant="caption" tone="muted">{`${when(event.at)} · entry ${event.seq}`}</Text>
+      {[...breaks].reverse().map((auditEvent) => (
+        <Card key={auditEvent.id} gap={4}>
+          <Text>{describeBreak(auditEvent, auditEvent.actorId ? nameOf(auditEvent.actorId) : undefined)}</Text>
+          <Text variant="caption" tone="muted">{`${when(auditEvent.at)} · entry ${auditEvent.seq}`}</Text>
         </Card>
       ))}
     </Section>

@@ -5,13 +5,13 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LinkRow from '../../components/LinkRow';
 import List from '../../components/List';
+import { revokeInvite, usePendingInvites } from '../../recoil/members';
 import { useMemberName } from '../../recoil/organization';
-import { send, useServerList } from '../../recoil/server';
 import { deviceZone } from '../../services/session/clock';
 import ConfirmSheet from '../../components/ConfirmSheet';
 
 const InviteList = ({ onInvite }) => {
-  const invites = useServerList('/invites');
+  const invites = usePendingInvites();
   const nameOf = useMemberName();
   const [revoking, setRevoking] = useState(null);
 
@@ -40,7 +40,7 @@ const InviteList = ({ onInvite }) => {
           title="Revoke this invite?"
           message={`The code for ${revoking.email} will stop working.`}
           submitLabel="Revoke invite"
-          onConfirm={() => send('post', `/invites/${revoking.id}/revoke`)}
+          onConfirm={() => revokeInvite(revoking.id)}
           onClose={() => setRevoking(null)}
         />
       )}

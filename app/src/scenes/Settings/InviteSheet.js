@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { inviteInput } from '#rules/accounts/inputs';
 import EmailField from '../../components/EmailField';
 import FormSheet from '../../components/FormSheet';
-import { send } from '../../recoil/server';
+import { createInvite } from '../../recoil/members';
 import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
 import RoleField from './RoleField';
@@ -12,7 +12,7 @@ const InviteSheet = ({ onInvited, onClose }) => {
   const form = useForm({
     schema: inviteInput,
     initial: { id, role: 'officer' },
-    onSubmit: async (values) => onInvited(await send('post', '/invites', values)),
+    onSubmit: async (values) => onInvited(await createInvite(values)),
   });
   return (
     <FormSheet title="Invite a member" form={form} submitLabel="Create invite" onClose={onClose}>

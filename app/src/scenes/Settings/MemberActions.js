@@ -3,16 +3,14 @@ import { memberChangeInput } from '#rules/accounts/inputs';
 import Button from '../../components/Button';
 import FormSheet from '../../components/FormSheet';
 import LinkRow from '../../components/LinkRow';
-import { send } from '../../recoil/server';
+import { changeMember, issueResetCode } from '../../recoil/members';
 import useForm from '../../utils/useForm';
 import CodeSheet from './CodeSheet';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import RoleField, { DUTIES } from './RoleField';
 
-const change = (member, wanted) => send('patch', `/members/${member.id}`, wanted);
-
 const RoleSheet = ({ member, isSelf, onClose }) => {
-  const form = useForm({ schema: memberChangeInput, initial: { role: member.role }, onSubmit: (wanted) => change(member, wanted) });
+  const form = useForm({ schema: memberChangeInput, initial: { role: member.role }, onSubmit: (wanted) => changeMember(member.id, wanted) });
   const message = isSelf && 'If you step down, only another director can make you one again.';
   return (
     <FormSheet title={`Role of ${member.displayName}`} message={message} form={{ ...form, dirty: false }} onClose={onClose}>
@@ -32,7 +30,7 @@ const MemberActions = ({ member, isSelf }) => {
       title: 'Issue a reset code?',
       message: `${name} will be signed out everywhere, and will see that you issued it. Hand the code to nobody else: it opens their account.`,
       submitLabel: 'Issue code',
-      onConfirm: async () => setReset(await send('post', `/members/${member.id}/reset`)),
+      onConfirm: async () => setReset(await issueResetCode(member.id)),
     },
     deactivate: {
       danger: true,
@@ -40,13 +38,13 @@ const MemberActions = ({ member, isSelf }) => {
       message:
         'The account is shut out at once, and work still waiting on its phone is not sent. Its reports stay on record. A director can reactivate it.',
       submitLabel: 'Deactivate account',
-      onConfirm: () => change(member, { active: false }),
+      onConfirm: () => changeMember(member.id, { active: false }),
     },
     reactivate: {
       title: `Reactivate ${name}?`,
       message: `They can then sign in again with their password, as ${member.role}.`,
       submitLabel: 'Reactivate account',
-      onConfirm: () => change(member, { active: true }),
+      onConfirm: () => changeMember(member.id, { active: true }),
     },
   };
 

@@ -6,7 +6,7 @@ import LoadState from '../../components/LoadState';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import { useServerList } from '../../recoil/server';
+import { useMemberList } from '../../recoil/members';
 import { useMember } from '../../recoil/session';
 import { deviceZone } from '../../services/session/clock';
 import MemberActions from './MemberActions';
@@ -14,7 +14,7 @@ import MemberRow from './MemberRow';
 
 const MemberDetail = ({ route }) => {
   const self = useMember();
-  const members = useServerList('/members', { keep: true });
+  const members = useMemberList();
   const member = members.items.find(({ id }) => id === route.params.id);
   if (!member) {
     const absent = <EmptyState icon="account-question-outline" title="No such member" message="Go back and choose one from the list." />;

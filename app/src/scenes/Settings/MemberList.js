@@ -4,7 +4,7 @@ import { fold } from '#rules/text';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import TextField from '../../components/TextField';
-import { useServerList } from '../../recoil/server';
+import { useMemberList } from '../../recoil/members';
 import { useMember } from '../../recoil/session';
 import MemberRow from './MemberRow';
 
@@ -15,7 +15,7 @@ const activeFirst = (a, b) => b.active - a.active || a.displayName.localeCompare
 const MemberList = () => {
   const navigation = useNavigation();
   const self = useMember();
-  const members = useServerList('/members', { keep: true });
+  const members = useMemberList();
   const [search, setSearch] = useState('');
   const items = members.items
     .filter(({ displayName, email, role }) => fold(`${displayName} ${email} ${role}`).includes(fold(search)))

@@ -7,7 +7,7 @@ import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import ZoneField from '../../components/ZoneField';
-import { send } from '../../recoil/server';
+import { addSite, changeSite } from '../../recoil/sites';
 import { deviceZone } from '../../services/session/clock';
 import { newId } from '../../services/device/ids';
 import useForm from '../../utils/useForm';
@@ -21,7 +21,7 @@ const SiteSheet = ({ site, sites, onClose }) => {
   const form = useForm({
     schema: site.id ? siteChangeInput : siteInput,
     initial: { timeZone: deviceZone(), ...site },
-    onSubmit: (values) => (site.id ? send('put', `/sites/${site.id}`, changesTo(site, values)) : send('post', '/sites', { ...values, id })),
+    onSubmit: (values) => (site.id ? changeSite(site.id, changesTo(site, values)) : addSite({ ...values, id })),
   });
   const hasNamesake = sitesInUse(sites).some((other) => other.id !== (site.id ?? id) && fold(other.name) === fold(form.values.name ?? ''));
   return (

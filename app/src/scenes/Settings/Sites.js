@@ -6,14 +6,16 @@ import NewButton from '../../components/NewButton';
 import Screen from '../../components/Screen';
 import Tag from '../../components/Tag';
 import { zoneInWords } from '../../components/ZoneField';
-import { useServerList } from '../../recoil/server';
+import { useSiteList } from '../../recoil/sites';
 import { now } from '../../services/session/clock';
 import SiteSheet from './SiteSheet';
 
+const retiredLast = (a, b) => Boolean(a.archived) - Boolean(b.archived) || a.name.localeCompare(b.name);
+
 const Sites = () => {
-  const sites = useServerList('/sites', { keep: true });
+  const sites = useSiteList();
   const [editing, setEditing] = useState(null);
-  const items = [...sites.items].sort((a, b) => Boolean(a.archived) - Boolean(b.archived) || a.name.localeCompare(b.name));
+  const items = [...sites.items].sort(retiredLast);
   const renderSite = (site) => (
     <LinkRow
       icon="map-marker-outline"

@@ -15,7 +15,7 @@ const Aside = ({ icon, tone, children }) => (
 );
 
 /** What an audit event says: what and why, who and when, and from which device. `brief` cuts long ones short. */
-const EventWords = ({ event: { at, words }, brief }) => {
+const AuditEventWords = ({ auditEvent: { at, words }, brief }) => {
   const details = brief ? words.details.slice(0, BRIEF_DETAILS) : words.details;
   const more = words.details.length - details.length;
   const fit = (lines) => (brief ? { numberOfLines: lines } : { selectable: true });
@@ -45,4 +45,4 @@ const EventWords = ({ event: { at, words }, brief }) => {
   );
 };
 
-export default EventWords;
+export default AuditEventWords;

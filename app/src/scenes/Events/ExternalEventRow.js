@@ -8,16 +8,16 @@ import Text from '../../components/Text';
 import { useEventPlace } from '../../recoil/events';
 import { useMemberName } from '../../recoil/organization';
 
-const EventRow = ({ event, onPress }) => {
-  const { occurredAt, sourceName, draftId, incidentNumber, dismissReason, handledBy } = event;
-  const { place, zone } = useEventPlace(event);
+const ExternalEventRow = ({ externalEvent, onPress }) => {
+  const { occurredAt, sourceName, draftId, incidentNumber, dismissReason, handledBy } = externalEvent;
+  const { place, zone } = useEventPlace(externalEvent);
   const nameOf = useMemberName();
   return (
     <Card row onPress={onPress} testID="event-row">
       <DateBlock time={occurredAt} zone={zone} />
       <Stack grow gap={4} align="flex-start">
         <Text bold numberOfLines={2}>
-          {titleOf(event)}
+          {titleOf(externalEvent)}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
           {[formatTime(occurredAt, zone), place, sourceName].filter(Boolean).join(' · ')}
@@ -34,4 +34,4 @@ const EventRow = ({ event, onPress }) => {
   );
 };
 
-export default EventRow;
+export default ExternalEventRow;

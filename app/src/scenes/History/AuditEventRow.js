@@ -1,5 +1,5 @@
 import { iconOf } from '#rules/history/describe';
-import EventWords from './EventWords';
+import AuditEventWords from './AuditEventWords';
 import TimelineRow from './TimelineRow';
 
 const toneOf = ({ entity, action }) => {
@@ -9,11 +9,11 @@ const toneOf = ({ entity, action }) => {
 };
 
 /** An audit event on a timeline. Children stand above its words. */
-const EventRow = ({ event, children, ...props }) => (
-  <TimelineRow icon={iconOf(event)} tone={toneOf(event)} {...props}>
+const AuditEventRow = ({ auditEvent, children, ...props }) => (
+  <TimelineRow icon={iconOf(auditEvent)} tone={toneOf(auditEvent)} {...props}>
     {children}
-    <EventWords event={event} brief />
+    <AuditEventWords auditEvent={auditEvent} brief />
   </TimelineRow>
 );
 
-export default EventRow;
+export default AuditEventRow;

@@ -1,0 +1,23 @@
+import { enter } from '../services/session/signIn';
+import { reloadShown, send } from './server';
+
+export const signIn = (credentials) => enter('/auth/sign-in', credentials);
+
+export const createOrganization = (values) => enter('/orgs', values);
+
+export const renameOrganization = (values) => send('patch', '/organization', values);
+
+export const previewInvite = (code) => send('post', '/invites/preview', { code });
+
+export const acceptInvite = (values) => enter('/invites/accept', values);
+
+export const requestResetCode = (email) => send('post', '/auth/reset', { email });
+
+export const resetPassword = (values) => enter('/auth/reset/confirm', values);
+
+export const changeProfile = (changes) => send('patch', '/me', changes);
+
+export const changePassword = async (passwords) => {
+  await enter('/me/password', passwords);
+  reloadShown();
+};

@@ -1,0 +1,14 @@
+import { send, useServerList } from './server';
+
+/** Every member, leavers included, as a source for List. */
+export const useMemberList = () => useServerList('/members', { keep: true });
+
+export const changeMember = (id, changes) => send('patch', `/members/${id}`, changes);
+
+export const issueResetCode = (id) => send('post', `/members/${id}/reset`);
+
+export const usePendingInvites = () => useServerList('/invites');
+
+export const createInvite = (invite) => send('post', '/invites', invite);
+
+export const revokeInvite = (id) => send('post', `/invites/${id}/revoke`);

@@ -1,8 +1,8 @@
 import { runHeadlessTask } from './support/android';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { feedStore } from '../src/services/alerts/feed';
-import { readinessStore } from '../src/services/alerts/receiver';
-import { sessionStore } from '../src/services/session/session';
+import { feedState } from '../src/services/alerts/feed';
+import { readinessState } from '../src/services/alerts/receiver';
+import { sessionState } from '../src/services/session/session';
 import { joinServer, openApp, setOffline, titlesShown, tray } from './support/alerts';
 
 const PATIENT = { timeout: 20_000 };
@@ -30,7 +30,7 @@ test('a phone that was away shows each missed alert once, and sums up a flood', 
   await org.fileCritical();
   await eventually(() => expect(titlesShown()).toHaveLength(1));
   await setOffline(true);
-  await eventually(() => expect(feedStore.get().state).toBe('offline'));
+  await eventually(() => expect(feedState.get().state).toBe('offline'));
   for (let count = 0; count < 12; count++) await org.fileCritical();
   await setOffline(false);
   await eventually(() => expect(titlesShown()).toHaveLength(12));
@@ -51,16 +51,16 @@ test("a director's phone runs the foreground service until they are deactivated,
   );
   const { service } = tray;
   await org.fileCritical();
-  await eventually(() => expect([readinessStore.get().background, titlesShown().length]).toEqual(['kept', 1]));
+  await eventually(() => expect([readinessState.get().background, titlesShown().length]).toEqual(['kept', 1]));
 
   await org.director.patch(`/members/${member.id}`, { active: false });
   await act(() => service);
-  await eventually(() => expect([sessionStore.get().member, tray.serviceStops, tray.shown.size, tray.alarms.size]).toEqual([null, 1, 0, 0]));
+  await eventually(() => expect([sessionState.get().member, tray.serviceStops, tray.shown.size, tray.alarms.size]).toEqual([null, 1, 0, 0]));
 });
 
 test("an officer's phone is connected, with no foreground service", async () => {
   const org = await joinServer();
   await org.signIn(await org.invite('officer'));
-  await eventually(() => expect(feedStore.get().state).toBe('connected'));
+  await eventually(() => expect(feedState.get().state).toBe('connected'));
   expect(tray.history).toEqual([]);
 });

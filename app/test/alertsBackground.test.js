@@ -2,7 +2,7 @@ import { ringAlarm } from './support/android';
 import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { keepListening } from '../src/services/alerts/background';
-import { readinessStore } from '../src/services/alerts/receiver';
+import { readinessState } from '../src/services/alerts/receiver';
 import { feedSocket, joinServer, leaveSignedIn, setOffline, titlesShown, tray } from './support/alerts';
 
 const LISTENING = 'Listening for critical incidents';
@@ -30,12 +30,12 @@ test('after a kill the alarm shows missed alerts, and listens again only if Andr
 
   await ringAlarm().wake();
   await eventually(() => expect(titlesShown()).toEqual(['Critical incident #1']));
-  expect([notice(), readinessStore.get().background, tray.alarms.size]).toEqual([NOT_RECEIVING, 'stopped', 1]);
+  expect([notice(), readinessState.get().background, tray.alarms.size]).toEqual([NOT_RECEIVING, 'stopped', 1]);
 
   tray.batteryLimited = false;
   await ringAlarm().wake();
   await says(LISTENING);
-  await eventually(() => expect(readinessStore.get().background).toBe('kept'));
+  await eventually(() => expect(readinessState.get().background).toBe('kept'));
 });
 
 test('a connection that died in silence stops being claimed with no timer running, and is replaced', async () => {

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { transitionCase, submitReport, useCase, useIncidentList } from '../src/recoil/incidents';
 import { reloadShown } from '../src/recoil/server';
 import IncidentList from '../src/scenes/Incidents/IncidentList';
-import { cacheStore, MAX_RECENT, recall, remember } from '../src/services/sync/cache';
+import { cacheState, MAX_RECENT, recall, remember } from '../src/services/sync/cache';
 import { loadOrganization, loadVersion } from '../src/services/sync/organization';
 import { signOut } from '../src/services/session/signIn';
 import { renderInApp } from './support/render';
@@ -11,7 +11,7 @@ import { signInToStandIn } from './support/standIn';
 
 const onDisk = (words) => [...global.mockPhone.disk].filter((entry) => entry.join().includes(words)).length;
 const emptyMemory = () =>
-  act(() => cacheStore.set(new Map([...cacheStore.get()].filter(([key]) => /^\/(types|workflows|sites|members)$/.test(key)))));
+  act(() => cacheState.set(new Map([...cacheState.get()].filter(([key]) => /^\/(types|workflows|sites|members)$/.test(key)))));
 
 /** Mounts a hook as a screen. `seen` has every value that it has given, and `now()` the last. */
 const watch = (useValue) => {

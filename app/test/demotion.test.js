@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useCase, useIncidentList } from '../src/recoil/incidents';
 import { reloadShown } from '../src/recoil/server';
 import { loadOrganization } from '../src/services/sync/organization';
-import { sessionStore } from '../src/services/session/session';
+import { sessionState } from '../src/services/session/session';
 import { phone } from './support/phone';
 import { renderInApp } from './support/render';
 import { signInToStandIn } from './support/standIn';
@@ -45,7 +45,7 @@ test('a demotion empties the screen and the disk by itself, and replies that wer
   await act(async () => held.forEach((release) => release()));
   await act(() => new Promise(setTimeout));
   expect([shown, isOnDisk('Locker theft')]).toEqual([{ title: undefined, rows: 0 }, false]);
-  expect(sessionStore.get().member.role).toBe('officer');
+  expect(sessionState.get().member.role).toBe('officer');
 });
 
 test('a promotion keeps what the device has for working offline', async () => {

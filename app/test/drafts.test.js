@@ -226,7 +226,7 @@ test("the next member on the phone neither sees nor sends a colleague's draft, w
   await signIn(await org.invite('officer'));
   await jest.advanceTimersByTimeAsync(2000);
   await app.syncDrafts();
-  expect([app.draftsStore.get().size, standIn.drafts.size]).toEqual([0, 0]);
+  expect([app.draftsState.get().size, standIn.drafts.size]).toEqual([0, 0]);
   await app.signOut();
   await signIn(officer);
   await app.syncDrafts();
@@ -317,7 +317,7 @@ test('a draft with a photo that is deleted on another device does not come back'
   await synced({ media: [await takePhoto()] });
   await officer.delete(`/incidents/${id}`);
   await app.syncDrafts();
-  expect([standIn.drafts.size, draftsOnDisk(), keptFiles(), app.uploadsStore.get()]).toEqual([0, [], [], []]);
+  expect([standIn.drafts.size, draftsOnDisk(), keptFiles(), app.uploadsState.get()]).toEqual([0, [], [], []]);
 });
 
 test('a draft deleted offline is kept, photo and all, if another device went on with it', async () => {

@@ -1,7 +1,7 @@
 // What a released version left on a phone. Never edit or remake a file of formats/: add one for each release that changes the format.
 import fs from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
-import { draftsStore, openDrafts } from '../src/services/drafts/store';
+import { draftsState, openDrafts } from '../src/services/drafts/store';
 import { startUploader } from '../src/services/media/uploader';
 import { sendQueued } from '../src/services/sync/outbox';
 import { phone } from './support/phone';
@@ -20,7 +20,7 @@ test.each(fs.readdirSync(`${__dirname}/formats`))('the drafts, outbox and photo 
 
   await org.signIn(officer);
   await openDrafts();
-  const drafts = [...draftsStore.get().values()].filter(({ content }) => content);
+  const drafts = [...draftsState.get().values()].filter(({ content }) => content);
   expect(drafts).toMatchObject([{ content: { title: 'Half written', answers: { details: 'O’Brien 田中 saw' } } }]);
 
   await sendQueued();

@@ -3,7 +3,7 @@ import { failure, pass, startField } from './support/field';
 import { phone } from './support/phone';
 
 const refreshes = ({ standIn }) => standIn.requests.filter((request) => request === 'POST /auth/refresh').length;
-const signedInId = ({ app }) => app.sessionStore.get().member?.id;
+const signedInId = ({ app }) => app.sessionState.get().member?.id;
 
 /** Holds back the replies to matching requests until the returned function is called. */
 const delayReplies = (field, pattern) => {
@@ -18,7 +18,7 @@ test('after one sign-in the app starts with no network, with its types, workflow
   await field.setOffline(true);
   await field.restart();
   expect(signedInId(field)).toBe(field.member.id);
-  expect(['/types', '/workflows', '/sites', '/members'].map((list) => field.app.cacheStore.get().get(list).length)).toEqual([7, 1, 1, 2]);
+  expect(['/types', '/workflows', '/sites', '/members'].map((list) => field.app.cacheState.get().get(list).length)).toEqual([7, 1, 1, 2]);
 });
 
 test('the refresh token is in the keychain and nowhere else, and signing out ends it here and on the server', async () => {
@@ -80,7 +80,7 @@ test('when both tokens expire offline, the member returns to Sign in with drafts
   field.standIn.accessTokens.clear();
   field.standIn.refreshTokens.clear();
   await field.setOffline(false);
-  expect(field.app.sessionStore.get()).toMatchObject({ member: null, endedBecause: expect.stringContaining('still on this device') });
+  expect(field.app.sessionState.get()).toMatchObject({ member: null, endedBecause: expect.stringContaining('still on this device') });
 
   await field.signIn(field.member);
   await pass();
@@ -162,14 +162,14 @@ test("a leaver's password, and nothing else, opens their undelivered reports and
   await field.restart();
 
   await expect(field.signIn(field.member, 'a guessed password')).rejects.toThrow('wrong');
-  expect(field.app.leaverStore.get()).toBeNull();
+  expect(field.app.leaverState.get()).toBeNull();
   await expect(field.signIn(field.member)).rejects.toThrow('deactivated');
-  expect(field.app.leaverStore.get().pieces).toEqual([
+  expect(field.app.leaverState.get().pieces).toEqual([
     expect.stringMatching(/^Report: Last shift\nOlu Officer, .*Site: Main site.*Details: Van at the gate$/s),
     expect.stringMatching(/^Draft: General report\nTitle: Half written.*Details: Two men$/s),
   ]);
   await field.signIn(field.director);
-  expect([field.app.leaverStore.get(), field.queued()]).toEqual([null, []]);
+  expect([field.app.leaverState.get(), field.queued()]).toEqual([null, []]);
 });
 
 test("a server's address is read as people type it, and only over https", async () => {

@@ -18,7 +18,7 @@ const setOffline = (offline) => {
 };
 
 /** Waits until the queue holds just these writes. */
-const expectQueued = (writes) => waitFor(() => expect(app.outboxStore.get()).toMatchObject(writes), { timeout: 30_000 });
+const expectQueued = (writes) => waitFor(() => expect(app.outboxState.get()).toMatchObject(writes), { timeout: 30_000 });
 
 beforeAll(async () => {
   server = await startRealServer();
@@ -71,12 +71,12 @@ test('entries wait for a start that was refused, and follow it once it goes thro
   const other = await officer.post('/shifts', { siteId: site.id });
   setOffline(true);
   await app.startShift(undefined, site, ago(0));
-  const [{ id, body }] = app.outboxStore.get();
+  const [{ id, body }] = app.outboxState.get();
   await log({ ...body, memberId: officer.id, end: null }, 'Gate');
   setOffline(false);
   await expectQueued([{ problem: { code: 'conflict' } }, {}]);
   await app.sendQueued();
-  expect(app.outboxStore.get().map(({ problem }) => problem?.code)).toEqual(['conflict', undefined]);
+  expect(app.outboxState.get().map(({ problem }) => problem?.code)).toEqual(['conflict', undefined]);
   await officer.post(`/shifts/${other.id}/end`, {});
   await app.retryWrite(id);
   await expectQueued([]);

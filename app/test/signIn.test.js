@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import SignIn from '../src/scenes/Auth/SignIn';
-import { sessionStore } from '../src/services/session/session';
+import { sessionState } from '../src/services/session/session';
 import { renderInApp } from './support/render';
 import { PASSWORD, startStandIn } from './support/standIn';
 
@@ -21,7 +21,7 @@ test("on a phone, Sign in remembers the server's address and takes it however it
   expect(screen.getByLabelText('Server address')).toHaveDisplayValue('https://sims.example');
   type('Server address', ' SIMS.example/app/ ');
   submit();
-  await waitFor(() => expect(sessionStore.get()).toMatchObject({ serverUrl: 'https://sims.example', member: { id: org.director.id } }));
+  await waitFor(() => expect(sessionState.get()).toMatchObject({ serverUrl: 'https://sims.example', member: { id: org.director.id } }));
 });
 
 test('an http address is refused on its field before the password is sent, and nothing typed is lost', async () => {

@@ -6,7 +6,7 @@ import { fingerprintOf, signNote, verifierKeyOf } from '#rules/proof/note';
 import { DAY } from '#rules/time/clock';
 import Record from '../src/scenes/Record/Record';
 import RecordBanner from '../src/scenes/Record/RecordBanner';
-import { sessionStore } from '../src/services/session/session';
+import { sessionState } from '../src/services/session/session';
 import { signOut } from '../src/services/session/signIn';
 import { checkRecord } from '../src/services/record/witness';
 import { renderInApp } from './support/render';
@@ -17,7 +17,7 @@ const PASSED = { startedAt: '2026-03-02T12:00:00.000Z', at: '2026-03-04T12:00:00
 // An officer whose phone has seen a log of nine entries. `log.size` is what the server signs from then on.
 const witnessed = async () => {
   const org = await signInToStandIn('officer');
-  const origin = originOf(sessionStore.get().organization.id);
+  const origin = originOf(sessionState.get().organization.id);
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const key = verifierKeyOf(origin, Buffer.from(publicKey.export({ format: 'jwk' }).x, 'base64url'));
   const log = { size: 9 };

@@ -1,41 +1,44 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useId } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
 import styled from 'styled-components/native';
-import { createStore } from '../services/store';
+import { sharedAtom } from '../services/state';
 import SystemModal from './SystemModal';
 
-const openStore = createStore([]);
-const raisedStore = createStore(null);
+const openState = sharedAtom({ key: 'open overlays', default: [] });
+// React elements must not be frozen.
+const raisedState = atom({ key: 'above overlays', default: null, dangerouslyAllowMutability: true });
 
 // Clear of the title and the Close button of a viewer or a tall sheet.
 const HEADER_HEIGHT = 76;
 
-export const isOverlayOpen = () => openStore.get().length > 0;
+export const isOverlayOpen = () => openState.get().length > 0;
 
 /** Its children show in the topmost Overlay, since a modal is a window of its own that covers the whole app, or else in `RaisedInScreen`. */
 export const AboveOverlays = ({ children }) => {
+  const setRaised = useSetRecoilState(raisedState);
   useEffect(() => {
-    raisedStore.set(children);
-    return () => raisedStore.set(null);
-  }, [children]);
+    setRaised(children);
+    return () => setRaised(null);
+  }, [children, setRaised]);
   return null;
 };
 
 /** Where a screen shows the children of `AboveOverlays` while no Overlay is open. Taps go through to what is beneath. */
 export const RaisedInScreen = () => {
-  const raised = useSyncExternalStore(raisedStore.subscribe, raisedStore.get);
-  const isCovered = useSyncExternalStore(openStore.subscribe, isOverlayOpen);
+  const raised = useRecoilValue(raisedState);
+  const isCovered = useRecoilValue(openState).length > 0;
   return !isCovered && raised && <Top pointerEvents="none">{raised}</Top>;
 };
 
 const Raised = () => {
   const id = useId();
   const { top } = useSafeAreaInsets();
-  const raised = useSyncExternalStore(raisedStore.subscribe, raisedStore.get);
-  const isTopmost = useSyncExternalStore(openStore.subscribe, () => openStore.get().at(-1) === id);
+  const raised = useRecoilValue(raisedState);
+  const isTopmost = useRecoilValue(openState).at(-1) === id;
   useEffect(() => {
-    openStore.set((ids) => [...ids, id]);
-    return () => openStore.set((ids) => ids.filter((other) => other !== id));
+    openState.set((ids) => [...ids, id]);
+    return () => openState.set((ids) => ids.filter((other) => other !== id));
   }, [id]);
   return (
     isTopmost &&

@@ -1,11 +1,13 @@
-import { createContext, useContext, useEffect, useId, useState, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { Modal } from 'react-native';
-import { createStore } from '../services/store';
+import { sharedAtom, useImmediateValue } from '../services/state';
 
 // A modal that is no longer rendered sends no event once it has gone.
 const DISMISSAL_MS = 100;
 
-const Queue = createContext(createStore([]));
+// The modals that are asked for, oldest first, each with the id of the modal that it is `inside`.
+const modalsState = sharedAtom({ key: 'system modals', default: [] });
+const Enclosing = createContext(null);
 
 /**
  * UIKit presents one modal at a time from each screen or modal, and drops one that is asked for while another is there or still
@@ -13,20 +15,19 @@ const Queue = createContext(createStore([]));
  */
 const SystemModal = ({ animationType, children, ...props }) => {
   const id = useId();
-  const queue = useContext(Queue);
-  const [inner] = useState(() => createStore([]));
+  const inside = useContext(Enclosing);
   const [shown, setShown] = useState(false);
-  const hasTurn = useSyncExternalStore(queue.subscribe, () => (queue.get()[0] ?? id) === id);
+  const first = useImmediateValue(modalsState).find((modal) => modal.inside === inside);
 
   useEffect(() => {
-    queue.set((ids) => (ids.includes(id) ? ids : [...ids, id]));
-    return () => void setTimeout(() => queue.set((ids) => ids.filter((other) => other !== id)), DISMISSAL_MS);
-  }, [queue, id]);
+    modalsState.set((modals) => [...modals, { id, inside }]);
+    return () => void setTimeout(() => modalsState.set((modals) => modals.filter((modal) => modal.id !== id)), DISMISSAL_MS);
+  }, [id, inside]);
 
-  if (!hasTurn) return null;
+  if (first && first.id !== id) return null;
   return (
     <Modal {...props} animationType={shown ? 'none' : animationType} onShow={() => setShown(true)}>
-      <Queue value={inner}>{children}</Queue>
+      <Enclosing value={id}>{children}</Enclosing>
     </Modal>
   );
 };

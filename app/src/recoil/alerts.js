@@ -3,17 +3,13 @@ import { useRecoilValue } from 'recoil';
 import { byUrgency } from '#rules/alerts';
 import { MAX_PAGE } from '#rules/input';
 import { api } from '../services/session/api';
-import { emitTestAlert, feedStore, onAcknowledged, onAlert } from '../services/alerts/feed';
-import { newAlerts, readinessStore, takeLaunchingTap, tapStore } from '../services/alerts/receiver';
-import { atomOfStore } from './mirror';
+import { emitTestAlert, feedState, onAcknowledged, onAlert } from '../services/alerts/feed';
+import { newAlerts, readinessState, takeLaunchingTap, tapState } from '../services/alerts/receiver';
 import { reloadShown, send, useServerData, useServerList } from './server';
 import { useMember } from './session';
 
 export { openBatterySettings } from '../services/alerts/notifications';
 export { allowNotifications } from '../services/alerts/receiver';
-
-const feedState = atomOfStore('alert feed', feedStore);
-const readinessState = atomOfStore('alert readiness', readinessStore);
 
 const OPEN = { state: 'open', limit: MAX_PAGE };
 
@@ -52,7 +48,7 @@ export const acknowledgeAlert = (id) => send('POST', `/alerts/${id}/ack`);
 /** Has the server send one, or else shows the local version. Resolves to whether it came through the server. */
 export const sendTestAlert = async () => {
   try {
-    if (feedStore.get().state === 'connected') return Boolean(await api.post('/alerts/test'));
+    if (feedState.get().state === 'connected') return Boolean(await api.post('/alerts/test'));
   } catch (problem) {
     if (problem.code !== 'offline') throw problem;
   }
@@ -65,11 +61,11 @@ export const useAlertEvents = (onTap, onNew) =>
   useEffect(() => {
     const openTapped = (tap) => {
       if (!tap) return;
-      tapStore.set(null);
+      tapState.set(null);
       onTap(tap);
     };
-    const stops = [onAlert(reloadShown), onAcknowledged(reloadShown), newAlerts.subscribe(onNew), tapStore.subscribe(openTapped)];
-    openTapped(tapStore.get());
+    const stops = [onAlert(reloadShown), onAcknowledged(reloadShown), newAlerts.subscribe(onNew), tapState.subscribe(openTapped)];
+    openTapped(tapState.get());
     takeLaunchingTap();
     return () => stops.forEach((stop) => stop());
   }, [onTap, onNew]);

@@ -1,27 +1,24 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { selector, useRecoilValue } from 'recoil';
 import { watchDrafts } from '../services/drafts/actions';
 import { readHabits } from '../services/drafts/habits';
-import { attachingStore, draftsStore, findDraft, isAttaching, unsavedStore } from '../services/drafts/store';
+import { attachingState, draftsState, findDraft, isAttaching, unsavedState } from '../services/drafts/store';
 import { isAhead } from '../services/drafts/sync';
-import { outboxStore } from '../services/sync/queue';
-import { atomOfStore } from './mirror';
+import { useImmediateValue } from '../services/state';
+import { outboxState } from '../services/sync/queue';
 import { useUploads } from './uploads';
 
 export { attachToDraft, deleteDraft, markAttaching, removeFromDraft, saveDraft } from '../services/drafts/actions';
 export { addDraftToCase, checkDraft, resendReport, severityOf, submitDraft } from '../services/drafts/submit';
 export { fromServer, syncDrafts } from '../services/drafts/sync';
 
-const draftsState = atomOfStore('drafts', draftsStore);
-const unsavedState = atomOfStore('unsavedDrafts', unsavedStore);
-const queuedState = atomOfStore('queuedReports', outboxStore);
 const LATEST_ONLY = { cachePolicy_UNSTABLE: { eviction: 'most-recent' }, dangerouslyAllowMutability: true };
 
 // One that is in the outbox is a report, and shows in the list of incidents.
 const draftListState = selector({
   key: 'draftList',
   get: ({ get }) => {
-    const queued = new Set(get(queuedState).map(({ id }) => id));
+    const queued = new Set(get(outboxState).map(({ id }) => id));
     const drafts = get(draftsState);
     return drafts && [...drafts.values()].filter(({ id, gone }) => !gone && !queued.has(id)).sort((a, b) => (a.editedAt < b.editedAt ? 1 : -1));
   },
@@ -35,14 +32,14 @@ export const useDrafts = () => useRecoilValue(draftListState);
 
 export const useDraftCount = () => useRecoilValue(draftCountState);
 
-/** One draft: undefined if there is none, null until that is known. It bypasses Recoil, whose updates come too late for a text cursor. */
-export const useDraft = (id) => useSyncExternalStore(draftsStore.subscribe, () => draftsStore.get() && findDraft(id));
+/** One draft: undefined if there is none, null until that is known. */
+export const useDraft = (id) => useImmediateValue(draftsState, () => draftsState.get() && findDraft(id));
 
 /** The Problem that kept a draft's latest change off the disk, if any. */
 export const useSaveProblem = (id) => useRecoilValue(unsavedState).get(id);
 
 /** Whether files are still being saved for a draft. */
-export const useAttaching = (id) => useSyncExternalStore(attachingStore.subscribe, () => isAttaching(id));
+export const useAttaching = (id) => useImmediateValue(attachingState, () => isAttaching(id));
 
 /** What the server lacks of a draft: 'changes', 'files', or null. */
 export const useUnsynced = (draft) => {

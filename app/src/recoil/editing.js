@@ -1,13 +1,13 @@
 // Unpublished edits of types and workflows. Each is a copy, `{ kind, id, base, value }`, kept on this device until it is published.
 // Once a publish was tried it also holds what was `sent`, by which it knows its own version if the reply never came.
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo } from 'react';
 import { showMessage } from 'react-native-flash-message';
 import { contentOf, isPublishedAs } from '#rules/editing/content';
 import { isSame } from '#rules/forms/values';
 import { newId } from '../services/device/ids';
 import { loadList } from '../services/sync/organization';
 import { currentAccount } from '../services/session/session';
-import { createStore } from '../services/store';
+import { sharedAtom, useImmediateValue } from '../services/state';
 import { useTypes, useWorkflows } from './organization';
 import { fetchData, send } from './server';
 import { reloadShown, useSource } from './source';
@@ -16,30 +16,29 @@ const PREFIX = 'editing/';
 const MOST_UNDONE = 50;
 const TYPING_PAUSE = 700;
 
-// Not an atom: recoil applies a change a moment later, which throws the caret of a text input to its end.
-const store = createStore({ storage: null, ready: false, copies: {}, history: {} });
-const update = (changes) => store.set({ ...store.get(), ...changes });
+const editsState = sharedAtom({ key: 'edits', default: { storage: null, ready: false, copies: {}, history: {} } });
+const update = (changes) => editsState.set({ ...editsState.get(), ...changes });
 
 const reportFailure = (message) => () => showMessage({ message, type: 'danger' });
 
 const load = async (storage) => {
-  if (!storage || store.get().storage === storage) return;
-  store.set({ storage, ready: false, copies: {}, history: {} });
+  if (!storage || editsState.get().storage === storage) return;
+  editsState.set({ storage, ready: false, copies: {}, history: {} });
   const stored = (await storage.entries(PREFIX).catch(reportFailure('Your unpublished edits could not be read from this device.'))) ?? [];
-  if (store.get().storage === storage) update({ ready: true, copies: Object.fromEntries(stored.map(([, copy]) => [copy.id, copy])) });
+  if (editsState.get().storage === storage) update({ ready: true, copies: Object.fromEntries(stored.map(([, copy]) => [copy.id, copy])) });
 };
 
 export const discardCopy = (id) => {
-  const { [id]: _discarded, ...copies } = store.get().copies;
+  const { [id]: _discarded, ...copies } = editsState.get().copies;
   update({ copies });
-  store.get().storage.remove(`${PREFIX}${id}`).catch(reportFailure('Your edits could not be removed from this device.'));
+  editsState.get().storage.remove(`${PREFIX}${id}`).catch(reportFailure('Your edits could not be removed from this device.'));
 };
 
 /** Keeps a copy, unless it says just what its base says. */
 export const keepCopy = (copy) => {
   if (copy.base && isSame(contentOf(copy.kind, copy.base), copy.value)) return discardCopy(copy.id);
-  update({ copies: { ...store.get().copies, [copy.id]: copy } });
-  store
+  update({ copies: { ...editsState.get().copies, [copy.id]: copy } });
+  editsState
     .get()
     .storage.set(`${PREFIX}${copy.id}`, copy)
     .catch(reportFailure('This edit could not be saved on this device. Publish before you close the app.'));
@@ -52,18 +51,18 @@ export const beginCopy = (kind, value, notes) => {
   return id;
 };
 
-const copyOf = ({ kind, id, published }) => store.get().copies[id] ?? { kind, id, base: published, value: contentOf(kind, published) };
+const copyOf = ({ kind, id, published }) => editsState.get().copies[id] ?? { kind, id, base: published, value: contentOf(kind, published) };
 
 // Earlier values make sense only on the base that they were edits of.
 const historyKey = ({ id, base }) => `${id} ${base?.version}`;
-const setHistory = (copy, steps) => update({ history: { ...store.get().history, [historyKey(copy)]: steps } });
+const setHistory = (copy, steps) => update({ history: { ...editsState.get().history, [historyKey(copy)]: steps } });
 
 let lastEditAt = -Infinity;
 
 /** Passes an entry's value through `edit`. A run of keystrokes is undone as one. */
 export const editEntry = (entry, edit) => {
   const copy = copyOf(entry);
-  const steps = store.get().history[historyKey(copy)] ?? [];
+  const steps = editsState.get().history[historyKey(copy)] ?? [];
   if (steps.length === 0 || performance.now() - lastEditAt > TYPING_PAUSE) setHistory(copy, [...steps, copy.value].slice(-MOST_UNDONE));
   lastEditAt = performance.now();
   keepCopy({ ...copy, value: edit(copy.value) });
@@ -71,7 +70,7 @@ export const editEntry = (entry, edit) => {
 
 export const undoEdit = (entry) => {
   const copy = copyOf(entry);
-  const steps = store.get().history[historyKey(copy)];
+  const steps = editsState.get().history[historyKey(copy)];
   setHistory(copy, steps.slice(0, -1));
   keepCopy({ ...copy, value: steps[steps.length - 1] });
 };
@@ -100,7 +99,7 @@ const sending = new Set();
 
 // Edits made since the publish carry on from its version.
 const followOwnPublish = (published) => {
-  const { sent, ...copy } = store.get().copies[published.id] ?? {};
+  const { sent, ...copy } = editsState.get().copies[published.id] ?? {};
   if (!sent || sending.has(copy.id) || published.version <= (copy.base?.version ?? 0)) return;
   const arrived = sent.find((value) => isPublishedAs(copy.kind, value, published));
   if (!arrived) return;
@@ -150,7 +149,7 @@ const entriesOf = (kind, listed, { copies, history }) => {
  * that they began from and the newest `published` version; it `isStale` when someone has published since. `source` is for LoadState.
  */
 export const useDefinitions = () => {
-  const state = useSyncExternalStore(store.subscribe, store.get);
+  const state = useImmediateValue(editsState);
   const [types, workflows] = [useTypes(), useWorkflows()];
   const storage = currentAccount()?.storage;
   const isOurs = state.ready && state.storage === storage;

@@ -3,20 +3,18 @@ import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { DAY } from '#rules/time/clock';
 import { now } from '../services/session/clock';
-import { sessionStore } from '../services/session/session';
+import { sessionState } from '../services/session/session';
 import { memberStorage } from '../services/session/storage';
-import { createStore } from '../services/store';
-import { atomOfStore } from './mirror';
+import { sharedAtom } from '../services/state';
 import { useServerData } from './server';
 
 const KEY = 'seenNotices';
 const NEWS_FOR = 30 * DAY;
 
 // Member's id to the ids of the notices seen, once read from storage.
-const seenStore = createStore({});
-const seenState = atomOfStore('seenNotices', seenStore);
+const seenState = sharedAtom({ key: 'seen', default: {} });
 
-const addSeen = (memberId, ids) => seenStore.set((seen) => ({ ...seen, [memberId]: [...(seen[memberId] ?? []), ...ids] }));
+const addSeen = (memberId, ids) => seenState.set((seen) => ({ ...seen, [memberId]: [...(seen[memberId] ?? []), ...ids] }));
 
 export const useNotices = () => {
   const { data, ...source } = useServerData('/me', { keep: true });
@@ -30,7 +28,7 @@ export const useUnseenNotices = () => {
   const seen = useRecoilValue(seenState)[memberId];
 
   useEffect(() => {
-    if (!memberId || !sessionStore.get().member) return;
+    if (!memberId || !sessionState.get().member) return;
     const show = (ids) => addSeen(memberId, ids ?? []);
     memberStorage()
       .get(KEY)
@@ -41,7 +39,7 @@ export const useUnseenNotices = () => {
 };
 
 export const markNoticesSeen = (notices) => {
-  const { member } = sessionStore.get();
+  const { member } = sessionState.get();
   if (!member) return;
   const ids = notices.map(({ id }) => id);
   addSeen(member.id, ids);

@@ -3,20 +3,14 @@ import { useRecoilValue } from 'recoil';
 import { api } from '../services/session/api';
 import { amend } from '../services/sync/cache';
 import { setbacks } from '../services/sync/sendQueue';
-import { reachableStore } from '../services/session/http';
-import { leaverStore } from '../services/session/leaver';
+import { reachableState } from '../services/session/http';
+import { leaverState } from '../services/session/leaver';
 import { onDelivered, sendQueued } from '../services/sync/outbox';
-import { outboxStore } from '../services/sync/queue';
+import { outboxState } from '../services/sync/queue';
 import { syncNow } from '../services/sync/triggers';
-import { atomOfStore } from './mirror';
 import { listKey, useServerList } from './server';
 
 export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/sync/outbox';
-
-const outboxState = atomOfStore('outbox', outboxStore);
-const reachableState = atomOfStore('reachable', reachableStore);
-
-const leaverState = atomOfStore('leaver', leaverStore);
 
 export const useReachable = () => useRecoilValue(reachableState);
 
@@ -24,13 +18,13 @@ export const useReachable = () => useRecoilValue(reachableState);
 export const syncAndWait = async () => {
   syncNow();
   await Promise.all([sendQueued(), api.get('/healthz').catch(() => {})]);
-  return reachableStore.get();
+  return reachableState.get();
 };
 
 /** `{ pieces, files }` that a leaver has on this device, from when they give their password until `hideLeaversWork`. */
 export const useLeaversWork = () => useRecoilValue(leaverState);
 
-export const hideLeaversWork = () => leaverStore.set(null);
+export const hideLeaversWork = () => leaverState.set(null);
 
 /** Calls `listener(write, problem, { noted, shown })` when a queued write is refused or loses a conflict. */
 export const useSetbacks = (listener) => useEffect(() => setbacks.subscribe(listener), [listener]);

@@ -4,8 +4,7 @@ import { MINUTE } from '#rules/time/clock';
 import { onDelivered } from '../services/sync/outbox';
 import { currentAccount } from '../services/session/session';
 import { onChanceToSync } from '../services/sync/triggers';
-import { checkRecord, witnessStore } from '../services/record/witness';
-import { atomOfStore } from './mirror';
+import { checkRecord, witnessState } from '../services/record/witness';
 import { send, useServerData } from './server';
 
 export { acknowledgeChange, markChangesRead } from '../services/record/witness';
@@ -15,8 +14,6 @@ const SOON = 500;
 const AFTER_WRITES = 3000;
 const ROUND = 5 * MINUTE;
 const POLL = 1000;
-
-const witnessState = atomOfStore('witness', witnessStore);
 
 /** What this device has seen of the record, or null until that is loaded. */
 export const useWitness = () => {

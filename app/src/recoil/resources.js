@@ -7,14 +7,14 @@ import { amend } from '../services/sync/cache';
 import { now } from '../services/session/clock';
 import { newId } from '../services/device/ids';
 import { onDelivered } from '../services/sync/outbox';
-import { sessionStore } from '../services/session/session';
+import { sessionState } from '../services/session/session';
 import { queueAndWait, useEntries, useQueued } from './outbox';
 import { listKey } from './server';
 import { useKept } from './source';
 import { queueUploads } from './uploads';
 
 const pathOf = (caseContext, list) => `/incidents/${caseContext.incident.id}/${list}`;
-const myId = () => sessionStore.get().member.id;
+const myId = () => sessionState.get().member.id;
 const clockOf = (caseContext) => ({ now: toIso(now()), zone: caseContext.site.timeZone });
 
 const queueOn = (caseContext, list, kind, entry, { summary, text = summary, shown }) => {

@@ -1,15 +1,12 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { FIXED_SERVER } from '../services/device/device';
-import { sessionStore } from '../services/session/session';
+import { sessionState } from '../services/session/session';
 import { startSession } from '../services/session/signIn';
-import { atomOfStore } from './mirror';
 
 export { enter, setServerUrl, signOut } from '../services/session/signIn';
 
 export const CAN_CHOOSE_SERVER = FIXED_SERVER === null;
-
-const sessionState = atomOfStore('session', sessionStore);
 
 /** `{ ready, member, organization, serverUrl, endedBecause }`; the last is a sentence for the Sign in screen. */
 export const useSession = () => {

@@ -2,19 +2,16 @@ import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { addDays } from '#rules/time/clock';
 import { amend } from '../services/sync/cache';
-import { entryReports, watchEntryReports } from '../services/shifts/entryReports';
+import { entryReportsState, watchEntryReports } from '../services/shifts/entryReports';
 import { onDelivered } from '../services/sync/outbox';
 import { withQueuedChanges } from '../services/shifts/writes';
 import { useDraft } from './drafts';
-import { atomOfStore } from './mirror';
 import { useEntries, useQueued } from './outbox';
 import { listKey, send, useServerList } from './server';
 import { useMember } from './session';
 
 export { linkToChosenCase, startReportFrom } from '../services/shifts/entryReports';
 export { correctActivity, correctShift, endShift, logActivity, startShift, voidActivity, voidShift } from '../services/shifts/writes';
-
-const entryReportsState = atomOfStore('entryReports', entryReports.store);
 
 const keepIn = (key, row) =>
   amend(key, ({ items, next }) => ({

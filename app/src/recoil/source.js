@@ -4,15 +4,11 @@ import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { selectorFamily, useRecoilValue } from 'recoil';
 import { onChanged } from '../services/alerts/feed';
-import { cacheStore, emptiedStore, forget, recall, remember } from '../services/sync/cache';
+import { cacheState, emptiedState, forget, recall, remember } from '../services/sync/cache';
 import { setbacks } from '../services/sync/sendQueue';
 import { onDelivered } from '../services/sync/outbox';
-import { createSignal } from '../services/store';
+import { createSignal } from '../services/state';
 import { onChanceToSync } from '../services/sync/triggers';
-import { atomOfStore } from './mirror';
-
-const cacheState = atomOfStore('cache', cacheStore);
-const emptiedState = atomOfStore('cache emptied', emptiedStore);
 
 const keptState = selectorFamily({
   key: 'kept',
@@ -55,14 +51,14 @@ export const useReloads = (reload) => {
 
 // Loads of one key run one at a time, and any number of requests made meanwhile become one more.
 const createLoader = (key, keep, load, report) => {
-  const emptied = emptiedStore.get();
+  const emptied = emptiedState.get();
   let data;
   let last = Promise.resolve();
   let queued = null;
   const run = async (step) => {
     try {
-      data = await step(keep ? cacheStore.get().get(key) : data);
-      if (keep && emptied === emptiedStore.get()) remember(key, data);
+      data = await step(keep ? cacheState.get().get(key) : data);
+      if (keep && emptied === emptiedState.get()) remember(key, data);
       report({ data, error: null });
     } catch (error) {
       const isGone = [403, 404].includes(error.status);

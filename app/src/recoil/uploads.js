@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
-import { addUploads, dropUpload, findUpload, JOINS, saveUpload, uploadsStore } from '../services/media/queue';
+import { addUploads, dropUpload, findUpload, JOINS, saveUpload, uploadsState } from '../services/media/queue';
 import { memberStorage } from '../services/session/storage';
-import { atomOfStore } from './mirror';
-
-const uploadsState = atomOfStore('uploads', uploadsStore);
 
 /** The files that are still on this device only: all of the member's, or one incident's. */
 export const useUploads = (incidentId) => {

@@ -49,7 +49,7 @@ export const runNight = async (server, org, officer, { count, seed }) => {
       await night.onPhone((running) => fileReport(running, org, reports.at(-1)));
       // Filing keeps pace with sending, so that faults strike both. Beyond the count, only a token's expiry is usually still to come.
       do await pause(reports.length < count ? 5 : 150);
-      while (!night.offline && night.running()?.outboxStore.get().length > BACKLOG);
+      while (!night.offline && night.running()?.outboxState.get().length > BACKLOG);
     }
     night.offline = false;
     const unsent = async ({ syncNow, currentAccount }) => {

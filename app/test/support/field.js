@@ -63,7 +63,7 @@ export const startField = async (role = 'officer') => {
       const stored = { incident, type: org.type, workflow: org.workflow, riskLevel: null, isActiveMember: () => true };
       return { ...field.app.withQueued(stored, field.member, writes), base: { version: incident.version, follows: [] } };
     },
-    queued: () => field.app.outboxStore.get(),
+    queued: () => field.app.outboxState.get(),
     titles: () => [...standIn.incidents.values()].map(({ title }) => title),
   };
   await field.app.setServerUrl(standIn.url);

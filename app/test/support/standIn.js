@@ -1,7 +1,7 @@
 // Importing this file gives every test a clean phone, and signs the app out afterwards.
 import { act, cleanup } from '@testing-library/react-native';
-import { http, reachableStore } from '../../src/services/session/http';
-import { leaverStore } from '../../src/services/session/leaver';
+import { http, reachableState } from '../../src/services/session/http';
+import { leaverState } from '../../src/services/session/leaver';
 import { currentAccount } from '../../src/services/session/session';
 import { enter, setServerUrl, signOut } from '../../src/services/session/signIn';
 import { createOrganization, PASSWORD, plugIn, reportNetwork } from './network';
@@ -14,10 +14,10 @@ afterEach(async () => {
   cleanup();
   global.mockPhone.diskFull = false;
   if (currentAccount()) await signOut();
-  leaverStore.set(null);
+  leaverState.set(null);
   global.mockPhone.disk.clear();
   reportNetwork(true);
-  reachableStore.set(true);
+  reachableState.set(true);
   resetPhone();
 });
 

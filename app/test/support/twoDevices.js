@@ -24,7 +24,7 @@ const putOnPhone = (saved) =>
     for (const entry of saved[index] ?? []) Map.prototype.set.call(store, ...entry);
   });
 
-const openDraftsOf = (app) => [...app.draftsStore.get().values()].filter(({ id, content }) => content && !app.isQueued(id));
+const openDraftsOf = (app) => [...app.draftsState.get().values()].filter(({ id, content }) => content && !app.isQueued(id));
 
 /** What the officer can do to the draft on screen. `log` notes what they have entered, and what they have seen and discarded. */
 const actionsOf = (org, log, random) => {
@@ -99,7 +99,7 @@ export const runTwoDevices = async (server, org, officer, { steps, seed }) => {
     log.device = 1 - log.device;
   };
 
-  const onDrafts = (action) => night.onPhone((app) => app.openDrafts().then(() => app.draftsStore.get() && action(app)));
+  const onDrafts = (action) => night.onPhone((app) => app.openDrafts().then(() => app.draftsState.get() && action(app)));
 
   const sync = async (app) => {
     app.syncNow();
@@ -120,7 +120,7 @@ export const runTwoDevices = async (server, org, officer, { steps, seed }) => {
   const finish = async (app) => {
     await sync(app);
     for (const { id } of openDraftsOf(app)) if (app.findDraft(id)?.content) await actions.submit(app, app.findDraft(id));
-    for (const upload of app.uploadsStore.get()) {
+    for (const upload of app.uploadsState.get()) {
       if (log.discarded.has(upload.sha256)) await app.dropUpload(app.currentAccount().storage, upload);
     }
     await sync(app);

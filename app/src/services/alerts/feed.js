@@ -2,9 +2,9 @@
 import { BEAT_MS, FEED_PATH, SIGNED_OUT_CODE } from '#rules/alerts';
 import { Problem } from '#rules/problem';
 import { withToken } from '../session/api';
-import { reachableStore } from '../session/http';
+import { reachableState } from '../session/http';
 import { newId } from '../device/ids';
-import { createSignal, createStore } from '../store';
+import { createSignal, sharedAtom } from '../state';
 import { onChanceToSync } from '../sync/triggers';
 
 const FIRST_PAUSE = 500;
@@ -19,7 +19,7 @@ const beats = createSignal();
 const doubts = createSignal();
 
 /** `state` is 'connecting', 'connected' or 'offline'. `byEmail` says whether the server also e-mails alerts, once it has said. */
-export const feedStore = createStore({ state: 'connecting' });
+export const feedState = sharedAtom({ key: 'feed', default: { state: 'connecting' } });
 
 /** Calls the listener with each list of alerts that arrives, oldest first. */
 export const onAlert = arrivals.subscribe;
@@ -77,7 +77,7 @@ export const registerDevice = (lastAlertId) => {
 
   const ready = (byEmail) => {
     pause = FIRST_PAUSE;
-    feedStore.set({ state: 'connected', byEmail });
+    feedState.set({ state: 'connected', byEmail });
     // Nothing says what changed while there was no connection.
     if (mayHaveMissed) changes.emit(true);
     mayHaveMissed = false;
@@ -97,7 +97,7 @@ export const registerDevice = (lastAlertId) => {
     }).catch(() => {});
     if (signal.aborted) return;
     mayHaveMissed = true;
-    feedStore.set((feed) => ({ ...feed, state: 'offline' }));
+    feedState.set((feed) => ({ ...feed, state: 'offline' }));
     // Spread out, so that a server that restarts is not met by every device at once.
     timer = setTimeout(connect, pause * (0.5 + Math.random() / 2));
     pause = Math.min(pause * 2, LONGEST_PAUSE);
@@ -110,14 +110,14 @@ export const registerDevice = (lastAlertId) => {
 
   const startOver = () => {
     pause = FIRST_PAUSE;
-    feedStore.set({ state: 'connecting' });
+    feedState.set({ state: 'connecting' });
     connect();
   };
 
   startOver();
   // A socket that slept or changed network may look open and be dead, so it is replaced. Nothing is lost by that.
   // After a failed request the screens are not loaded again for that, or one route that a proxy blocks would set off a loop.
-  const stops = [doubts.subscribe(startOver), onChanceToSync(connect), reachableStore.subscribe((reachable) => reachable || replace())];
+  const stops = [doubts.subscribe(startOver), onChanceToSync(connect), reachableState.subscribe((reachable) => reachable || replace())];
   return () => {
     stops.forEach((stop) => stop());
     hangUp();

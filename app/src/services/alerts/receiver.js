@@ -2,12 +2,12 @@
 import { byUrgency, wordAlert } from '#rules/alerts';
 import { countOf } from '#rules/text';
 import { loadOrganization } from '../sync/organization';
-import { currentAccount, sessionStore } from '../session/session';
+import { currentAccount, sessionState } from '../session/session';
 import { startSession } from '../session/signIn';
-import { createSignal, createStore } from '../store';
+import { createSignal, sharedAtom } from '../state';
 import { exclusively } from '../device/tabs';
 import { onChanceToSync } from '../sync/triggers';
-import { feedStore, onAcknowledged, onAlert, onBeat, onChanged, reconnect, registerDevice } from './feed';
+import { feedState, onAcknowledged, onAlert, onBeat, onChanged, reconnect, registerDevice } from './feed';
 import * as notifications from './notifications';
 
 const KEY = 'alerts/shown';
@@ -20,10 +20,10 @@ const SHOWN_SINGLY = 10;
 export const newAlerts = createSignal();
 
 /** `{ permission, background, batteryLimited }`, as `readReadiness` last gave them. */
-export const readinessStore = createStore({});
+export const readinessState = sharedAtom({ key: 'readiness', default: {} });
 
 /** The notification that was tapped and has not been opened yet, as `{ incidentId? }`. */
-export const tapStore = createStore(null);
+export const tapState = sharedAtom({ key: 'tap', default: null });
 
 const readShown = async ({ storage }) => (await storage.get(KEY)) ?? [];
 
@@ -54,10 +54,10 @@ const present = (account, alerts) =>
 /** Starts or stops the background connection as the member's role and the permission require, and reads what the device allows. */
 const reviewDevice = () =>
   exclusively('alerts/device', async () => {
-    const { ready, member } = sessionStore.get();
+    const { ready, member } = sessionState.get();
     // A service that Android refuses to start shows in the readiness.
-    if (ready) await notifications.stayConnected(member?.role === 'director', feedStore.get().state).catch(() => {});
-    readinessStore.set(await notifications.readReadiness());
+    if (ready) await notifications.stayConnected(member?.role === 'director', feedState.get().state).catch(() => {});
+    readinessState.set(await notifications.readReadiness());
   });
 
 export const allowNotifications = () => notifications.askPermission().then(reviewDevice);
@@ -68,15 +68,15 @@ const receiveAs = (account) => {
     onAcknowledged(notifications.withdraw),
     onChanged((settings) => settings && loadOrganization()),
     onChanceToSync(reviewDevice),
-    feedStore.subscribe(reviewDevice),
+    feedState.subscribe(reviewDevice),
     onBeat(() => notifications.putOffAlarm().catch(() => {})),
     registerDevice(async () => (await readShown(account)).pop()),
   ];
   notifications.prepare().then(reviewDevice);
   return () => {
     stops.forEach((stop) => stop());
-    feedStore.set({ state: 'connecting' });
-    tapStore.set(null);
+    feedState.set({ state: 'connecting' });
+    tapState.set(null);
     notifications.withdrawAll();
   };
 };
@@ -92,7 +92,7 @@ const listenAgain = async () => {
 export const startAlerts = () => {
   let account = null;
   let stop;
-  sessionStore.subscribe(() => {
+  sessionState.subscribe(() => {
     if (account !== currentAccount()) {
       stop?.();
       account = currentAccount();
@@ -100,11 +100,11 @@ export const startAlerts = () => {
     }
     reviewDevice();
   });
-  notifications.listen({ onTap: tapStore.set, onAlarm: listenAgain, onChange: reviewDevice });
+  notifications.listen({ onTap: tapState.set, onAlarm: listenAgain, onChange: reviewDevice });
 };
 
 /** Picks up the notification that launched the app, if one did. */
 export const takeLaunchingTap = async () => {
   const tap = await notifications.launchingTap();
-  if (tap) tapStore.set(tap);
+  if (tap) tapState.set(tap);
 };

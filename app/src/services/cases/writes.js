@@ -9,12 +9,12 @@ import { parse } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { riskAfter } from '#rules/risk/risk';
 import { toIso } from '#rules/time/clock';
-import { cacheStore } from '../sync/cache';
+import { cacheState } from '../sync/cache';
 import { now } from '../session/clock';
 import { newId } from '../device/ids';
 import { queueAndWait } from '../sync/outbox';
-import { outboxStore } from '../sync/queue';
-import { sessionStore } from '../session/session';
+import { outboxState } from '../sync/queue';
+import { sessionState } from '../session/session';
 import { describeCorrection, describeReport, describeTransition, nameOfCase, nameOfMember, zoneOfSite } from '../sync/wording';
 
 const DECISIONS = { transition: decideTransition, assignment: decideAssignment, correction: decideCorrection };
@@ -42,12 +42,12 @@ export const submitReport = async (id, report, type) => {
   const time = toIso(now());
   const { content, fields } = checkReport(report, { type, now: time });
   if (Object.keys(fields).length > 0) throw invalid(fields);
-  const settings = cacheStore.get();
+  const settings = cacheState.get();
   const workflows = settings.get('/workflows') ?? [];
   const { workflowId } = settings.get('/types')?.find((present) => present.id === type.id) ?? type;
   const workflow = workflows.find((candidate) => candidate.id === workflowId) ?? { statuses: ['Submitted'], transitions: [] };
   const caseContext = { type, workflow, isActiveMember: activeAmong(settings.get('/members') ?? []) };
-  const { incident: preview } = decideSubmit(caseContext, sessionStore.get().member, { id, content }, time);
+  const { incident: preview } = decideSubmit(caseContext, sessionState.get().member, { id, content }, time);
   const write = { id, kind: 'submit', lanes: [id], path: `/incidents/${id}/submit`, body: content, preview, zone: zoneOfSite(content.siteId) };
   const words = { summary: `Report: ${content.title}`, text: describeReport(content, type) };
   return queueAndWait({ ...write, ...words, urgent: preview.severity === 'critical' }, { keep: true });
@@ -65,7 +65,7 @@ const queueOnCase = ({ incident }, kind, body, details) =>
   });
 
 const change = (caseContext, kind, body, describe) => {
-  const { alerts } = DECISIONS[kind](caseContext, sessionStore.get().member, body, toIso(now()));
+  const { alerts } = DECISIONS[kind](caseContext, sessionState.get().member, body, toIso(now()));
   return queueOnCase(caseContext, kind, body, {
     ...describe(nameOfCase(caseContext.incident)),
     urgent: alerts.some(({ cause }) => cause === 'critical'),
@@ -85,7 +85,7 @@ export const assignCase = async (caseContext, assigneeId) =>
 
 /** Corrects the case as `caseContext` shows it: from the server's version in it, after this member's own queued changes. */
 export const correctCase = async (caseContext, { changes, rows, reason }) => {
-  const queued = changesQueued(outboxStore.get().filter(({ lanes }) => lanes.includes(caseContext.incident.id)));
+  const queued = changesQueued(outboxState.get().filter(({ lanes }) => lanes.includes(caseContext.incident.id)));
   const follows = [...new Set([...caseContext.base.follows, ...queued])];
   const body = parse(correctionInput, { id: newId(), baseVersion: caseContext.base.version, follows, changes, rows, reason });
   return change(caseContext, 'correction', body, (name) => ({ summary: `Correction to ${name}`, text: describeCorrection(caseContext, body) }));
@@ -93,6 +93,6 @@ export const correctCase = async (caseContext, { changes, rows, reason }) => {
 
 export const addNote = async (caseContext, note) => {
   const body = parse(noteInput, { ...note, id: newId() });
-  const preview = { amendsId: null, ...body, incidentId: caseContext.incident.id, authorId: sessionStore.get().member.id, createdAt: toIso(now()) };
+  const preview = { amendsId: null, ...body, incidentId: caseContext.incident.id, authorId: sessionState.get().member.id, createdAt: toIso(now()) };
   return queueOnCase(caseContext, 'note', body, { summary: `Note on ${nameOfCase(caseContext.incident)}`, text: body.text, preview });
 };

@@ -8,7 +8,7 @@ import { isQueued, onDelivered } from '../sync/outbox';
 import { requireAccount } from '../session/session';
 import { onChanceToSync } from '../sync/triggers';
 import { dropFiles } from './files';
-import { attachingStore, findDraft, isAttaching, putDraft, typedParts } from './store';
+import { attachingState, findDraft, isAttaching, putDraft, typedParts } from './store';
 import { cancelDraftSync, syncDrafts, syncDraftsSoon } from './sync';
 
 const RETRY_EVERY = 30_000;
@@ -33,7 +33,7 @@ export const saveDraft = (draft, { content: edited, ...changes } = {}) => {
 
 /** Notes that the saving of some files for a draft has begun, or has ended. */
 export const markAttaching = (id, isBusy) =>
-  attachingStore.set((ids) => (isBusy ? [...ids, id] : ids.filter((_other, index) => index !== ids.indexOf(id))));
+  attachingState.set((ids) => (isBusy ? [...ids, id] : ids.filter((_other, index) => index !== ids.indexOf(id))));
 
 /** Adds a kept file to a draft, whether or not its form is still open. Deleting the draft, or signing out, ends the batch that it is part of. */
 export const attachToDraft = async (draft, item) => {
@@ -72,7 +72,7 @@ export const deleteDraft = async (draft) => {
   const known = [...(base?.media ?? []), ...(sent?.media ?? [])];
   const awaited = files.filter((item) => !filedAs && hasItem(here, item) && hasItem(known, item) && !findUpload(item.id)?.inDraft);
   const unwanted = files.filter((item) => !awaited.includes(item));
-  attachingStore.set((ids) => ids.filter((other) => other !== id));
+  attachingState.set((ids) => ids.filter((other) => other !== id));
   await closeDraft(draft, files);
   for (const item of awaited) await forgetUpload(account.storage, item);
   await dropFiles(account, unwanted);

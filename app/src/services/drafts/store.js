@@ -15,22 +15,22 @@
 //   files        its attachments. The only copy of one that another device may have submitted is kept until that is known
 //   removed      the ids of the attachments that were removed from it, for which a case may be waiting
 import { partsOf } from '#rules/drafts';
-import { currentAccount, sessionStore } from '../session/session';
-import { createStore } from '../store';
+import { currentAccount, sessionState } from '../session/session';
+import { sharedAtom } from '../state';
 import { onTabs, tellTabs } from '../device/tabs';
 
 const FOLDER = 'draft/';
 
 /** A Map from id to draft, or null until they have been read. */
-export const draftsStore = createStore(null);
+export const draftsState = sharedAtom({ key: 'drafts', default: null });
 
 /** A Map from id to the Problem that kept a draft's latest change off the disk. */
-export const unsavedStore = createStore(new Map());
+export const unsavedState = sharedAtom({ key: 'unsaved', default: new Map() });
 
 /** The ids of the drafts for which files are still being saved, once for each batch. That goes on after their form has closed. */
-export const attachingStore = createStore([]);
+export const attachingState = sharedAtom({ key: 'attaching', default: [] });
 
-export const isAttaching = (id) => attachingStore.get().includes(id);
+export const isAttaching = (id) => attachingState.get().includes(id);
 
 let shelf = null;
 
@@ -43,25 +43,25 @@ const withEntry = (map, id, value) => {
 const openShelf = (account) => {
   const opened = { account, waiting: new Map(), writing: Promise.resolve() };
   opened.reading = account.storage.entries(FOLDER).then((entries) => {
-    if (shelf === opened) draftsStore.set(new Map(entries.map(([, draft]) => [draft.id, draft])));
+    if (shelf === opened) draftsState.set(new Map(entries.map(([, draft]) => [draft.id, draft])));
   });
   return opened;
 };
 
-/** Resolves once the present member's drafts are in `draftsStore`. */
+/** Resolves once the present member's drafts are in `draftsState`. */
 export const openDrafts = async () => {
   const account = currentAccount();
   if (account === (shelf?.account ?? null)) return shelf?.reading;
-  draftsStore.set(null);
-  unsavedStore.set(new Map());
-  attachingStore.set([]);
+  draftsState.set(null);
+  unsavedState.set(new Map());
+  attachingState.set([]);
   shelf = account && openShelf(account);
   return shelf?.reading;
 };
 
-sessionStore.subscribe(openDrafts);
+sessionState.subscribe(openDrafts);
 
-export const findDraft = (id) => draftsStore.get()?.get(id);
+export const findDraft = (id) => draftsState.get()?.get(id);
 
 // Writes go one at a time, so an older one never lands last. Keystrokes that arrive meanwhile become one write.
 const write = (own, id, draft) => {
@@ -73,7 +73,7 @@ const write = (own, id, draft) => {
       () => tellTabs('draft', { scope: storage.scope, id }),
       (cause) => cause
     );
-    if (own === shelf) unsavedStore.set((unsaved) => withEntry(unsaved, id, problem));
+    if (own === shelf) unsavedState.set((unsaved) => withEntry(unsaved, id, problem));
     return !problem;
   };
   const written = own.waiting.get(id)?.written ?? (own.writing = own.writing.then(flush));
@@ -83,8 +83,8 @@ const write = (own, id, draft) => {
 
 /** Shows a draft at once, or with none forgets it, and resolves to whether that reached the disk. */
 export const putDraft = async (id, draft) => {
-  if (!draftsStore.get()) return false;
-  draftsStore.set((drafts) => withEntry(drafts, id, draft));
+  if (!draftsState.get()) return false;
+  draftsState.set((drafts) => withEntry(drafts, id, draft));
   return write(shelf, id, draft);
 };
 
@@ -97,5 +97,5 @@ onTabs('draft', async ({ scope, id }) => {
   const own = shelf;
   if (own?.account.storage.scope !== scope) return;
   const [draft] = await Promise.all([own.account.storage.get(FOLDER + id), own.reading]);
-  if (own === shelf && !(findDraft(id)?.editedAt > draft?.editedAt)) draftsStore.set((drafts) => withEntry(drafts, id, draft ?? undefined));
+  if (own === shelf && !(findDraft(id)?.editedAt > draft?.editedAt)) draftsState.set((drafts) => withEntry(drafts, id, draft ?? undefined));
 });

@@ -12,7 +12,7 @@ import { now } from '../session/clock';
 import { newId } from '../device/ids';
 import { addUploads, filesHere, JOINS } from '../media/queue';
 import { queueWrite } from '../sync/outbox';
-import { outboxStore } from '../sync/queue';
+import { outboxState } from '../sync/queue';
 import { currentAccount, requireAccount } from '../session/session';
 import { describeReport, nameOfCase, zoneOfSite } from '../sync/wording';
 import { closeDraft, latest } from './actions';
@@ -33,7 +33,7 @@ export const severityOf = ({ content }, type) => {
   return firing.reduce((gravest, { severityAtLeast }) => (isLessSevere(gravest, severityAtLeast) ? severityAtLeast : gravest), severity);
 };
 
-const isRefusedAs = (id, content) => outboxStore.get().some((write) => write.id === id && write.problem && isSame(write.body, content));
+const isRefusedAs = (id, content) => outboxState.get().some((write) => write.id === id && write.problem && isSame(write.body, content));
 
 // Files that are on other devices are announced too. Each of those uploads its own once it learns of the case.
 const announceFiles = async (account, id, media) => {

@@ -10,7 +10,7 @@ import { isQueued } from '../sync/outbox';
 import { currentAccount, requireAccount } from '../session/session';
 import { exclusively } from '../device/tabs';
 import { dropFiles, handFilesToCase, queueListedFiles, withdrawFiles } from './files';
-import { amendDraft, draftsStore, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './store';
+import { amendDraft, draftsState, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './store';
 
 const TYPING_PAUSE = 2000;
 // No draft was saved then, so a save that replaces it can only create one.
@@ -154,7 +154,7 @@ const isDue = (draft) => draft.gone || (isAhead(draft) && draft.refusal?.editedA
 const round = async (account, { pull }) => {
   requireAccount(account);
   const listed = new Map((pull ? await listRemote() : []).map((remote) => [remote.id, remote]));
-  const wanted = [...draftsStore.get().values()].filter((draft) => !draft.filedAs && (pull || isDue(draft)));
+  const wanted = [...draftsState.get().values()].filter((draft) => !draft.filedAs && (pull || isDue(draft)));
   for (const id of new Set([...listed.keys(), ...wanted.map((draft) => draft.id)])) {
     if (isQueued(id)) continue;
     requireAccount(account);

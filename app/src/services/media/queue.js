@@ -3,9 +3,9 @@
 // A draft can still be deleted, so a file that the server holds only for a draft stays here too, marked `inDraft`.
 import { invalid } from '#rules/problem';
 import { countOf } from '#rules/text';
-import { currentAccount, sessionStore } from '../session/session';
+import { currentAccount, sessionState } from '../session/session';
 import { memberStorage } from '../session/storage';
-import { createSignal, createStore } from '../store';
+import { createSignal, sharedAtom } from '../state';
 import { exclusively, onTabs, tellTabs } from '../device/tabs';
 import { findFile, removeFile } from './files';
 
@@ -14,23 +14,23 @@ export const JOINS = { announced: 'announced', direct: 'direct', draft: 'draft',
 
 const FOLDER = 'uploads/';
 
-export const uploadsStore = createStore([]);
+export const uploadsState = sharedAtom({ key: 'uploads', default: [] });
 
 /** Emits an upload that the server has refused for good. */
 export const uploadRefusals = createSignal();
 
-sessionStore.subscribe(({ member }) => member || uploadsStore.set([]));
+sessionState.subscribe(({ member }) => member || uploadsState.set([]));
 
-export const findUpload = (id) => uploadsStore.get().find((upload) => upload.id === id);
+export const findUpload = (id) => uploadsState.get().find((upload) => upload.id === id);
 
 /** Changes an upload for this run only. */
 export const noteUpload = (id, changes) =>
-  uploadsStore.set((uploads) => uploads.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
+  uploadsState.set((uploads) => uploads.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
 
 // What was saved for a member who has since signed out stays out of the next member's list.
 const show = (storage, id, upload) => {
   if (currentAccount()?.storage.scope !== storage.scope) return;
-  uploadsStore.set((uploads) => [...uploads.filter((other) => other.id !== id), ...(upload ? [upload] : [])].sort((a, b) => a.queuedAt - b.queuedAt));
+  uploadsState.set((uploads) => [...uploads.filter((other) => other.id !== id), ...(upload ? [upload] : [])].sort((a, b) => a.queuedAt - b.queuedAt));
 };
 
 // Changes take turns, so that one which was decided on an older entry never lands last.
@@ -83,7 +83,7 @@ export const filesHere = async ({ scope }, list) => {
 
 /** Queues a file that is on this device, afresh if it was queued before. */
 export const queueUpload = (storage, { id, kind, sizeBytes, sha256 }, incidentId, joins) => {
-  const queuedAt = Math.max(Date.now(), (uploadsStore.get().at(-1)?.queuedAt ?? 0) + 1);
+  const queuedAt = Math.max(Date.now(), (uploadsState.get().at(-1)?.queuedAt ?? 0) + 1);
   return saveUpload(storage, { id, kind, sizeBytes, sha256, incidentId, joins, queuedAt });
 };
 

@@ -5,12 +5,12 @@ import { api } from '../session/api';
 import { now } from '../session/clock';
 import { readReply } from '../session/http';
 import { onDelivered } from '../sync/outbox';
-import { outboxStore } from '../sync/queue';
+import { outboxState } from '../sync/queue';
 import { memberStorage } from '../session/storage';
 import { exclusively } from '../device/tabs';
 import { onChanceToSync } from '../sync/triggers';
 import { findFile } from './files';
-import { amendUpload, dropUpload, findUpload, isCurrent, JOINS, loadUploads, noteUpload, uploadRefusals, uploadsStore } from './queue';
+import { amendUpload, dropUpload, findUpload, isCurrent, JOINS, loadUploads, noteUpload, uploadRefusals, uploadsState } from './queue';
 import { postFile } from './transfer';
 
 const STALL_MS = 90_000;
@@ -19,7 +19,7 @@ const LONGEST_REST_MS = 300_000;
 const PASSING = ['offline', 'signed_out', 'too_fast', 'failed', 'unavailable'];
 
 // Its report, or the expense whose receipt it is, is still on this device.
-const isHeld = ({ id, incidentId }) => outboxStore.get().some((write) => write.id === incidentId || write.body?.receipt?.id === id);
+const isHeld = ({ id, incidentId }) => outboxState.get().some((write) => write.id === incidentId || write.body?.receipt?.id === id);
 
 const isToSend = ({ joins, inDraft, failure }) => joins !== JOINS.staged && !inDraft && !failure?.final;
 
@@ -114,21 +114,21 @@ export const startUploader = (onUploaded) => {
   const sendNext = () => {
     if (stopped) return;
     for (const { id, control } of sending.values()) if (!findUpload(id)) control.abort();
-    for (const upload of uploadsStore.get()) if (!sending.has(upload.kind) && isDue(upload)) attempt(upload);
+    for (const upload of uploadsState.get()) if (!sending.has(upload.kind) && isDue(upload)) attempt(upload);
   };
 
   const wakeAll = () => {
     rests.forEach(({ timer }) => clearTimeout(timer));
     rests.clear();
-    uploadsStore.set(uploadsStore.get().map((upload) => ({ ...upload, resting: false })));
+    uploadsState.set(uploadsState.get().map((upload) => ({ ...upload, resting: false })));
   };
 
   const followOutbox = () => {
-    for (const upload of uploadsStore.get()) if (upload.unclaimed && isHeld(upload)) noteUpload(upload.id, { unclaimed: false });
+    for (const upload of uploadsState.get()) if (upload.unclaimed && isHeld(upload)) noteUpload(upload.id, { unclaimed: false });
     sendNext();
   };
 
-  const subscriptions = [uploadsStore.subscribe(sendNext), outboxStore.subscribe(followOutbox), onChanceToSync(wakeAll), onDelivered(wakeAll)];
+  const subscriptions = [uploadsState.subscribe(sendNext), outboxState.subscribe(followOutbox), onChanceToSync(wakeAll), onDelivered(wakeAll)];
   loadUploads(storage).then(sendNext);
   return () => {
     stopped = true;

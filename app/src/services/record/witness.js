@@ -4,19 +4,19 @@ import { toIso } from '#rules/time/clock';
 import { api } from '../session/api';
 import { now } from '../session/clock';
 import { newId } from '../device/ids';
-import { currentAccount, requireAccount, sessionStore } from '../session/session';
-import { createStore } from '../store';
+import { currentAccount, requireAccount, sessionState } from '../session/session';
+import { sharedAtom } from '../state';
 import { exclusively } from '../device/tabs';
 
 const KEY = 'witness';
 
 /** `{ scope, witness }` of the member who last changed theirs. */
-export const witnessStore = createStore({ scope: null, witness: null });
+export const witnessState = sharedAtom({ key: 'witness', default: { scope: null, witness: null } });
 
 // Two tabs must not each save their own idea of the last checkpoint.
 const change = (account, step) =>
   exclusively(KEY, async () => {
-    const show = (witness) => account === currentAccount() && witnessStore.set({ scope: account.storage.scope, witness });
+    const show = (witness) => account === currentAccount() && witnessState.set({ scope: account.storage.scope, witness });
     const before = (await account.storage.get(KEY)) ?? NEW_WITNESS;
     show(before);
     const after = await step(before);
@@ -28,7 +28,7 @@ const change = (account, step) =>
 /** Checks the record now, and resolves to the witness. Rejects with a Problem if the server could not be asked. */
 export const checkRecord = async () => {
   const account = requireAccount();
-  const { member, organization } = sessionStore.get();
+  const { member, organization } = sessionState.get();
   const ask = (path, params) => requireAccount(account) && api.get(path, params);
   let problem;
   const witness = await change(account, async (before) => {

@@ -12,7 +12,7 @@ import {
   requireAccount,
   saveSession,
   SESSION_LOCK,
-  sessionStore,
+  sessionState,
   showSession,
 } from './session';
 import { exclusively } from '../device/tabs';
@@ -71,7 +71,7 @@ export const withToken = async (attempt) => {
 const call = (request, headers) =>
   currentAccount()
     ? withToken((bearer, { serverUrl }) => exchange({ ...request, baseURL: serverUrl, headers: { ...headers, ...bearer } }))
-    : exchange({ ...request, baseURL: sessionStore.get().serverUrl, headers });
+    : exchange({ ...request, baseURL: sessionState.get().serverUrl, headers });
 
 const writer =
   (method) =>

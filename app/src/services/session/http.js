@@ -1,12 +1,12 @@
 import axios from 'axios';
 import { Problem, problemForStatus } from '#rules/problem';
 import { timeExchange } from './clock';
-import { createStore } from '../store';
+import { sharedAtom } from '../state';
 
 export const http = axios.create({ timeout: 30_000, validateStatus: null, headers: { 'Content-Type': 'application/json' } });
 
 /** False from when the network goes or a request goes unanswered, until the server is heard again. */
-export const reachableStore = createStore(true);
+export const reachableState = sharedAtom({ key: 'reachable', default: true });
 
 // A hotel's login page or a proxy's error page does not have the shape of the server's replies.
 const isOurs = (status, body) => (status < 300 ? body?.ok === true && 'data' in body : body?.ok === false && Boolean(body.error?.code));
@@ -25,7 +25,7 @@ export const exchange = async ({ data, ...request }) => {
   const { status, headers, data: body } = await http.request({ ...request, data: JSON.stringify(data) }).catch(() => ({}));
   const serverTime = isOurs(status, body) && Date.parse(headers['sims-time']);
   if (serverTime) learnTime(serverTime);
-  reachableStore.set(Boolean(serverTime));
+  reachableState.set(Boolean(serverTime));
   if (!serverTime) throw new Problem('offline');
   return { data: readReply({ status, body }), next: body.next ?? null };
 };

@@ -4,11 +4,11 @@ import { readKept } from '../sync/cache';
 import { versionKey } from '../sync/organization';
 import { readQueue } from '../sync/queue';
 import { storageOf } from './session';
-import { createStore } from '../store';
+import { sharedAtom } from '../state';
 import { describeReport, describeWrite } from '../sync/wording';
 
 /** `{ pieces, files }`: each undelivered piece of work as text, and a count of photos and videos. Null unless it is being shown. */
-export const leaverStore = createStore(null);
+export const leaverState = sharedAtom({ key: 'leaver', default: null });
 
 const describeDraft = async (storage, { content }) => {
   const type = await readKept(storage, versionKey('/types', content.typeId, content.typeVersion));
@@ -29,5 +29,5 @@ export const showLeaversWork = async (serverUrl, memberId) => {
     ...(await valuesIn('unsent/')).flatMap(({ text }) => (text ? [`Unfinished note\n\n${text}`] : [])),
   ];
   const files = (await valuesIn('uploads/')).filter(({ inDraft }) => !inDraft).length;
-  if (pieces.length > 0 || files > 0) leaverStore.set({ pieces, files });
+  if (pieces.length > 0 || files > 0) leaverState.set({ pieces, files });
 };

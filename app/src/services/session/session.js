@@ -6,10 +6,13 @@ import { ROLES } from '#rules/vocabulary';
 import { FIXED_SERVER } from '../device/device';
 import { deviceStorage, storageUnder } from '../device/disk';
 import { forgetRefreshToken, saveRefreshToken } from '../device/keychain';
-import { createSignal, createStore } from '../store';
+import { createSignal, sharedAtom } from '../state';
 import { tellTabs } from '../device/tabs';
 
-export const sessionStore = createStore({ ready: false, member: null, organization: null, serverUrl: FIXED_SERVER, endedBecause: null });
+export const sessionState = sharedAtom({
+  key: 'session',
+  default: { ready: false, member: null, organization: null, serverUrl: FIXED_SERVER, endedBecause: null },
+});
 
 /** The lock under which the saved sign-in is read or changed. */
 export const SESSION_LOCK = 'session';
@@ -46,9 +49,9 @@ export const showSession = (account, changes) => {
   const before = current;
   current = account;
   if (before && !account) endings.emit();
-  if (account && account === before && rankOf(changes.member) < rankOf(sessionStore.get().member)) demotions.emit(account);
-  const next = { ...sessionStore.get(), ready: true, member: null, organization: null, endedBecause: null, ...changes };
-  if (JSON.stringify(next) !== JSON.stringify(sessionStore.get())) sessionStore.set(next);
+  if (account && account === before && rankOf(changes.member) < rankOf(sessionState.get().member)) demotions.emit(account);
+  const next = { ...sessionState.get(), ready: true, member: null, organization: null, endedBecause: null, ...changes };
+  if (JSON.stringify(next) !== JSON.stringify(sessionState.get())) sessionState.set(next);
 };
 
 export const readSavedSession = () => deviceStorage.get('session');

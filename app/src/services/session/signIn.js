@@ -6,7 +6,7 @@ import { FIXED_SERVER } from '../device/device';
 import { deviceStorage } from '../device/disk';
 import { exchange } from './http';
 import { readRefreshToken } from '../device/keychain';
-import { leaverStore, showLeaversWork } from './leaver';
+import { leaverState, showLeaversWork } from './leaver';
 import { keepList, loadOrganization, ORGANIZATION_LISTS } from '../sync/organization';
 import { openOutbox, sendQueued } from '../sync/outbox';
 import {
@@ -17,7 +17,7 @@ import {
   requireAccount,
   saveSession,
   SESSION_LOCK,
-  sessionStore,
+  sessionState,
   showSession,
   storageOf,
 } from './session';
@@ -30,7 +30,7 @@ const adopt = async (saved) => {
   let account = currentAccount();
   if (!isAccountOf(account, saved)) {
     if (account) showSession(null);
-    leaverStore.set(null);
+    leaverState.set(null);
     account = { serverUrl, memberId: member.id, storage: storageOf(serverUrl, member.id), freshened: new Map() };
     await Promise.all([openOutbox(account), openCache(account, ORGANIZATION_LISTS)]);
   }
@@ -55,7 +55,7 @@ let starting;
 export const startSession = () =>
   (starting ??= (async () => {
     const [serverUrl] = await Promise.all([FIXED_SERVER ?? deviceStorage.get('serverUrl'), restoreClock()]);
-    sessionStore.set((session) => ({ ...session, serverUrl }));
+    sessionState.set((session) => ({ ...session, serverUrl }));
     onTabs('session', followSaved);
     onChanceToSync(() => currentAccount() && loadOrganization());
     await followSaved();
@@ -70,7 +70,7 @@ const fetchLists = async ({ serverUrl: baseURL, accessToken }) => {
 /** Posts to a route that answers with tokens, and carries on as the member that it names. */
 export const enter = async (path, body) => {
   await startSession();
-  const { serverUrl } = sessionStore.get();
+  const { serverUrl } = sessionState.get();
   if (!serverUrl) throw invalid({ serverUrl: "Enter your server's address." });
   // Under the lock, no refresh can take the tokens that a password change has just revoked for the end of the session.
   const attempt = (bearer) =>
@@ -115,6 +115,6 @@ export const setServerUrl = async (text) => {
   const serverUrl = `https://${host}${port === '443' ? '' : `:${port}`}`;
   await startSession();
   await deviceStorage.set('serverUrl', serverUrl);
-  sessionStore.set((session) => ({ ...session, serverUrl }));
+  sessionState.set((session) => ({ ...session, serverUrl }));
   return serverUrl;
 };

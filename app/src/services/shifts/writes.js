@@ -7,10 +7,10 @@ import { now } from '../session/clock';
 import { noteHabits } from '../drafts/habits';
 import { newId } from '../device/ids';
 import { isQueued, queueAndWait } from '../sync/outbox';
-import { sessionStore } from '../session/session';
+import { sessionState } from '../session/session';
 import { memberStorage } from '../session/storage';
 
-const me = () => sessionStore.get().member;
+const me = () => sessionState.get().member;
 const clockAt = (site) => ({ now: toIso(now()), zone: site.timeZone });
 const accepted = (entries) => entries.filter(({ refused }) => !refused);
 

@@ -2,7 +2,7 @@
 // stay: a group is one case with its tabs, or one list.
 import { now } from '../session/clock';
 import { currentAccount, onDemotion, onSessionEnd } from '../session/session';
-import { createStore } from '../store';
+import { sharedAtom } from '../state';
 
 export const MAX_RECENT = 100;
 
@@ -13,18 +13,18 @@ const CASE = /^\/incidents\/[0-9a-f-]{36}/;
 const ignore = () => null;
 
 /** A Map from key to data, for the present member. */
-export const cacheStore = createStore(new Map());
+export const cacheState = sharedAtom({ key: 'cache', default: new Map() });
 
-onSessionEnd(() => cacheStore.set(new Map()));
+onSessionEnd(() => cacheState.set(new Map()));
 
 /** Counts the times that all but the settings was dropped. What was asked for before the last of them must not be kept or shown. */
-export const emptiedStore = createStore(0);
+export const emptiedState = sharedAtom({ key: 'emptied', default: 0 });
 
 onDemotion((account) => {
   account.recent.clear();
   account.emptying = account.storage.removeAll('recent/').catch(ignore);
-  cacheStore.set((cache) => new Map([...cache].filter(([key]) => SETTING.test(key))));
-  emptiedStore.set((count) => count + 1);
+  cacheState.set((cache) => new Map([...cache].filter(([key]) => SETTING.test(key))));
+  emptiedState.set((count) => count + 1);
 });
 
 /** The key of a GET: its path, and those parameters that have a value. */
@@ -41,7 +41,7 @@ export const keyOf = (path, params) => {
 const groupOf = (key) => key.match(CASE)?.[0] ?? key;
 const folderOf = (group) => `recent/data/${group} `;
 const placeOf = (key) => (SETTING.test(key) ? `settings/${key}` : folderOf(groupOf(key)) + key);
-const show = (key, data) => cacheStore.set((cache) => new Map(cache).set(key, data));
+const show = (key, data) => cacheState.set((cache) => new Map(cache).set(key, data));
 
 /** What a member's storage keeps under a key, or null. */
 export const readKept = (storage, key) => storage.get(placeOf(key)).catch(ignore);
@@ -53,12 +53,12 @@ export const writeKept = (storage, key, data) => storage.set(placeOf(key), data)
 export const openCache = async (account, keys) => {
   const found = await Promise.all(keys.map(async (key) => [key, await readKept(account.storage, key)]));
   account.recent = new Map((await account.storage.entries('recent/used/')).sort(([, a], [, b]) => a - b));
-  cacheStore.set(new Map(found.filter(([, data]) => data)));
+  cacheState.set(new Map(found.filter(([, data]) => data)));
 };
 
 const dropGroup = async (account, group) => {
   account.recent.delete(`recent/used/${group}`);
-  cacheStore.set((cache) => new Map([...cache].filter(([key]) => groupOf(key) !== group)));
+  cacheState.set((cache) => new Map([...cache].filter(([key]) => groupOf(key) !== group)));
   await account.storage.removeAll(folderOf(group));
   await account.storage.remove(`recent/used/${group}`);
 };
@@ -76,20 +76,20 @@ const markUsed = async (account, group) => {
 export const recall = async (key) => {
   const account = currentAccount();
   if (!account) return undefined;
-  if (cacheStore.get().has(key)) return cacheStore.get().get(key);
-  const emptied = emptiedStore.get();
+  if (cacheState.get().has(key)) return cacheState.get().get(key);
+  const emptied = emptiedState.get();
   await account.emptying;
   const data = await readKept(account.storage, key);
-  if (account !== currentAccount() || emptied !== emptiedStore.get()) return undefined;
-  if (data !== null && !cacheStore.get().has(key)) show(key, data);
-  return cacheStore.get().get(key);
+  if (account !== currentAccount() || emptied !== emptiedState.get()) return undefined;
+  if (data !== null && !cacheState.get().has(key)) show(key, data);
+  return cacheState.get().get(key);
 };
 
 /** Keeps data for the present member. Data that has not changed keeps its identity, so nothing is drawn or compiled again. */
 export const remember = async (key, data) => {
   const account = currentAccount();
   if (!account) return;
-  const known = cacheStore.get().get(key);
+  const known = cacheState.get().get(key);
   // A slow reply must not undo a newer one.
   const isNews = !(known?.version > data?.version) && JSON.stringify(known) !== JSON.stringify(data);
   if (isNews) show(key, data);
@@ -98,7 +98,7 @@ export const remember = async (key, data) => {
 
 /** Changes data that is already kept: at once if it is in memory. */
 export const amend = async (key, change) => {
-  const data = cacheStore.get().get(key) ?? (await recall(key));
+  const data = cacheState.get().get(key) ?? (await recall(key));
   if (data !== undefined) await remember(key, change(data));
 };
 

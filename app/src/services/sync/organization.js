@@ -1,7 +1,7 @@
 // The settings that filing and reading a report need, fetched ahead so that the app starts with no network.
 import { api } from '../session/api';
 import { keyOf, recall, remember } from './cache';
-import { currentAccount, readSavedSession, requireAccount, saveSession, SESSION_LOCK, sessionStore, showSession } from '../session/session';
+import { currentAccount, readSavedSession, requireAccount, saveSession, SESSION_LOCK, sessionState, showSession } from '../session/session';
 import { exclusively } from '../device/tabs';
 
 export const ORGANIZATION_LISTS = ['/types', '/workflows', '/sites', '/members'];
@@ -37,7 +37,7 @@ const loadMember = async () => {
   // A slow reply must not bring back a role that a later one took away.
   if (turn < lastAnswered) return;
   lastAnswered = turn;
-  const known = sessionStore.get();
+  const known = sessionState.get();
   if (JSON.stringify([member, organization]) === JSON.stringify([known.member, known.organization])) return;
   await exclusively(SESSION_LOCK, async () => {
     const saved = await readSavedSession();

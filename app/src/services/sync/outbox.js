@@ -3,9 +3,9 @@ import { assertStorable } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { stamp } from '../session/clock';
 import { createCourier } from './sendQueue';
-import { reachableStore } from '../session/http';
+import { reachableState } from '../session/http';
 import { heldIds, isStuck } from './writesByCase';
-import { deliveries, outboxStore, readItem, readQueue, removeItem, saveItem } from './queue';
+import { deliveries, outboxState, readItem, readQueue, removeItem, saveItem } from './queue';
 import { currentAccount, onSessionEnd, requireAccount } from '../session/session';
 import { onTabs } from '../device/tabs';
 import { onChanceToSync } from './triggers';
@@ -16,7 +16,7 @@ let courier = null;
 let lastOrder = 0;
 
 export const openOutbox = async (account) => {
-  outboxStore.set(await readQueue(account.storage));
+  outboxState.set(await readQueue(account.storage));
   courier = createCourier(account);
 };
 
@@ -34,13 +34,13 @@ onTabs('outbox', async ({ id }) => {
 /** `listener(write, data)` is called just after a write has left the queue. Returns the way to stop listening. */
 export const onDelivered = deliveries.subscribe;
 
-export const isQueued = (id) => outboxStore.get().some((item) => item.id === id);
+export const isQueued = (id) => outboxState.get().some((item) => item.id === id);
 
 /** Saves a write on this device and starts sending it. It takes the place of a refused write with the same id. */
 export const queueWrite = async (write) => {
   const account = requireAccount();
   assertStorable(write.body);
-  lastOrder = Math.max(Date.now(), lastOrder + 1, (outboxStore.get().at(-1)?.order ?? 0) + 1);
+  lastOrder = Math.max(Date.now(), lastOrder + 1, (outboxState.get().at(-1)?.order ?? 0) + 1);
   const item = { ...write, order: lastOrder, stamp: stamp(), problem: undefined, failing: undefined };
   const earlier = await readItem(account, write.id);
   // A write that is under way may already be on the server, so it can only be repeated, never changed.
@@ -64,8 +64,8 @@ export const queueAndWait = async (write, { keep = false } = {}) => {
   const stops = [onDelivered(({ id }, data) => id === write.id && settle({ sent: true, data }))];
   try {
     await queueWrite(write);
-    if (!reachableStore.get() || heldIds(outboxStore.get()).has(write.id)) giveUp();
-    stops.push(reachableStore.subscribe(giveUp), onSessionEnd(giveUp));
+    if (!reachableState.get() || heldIds(outboxState.get()).has(write.id)) giveUp();
+    stops.push(reachableState.subscribe(giveUp), onSessionEnd(giveUp));
     timer = setTimeout(giveUp, PATIENCE);
     const result = await outcome;
     if (result.problem) throw result.problem;

@@ -1,24 +1,24 @@
 // The queued writes of the present member: one AsyncStorage key each, mirrored in memory and in other tabs.
 import { currentAccount, onSessionEnd } from '../session/session';
-import { createSignal, createStore } from '../store';
+import { createSignal, sharedAtom } from '../state';
 import { onTabs, tellTabs } from '../device/tabs';
 
 const FOLDER = 'outbox/';
 
 /** The queued writes, oldest first. */
-export const outboxStore = createStore([]);
+export const outboxState = sharedAtom({ key: 'outbox', default: [] });
 
 /** Emits `(write, data)` just after a write has left the queue for the server. */
 export const deliveries = createSignal();
 
-onSessionEnd(() => outboxStore.set([]));
+onSessionEnd(() => outboxState.set([]));
 
 const inOrder = (items) => items.sort((a, b) => a.order - b.order);
 
 export const readQueue = async (storage) => inOrder((await storage.entries(FOLDER)).map(([, item]) => item));
 
 const show = (account, id, item) => {
-  if (account === currentAccount()) outboxStore.set((items) => inOrder([...items.filter((other) => other.id !== id), ...(item ? [item] : [])]));
+  if (account === currentAccount()) outboxState.set((items) => inOrder([...items.filter((other) => other.id !== id), ...(item ? [item] : [])]));
 };
 
 /** A write as it is on disk, where another tab may have changed or sent it, or null. */

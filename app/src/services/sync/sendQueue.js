@@ -2,11 +2,11 @@
 import { Problem } from '#rules/problem';
 import { api, deviceHeader } from '../session/api';
 import { isClockSure, now } from '../session/clock';
-import { reachableStore } from '../session/http';
+import { reachableState } from '../session/http';
 import { backoff, nextToSend } from './writesByCase';
-import { outboxStore, readItem, reloadItem, removeItem, saveItem } from './queue';
+import { outboxState, readItem, reloadItem, removeItem, saveItem } from './queue';
 import { currentAccount, requireAccount } from '../session/session';
-import { createSignal } from '../store';
+import { createSignal } from '../state';
 import { exclusively } from '../device/tabs';
 import { afterConflict, withTrueTime } from './rewrites';
 
@@ -25,7 +25,7 @@ export const createCourier = (account) => {
   let wanted = false;
 
   const isResting = ({ id }) => restUntil.get(id) > performance.now();
-  const next = () => account === currentAccount() && nextToSend(outboxStore.get(), isResting);
+  const next = () => account === currentAccount() && nextToSend(outboxState.get(), isResting);
 
   const refuse = async (item, problem) => {
     const form = waiting.get(item.id);
@@ -50,7 +50,7 @@ export const createCourier = (account) => {
 
   const deliver = async ({ id, failing, stamp }) => {
     // Hearing the server first sets the clock, and tells a write that fails from a network that does.
-    if (failing || !reachableStore.get() || (stamp.doubt && !isClockSure())) await api.get('/healthz');
+    if (failing || !reachableState.get() || (stamp.doubt && !isClockSure())) await api.get('/healthz');
     let item = await readItem(account, id);
     if (!item || item.problem) return reloadItem(account, id);
     if (item.stamp.doubt && !isClockSure()) throw new Problem('offline');
@@ -68,7 +68,7 @@ export const createCourier = (account) => {
 
   const pause = () => {
     if (misses > 0) return backoff(misses);
-    const rests = outboxStore.get().filter((item) => restUntil.has(item.id) && !item.problem);
+    const rests = outboxState.get().filter((item) => restUntil.has(item.id) && !item.problem);
     return Math.min(...rests.map(({ id }) => Math.max(restUntil.get(id) - performance.now(), 1000)));
   };
 

@@ -1,18 +1,18 @@
 import { AppState } from 'react-native';
 import { onNetwork } from '../device/device';
-import { reachableStore } from '../session/http';
-import { createSignal } from '../store';
+import { reachableState } from '../session/http';
+import { createSignal } from '../state';
 
 const QUIET = 10_000;
 
 const chances = createSignal();
 let lastRecovery = -Infinity;
 
-onNetwork((connected) => (connected ? chances.emit() : reachableStore.set(false)));
+onNetwork((connected) => (connected ? chances.emit() : reachableState.set(false)));
 AppState.addEventListener('change', (state) => state === 'active' && chances.emit());
 
 // A server that comes back changes no network. The pause keeps one route that a proxy blocks from setting off all the others in a loop.
-reachableStore.subscribe((reachable) => {
+reachableState.subscribe((reachable) => {
   if (!reachable || performance.now() - lastRecovery < QUIET) return;
   lastRecovery = performance.now();
   chances.emit();

@@ -5,13 +5,13 @@ import { answerRows, formatAnswer } from '#rules/forms/format';
 import { describeEntry, rowTitleAt } from '#rules/history/entries';
 import { capitalize } from '#rules/text';
 import { formatDateTime } from '#rules/time/clock';
-import { cacheStore } from './cache';
+import { cacheState } from './cache';
 import { deviceZone } from '../session/clock';
 
 const lines = (...parts) => parts.flat().filter(Boolean).join('\n');
 const labelled = (label, value) => `${label}${/[?:]$/.test(label) ? '' : ':'} ${value || '(cleared)'}`;
 const findIn = (list, id) =>
-  cacheStore
+  cacheState
     .get()
     .get(list)
     ?.find((row) => row.id === id);

@@ -26,7 +26,7 @@ export const contentOf = (draft) => ({
   ...withoutEmpty(Object.fromEntries(KEYS.map((key) => [key, draft[key]]))),
 });
 
-/** The value that an error path such as `answers.injured.0.name` names in some content. */
+/** The value at a dotted path in some content. Rows go by position, as in `answers.injured.0.name`. */
 export const contentAt = (content, path) => path.split('.').reduce(own, content);
 
 /** Content with one of its parts, such as `location` or `answers.injury`, replaced. */
@@ -50,7 +50,8 @@ export const withEdit = (present, before, after) => {
   return paths.reduce((content, path) => withPart(content, path, contentAt(after, path)), present);
 };
 
-const inKeyOrder = (_key, value) => (isMap(value) ? Object.entries(withoutEmpty(value)).sort(([a], [b]) => (a < b ? -1 : 1)) : value);
+const byKey = ([a], [b]) => (a < b ? -1 : 1);
+const inKeyOrder = (_key, value) => (isMap(value) ? Object.entries(withoutEmpty(value)).sort(byKey) : value);
 
 /** A hash of some content, by which a device knows a version again after its words have been deleted. */
 export const digestOf = (content) => bytesToHex(sha256(utf8ToBytes(JSON.stringify(content, inKeyOrder))));
@@ -65,8 +66,8 @@ export const withoutMedia = (content, ids) => {
   return { ...content, media: content.media.filter(({ id }) => !ids.includes(id) && !removed.includes(id)), removedMedia: removed };
 };
 
-// A file that is on this device stays unless it was named as removed, since it may be the only copy. Their order comes first, so that
-// two devices agree on it.
+// A file that is on this device stays unless it was named as removed, since it may be the only copy. The other device's attachments
+// come first, so that both devices end with the same order.
 const mergeMedia = (base, mine, theirs, filesHere) => {
   const shared = theirs.media.filter((item) => hasItem(mine.media, item) || !hasItem(base.media, item));
   const onlyMine = mine.media.filter((item) => !hasItem(theirs.media, item) && (!hasItem(base.media, item) || hasItem(filesHere, item)));
@@ -96,7 +97,7 @@ const mergeTyped = (base, mine, theirs, filesHere) => {
 };
 
 /**
- * Merges two edits of one `base`: `{ content, clashes }`. Where both changed a part, rows are put together and something beats nothing;
+ * Merges two edits of one `base`: `{ content, clashes }`. Where both changed a part, rows are merged and an answer wins over a blank;
  * otherwise `mine` stays, and theirs is listed as `{ path, value }` for the author to choose. A title that nobody typed is suggested anew.
  * A row that both changed stays in both versions, and is listed as `{ path, value, myRow }`.
  */
@@ -133,7 +134,7 @@ const isFreeText = (form, path) => {
   return !field || kindOf(field).isFreeText;
 };
 
-// Words may have been added to, but an option or a date is the same or it is not.
+// Whether `whole` contains `part`. Free text may be a substring, but an option or a date must be equal.
 const isWithin = (part, whole, form, path) => {
   if (Array.isArray(part)) {
     const others = Array.isArray(whole) && whole.length > 0 ? whole : [undefined];
@@ -151,11 +152,11 @@ const isSaid = (incident, path, value, form) => {
   return isWithin(path === 'persons' ? value.filter(isAnswered) : value, contentAt(incident, path), form, path);
 };
 
-/** Those of a draft's `typed` parts that the incident made from it does not say. `base` is the draft as the server last held it. */
+/** The paths in `typed` whose values the filed incident lacks. `base` is the draft as the server last held it. */
 export const unsaidParts = (incident, { content, base, typed }, type) => {
   const form = type && compileForm(type.fields);
   const shown = withoutSuggestion(type, type ? asShown(content, type) : content);
-  // "Gate 31" holds "Gate 3", but if it is what this device had already changed, the change is missing.
+  // A substring test alone would miss an edit from "Gate 31" to "Gate 3" that never reached the incident.
   const isUndone = (path) => {
     const [before, here, filed] = [base, shown, incident].map((side) => contentAt(side, path));
     return isAnswered(here) && !isRows(here) && !isSame(here, filed) && isSame(before, filed);

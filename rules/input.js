@@ -58,8 +58,10 @@ export const reason = requiredText(2000);
 export const reasonInput = z.object({ id: id.optional(), reason });
 
 /** A whole number within bounds, also when its digits are given as text. */
-export const wholeNumber = (min, max, message) =>
-  tidy((digits) => (/^\s*\d+\s*$/.test(digits) ? Number(digits) : digits), z.int(orRequired(message)).min(min, message).max(max, message));
+export const wholeNumber = (min, max, message) => {
+  const fromDigits = (typed) => (/^\s*\d+\s*$/.test(typed) ? Number(typed) : typed);
+  return tidy(fromDigits, z.int(orRequired(message)).min(min, message).max(max, message));
+};
 
 /** A whole number given in a query string, such as a version or a cursor. */
 export const numberInQuery = z.coerce

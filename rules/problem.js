@@ -26,8 +26,10 @@ export class Problem extends Error {
 }
 
 /** The problem that an HTTP status stands for. */
-export const problemForStatus = (status, message, details) =>
-  new Problem(Object.keys(CATALOGUE).find((code) => CATALOGUE[code][0] === status) ?? (status < 500 ? 'unreadable' : 'failed'), message, details);
+export const problemForStatus = (status, message, details) => {
+  const code = Object.keys(CATALOGUE).find((candidate) => CATALOGUE[candidate][0] === status);
+  return new Problem(code ?? (status < 500 ? 'unreadable' : 'failed'), message, details);
+};
 
 /** A 422 with a message for each path in `fields`. */
 export const invalid = (fields) => {

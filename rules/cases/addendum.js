@@ -1,4 +1,4 @@
-// What a device still holds of a case that was submitted or changed elsewhere first. It goes on the case beside what stands.
+// An addendum is what a device had typed for a case that another device submitted or changed first. It is added as notes and media.
 import { z } from 'zod';
 import { orElse } from '../forms/schema.js';
 import { flag, id, oneOf, requiredText } from '../input.js';

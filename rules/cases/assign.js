@@ -17,7 +17,7 @@ export const isAssignable = ({ incident, workflow }) =>
   !incident.closedAt ||
   (!incident.assigneeId && workflow.transitions.some(({ from, requires }) => from === incident.status && requires?.includes('assignee')));
 
-/** Gives a case to an active member, or with null to nobody. Naming the present assignee is still a step, so that a resend is known. */
+/** Gives a case to an active member, or with null to nobody. Even the present assignee is recorded, so that a resend is recognized. */
 export const decideAssignment = (caseContext, actor, { assigneeId, from }) => {
   const { incident } = caseContext;
   assertReads(incident, actor);

@@ -2,7 +2,7 @@
 import { isSame, own } from '../forms/values.js';
 import { isRetyped } from '../time/wall.js';
 import { settleCase } from './form.js';
-import { changedCase, CORRECTABLE, pathsMoved, topPathsMoved } from './revisions.js';
+import { changedCase, CORRECTABLE, changedPaths, changedTopPaths } from './revisions.js';
 import { withRowChanges } from './row-changes.js';
 import { idsAt, listsIn, rowsAt, splitPath, valueAt, withRowIds, withRows } from './rows.js';
 
@@ -30,12 +30,13 @@ const editedCase = (type, incident, { tracksRows, ...content }, prefix = 'new') 
   const edited = { ...incident, ...tidied(content) };
   const occurredAt = isRetyped(incident.occurredAt, edited.occurredAt) ? incident.occurredAt : edited.occurredAt;
   const settled = { ...edited, occurredAt, persons: edited.persons.map(tidied), answers: settleCase(type, edited).answers };
-  const tracked = tracksRows ? listsIn(content).map((list) => [list, rowsAt(content, list).map((row) => own(row, ROW_ID))]) : [];
-  return withRowIds(incident, settled, prefix, Object.fromEntries(tracked));
+  const trackedLists = tracksRows ? listsIn(content) : [];
+  const idsIn = (list) => rowsAt(content, list).map((row) => own(row, ROW_ID));
+  return withRowIds(incident, settled, prefix, Object.fromEntries(trackedLists.map((list) => [list, idsIn(list)])));
 };
 
 /** The paths at which some edited content differs from a case, once the form has settled. */
-export const editedPaths = (type, incident, content) => pathsMoved(incident, editedCase(type, incident, content));
+export const editedPaths = (type, incident, content) => changedPaths(incident, editedCase(type, incident, content));
 
 const changesAt = (paths, edited) => {
   const changes = {};
@@ -50,7 +51,7 @@ const changesAt = (paths, edited) => {
 /** The entries, with lists whole, that would turn a case into some edited content. A cleared or newly hidden answer is null. */
 export const changesBetween = (type, incident, content) => {
   const edited = editedCase(type, incident, content);
-  return changesAt(topPathsMoved(incident, edited), edited);
+  return changesAt(changedTopPaths(incident, edited), edited);
 };
 
 // A row that a colleague has removed since is added back whole, or if both removed it, left alone.
@@ -59,7 +60,8 @@ const rowChangesAt = (paths, edited, present) => {
   for (const path of paths) {
     const { top: list, rowId, key } = splitPath(path);
     const rowPath = `${list}.${rowId}`;
-    const [row, isThere] = [valueAt(edited, rowPath), Boolean(valueAt(present, rowPath))];
+    const row = valueAt(edited, rowPath);
+    const isThere = Boolean(valueAt(present, rowPath));
     const note = (action, values) => changes.set(rowPath, { list, rowId, action, ...(values && { values }) });
     if (row && isThere) note('change', key ? { ...changes.get(rowPath)?.values, [key]: valueAt(edited, path) } : row);
     else if (row) note('add', row);
@@ -74,7 +76,7 @@ const rowChangesAt = (paths, edited, present) => {
  */
 export const correctionFor = (type, { base, content }, present, prefix) => {
   const edited = editedCase(type, base, content, prefix);
-  const paths = pathsMoved(base, edited);
+  const paths = changedPaths(base, edited);
   const isInRow = (path) => splitPath(path).rowId !== undefined;
   const whole = paths.filter((path) => !isInRow(path));
   return { changes: changesAt(whole, edited), rows: rowChangesAt(paths.filter(isInRow), edited, present) };

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { changesBetween, clashingPaths, contentOf, correctedCase, correctionFor, withChanges } from './changes.js';
 import { decideCorrection } from './correct.js';
 import { filed, INJURED, decided, investigator } from './fixtures.js';
-import { pathsMoved } from './revisions.js';
+import { changedPaths } from './revisions.js';
 import { threadsOf } from './threads.js';
 
 const caseContext = filed({ content: { answers: { ...INJURED, cause: 'Wet floor' } } });
@@ -27,7 +27,7 @@ test('an edit clashes only where someone else gave the same entry a different va
   const mine = edited({ title: 'Fall', location: 'Gate 4', answers: { cause: 'Ice' } });
   const present = edited({ title: 'Fall', location: 'Gate 5', severity: 'high' });
   const after = correctedCase(type, present, correctionFor(type, { base: incident, content: mine }, present));
-  assert.deepEqual(clashingPaths(pathsMoved(present, after), incident, present), ['location']);
+  assert.deepEqual(clashingPaths(changedPaths(present, after), incident, present), ['location']);
 });
 
 test('a minute that is changed and changed back is no change, on the phone or on the server', () => {

@@ -119,9 +119,10 @@ export const checkReport = (report, { type, now, mediaCount }) => {
 export const suggestTitle = (type, { answers, location, severity, siteId } = {}) => {
   const form = compileForm(type.fields);
   const first = form.top.nodes.find(({ field, kind }) => kind.suggestsTitle && field.required)?.field;
-  const choice = first
-    ? formatAnswer(first, own(settle(form, answers, { severity: severity ?? type.defaultSeverity, siteId }).answers, first.key))
-    : '';
+  const context = { severity: severity ?? type.defaultSeverity, siteId };
+  const choice = first && formatAnswer(first, own(settle(form, answers, context).answers, first.key));
   const what = choice && fold(choice) !== 'other' ? `${type.name}: ${choice}` : type.name;
-  return shorten(typeof location === 'string' && isAnswered(location) ? `${what} at ${location.trim().replace(/\s+/g, ' ')}` : what, MAX_TITLE);
+  const hasLocation = typeof location === 'string' && isAnswered(location);
+  const where = hasLocation ? ` at ${location.trim().replace(/\s+/g, ' ')}` : '';
+  return shorten(what + where, MAX_TITLE);
 };

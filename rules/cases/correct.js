@@ -11,7 +11,7 @@ import { isLessSevere, runAutomations } from './automations.js';
 import { answersInput, occurredAtProblem, reportInput, versionInput } from './content.js';
 import { addStep, begin } from './decision.js';
 import { checkChangedAnswers } from './form.js';
-import { changedCase, CORRECTABLE, isWithin, pathsMoved, withRevisions } from './revisions.js';
+import { changedCase, CORRECTABLE, isWithin, changedPaths, withRevisions } from './revisions.js';
 import { assertRowsKept, pathsOfRowChanges, rowChangesInput, withRowChanges } from './row-changes.js';
 
 const changesInput = z.strictObject({
@@ -40,7 +40,7 @@ const readChanges = (given) => {
   return data;
 };
 
-const assertUnmoved = (incident, paths, { baseVersion, follows = [] }) => {
+const assertUnchanged = (incident, paths, { baseVersion, follows = [] }) => {
   const isUnseen = ([, { version, writeId }]) => version > baseVersion && !follows.includes(writeId);
   const unseen = Object.entries(incident.revisions).filter(isUnseen);
   const isStale = (path) => unseen.some(([other]) => isWithin(path, other) || isWithin(other, path));
@@ -49,11 +49,11 @@ const assertUnmoved = (incident, paths, { baseVersion, follows = [] }) => {
   }
 };
 
-// What a request asks for, with each list that it touches whole.
+// The request as plain changes: its changes to single rows are applied, giving whole lists.
 const readRequest = (incident, request) => {
   const { answers = {}, ...plain } = readChanges(request.changes);
   const paths = [...Object.keys(plain), ...Object.keys(answers).map((key) => `answers.${key}`), ...pathsOfRowChanges(request.rows)];
-  assertUnmoved(incident, paths, request);
+  assertUnchanged(incident, paths, request);
   if (isRetyped(incident.occurredAt, plain.occurredAt)) delete plain.occurredAt;
   const changes = withRowChanges(incident, { ...plain, answers }, request.rows);
   return changes.persons ? { ...changes, ...readChanges({ persons: changes.persons }) } : changes;
@@ -78,10 +78,10 @@ export const decideCorrection = (caseContext, actor, request, now) => {
   const changes = { ...plain, answers };
   const after = changedCase(incident, changes, request.id);
   assertRowsKept(after, request.rows);
-  const moved = pathsMoved(incident, after);
-  if (moved.length === 0) throw invalid({ changes: 'Nothing is different from the report as it stands.' });
+  const changed = changedPaths(incident, after);
+  if (changed.length === 0) throw invalid({ changes: 'Nothing is different from the report as it stands.' });
   // An answer that this correction hides is cleared too, and someone else may have given it since.
-  assertUnmoved(incident, moved, request);
+  assertUnchanged(incident, changed, request);
 
   const revised = withRevisions(incident, changes, { writeId: request.id, corrected: true });
   return runAutomations(addStep(begin(incident), 'correct', revised, { reason: request.reason }), caseContext, incident, request.id);

@@ -12,6 +12,12 @@ export const splitPath = (path) => {
   return { top: answerKey === undefined ? first : `answers.${answerKey}`, answerKey, rowId, key };
 };
 
+/** Whether a path names a whole row, and not a list or one of the row's values. */
+export const isRowPath = (path) => {
+  const { rowId, key } = splitPath(path);
+  return rowId !== undefined && key === undefined;
+};
+
 /** Whether a value is a list of rows, and not of options. */
 export const isRows = (value) => Array.isArray(value) && value.length > 0 && value.every(isMap);
 
@@ -54,12 +60,12 @@ export const withRows = (report, list, rows) => {
 const valueIn = (row, key) => (own(row, key) === '' ? null : own(row, key));
 
 /** The keys at which two rows differ. */
-export const keysMoved = (was, is) => Object.keys({ ...was, ...is }).filter((key) => !isSame(valueIn(was, key), valueIn(is, key)));
+export const changedKeys = (was, is) => Object.keys({ ...was, ...is }).filter((key) => !isSame(valueIn(was, key), valueIn(is, key)));
 
-// Any pairing beats none, so rows with nothing in common still go by position.
-const likeness = (was, is) => 1.01 - keysMoved(was, is).length / Math.max(Object.keys({ ...was, ...is }).length, 1);
+// The share of values that two rows have in common, plus 0.01 so that even wholly different rows are paired by position.
+const likeness = (was, is) => 1.01 - changedKeys(was, is).length / Math.max(Object.keys({ ...was, ...is }).length, 1);
 
-/** For each row of a list that replaced another whole, the position of the row that it continues, or undefined. Order is kept. */
+/** For each row of `after`, the position of the row in `before` that it is a version of, or undefined if it is new. Order is kept. */
 export const matchRows = (before, after) => {
   // best[i][j] is the greatest total likeness that the rows from before[i] and after[j] on can reach.
   const best = Array.from({ length: before.length + 1 }, () => new Array(after.length + 1).fill(0));
@@ -96,9 +102,11 @@ export const withRowIds = (before, after, prefix, known) => {
 };
 
 /** The paths at which a list differs between two reports: each row that came or went, and each changed value of a row that stayed. */
-export const rowPathsMoved = (before, after, list) => {
+export const changedRowPaths = (before, after, list) => {
   const [was, is] = [rowsById(before, list), rowsById(after, list)];
-  return [...new Set([...was.keys(), ...is.keys()])].flatMap((id) =>
-    was.has(id) && is.has(id) ? keysMoved(was.get(id), is.get(id)).map((key) => `${list}.${id}.${key}`) : [`${list}.${id}`]
-  );
+  const ids = new Set([...was.keys(), ...is.keys()]);
+  return [...ids].flatMap((id) => {
+    if (!was.has(id) || !is.has(id)) return [`${list}.${id}`];
+    return changedKeys(was.get(id), is.get(id)).map((key) => `${list}.${id}.${key}`);
+  });
 };

@@ -6,7 +6,7 @@ import { is, need } from '../starters/parts.js';
 import { clashingPaths, correctedCase, correctionFor, editableOf } from './changes.js';
 import { correctionInput, decideCorrection } from './correct.js';
 import { ANA, BO, CASUALTIES, CY, decided, director, filed, refusalOf, uuid } from './fixtures.js';
-import { pathsMoved, removedRows, revisionsOf } from './revisions.js';
+import { changedPaths, removedRows, revisionsOf } from './revisions.js';
 import { idsAt, rowsAt, withRows } from './rows.js';
 import { decideTransition } from './transition.js';
 
@@ -86,7 +86,7 @@ test('corrections conflict on the same value, and on a row that one of them remo
 test('whoever changed a row that was removed meanwhile is told, and can put it back whole', () => {
   const seen = correct(start, edit(removing(1)));
   const request = edit(changing(1, { care: 'Ice' }), { seen });
-  const paths = pathsMoved(seen.incident, correctedCase(start.type, seen.incident, request));
+  const paths = changedPaths(seen.incident, correctedCase(start.type, seen.incident, request));
   assert.deepEqual(clashingPaths(paths, start.incident, seen.incident), [`${LIST}.1`]);
   assert.deepEqual(correct(seen, request).incident.answers.injured, [ANA, CY, { name: 'Bo', care: 'Ice' }]);
 });

@@ -7,7 +7,7 @@ import { enterStatus } from './due.js';
 // A phone's clock can be wrong, but a report cannot have been begun or filed after it arrived.
 const noLaterThan = (time, limit) => (time && new Date(time) < new Date(limit) ? time : limit);
 
-/** Files a report as a case, in the workflow's first status. Its number is the store's to give. */
+/** Files a report as a case, in the workflow's first status. The database gives it its number. */
 export const decideSubmit = (caseContext, actor, request, now) => {
   const { type, workflow } = caseContext;
   const { content, fields } = checkReport(request.content, { type, now, mediaCount: request.mediaCount });

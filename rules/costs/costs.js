@@ -44,7 +44,7 @@ export const expenseInput = z
     return { ...expense, amount };
   });
 
-// The date in UTC passes too, since that is the today of many programs.
+// Today's date in UTC is accepted too, since many API clients send that.
 const futureDateProblem = (day, { now, zone }) =>
   [zone, 'UTC'].every((place) => day > dateInZone(Date.parse(now) + 5 * MINUTE, place)) && 'This is in the future. Check the date.';
 
@@ -59,7 +59,8 @@ export const decideWorkedAt = ({ startedAt, date: day }, clock) => {
   });
   const madeAt = timeMade(clock, clock.now);
   const isOtherDay = day && day !== dateInZone(madeAt, clock.zone);
-  return startedAt ?? (isOtherDay ? toIso(Date.parse(startOfDay(day, clock.zone)) + 12 * HOUR) : madeAt);
+  if (startedAt) return startedAt;
+  return isOtherDay ? toIso(Date.parse(startOfDay(day, clock.zone)) + 12 * HOUR) : madeAt;
 };
 
 /** When a stored entry's work was done, in words: a timer's start, or else just the day. */

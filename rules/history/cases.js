@@ -1,4 +1,4 @@
-import { pathsMoved } from '../cases/revisions.js';
+import { changedPaths } from '../cases/revisions.js';
 import { idsAt, listsIn, rowsAt, splitPath, withRowIds } from '../cases/rows.js';
 import { compileForm } from '../forms/compile.js';
 import { quote } from '../forms/values.js';
@@ -6,10 +6,10 @@ import { capitalize, countOf } from '../text.js';
 import { formatDateTime } from '../time/clock.js';
 import { describeChange } from './entries.js';
 
-// Longer values would bury the sentence, so they go beneath it.
+// Longer values go on lines of their own, beneath the sentence.
 const SHORT = 60;
 
-// The case's entries before and after an event. One of version 1.0.0 does not say which rows of a list came or went.
+// The case's entries before and after an audit event. Events from version 1.0.0 have no `rowIds`, so their rows are matched here.
 const statesOf = ({ before, after }) => {
   if (after.rowIds) return [before, after];
   const unresized = listsIn(after).filter((list) => rowsAt(before, list).length === rowsAt(after, list).length);
@@ -20,7 +20,7 @@ const changesOf = (event, context) => {
   const [before, after] = statesOf(event);
   const order = [...compileForm(context.type.fields).questions.keys()];
   const placeOf = (path) => order.indexOf(splitPath(path).answerKey);
-  return pathsMoved(before, after)
+  return changedPaths(before, after)
     .sort((a, b) => placeOf(a) - placeOf(b))
     .map((path) => {
       const change = describeChange(path, before, after, context);
@@ -34,7 +34,7 @@ const inOneLine = ({ name, was, is }, verb) => {
   return is.given ? `${name} ${verb} from ${was.text} to ${is.text}` : `${name} cleared (it was ${was.text})`;
 };
 
-// A change's sentence, and then what stands beneath it.
+// A change as `[sentence, ...details]`.
 const wordsOf = (change, verb) => {
   const { name, was, is } = change;
   if (change.isShort) return [inOneLine(change, verb)];
@@ -63,7 +63,7 @@ const correct = (event, context) => {
     changes.length === 1
       ? wordsOf(changes[0], 'corrected')
       : [`${countOf(changes.length, 'entry', 'entries')} corrected`, ...linesOf(changes, 'corrected')];
-  // The move that this was part of tells the note.
+  // A correction made during a transition has the transition's note as its reason, and that note is shown there.
   return { sentence, details, ...(context.movedTo && { reason: `Changed while moving to ${context.movedTo}` }) };
 };
 

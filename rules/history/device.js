@@ -5,7 +5,7 @@ const NOTICEABLE = 2 * MINUTE;
 
 const differ = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) >= NOTICEABLE;
 
-// Every browser also claims to be those after it, and every phone the system after its own.
+// The first match wins. Order matters, since Edge's user agent also names Chrome and Safari, and Android's also names Linux.
 const BROWSERS = { Edg: 'Edge', OPR: 'Opera', Firefox: 'Firefox', FxiOS: 'Firefox', CriOS: 'Chrome', Chrome: 'Chrome', Safari: 'Safari' };
 const SYSTEMS = { iPhone: 'iPhone', iPad: 'iPad', Android: 'Android', Windows: 'Windows', CrOS: 'ChromeOS', 'Mac OS': 'macOS', Linux: 'Linux' };
 

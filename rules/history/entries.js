@@ -1,5 +1,5 @@
 // A report's entries as people read them. A path is `location`, `answers.injured.<row>.name` and so on, as in a case's `revisions`.
-import { idsAt, splitPath, valueAt } from '../cases/rows.js';
+import { idsAt, isRowPath, splitPath, valueAt } from '../cases/rows.js';
 import { compileForm } from '../forms/compile.js';
 import { formatAnswer, rowTitle } from '../forms/format.js';
 import { isAnswered, own } from '../forms/values.js';
@@ -77,9 +77,8 @@ export const rowTitleAt = (path, type, ...reports) => {
 
 /** How an entry differs between two reports: `{ label, was, is }`, and for a whole row the `verb` "added" or "removed". */
 export const describeChange = (path, before, after, context) => {
-  const { rowId, key } = splitPath(path);
   const [was, is] = [before, after].map((report) => describeEntryIn(report, path, context));
   const row = rowTitleAt(path, context.type, after, before);
-  const verb = rowId !== undefined && key === undefined ? (valueAt(after, path) ? 'added' : 'removed') : undefined;
-  return { label: verb || !row ? (row ?? is.label) : `${row}: ${is.label}`, verb, was, is };
+  if (!isRowPath(path)) return { label: row ? `${row}: ${is.label}` : is.label, verb: undefined, was, is };
+  return { label: row ?? is.label, verb: valueAt(after, path) ? 'added' : 'removed', was, is };
 };

@@ -28,9 +28,9 @@ const sourceUpdate = ({ before, after }, { subject: { name } }) => {
 
 const namedBy = ({ eventType }) => quote(titleOf(shownEvent({ eventType })));
 
-const aboutEvent =
+const aboutExternalEvent =
   (happened) =>
-  (_event, { subject }) =>
+  (_auditEvent, { subject }) =>
     `Event ${namedBy(subject)} from ${subject.sourceName} ${happened}`;
 
 const receive = ({ after }, { zone }) => {
@@ -42,14 +42,15 @@ const receive = ({ after }, { zone }) => {
   };
 };
 
-const adopt = (event, context) => describeAnyEvent({ ...event, before: shownEvent(event.before), after: shownEvent(event.after) }, context, 'Event');
+const adopt = (auditEvent, context) =>
+  describeAnyEvent({ ...auditEvent, before: shownEvent(auditEvent.before), after: shownEvent(auditEvent.after) }, context, 'Event');
 
 export default {
   source: {
     label: 'Integrations',
     noun: 'Source',
     icon: 'power-plug-outline',
-    actions: { create: sourceCreate, update: sourceUpdate, rotate: (_event, { subject }) => `Secret of ${quote(subject.name)} replaced` },
+    actions: { create: sourceCreate, update: sourceUpdate, rotate: (_auditEvent, { subject }) => `Secret of ${quote(subject.name)} replaced` },
   },
   event: {
     label: 'External events',
@@ -58,10 +59,10 @@ export default {
     actions: {
       receive,
       adopt,
-      convert: aboutEvent('taken into a draft'),
-      file: aboutEvent('became an incident'),
-      dismiss: aboutEvent('dismissed'),
-      return: aboutEvent('returned to the inbox'),
+      convert: aboutExternalEvent('taken into a draft'),
+      file: aboutExternalEvent('became an incident'),
+      dismiss: aboutExternalEvent('dismissed'),
+      return: aboutExternalEvent('returned to the inbox'),
     },
   },
 };

@@ -26,7 +26,7 @@ const log = ({ after: { from, to } }) => ({
   details: [`Entries ${from} to ${to}`],
 });
 
-// The move that a note came with has told its words already.
+// A note written with a transition is shown on that transition, so its text is not repeated.
 const note = ({ after }, { movedTo }) =>
   movedTo
     ? `The note of the move to ${movedTo} was kept in Notes`

@@ -36,7 +36,9 @@ export const describeAnyEvent = ({ entity, action, before, after }, context, nou
   details: Object.entries(isMap(after) ? after : {})
     .filter(([key, value]) => !BOOKKEEPING.has(key) && !isSame(own(before, key), value) && !UUID.test(plain(value, context)))
     .map(([key, value]) => {
-      const [label, was, is] = [capitalize(spaced(key)), own(before, key), plain(value, context)];
+      const label = capitalize(spaced(key));
+      const was = own(before, key);
+      const is = plain(value, context);
       return was == null ? `${label}: ${is}` : `${label} changed from ${plain(was, context)} to ${is}`;
     }),
 });

@@ -11,11 +11,16 @@ const damage = ({ after: { sha256, found } }) => ({
   details: [`Its recorded SHA-256 is ${sha256}`],
 });
 
-const shown = (value) => (value == null ? 'nothing' : quote(typeof value === 'string' ? value : JSON.stringify(value)));
+const shown = (value) => {
+  if (value == null) return 'nothing';
+  return quote(typeof value === 'string' ? value : JSON.stringify(value));
+};
 
 const nameOfPart = (key, type) => {
   const [field, step] = pathOf(key);
-  return field === 'answers' && step ? quote(compileForm(type?.fields ?? []).questions.get(step)?.field.label ?? step) : capitalize(field);
+  if (field !== 'answers' || !step) return capitalize(field);
+  const question = compileForm(type?.fields ?? []).questions.get(step);
+  return quote(question?.field.label ?? step);
 };
 
 const mismatch = ({ after: { seq, logged, found } }, { type }) => ({

@@ -20,7 +20,8 @@ export const trailQuery = z
   .object({ ...page, entity: text(40).toLowerCase().optional(), actorId: id.optional(), from: bound('00:00:00.000'), to: bound('23:59:59.999') })
   .refine(...inOrder);
 
-const day = z.preprocess((typed) => typed || undefined, date.refine((given) => given >= '1971' && given < '9999', 'Check the year.').optional());
+const plausibleDate = date.refine((given) => given >= '1971' && given < '9999', 'Check the year.');
+const day = z.preprocess((typed) => typed || undefined, plausibleDate.optional());
 
 /** The days that the trail is filtered by. Either end may be open. */
 export const periodInput = z.object({ from: day, to: day }).refine(...inOrder);

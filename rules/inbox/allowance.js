@@ -1,8 +1,8 @@
 export const EVENTS_A_SECOND = 100;
 
 /**
- * A source's allowance. `wait(now)` gives the seconds to wait, or 0 if a delivery may come in and `spend` its count of events. A list that
- * goes over is let in whole and lengthens the wait after it, since its sender could never make it fit.
+ * A source's rate limit. `wait(now)` gives the seconds to wait, or 0 if a delivery may come in. `spend(count)` counts its events.
+ * A list longer than the limit is accepted whole and lengthens the next wait, since its sender could never make it fit.
  */
 export const createAllowance = () => {
   let [start, spent] = [-Infinity, 0];

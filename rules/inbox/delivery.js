@@ -18,7 +18,9 @@ const isWord = (value) => typeof value === 'number' || (typeof value === 'string
 const unpadded = (value) => (typeof value === 'string' ? value.split('\0').filter(Boolean).join(' ') : value);
 
 const listIn = (body, mapping) => {
-  const list = mapping.events ? (findAt(body, mapping.events) ?? (own(body, 'externalId') === undefined ? undefined : body)) : body;
+  // An event sent in our own format is read even if the mapping expects a list.
+  const ownFormat = own(body, 'externalId') === undefined ? undefined : body;
+  const list = mapping.events ? (findAt(body, mapping.events) ?? ownFormat) : body;
   return typeof list === 'object' && list !== null ? [list].flat() : undefined;
 };
 
@@ -29,26 +31,21 @@ const unlessSecret = (path = '', value) => {
 };
 
 const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
-  // The first cut bounds the work, and lies so far past the second that no secret is kept in part.
-  const kept = (value) =>
-    isWord(value)
-      ? shorten(
-          keptText(
-            String(value)
-              .trim()
-              .slice(0, 8 * MAX_WORD),
-            hidden
-          ),
-          MAX_WORD
-        )
-      : '';
+  const kept = (value) => {
+    if (!isWord(value)) return '';
+    // Secrets are removed before the text is shortened, so that none is kept in part. The generous first cut only bounds the work.
+    const start = String(value)
+      .trim()
+      .slice(0, 8 * MAX_WORD);
+    return shorten(keptText(start, hidden), MAX_WORD);
+  };
   const mappedId = mapping.externalId && findAt(entry, mapping.externalId);
   const sentId = mappedId ?? own(entry, 'externalId');
   if (!isWord(sentId)) return { externalId: `No id, as text or a number, was found at ${quote(mapping.externalId ?? 'externalId')}.` };
   // Bytes that were not text all arrive as U+FFFD, so such an id might pass for another event's.
   if (String(sentId).includes('\ufffd')) return { externalId: 'The id is not UTF-8 text. Name its charset in the Content-Type header.' };
 
-  // What a list's events share, such as their site, may stand once beside the list. Their id may not, or they would be taken for one.
+  // A part that all events share, such as the site, may stand once outside the list. The id may not, or they would look like duplicates.
   const mapped = (path) => path && unlessSecret(path, findAt(entry, path) ?? findAt(body, path));
   const find = (part) => unpadded(mapped(mapping[part]) ?? own(entry, part));
   const siteName = kept(find('siteName'));
@@ -72,8 +69,8 @@ const readEntry = (entry, body, { mapping, sites, now, hidden }) => {
 export const countEvents = (body, mapping) => Math.min(listIn(body, mapping)?.length ?? 0, MAX_EVENTS);
 
 /**
- * Reads a delivery through a `mapping`: `{ found, problem }`. Each of `found` is an `{ event, identity, recurrence }`, and two events
- * are the same only if their identities are, after `asFiring`. One unreadable event does not cost the others; `problem` then says what was wrong with the first.
+ * Reads a delivery through a `mapping`, as `{ found, problem }`. Each of `found` is `{ event, identity, recurrence }`: `identity` tells
+ * duplicates, and `recurrence` is for `asFiring`. Unreadable events are skipped, and `problem` says what was wrong with the first.
  */
 export const readDelivery = (body, setting) => {
   const { events: listPath } = setting.mapping;
@@ -93,8 +90,8 @@ export const readDelivery = (body, setting) => {
 };
 
 /**
- * Some senders use one id for every firing of an alarm. Gives what `readDelivery` found, as `id@time` if it is another firing than the
- * `first` under its id. That is `{ occurredAt, sentTime }`, with what its payload holds where the mapping now looks for the time.
+ * Some senders use one id for every firing of an alarm, so a later firing gets the id `id@time`. `first` is the stored event with
+ * that id, if any, as `{ occurredAt, sentTime }`; `sentTime` is what its payload holds at the mapping's time path.
  */
 export const asFiring = (found, first) => {
   const { event, recurrence } = found;
@@ -109,5 +106,6 @@ export const pathChoices = (sample, mapping, part) => {
   const list = mapping.events && listIn(sample, mapping);
   const besideList = list && part !== 'externalId' ? pathsOf(sample).filter(({ path }) => !path.startsWith(`${mapping.events}.`)) : [];
   const within = pathsOf((list || listIn(sample, {}))?.[0]);
-  return [...within, ...besideList.filter(({ path }) => !within.some((other) => other.path === path))].filter(({ value }) => isWord(value));
+  const onlyBeside = besideList.filter(({ path }) => !within.some((other) => other.path === path));
+  return [...within, ...onlyBeside].filter(({ value }) => isWord(value));
 };

@@ -44,7 +44,7 @@ export const inboxQuery = z.object({
 
 const word = z.union([z.string(), z.number()]);
 
-/** What a source with no mapping takes. It only describes: `readDelivery` does the reading. */
+/** The event that a source with no mapping takes, for the API's documentation. `readDelivery` does the reading. */
 export const plainEvent = z
   .object({ externalId: word, eventType: word.optional(), occurredAt: word.optional(), siteName: word.optional(), payload: z.unknown().optional() })
   .describe("One event, a list of them, or any JSON that the source's mapping reads.");

@@ -28,7 +28,8 @@ export const findAt = (value, path) => {
 export const pathsOf = (payload) => {
   const found = [];
   const enter = (value, prefix) => {
-    const entries = Array.isArray(value) ? Object.entries(value.slice(0, 1)) : isBranch(value) ? Object.entries(value) : [];
+    if (!isBranch(value)) return;
+    const entries = Object.entries(Array.isArray(value) ? value.slice(0, 1) : value);
     for (const [key, inner] of entries) {
       if (found.length < MOST_OFFERED && prefix.length + key.length <= MAX_PATH) found.push({ path: prefix + key, value: inner });
     }

@@ -1,4 +1,4 @@
-// A sender cannot change what it sends, so what could not be stored is spelled out instead of refused.
+// A sender cannot change what it sends, so characters that cannot be stored are escaped instead of refused.
 import { isMap, isSame, own, shorten } from '../forms/values.js';
 import { Problem } from '../problem.js';
 import { holdsSecret } from './secret-names.js';
@@ -81,13 +81,13 @@ export const keptPayload = (value, hidden, depth = 0, parent = '') => {
   return Object.fromEntries(kept);
 };
 
-/** An event, or some of its columns, as it may be shown. The record cannot lose a secret that was once stored, so each reading removes it. */
-export const shownEvent = (event) => {
-  const sent = SENT_PARTS.filter((part) => own(event, part) !== undefined);
-  return event && { ...event, ...Object.fromEntries(sent.map((part) => [part, keptPayload(event[part])])) };
+/** An external event, or some of its columns, without secrets. A secret that was once stored stays in the record, so each read removes it. */
+export const shownEvent = (externalEvent) => {
+  const sent = SENT_PARTS.filter((part) => own(externalEvent, part) !== undefined);
+  return externalEvent && { ...externalEvent, ...Object.fromEntries(sent.map((part) => [part, keptPayload(externalEvent[part])])) };
 };
 
-/** An audit event as it may be shown. A leaf is given whole or not at all, so one that holds a sender's secret is `withheld`. */
+/** An audit event as it may be shown. Editing it would break its hash, so one that holds a sender's secret is `withheld` whole. */
 export const withoutSendersSecrets = (auditEvent) => {
   const isWhole = auditEvent.entity !== 'event' || [auditEvent.before, auditEvent.after].every((part) => isSame(shownEvent(part), part));
   return isWhole ? auditEvent : { ...auditEvent, before: null, after: null, withheld: true };

@@ -12,15 +12,15 @@ const CODE = /(access|auth|authori[sz]ation|duress|otp|pin|recovery|verification
 // `token_type` and `password_changed_at` say something about a secret, and do not hold it.
 const ABOUT_A_SECRET =
   /(^| )(type|kind|count|length|status|at|date|time|timestamp|expires|expiring|expiry|expires in|ttl|policy|name|owner|holder|by|method|result|reason|reader)$/;
-// Door controllers call a badge a token, and a terminal a pin.
+// Names that only sound secret: door controllers call a badge a token, and a wiring terminal a pin.
 const NAMESAKE = /(visitor|guest|parking|boarding|day|gate) pass$|token (id|number|serial)$|(gpio|input|output|relay|map) pin$/;
 const TALLY = /(attempts|failures)$/;
 const OUTCOME = /^(granted|denied|allowed|accepted|rejected|failed|failure|success|succeeded|successful)( |$)/i;
 
-// An object under one of these tells of a whole sign-in. Its parts that say who and how are kept, and any other part is taken for a secret.
+// An object under one of these keys describes a sign-in. Its parts that say who and how are kept, and the rest count as secret.
 const SIGN_IN = /(^| )(auth|authori[sz]ation|authentication|credentials?)$/;
 const WHO = /(^| )(id|user|username|cardholder|(card|badge) number)$/;
-// `auth_header` and `X-Hub-Signature-256` are named by the words before these.
+// Endings to ignore: `auth_header` is judged as `auth`, and `X-Hub-Signature-256` as `x hub signature`.
 const PACKAGING = /( (header|value|string|hash|hex|base|b|sha|md|v))+$/;
 
 const wordsOf = (name) =>

@@ -19,7 +19,7 @@ const withIsoDate = (spelled) =>
 const [EARLIEST, LATEST] = [Date.UTC(2000, 0), Date.UTC(2200, 0)];
 const isPlausible = (time) => time >= EARLIEST && time < LATEST;
 
-// Seconds, milliseconds, microseconds or nanoseconds: in one unit at most does a count fall between EARLIEST and LATEST.
+// A count since 1970 may be in seconds, milliseconds, microseconds or nanoseconds. At most one of them gives a plausible time.
 const readCount = (count) => [count * 1000, count, count / 1e3, count / 1e6].map(Math.round).find(isPlausible);
 
 // A fraction belongs to the last unit given, so 09:30.5 is half a minute past 09:30.
@@ -48,7 +48,8 @@ const readIso = (spelled, zone, now) => {
   const elapsed = sinceMidnight(hours, minutes, seconds, fraction);
   if (!given || year < 1970 || year > 9998 || elapsed > DAY) return null;
   const wall = Date.parse(given) + elapsed;
-  if (sign) return { time: wall - (sign === '+' ? 1 : -1) * (Number(east) * 60 + Number(eastMinutes)) * MINUTE };
+  const offset = (Number(east) * 60 + Number(eastMinutes)) * MINUTE;
+  if (sign) return { time: sign === '+' ? wall - offset : wall + offset };
   if (utc) return { time: wall };
   const read = readWallTime(wall, zone, now);
   return hours ? read : { ...read, note: 'The sender gave a date with no time of day.' };

@@ -61,7 +61,8 @@ export const signNote = (text, key, sign) => {
 
 /** Splits a note into its `text` and `signatures`, each `{ name, id, signature }`, without checking any of them. */
 export const splitNote = (note) => {
-  const gap = typeof note === 'string' && note.endsWith('\n') && !FORBIDDEN.test(note) ? note.lastIndexOf('\n\n') : -1;
+  const isWellFormed = typeof note === 'string' && note.endsWith('\n') && !FORBIDDEN.test(note);
+  const gap = isWellFormed ? note.lastIndexOf('\n\n') : -1;
   const lines = gap < 0 ? [] : note.slice(gap + 2, -1).split('\n');
   if (lines.length === 0 || lines.length > MAX_SIGNATURES || !lines.every((line) => SIGNATURE.test(line))) {
     throw new ProofError('This is not a signed note.');

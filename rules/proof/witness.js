@@ -1,7 +1,7 @@
 // A phone as a witness. It pins the key, keeps checkpoints that it has seen, and accepts a new one only with proof that it adds to the last.
 //
-// The server's owner can sign anything, an acknowledgement included. So following one is never silent: it counts once, must be newer
-// than all the phone has seen, and leaves a `change` that keeps the old checkpoint and stays in view until the member has read it.
+// Whoever runs the server can sign anything, even a director's acknowledgement of a changed record. So an acknowledgement counts only
+// once, must be new to this phone, and leaves a `change` that keeps the old checkpoint and is shown until the member has read it.
 import { utf8 } from '@scure/base';
 import { decodeProof, openCheckpoint, originOf, readCheckpoint } from './checkpoint.js';
 import { merkle } from './merkle.js';
@@ -20,18 +20,19 @@ const WHY = {
 
 // One checkpoint is kept for each doubling of distance from the newest, so a few dozen span the whole log.
 const withCheckpoint = (seen, { note, size }, at) => {
-  const rung = (older) => Math.floor(Math.log2(size - older.size));
+  const doublings = (older) => Math.floor(Math.log2(size - older.size));
   const earlier = seen.filter((older) => older.size < size);
-  return [{ note, size, at }, ...earlier.filter((older, index) => index === earlier.length - 1 || rung(older) !== rung(earlier[index + 1]))];
+  const isKept = (older, index) => index === earlier.length - 1 || doublings(older) !== doublings(earlier[index + 1]);
+  return [{ note, size, at }, ...earlier.filter(isKept)];
 };
 
 const provenBreaks = async (ask, checkpoint) =>
   (await ask('/record/breaks', { size: checkpoint.size })).map(({ leaf, proof }) => {
-    const event = JSON.parse(leaf);
-    if (!merkle.verifyInclusion(merkle.leafHash(utf8.decode(leaf)), event.seq, checkpoint, decodeProof(proof))) {
-      throw new ProofError(`Entry ${event.seq} is not the one that was signed.`);
+    const auditEvent = JSON.parse(leaf);
+    if (!merkle.verifyInclusion(merkle.leafHash(utf8.decode(leaf)), auditEvent.seq, checkpoint, decodeProof(proof))) {
+      throw new ProofError(`Entry ${auditEvent.seq} is not the one that was signed.`);
     }
-    return event;
+    return auditEvent;
   });
 
 const newestHeld = async (seen, holds) => {
@@ -68,17 +69,19 @@ const afterDivergence = async (witness, served, holds, { memberId, now }) => {
   const shown = { ...witness, breaks: served.breaks };
   const keyChanged = served.key !== witness.key;
   if (!acknowledgement) {
-    const why = keyChanged ? WHY.key : served.checkpoint.size < witness.seen[0].size ? WHY.shorter : WHY.rewritten;
-    return failed(shown, witness.failure?.overreach ? WHY.overreach : why, now);
+    if (witness.failure?.overreach) return failed(shown, WHY.overreach, now);
+    if (keyChanged) return failed(shown, WHY.key, now);
+    return failed(shown, served.checkpoint.size < witness.seen[0].size ? WHY.shorter : WHY.rewritten, now);
   }
 
   const isOwn = witness.ownIds.includes(acknowledgement.id);
   if (acknowledgement.actorId === memberId && !isOwn) return failed(shown, WHY.impersonated, now);
 
-  // A restore or resumption says how much of the log it kept, and the older checkpoints put that to the test.
+  // A restore or resumption claims to have kept the log up to some size. It overreaches if a checkpoint within that size no longer holds.
   const unchanged = await newestHeld(witness.seen, holds);
   const claims = fresh.map(({ after }) => after?.kept).filter(Number.isInteger);
-  const overreach = claims.length > 0 && witness.seen.some(({ size }) => size <= Math.min(...claims) && size > (unchanged?.size ?? 0));
+  const isLostDespiteClaim = ({ size }) => size <= Math.min(...claims) && size > (unchanged?.size ?? 0);
+  const overreach = claims.length > 0 && witness.seen.some(isLostDespiteClaim);
   if (overreach && !isOwn) {
     return failed({ ...shown, knownIds: [...witness.knownIds, ...fresh.map(({ id }) => id)] }, WHY.overreach, now, { overreach });
   }

@@ -2,7 +2,7 @@
 // /answers/injury. A part that only `after` has was added, and one that only `before` has was removed. Lists grow and shrink at their end.
 import { isMap, isSame, own } from '../forms/values.js';
 
-// The database copies the whole field for each part that it sets.
+// Past this many changed parts a value is stored whole, since the database copies the whole field for each part that it sets.
 const MOST_PARTS = 100;
 
 const mapOf = (value) => (isMap(value) ? value : {});
@@ -29,7 +29,8 @@ const withPart = (whole, [step, ...rest], value) => {
   const part = rest.length > 0 ? withPart(own(whole, step), rest, value) : value;
   if (Array.isArray(whole)) {
     if (part === undefined) return whole.slice(0, -1);
-    return step < whole.length ? whole.map((item, index) => (String(index) === step ? part : item)) : [...whole, part];
+    if (step < whole.length) return whole.map((item, index) => (String(index) === step ? part : item));
+    return [...whole, part];
   }
   const copy = { ...mapOf(whole), [step]: part };
   if (part === undefined) delete copy[step];
@@ -86,14 +87,16 @@ export const inParts = ({ before, after }, fields) =>
 export const inWhole = (event, was, is) => {
   const fields = pointersOf(event).map((pointer) => pathOf(pointer)[0]);
   if (fields.length === 0) return event;
-  const whole = (side, row) =>
-    Object.fromEntries([...Object.entries(mapOf(side)).filter(([key]) => !isPointer(key)), ...fields.map((field) => [field, own(row, field)])]);
+  const whole = (side, row) => {
+    const alreadyWhole = Object.entries(mapOf(side)).filter(([key]) => !isPointer(key));
+    return Object.fromEntries([...alreadyWhole, ...fields.map((field) => [field, own(row, field)])]);
+  };
   return { ...event, before: whole(event.before, was), after: whole(event.after, is) };
 };
 
 /**
- * Where an event's `before` is not what the earlier events made of its `row`: `{ logged, found }`, each from key to value. Otherwise null.
- * A field that the row lacks is not judged. An adoption is the record's own account of such a difference.
+ * Compares an event's `before` with the `row` that earlier events made. Gives `{ logged, found }` for the keys that differ, or null.
+ * A field that the row lacks is skipped. So is an `adopt` event, whose purpose is to record such a difference.
  */
 export const mismatchOf = (row, event) => {
   if (event.action === 'adopt') return null;
@@ -110,8 +113,8 @@ export const mismatchOf = (row, event) => {
 };
 
 /**
- * Whether the record accounts for a mismatch, by one of some entries of its own: one that names the event, or a later resumption
- * that did not keep the history as far as it. Events that were lost or changed leave mismatches behind them.
+ * Whether one of the record's own `entries` explains an event's mismatch: a `mismatch` entry that names the event, or a later
+ * `resume` whose intact history ends before it.
  */
 export const isAccountedFor = (event, entries) =>
   entries.some(({ seq, action, after }) =>

@@ -47,7 +47,7 @@ const assertShiftStands = (shift) => {
   if (shift.voidedAt) throw new Problem('refused', 'This shift was voided, so its entries can no longer change.');
 };
 
-// Only a device says when it wrote, and only a device can have been offline while a director ended the shift.
+// Only the app sends `madeAt`, and only the app can have been offline while a director ended the shift.
 const mayHaveMissedEnd = (shift, { madeAt }) => Boolean(madeAt) && shift.endedBy !== shift.memberId;
 
 /** A new entry, as `{ entry, extension }`. One from a device that had not heard of a director's end extends the shift to hold it. */

@@ -59,7 +59,8 @@ export const minutesBetween = (start, end) => Math.round((millis(end) - millis(s
 /** Minutes as "45 min", "9 h" or "1 h 30 min". */
 export const formatDuration = (minutes) => {
   const hours = Math.floor(minutes / 60);
-  return [hours > 0 && `${hours} h`, (minutes % 60 > 0 || hours === 0) && `${minutes % 60} min`].filter(Boolean).join(' ');
+  const rest = minutes % 60;
+  return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
 };
 
 /** How long ago a time was, in its largest unit: "just now", "5 min ago", "3 h ago", "12 d ago". */

@@ -17,8 +17,10 @@ export const isWhole = (date, clock) => isDate(date) && date >= '1970' && /^\d\d
 export const timesAt = (date, clock, zone) => (isWhole(date, clock) ? timesShowing(date, clock, zone) : []);
 
 /** The value for a typed date and clock. In an hour that the clocks repeat, it is the first pass unless `isSecond`. */
-export const fromWall = (date, clock, zone, isSecond = false) =>
-  date || clock ? (timesAt(date, clock, zone).at(isSecond ? -1 : 0) ?? `${date}T${clock}`) : undefined;
+export const fromWall = (date, clock, zone, isSecond = false) => {
+  if (!date && !clock) return undefined;
+  return timesAt(date, clock, zone).at(isSecond ? -1 : 0) ?? `${date}T${clock}`;
+};
 
 /**
  * A field's value after its site moves to another zone. A typed time keeps what it shows. One that was read off a clock, as "Now" is,

@@ -7,7 +7,7 @@ import VirtualList from './VirtualList';
 
 const idOf = (item) => item.id;
 
-// The list draws itself again as it scrolls. The rows that stay need not.
+// Memoized, because the list renders again on every scroll.
 const Row = memo(function Row({ render, item, index }) {
   return <Cell>{render(item, index)}</Cell>;
 });

@@ -8,7 +8,10 @@ import TextField from './TextField';
 // The decimal pad of an iPhone has no minus sign.
 const SIGNED_KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric', default: 'default' });
 
-const valueOf = (text) => (text.trim() === '' ? undefined : (readNumber(text, deviceLocale()).value ?? { typed: text }));
+const valueOf = (text) => {
+  if (text.trim() === '') return undefined;
+  return readNumber(text, deviceLocale()).value ?? { typed: text };
+};
 
 const textOf = (value) => {
   if (typeof value !== 'number') return String(value?.typed ?? value ?? '');

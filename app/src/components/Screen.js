@@ -12,7 +12,7 @@ import { RaisedInScreen } from './Overlay';
 import Stack from './Stack';
 import Text, { MostEnlarged } from './Text';
 
-// Near enough to tell whether a title fits on one line at its full size.
+// Rough widths in pixels, to estimate whether a title fits on one line at its full size.
 const LETTER_WIDTH = 14;
 const BUTTON_WIDTH = 56;
 

@@ -1,2 +1,2 @@
-// Android and browsers stack any number of modals. The iPhone's twin has them take turns.
+// Android and browsers stack any number of modals. SystemModal.ios.js shows them one at a time.
 export { Modal as default } from 'react-native';

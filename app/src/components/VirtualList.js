@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 
-// Otherwise a new first row would arrive above the top of the screen.
+// FlashList keeps the visible rows in place by default, which would hide a new first row above the top of the screen.
 const FROM_THE_TOP = { disabled: true };
 
 const VirtualList = (props) => <FlashList maintainVisibleContentPosition={FROM_THE_TOP} {...props} />;

@@ -9,7 +9,7 @@ const VirtualList = ({ ref, ...props }) => {
   const retry = useRef(null);
   useImperativeHandle(ref, () => list.current, []);
 
-  // FlatList cannot scroll to a row that it has not measured. Going to about its place has it drawn, and one more try is then exact.
+  // FlatList cannot scroll to a row that it has not measured. Scrolling to its estimated place renders it, and a second try is exact.
   const approach = ({ index, averageItemLength }) => {
     list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
     retry.current ??= setTimeout(() => {

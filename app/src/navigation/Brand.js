@@ -6,7 +6,7 @@ import { color } from '../utils/theme';
 
 export const BRAND_HEIGHT = 68;
 
-/** The ground of the tab bar where it stands at the side, with the app's name at its head. */
+/** The background of the tab bar on a wide screen, with the app's name at the top. */
 const Brand = ({ top }) => (
   <Ground style={{ paddingTop: top }} aria-hidden>
     <Name row>

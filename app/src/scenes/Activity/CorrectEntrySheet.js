@@ -10,7 +10,7 @@ import EntryFields from './EntryFields';
 const schema = activityInput.pick({ kind: true, start: true, end: true, note: true }).extend({ reason });
 
 const CorrectEntrySheet = ({ place, onClose }) => {
-  // The entry as the form began with it, so that a colleague's change meanwhile is not taken for one's own.
+  // The entry as it was when the form opened, so that a colleague's later change is not sent back as an edit.
   const [entry] = useState(place.entry);
   const form = useForm({
     schema,

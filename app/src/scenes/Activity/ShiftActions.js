@@ -14,7 +14,7 @@ import useForm from '../../utils/useForm';
 import ShiftSiteField from './ShiftSiteField';
 
 const CorrectSheet = ({ place, onClose }) => {
-  // The shift as the form began with it, so that a colleague's change meanwhile is not taken for one's own.
+  // The shift as it was when the form opened, so that a colleague's later change is not sent back as an edit.
   const [shift] = useState(place.shift);
   const form = useForm({
     schema: z.object({ siteId: id, start: time, reason, ...(shift.end && { end: time }) }),

@@ -26,7 +26,7 @@ const MostUrgent = ({ alerts: [first, ...others] }) => {
 /** The most urgent alert that this member has not acknowledged. */
 const AlertBanner = () => <MostUrgent alerts={useOpenAlerts()} />;
 
-/** The same for critical alerts alone. A case's Details have its alert and the button to acknowledge it, so there it makes way. */
+/** The same for critical alerts alone. It leaves out the alert of a case whose Details tab, which shows it too, is open. */
 export const CriticalBanner = () => {
   const { name, params } = useRoute();
   const isShownBelow = ({ incidentId }) => name === 'Case' && params.id === incidentId && (params.tab ?? 'details') === 'details';

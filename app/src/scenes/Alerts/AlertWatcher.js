@@ -5,11 +5,11 @@ import { isOverlayOpen } from '../../components/Overlay';
 import { useAlertEvents } from '../../recoil/alerts';
 import useOpenAlert from './useOpenAlert';
 
-/** Opens what a tapped notification is about, and speaks up inside the app where neither the system nor a banner does. */
+/** Opens what a tapped notification is about, and shows an alert inside the app if no notification or banner has. */
 const AlertWatcher = () => {
   const root = useContext(NavigationContainerRefContext);
 
-  const speakUp = useCallback(
+  const showInApp = useCallback(
     ({ title, body, data }, wasShown) => {
       const hasBanner = !isOverlayOpen() && (data.cause === 'critical' || root.getCurrentRoute()?.name === 'Home');
       if (!wasShown && !hasBanner) showMessage({ message: title, description: body, type: 'warning', duration: 7000 });
@@ -17,7 +17,7 @@ const AlertWatcher = () => {
     [root]
   );
 
-  useAlertEvents(useOpenAlert(), speakUp);
+  useAlertEvents(useOpenAlert(), showInApp);
   return null;
 };
 

@@ -9,7 +9,7 @@ const FAILURES = {
   abandoned: ['danger', 'The mail server did not take it within a day. Tell whoever runs your server.'],
 };
 
-/** Says of alert e-mails only what the server has seen. */
+/** The state of alert e-mails, as far as the server knows it. */
 const MailStatus = ({ byEmail }) => {
   const { email } = useMember();
   const { cause, outcome } = useLatestAlertMail(byEmail) ?? {};

@@ -60,16 +60,19 @@ const ActionSheet = ({ caseContext, action, onAssessRisk, onClose }) => {
     const { changes, rows } = correctionFor(type, { base: opened, content: { ...editableOf(opened), answers } }, opened, newId());
     return { answers: changes.answers, rows };
   };
-  const form = useForm({
-    initial: { answers: editableOf(opened).answers },
-    onSubmit: ({ answers, note, assignee }) =>
-      takeStep(caseContext, member, { to, label, ...changesOf(answers), note, assigneeId: assignee }).catch((problem) => {
-        const entries = Object.entries(problem.fields ?? {});
-        const isAnswer = ([path]) => path.startsWith('answers.');
-        setProblems(Object.fromEntries(entries.filter(isAnswer)));
-        throw problem.fields ? invalid(Object.fromEntries(entries.filter((entry) => !isAnswer(entry)))) : problem;
-      }),
-  });
+  const submit = async ({ answers, note, assignee }) => {
+    const step = { to, label, ...changesOf(answers), note, assigneeId: assignee };
+    try {
+      return await takeStep(caseContext, member, step);
+    } catch (problem) {
+      const entries = Object.entries(problem.fields ?? {});
+      const isAnswer = ([path]) => path.startsWith('answers.');
+      setProblems(Object.fromEntries(entries.filter(isAnswer)));
+      if (!problem.fields) throw problem;
+      throw invalid(Object.fromEntries(entries.filter((entry) => !isAnswer(entry))));
+    }
+  };
+  const form = useForm({ initial: { answers: editableOf(opened).answers }, onSubmit: submit });
   const [asked, setAsked] = useState(needs.fields);
   const unasked = Object.keys(problems)
     .map((path) => path.split('.')[1])

@@ -36,7 +36,7 @@ const BlockedActions = ({ caseContext }) => {
   const member = useMember();
   const [open, setOpen] = useState(false);
   const { actions, blockedActions: blocked } = useMemo(() => stepsFor(caseContext, member), [caseContext, member]);
-  // Another role's step is no news, unless it leaves someone who works cases with nothing to press.
+  // Steps for other roles are listed only when an investigator or director has no step of their own.
   const isWaiting = actions.length === 0 && !caseContext.incident.closedAt && CASE_ROLES.includes(member.role);
   const missed = blocked.filter(({ forRole }) => forRole || isWaiting);
   if (missed.length === 0) return null;

@@ -4,7 +4,7 @@ import Notice from '../../components/Notice';
 import { addNote } from '../../recoil/incidents';
 import useForm from '../../utils/useForm';
 
-/** Takes the place of a move that a colleague's has overtaken. The colleague's stands, and what was `typed` can become a note. */
+/** Shown when a colleague moved the case first. Their move stands, and what was `typed` here can become a note. */
 const OvertakenSheet = ({ caseContext, action, typed, onClose }) => {
   const text = `My move to ${action.to} was not applied, because someone else moved the case first.\n\n${typed}`;
   const form = useForm({ onSubmit: () => typed && addNote(caseContext, { text }) });

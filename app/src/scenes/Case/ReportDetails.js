@@ -21,8 +21,8 @@ import ReportRows, { RowValues } from './ReportRows';
 const LATE_MINUTES = 2;
 
 // Two short entries share a line, unless one needs the room to show its original.
-const Pair = ({ apart, children }) =>
-  apart ? (
+const Pair = ({ stacked, children }) =>
+  stacked ? (
     children
   ) : (
     <Stack row gap={16} align="flex-start">
@@ -85,11 +85,11 @@ const ReportDetails = ({ caseContext: stored }) => {
     <Stack gap={24}>
       <Stack gap={16}>
         <Entry caseContext={caseContext} path="title" />
-        <Pair apart={revisions.severity?.corrected}>
+        <Pair stacked={revisions.severity?.corrected}>
           <LabelledValue label="Type" value={caseContext.type.name} />
           <Entry caseContext={caseContext} path="severity" />
         </Pair>
-        <Pair apart={revisions.siteId?.corrected || revisions.location?.corrected}>
+        <Pair stacked={revisions.siteId?.corrected || revisions.location?.corrected}>
           <Entry caseContext={caseContext} path="siteId" />
           <Entry caseContext={caseContext} path="location" />
         </Pair>

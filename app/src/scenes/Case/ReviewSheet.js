@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { clashingPaths, correctedCase, correctionFor } from '#rules/cases/changes';
-import { pathsMoved } from '#rules/cases/revisions';
+import { changedPaths } from '#rules/cases/revisions';
 import { describeChange, describeEntryIn } from '#rules/history/entries';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -35,7 +35,7 @@ const Change = ({ change, first, clashes }) => {
 const ReviewSheet = ({ caseContext, correction, onReason, onSaved, onClose }) => {
   const { base, reason } = correction;
   const context = useEntryContext(caseContext);
-  // Once it is queued the case shows the correction as made, which would leave nothing here to read.
+  // While saving, compare with the case as it was: the queued correction is applied at once, and the list of changes would empty.
   const [sentFrom, setSentFrom] = useState(null);
   const form = useForm({
     initial: { reason },
@@ -46,7 +46,7 @@ const ReviewSheet = ({ caseContext, correction, onReason, onSaved, onClose }) =>
   });
   const present = form.busy ? sentFrom : caseContext.incident;
   const after = correctedCase(caseContext.type, present, correctionFor(caseContext.type, correction, present));
-  const paths = pathsMoved(present, after);
+  const paths = changedPaths(present, after);
   const clashes = clashingPaths(paths, base, present);
   const reasonField = form.field('reason');
 

@@ -81,7 +81,8 @@ const Viewfinder = ({ kind, setKind, kinds, room, onCapture, onRetry, onClose })
       onPress={() => setLight(!light)}
     />
   );
-  const shutterLabel = kind === 'photo' ? 'Take the photo' : recording ? 'Stop recording' : 'Start recording';
+  const videoLabel = recording ? 'Stop recording' : 'Start recording';
+  const shutterLabel = kind === 'photo' ? 'Take the photo' : videoLabel;
 
   return (
     <Stage title="Camera" heading={recording ? <Stopwatch /> : undefined} actions={torch} closeLabel="Close the camera" onClose={leave}>

@@ -7,15 +7,20 @@ import Icon from '../../icons/Icon';
 import { useMediaSource } from '../../recoil/media';
 import { color } from '../../utils/theme';
 
+const symbolOf = ({ kind, sealedAt, sha256, durationSeconds, sizeBytes }) => {
+  if (sealedAt) return { icon: 'lock-outline', caption: sha256.slice(0, 8) };
+  const icon = kind === 'video' ? 'play-circle-outline' : 'image-outline';
+  return { icon, caption: durationSeconds ? formatLength(durationSeconds) : formatSize(sizeBytes) };
+};
+
 /** An attachment's square picture, or a symbol where there is none to show. With `small`, the symbol has no caption. */
 const Thumbnail = ({ item, small }) => {
   const isShown = item.kind === 'photo' && !item.sealedAt && !item.absent;
   const { source } = useMediaSource(isShown ? item : null, 'thumbnail');
   const [broken, setBroken] = useState(null);
-  // In a browser, a new handler would load the picture again.
+  // In a browser, a new `onError` function would load the picture again.
   const fail = useCallback(() => setBroken(source), [source]);
-  const icon = item.sealedAt ? 'lock-outline' : item.kind === 'video' ? 'play-circle-outline' : 'image-outline';
-  const caption = item.sealedAt ? item.sha256.slice(0, 8) : item.durationSeconds ? formatLength(item.durationSeconds) : formatSize(item.sizeBytes);
+  const { icon, caption } = symbolOf(item);
   return (
     <Square aria-hidden>
       <Icon name={icon} tone={item.kind === 'video' && !item.sealedAt ? 'primary' : 'muted'} size={small ? 26 : 32} />

@@ -10,7 +10,7 @@ const VideoPlayer = ({ source, onRenew, onError }) => {
   const [stop, setStop] = useState(null);
   const resumed = useMemo(() => (stop ? { ...source, startPosition: Math.floor(stop.seconds * 1000) } : source), [source, stop]);
 
-  // A second stop at the same place is not the token's doing.
+  // If it fails again at the same place, the cause is not an expired token.
   const fail = () => {
     const isStream = Boolean(source.headers);
     if (!isStream || (stop && Math.abs(seconds.current - stop.seconds) < 1)) return onError();

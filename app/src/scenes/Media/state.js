@@ -1,4 +1,4 @@
-/** A Tag's props for an attachment that is not simply there. `upload` is its entry in this device's queue. */
+/** A Tag's props for an attachment, or undefined once it is uploaded and not sealed. `upload` is its entry in this device's queue. */
 export const tagOf = ({ upload, uploadState, sealedAt, absent }) => {
   if (absent) return { label: 'elsewhere', tone: 'warning' };
   if (upload?.progress !== undefined) return { label: `uploading ${Math.floor(upload.progress * 100)}%`, tone: 'info' };

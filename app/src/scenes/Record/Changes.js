@@ -7,9 +7,12 @@ import { markChangesRead } from '../../recoil/record';
 import { attempt, saveCheckpoint } from './saving';
 import { describeChange, when } from './wording';
 
-const toneOf = ({ overreach, read }) => (overreach ? 'danger' : read ? 'info' : 'warning');
+const toneOf = ({ overreach, read }) => {
+  if (overreach) return 'danger';
+  return read ? 'info' : 'warning';
+};
 
-/** Each time that this device gave up a history that it had seen. The old checkpoint stays here as evidence. */
+/** Each change to the record's history that this device has accepted. The old checkpoint stays here as evidence. */
 const Changes = ({ changes }) => {
   const nameOf = useMemberName();
   return (

@@ -4,7 +4,7 @@ import { deviceZone, now } from '../../services/session/clock';
 
 export const when = (time) => formatDateTime(time, deviceZone());
 
-/** The time that a check speaks for: its start, since a change made while it ran may lie behind it. */
+/** The time up to which a check vouches for the record: its start, since it may have missed a change made while it ran. */
 export const checkedAsOf = ({ startedAt, at }) => when(startedAt ?? at);
 
 /** Whether the server has been withholding its proofs for too long to be a passing fault. */
@@ -20,7 +20,7 @@ export const warningOf = (witness, alarm, isDirector) => {
   return null;
 };
 
-/** A change that this device has followed, in sentences. */
+/** A change to the record that this device has accepted, in sentences. */
 export const describeChange = ({ passed, actorId, reason, keyChanged, lost, unchanged, overreach }, nameOf) => {
   if (passed) return [`From ${when(passed.since)} the check failed: ${passed.message}`, 'It now passes again.'];
   return [

@@ -13,7 +13,8 @@ const DeleteDraft = ({ draft, onDeleted, onClose }) => {
       onDeleted?.();
     },
   });
-  const what = `${title?.trim() ? `“${title.trim()}”` : 'It'}${media.length > 0 ? `, with its ${countOf(media.length, 'attachment')},` : ''}`;
+  const name = title?.trim() ? `“${title.trim()}”` : 'It';
+  const what = media.length > 0 ? `${name}, with its ${countOf(media.length, 'attachment')},` : name;
   const where = draft.filedAs ? `this device. #${draft.filedAs} stays as it was submitted` : 'all your devices and the server';
   const message = `${what} will be deleted from ${where}. This cannot be undone.`;
   return <FormSheet danger title="Delete this draft?" message={message} submitLabel="Delete" form={form} onClose={onClose} />;

@@ -19,10 +19,11 @@ import ReportFooter from './ReportFooter';
 import useProblems from './useProblems';
 
 // The title follows the answers for as long as it is the one that was suggested.
-const withSuggestion = (type, before, next) =>
-  next.title === before.title && (before.title ?? suggestTitle(type, before)) === suggestTitle(type, before)
-    ? { ...next, title: suggestTitle(type, next) }
-    : next;
+const withSuggestion = (type, before, next) => {
+  if (next.title !== before.title) return next;
+  const wasSuggested = before.title == null || before.title === suggestTitle(type, before);
+  return wasSuggested ? { ...next, title: suggestTitle(type, next) } : next;
+};
 
 const savedState = (draft, isKept, saveProblem, unsynced) => {
   if (saveProblem) return 'Not saved';
@@ -94,7 +95,7 @@ const ReportForm = ({ draft, type, isKept, refused }) => {
       onSubmit={isDoubtful ? () => setDoubting(true) : submit}
     />
   );
-  // It is there from the start, so that the header does not move the form at the first tap.
+  // Shown disabled from the start, so that the header does not grow and shift the form at the first tap.
   const deletion = {
     icon: 'trash-can-outline',
     label: 'Delete draft',

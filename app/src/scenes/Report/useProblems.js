@@ -27,9 +27,10 @@ const useProblems = (draft, type, refused) => {
   const [attempt, setAttempt] = useState(() => refused && attemptOf(refused.problem, { content: refused.body }, type));
   const { content, fields: present, remaining } = checkDraft(draft, type);
 
-  // Only the server can judge what the rules here did not foresee, so that stands until the field is changed.
+  // A refusal that the app's own checks did not foresee cannot be checked again here, so it stays until its field changes.
   const stillStands = (path) => !own(attempt.foreseen, path) && isSame(contentAt(draft.content, path), contentAt(attempt.content, path));
-  const marks = Object.entries(attempt?.fields ?? {}).map(([path, message]) => [path, own(present, path) ?? (stillStands(path) && message)]);
+  const messageNow = (path, message) => own(present, path) ?? (stillStands(path) && message);
+  const marks = Object.entries(attempt?.fields ?? {}).map(([path, message]) => [path, messageNow(path, message)]);
 
   const early = ['occurredAt', occurredAtProblem(content.occurredAt, toIso(now()))];
   const errors = Object.fromEntries([...marks, early].filter(([, message]) => message));

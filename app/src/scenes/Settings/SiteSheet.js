@@ -23,7 +23,8 @@ const SiteSheet = ({ site, sites, onClose }) => {
     initial: { timeZone: deviceZone(), ...site },
     onSubmit: (values) => (site.id ? changeSite(site.id, changesTo(site, values)) : addSite({ ...values, id })),
   });
-  const hasNamesake = sitesInUse(sites).some((other) => other.id !== (site.id ?? id) && fold(other.name) === fold(form.values.name ?? ''));
+  const otherSites = sitesInUse(sites).filter((other) => other.id !== (site.id ?? id));
+  const hasNamesake = otherSites.some(({ name }) => fold(name) === fold(form.values.name ?? ''));
   return (
     <FormSheet title={site.id ? 'Edit site' : 'New site'} form={form} onClose={onClose}>
       <TextField label="Name" autoCapitalize="words" {...form.field('name')} />

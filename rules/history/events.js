@@ -1,6 +1,6 @@
 import { titleOf } from '../inbox/inbox.js';
 import { MAPPED_PARTS } from '../inbox/inputs.js';
-import { shownEvent } from '../inbox/payload.js';
+import { shownExternalEvent } from '../inbox/payload.js';
 import { quote } from '../forms/values.js';
 import { formatDateTime } from '../time/clock.js';
 import { describeAnyEvent } from './generic.js';
@@ -26,7 +26,7 @@ const sourceUpdate = ({ before, after }, { subject: { name } }) => {
   return { sentence, details };
 };
 
-const namedBy = ({ eventType }) => quote(titleOf(shownEvent({ eventType })));
+const namedBy = ({ eventType }) => quote(titleOf(shownExternalEvent({ eventType })));
 
 const aboutExternalEvent =
   (happened) =>
@@ -34,7 +34,7 @@ const aboutExternalEvent =
     `Event ${namedBy(subject)} from ${subject.sourceName} ${happened}`;
 
 const receive = ({ after }, { zone }) => {
-  const { siteName, externalId } = shownEvent({ ...after, payload: null });
+  const { siteName, externalId } = shownExternalEvent({ ...after, payload: null });
   return {
     sentence: `Event ${namedBy(after)} received`,
     details: [[formatDateTime(after.occurredAt, zone), siteName].filter(Boolean).join(' at '), `The sender's id: ${externalId}`],
@@ -43,7 +43,7 @@ const receive = ({ after }, { zone }) => {
 };
 
 const adopt = (auditEvent, context) =>
-  describeAnyEvent({ ...auditEvent, before: shownEvent(auditEvent.before), after: shownEvent(auditEvent.after) }, context, 'Event');
+  describeAnyEvent({ ...auditEvent, before: shownExternalEvent(auditEvent.before), after: shownExternalEvent(auditEvent.after) }, context, 'Event');
 
 export default {
   source: {

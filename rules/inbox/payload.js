@@ -82,14 +82,14 @@ export const keptPayload = (value, hidden, depth = 0, parent = '') => {
 };
 
 /** An external event, or some of its columns, without secrets. A secret that was once stored stays in the record, so each read removes it. */
-export const shownEvent = (externalEvent) => {
+export const shownExternalEvent = (externalEvent) => {
   const sent = SENT_PARTS.filter((part) => own(externalEvent, part) !== undefined);
   return externalEvent && { ...externalEvent, ...Object.fromEntries(sent.map((part) => [part, keptPayload(externalEvent[part])])) };
 };
 
 /** An audit event as it may be shown. Editing it would break its hash, so one that holds a sender's secret is `withheld` whole. */
 export const withoutSendersSecrets = (auditEvent) => {
-  const isWhole = auditEvent.entity !== 'event' || [auditEvent.before, auditEvent.after].every((part) => isSame(shownEvent(part), part));
+  const isWhole = auditEvent.entity !== 'event' || [auditEvent.before, auditEvent.after].every((part) => isSame(shownExternalEvent(part), part));
   return isWhole ? auditEvent : { ...auditEvent, before: null, after: null, withheld: true };
 };
 

@@ -1,6 +1,6 @@
 import { canReturn, reportFrom } from '#rules/inbox/inbox';
 import { convertInput, inboxQuery, stepInput } from '#rules/inbox/inputs';
-import { shownEvent } from '#rules/inbox/payload';
+import { shownExternalEvent } from '#rules/inbox/payload';
 import { reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { CASE_ROLES } from '#rules/vocabulary';
@@ -42,7 +42,7 @@ router.get(
         ${cursor ? sql`AND (${PLACE}) < (SELECT ${PLACE} FROM external_events WHERE id = ${cursor} AND "orgId" = ${actor.orgId})` : empty}
         ORDER BY "receivedAt" DESC, "occurredAt" DESC, id DESC LIMIT ${limit + 1}`
     );
-    return new Page(found.map(shownEvent), limit, ({ id }) => id);
+    return new Page(found.map(shownExternalEvent), limit, ({ id }) => id);
   }
 );
 

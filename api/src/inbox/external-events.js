@@ -1,7 +1,7 @@
 // An event is `new`, `dismissed` or `converted`. A converted one names first its draft and then its incident. Every step off a draft
 // clears `draftId`, and the log applies a change only to the row that it read, so of two racing steps one is decided again.
 import { asFiring } from '#rules/inbox/delivery';
-import { shownEvent } from '#rules/inbox/payload';
+import { shownExternalEvent } from '#rules/inbox/payload';
 import { Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
@@ -49,7 +49,7 @@ export const readEvent = async ({ orgId }, id) => {
         WHERE e.id = ${id} AND e."orgId" = ${orgId}`
   );
   if (!event) throw new Problem('not_found');
-  return shownEvent(event);
+  return shownExternalEvent(event);
 };
 
 /** The change that puts an event back in the inbox. */

@@ -2,8 +2,6 @@ import { MAX_PROBLEMS } from './limits.js';
 import { collect, isRequiredIn, rowsOf, runForm } from './settle.js';
 import { isMap, quote } from './values.js';
 
-export { isAnswered } from './values.js';
-
 export const REQUIRED = 'This is required.';
 
 /**

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { FIELDS, leafOf } from '../src/record/event.js';
+import { leafOf } from '../src/record/event.js';
+import { FIELDS } from '../src/models/audit-event-pages.js';
 
 const eventWith = (after) => ({ ...Object.fromEntries(FIELDS.map((field) => [field, null])), seq: 0, after, tag: 'not part of a leaf' });
 

@@ -1,21 +1,24 @@
-// Who is told that something changed. Even the bare news says that it did, so it goes only to those who may see the change itself.
+// Who is told of something: by an alert, or by a notice that what their device shows has changed.
+import { canReadAuditEvent } from './audit.js';
 import { canRead } from './cases.js';
-import { CASE_ROLES } from '../vocabulary.js';
+import { canReadExternalEvent } from './inbox.js';
 
 /** The entities that every member reads, and that a device keeps whole. */
 export const SETTINGS = ['organization', 'member', 'site', 'type', 'workflow'];
 
-const readsOrDid = ({ incident, formerAssigneeId }, member) =>
-  canRead(incident, member) || canRead({ ...incident, assigneeId: formerAssigneeId }, member);
+/** Whether a member may read an alert. A rule may alert members who cannot open its case: `shownAlert` says what they get. */
+export const canReadAlert = (alert, member) => alert.memberId === member.id;
 
 /**
- * Whether a member may see a change `{ entity, incident?, formerAssigneeId?, ownerId? }` in their organization. `ownerId` is the member
- * whose shift or account it is about. An entity that is not named here is for directors alone, who read the whole audit trail.
- * How an e-mail fared is in no trail, and is for its addressee alone.
+ * Whether a member is told of a change `{ orgId, entity, incident?, formerAssigneeId?, ownerId? }` in their organization. Even a bare notice
+ * says that something happened, so it goes only to those who may see what. `ownerId` is the member whose shift, account or e-mail it is about.
  */
-export const maySee = (change, member) =>
-  (member.role === 'director' && change.entity !== 'mail') ||
-  member.id === change.ownerId ||
-  [...SETTINGS, 'dashboard'].includes(change.entity) ||
-  (change.entity === 'event' && CASE_ROLES.includes(member.role)) ||
-  (Boolean(change.incident) && readsOrDid(change, member));
+export const isToldOf = (change, member) => {
+  const { entity, incident, formerAssigneeId, ownerId } = change;
+  if (ownerId === member.id || [...SETTINGS, 'dashboard'].includes(entity)) return true;
+  // How an e-mail fared is in no trail, and is for its addressee alone.
+  if (entity === 'mail') return false;
+  if (entity === 'event' && canReadExternalEvent(change, member)) return true;
+  const couldReadBefore = Boolean(incident) && canRead({ ...incident, assigneeId: formerAssigneeId }, member);
+  return couldReadBefore || canReadAuditEvent(change, member);
+};

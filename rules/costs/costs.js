@@ -3,7 +3,6 @@ import { occurredAtProblem } from '../cases/content.js';
 import { date, id, requiredText, text, time, wholeNumber } from '../input.js';
 import { announcedMedia } from '../media/media.js';
 import { dateInZone, formatDate, formatDateTime, HOUR, MINUTE, minutesBetween, startOfDay, toIso } from '../time/clock.js';
-import { CASE_ROLES } from '../vocabulary.js';
 import { CURRENCIES, readAmount } from './money.js';
 import { refuseAny, timeMade } from '../time/judging.js';
 
@@ -76,6 +75,3 @@ export const readTimer = ({ startedAt, stoppedAt }, now) => {
   if (elapsed >= TIMER_MINUTES * MINUTE) return { elapsed: TIMER_MINUTES * MINUTE, state: 'full' };
   return { elapsed, state: stoppedAt ? 'stopped' : 'running' };
 };
-
-/** Whether a member may void a time entry or an expense. */
-export const canVoid = (entry, member) => entry.memberId === member.id || CASE_ROLES.includes(member.role);

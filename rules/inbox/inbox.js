@@ -27,7 +27,3 @@ export const reportFrom = (event, type, sites) => {
     media: [],
   };
 };
-
-/** Whether a member may put an event back in the inbox: a dismissed one, or one still in a draft if it is theirs or they direct. */
-export const canReturn = (event, member) =>
-  event.state === 'dismissed' || (Boolean(event.draftId) && (event.handledBy === member.id || member.role === 'director'));

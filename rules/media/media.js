@@ -79,6 +79,3 @@ export const mediaTitle = (item, index) => `${capitalize(item.kind)} ${index + 1
 
 /** The name under which a stored item is saved or exported. */
 export const mediaFileName = (item) => `${item.id}.${MEDIA_FORMATS.get(item.mimeType).extension}`;
-
-/** Whether a member who may read the incident may also open this item. */
-export const canOpenMedia = (item, member) => item.uploadState === 'uploaded' && (!item.sealedAt || member.role === 'director');

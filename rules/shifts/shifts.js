@@ -18,9 +18,6 @@ export const shiftCorrectionInput = correctionOf({ siteId: id, start: time, end:
 
 export const shiftAlreadyOpen = () => new Problem('conflict', 'You already have an open shift. End it before you start another.');
 
-/** Whether a member sees everybody's shifts, and not only their own. Whoever sees a shift may correct it and its entries. */
-export const seesAllShifts = (member) => member.role === 'director';
-
 /** Whether a shift that runs between two times is longer than a day, which is most likely a slip. */
 export const isOverlong = (start, end) => new Date(end) - new Date(start) > DAY;
 

@@ -1,14 +1,14 @@
-import { rows, sql } from '../db/query.js';
+import { unacknowledgedAlerts } from '../models/alert-lists.js';
+import { broadcast, markAcknowledged } from '../models/alert.js';
 import { noted } from '../record/changes.js';
-import { announce } from './raise.js';
 
 /** The decision by which a member acknowledges some of their own alerts about a case. Their other devices and the reporter hear of it. */
 export const acknowledging = (actor, { id: incidentId, reporterId }, alerts, now) => ({
   changes: alerts.map(({ id, cause, createdAt }) => noted('alert', 'acknowledge', { cause, alertedAt: createdAt }, { entityId: id, incidentId })),
   alongside: async () => {
     for (const { id } of alerts) {
-      await rows(sql`UPDATE alerts SET "acknowledgedAt" = ${now} WHERE id = ${id}`);
-      await announce({ orgId: actor.orgId, acknowledged: { alertId: id, memberIds: [actor.id, reporterId] } });
+      await markAcknowledged(id, now);
+      await broadcast({ orgId: actor.orgId, acknowledged: { alertId: id, memberIds: [actor.id, reporterId] } });
     }
   },
 });
@@ -18,10 +18,7 @@ export const acknowledging = (actor, { id: incidentId, reporterId }, alerts, now
  * does one raised while the closing waited on a phone. An overdue alert lapses by itself.
  */
 export const acknowledgingToo = async (closing, actor, incident, now) => {
-  const alerts = await rows(
-    sql`SELECT id, cause, "createdAt" FROM alerts WHERE "incidentId" = ${incident.id} AND "memberId" = ${actor.id}
-        AND "acknowledgedAt" IS NULL AND cause <> 'overdue' AND "createdAt" <= ${actor.device?.madeAt ?? 'infinity'} ORDER BY seq`
-  );
+  const alerts = await unacknowledgedAlerts(actor, incident.id, actor.device?.madeAt);
   if (alerts.length === 0) return closing;
   const { changes, alongside } = acknowledging(actor, incident, alerts, now);
   return {

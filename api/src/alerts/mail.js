@@ -1,12 +1,10 @@
 import { wordAlert } from '#rules/alerts';
 import { formatDateTime } from '#rules/time/clock';
-import { row, sql } from '../db/query.js';
-import { Alert } from '../models/alert.js';
-import { announce } from './raise.js';
-import { alertsById } from './read.js';
+import { findAlert } from '../models/alert-lists.js';
+import { Alert, broadcast, MAIL_ORDER } from '../models/alert.js';
 
 const letterOf = async ({ id }) => {
-  const [alert] = await alertsById([id]);
+  const alert = await findAlert(id);
   const { title, body } = wordAlert(alert);
   if (alert.cause === 'test') return { subject: title, text: `${body}\n` };
   const raised = `Raised ${formatDateTime(alert.createdAt, alert.timeZone)}.`;
@@ -17,16 +15,7 @@ const letterOf = async ({ id }) => {
 export const alertMail = {
   name: 'alert e-mail',
   model: Alert,
-  order: sql`cause <> 'critical', cause = 'overdue', "mailAt"`,
+  order: MAIL_ORDER,
   letterOf,
-  onTried: ({ orgId, memberId }) => announce({ orgId, change: { entity: 'mail', ownerId: memberId } }),
-};
-
-/** How the e-mail of a member's latest alert fared, as `{ cause, createdAt, outcome }`, or null if it had none. */
-export const latestAlertMail = async ({ id }) => {
-  const latest = await row(
-    sql`SELECT cause, "createdAt", coalesce("mailOutcome", CASE WHEN "mailAt" IS NOT NULL THEN 'sending' END) AS outcome
-        FROM alerts WHERE "memberId" = ${id} ORDER BY seq DESC LIMIT 1`
-  );
-  return latest?.outcome ? latest : null;
+  onTried: ({ orgId, memberId }) => broadcast({ orgId, change: { entity: 'mail', ownerId: memberId } }),
 };

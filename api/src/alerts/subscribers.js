@@ -1,8 +1,9 @@
 // The devices that are connected to this process. News only says where to look: what a device is sent is always read from the database.
+import { fn, Op } from 'sequelize';
 import { SIGNED_OUT_CODE } from '#rules/alerts';
 import { logError } from '../errors.js';
-import { rows, sql } from '../db/query.js';
-import { alertsAwaiting } from './read.js';
+import { Session } from '../models/session.js';
+import { alertsAwaiting } from '../models/alert-lists.js';
 
 const PAGE = 200;
 const SERVER_FAULT = 1011;
@@ -16,7 +17,7 @@ export const hangUpAfter = (error, sockets) => {
 };
 
 /** A device is `{ socket, orgId, memberId, sessionId, seq }`, where `seq` is that of the last alert that it was sent. */
-export const createSwitchboard = () => {
+export const createSubscribers = () => {
   const organizations = new Map();
   const behind = new Set();
   let sending = false;
@@ -77,9 +78,7 @@ export const createSwitchboard = () => {
       const devices = allDevices();
       if (devices.length === 0) return;
       catchUp(devices);
-      const found = await rows(
-        sql`SELECT id FROM sessions WHERE id = ANY(${devices.map(({ sessionId }) => sessionId)}::uuid[]) AND "expiresAt" > now()`
-      );
+      const found = await Session.findAll({ where: { id: devices.map(({ sessionId }) => sessionId), expiresAt: { [Op.gt]: fn('now') } } });
       const live = new Set(found.map(({ id }) => id));
       dismiss(devices.filter(({ sessionId }) => !live.has(sessionId)));
     },

@@ -6,7 +6,7 @@ import { dropIndexes } from '../db/indexes.js';
 import { raw, rows, sql } from '../db/query.js';
 import { BACKED_UP_TABLES, RECORDED_TABLES } from '../db/tables.js';
 import { OperatorError } from '../errors.js';
-import { FIELDS } from '../record/event.js';
+import { FIELDS } from '../models/audit-event-pages.js';
 import { logSizes } from '../record/log.js';
 import { replayTable } from '../record/replay.js';
 

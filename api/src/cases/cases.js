@@ -1,29 +1,14 @@
-// Reading one case, and turning the engine's decisions about it into changes to the record.
-import { canRead } from '#rules/access/cases';
+// Showing one case, and turning the engine's decisions about it into changes to the record.
+import { shownCase } from '#rules/access/parts';
 import { isOverdue } from '#rules/cases/due';
 import { Problem } from '#rules/problem';
 import { applyEvent } from '#rules/record/fold';
 import { stepsFor } from '#rules/workflows/actions';
-import { raw, row, sql } from '../db/query.js';
+import { stepsOfCase } from '../models/audit-event.js';
 import { Member } from '../models/member.js';
 import { riskOf } from '../models/risk-assessment.js';
-import { eventsWhere } from '../record/pages.js';
-import { raiseAlerts } from '../alerts/raise.js';
+import { raiseAlerts } from '../models/alert.js';
 import { definitionVersion } from '../settings/definitions.js';
-
-/** An incident of the member's organization, whoever may see it, or undefined. */
-export const findIncident = async ({ orgId }, id) => {
-  const found = await row(sql`SELECT * FROM incidents WHERE id = ${id} AND "orgId" = ${orgId}`, 'incident');
-  delete found?.search;
-  return found;
-};
-
-/** An incident that the member may open, or a 404. */
-export const readIncident = async (actor, id) => {
-  const incident = await findIncident(actor, id);
-  if (!incident || !canRead(incident, actor)) throw new Problem('not_found');
-  return incident;
-};
 
 /** The engine's `isActiveMember`, knowing those whom a type's automations name and any others given. */
 export const activeMemberTest = async (type, ...others) => {
@@ -39,26 +24,24 @@ export const caseContextOf = async (incident, assigneeId) => {
   return { incident, type, workflow, ...(await riskOf(incident.id)), isActiveMember: await activeMemberTest(type, assigneeId) };
 };
 
-/** A case as the API shows it. One who may no longer read it, such as a past assignee resending a write, learns only its number. */
+/** A case as the API shows it to a member. */
 export const caseView = (caseContext, actor, now) => {
   const { incident, riskLevel, riskAssessedAt = null } = caseContext;
-  if (!canRead(incident, actor)) return { id: incident.id, number: incident.number };
-  return { ...incident, draft: false, riskLevel, riskAssessedAt, overdue: isOverdue(incident, now), ...stepsFor(caseContext, actor) };
+  const view = { ...incident, draft: false, riskLevel, riskAssessedAt, overdue: isOverdue(incident, now), ...stepsFor(caseContext, actor) };
+  return shownCase(view, incident, actor);
 };
 
-const STEPS = raw(`seq, at, CASE WHEN entity = 'incident' THEN before END AS before, CASE WHEN entity = 'incident' THEN after END AS after`);
-
-/** A case as it stood after the event with a `seq`, or at a time, replayed from the log. */
-export const caseAsOf = async (id, moment) => {
-  const bound = typeof moment === 'number' ? sql`seq <= ${moment}` : sql`at <= ${moment}`;
-  let incident, seq, at;
-  for await (const event of eventsWhere(sql`"incidentId" = ${id} AND ${bound}`, STEPS)) {
-    if (event.after) incident = applyEvent(incident, event);
-    ({ seq, at } = event);
+/** The view of a case as it stood after the audit event with a `seq`, or at a time, replayed from the log. */
+export const caseAsOf = async (actor, incident, moment) => {
+  let past, seq, at;
+  for await (const auditEvent of stepsOfCase(actor, incident.id, moment)) {
+    if (auditEvent.after) past = applyEvent(past, auditEvent);
+    ({ seq, at } = auditEvent);
   }
-  if (!incident) throw new Problem('not_found', 'This case had not been submitted by then.');
-  const overdue = isOverdue(incident, typeof moment === 'number' ? at : moment);
-  return { ...incident, draft: false, ...(await riskOf(id, seq)), overdue, actions: [], blockedActions: [], asOf: { seq, at } };
+  if (!past) throw new Problem('not_found', 'This case had not been submitted by then.');
+  const overdue = isOverdue(past, typeof moment === 'number' ? at : moment);
+  const view = { ...past, draft: false, ...(await riskOf(incident.id, seq)), overdue, actions: [], blockedActions: [], asOf: { seq, at } };
+  return shownCase(view, incident, actor);
 };
 
 /** What `write` must do for a decision: an event for each step, then `more`, with any alerts stored in the same transaction. */

@@ -1,19 +1,13 @@
 // Who may add notes, files, time and expenses to a case, or link an activity to it.
-import { addingProblem, canRead, wasAssigned } from '#rules/access/cases';
+import { addingProblem, canRead, knowsOf } from '#rules/access/cases';
 import { invalid, Problem } from '#rules/problem';
-import { rows, sql } from '../db/query.js';
-import { findIncident } from './cases.js';
-
-const assignmentsOf = (id) =>
-  rows(
-    sql`SELECT after ->> 'assigneeId' AS "assigneeId", at FROM audit_events
-        WHERE "incidentId" = ${id} AND entity = 'incident' AND after -> 'assigneeId' IS NOT NULL ORDER BY seq`
-  );
+import { assignmentsOf } from '../models/audit-event.js';
+import { findIncident } from '../models/incident.js';
 
 /** An incident that the member may open or was once assigned, or a 404. Nothing of it may be shown to them on that ground alone. */
 export const knownIncident = async (actor, id) => {
   const incident = await findIncident(actor, id);
-  if (!incident || !(canRead(incident, actor) || wasAssigned(incident, actor))) throw new Problem('not_found');
+  if (!incident || !knowsOf(incident, actor)) throw new Problem('not_found');
   return incident;
 };
 

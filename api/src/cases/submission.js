@@ -5,7 +5,8 @@ import { detachDraftMedia, draftMediaOf, mediaAtSubmit, takeDraftMedia } from '.
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion, newestVersions } from '../settings/definitions.js';
 import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
-import { eventOfDraft, filed } from '../inbox/external-events.js';
+import { filed } from '../inbox/external-events.js';
+import { eventOfDraft } from '../models/external-event.js';
 import { unknownSite } from '../settings/sites.js';
 
 const lastEventOf = (orgId, entity) => sql`(SELECT max(seq) FROM audit_events WHERE "orgId" = ${orgId} AND entity = '${raw(entity)}')`;

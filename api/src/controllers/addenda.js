@@ -3,7 +3,8 @@ import { addendumInput, decideAddendum, inNotes } from '#rules/cases/addendum';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { announceMissing } from '../evidence/attachments.js';
-import { caseView, decisionChanges, caseContextOf, findIncident } from '../cases/cases.js';
+import { caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
+import { findIncident } from '../models/incident.js';
 import { incidentToAddTo } from '../cases/late-work.js';
 import { noteChange } from '../cases/notes.js';
 

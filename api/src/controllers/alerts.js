@@ -2,10 +2,9 @@ import { acknowledgeInput, alertsQuery } from '#rules/alerts';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, Page } from '../middleware/router.js';
 import { acknowledging } from '../alerts/acknowledge.js';
-import { latestAlertMail } from '../alerts/mail.js';
-import { raiseTestAlert } from '../alerts/raise.js';
-import { listAlerts, readAlert, roundsOfAlerts } from '../alerts/read.js';
-import { findIncident, readIncident } from '../cases/cases.js';
+import { raiseTestAlert } from '../models/alert.js';
+import { latestAlertMail, listAlerts, readAlert, roundsOfAlerts } from '../models/alert-lists.js';
+import { findIncident, readIncident } from '../models/incident.js';
 
 const router = createRouter();
 

@@ -1,31 +1,20 @@
-import { withoutSendersSecrets } from '#rules/inbox/payload';
+import { TRAIL_ROLES } from '#rules/access/audit';
+import { shownAuditEvent } from '#rules/access/parts';
 import { historyQuery, trailQuery } from '#rules/history/requests';
 import { ROLES } from '#rules/vocabulary';
-import { join, row, sql } from '../db/query.js';
-import { createRouter, Page } from '../middleware/router.js';
-import { readPage } from '../record/pages.js';
-import { readIncident } from '../cases/cases.js';
 import { withWords } from '../history/words.js';
+import { createRouter, Page } from '../middleware/router.js';
+import { readHistory, readTrail } from '../models/audit-event.js';
+import { readIncident } from '../models/incident.js';
 
 const router = createRouter();
 
-const pageOf = async ({ orgId }, { limit, words }, conditions, order) => {
-  const where = join([sql`"orgId" = ${orgId}`, ...conditions.filter(Boolean)], ' AND ');
-  const { events, isFull } = await readPage(where, { order, limit: limit + 1 });
-  const shown = events.slice(0, limit);
-  const described = words === 'true' ? await withWords(orgId, shown) : shown;
-  const page = new Page(described.map(withoutSendersSecrets), limit);
-  // Large events end a page before its limit.
-  return Object.assign(page, { next: isFull ? String(shown.at(-1).seq) : null });
-};
-
-// The trail is read in the order of seq. Told only of times, it would read everything between now and the period.
-const inPeriod = async ({ orgId }, from = '-infinity', to = 'infinity') => {
-  const period = sql`at BETWEEN ${from} AND ${to}`;
-  const { first, last } = await row(
-    sql`SELECT min(seq) AS first, max(seq) AS last FROM (SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND ${period} OFFSET 0) period`
-  );
-  return sql`seq BETWEEN ${first} AND ${last} AND (${period}) IS TRUE`;
+const pageOf = async (actor, { limit, words }, { events, isFull }) => {
+  const found = events.slice(0, limit);
+  const described = words === 'true' ? await withWords(actor, found) : found;
+  const shown = described.map((auditEvent) => shownAuditEvent(auditEvent, actor));
+  // Large audit events end a page before its limit.
+  return Object.assign(new Page(shown, limit), { next: isFull ? String(found.at(-1).seq) : null });
 };
 
 router.get(
@@ -33,23 +22,14 @@ router.get(
   { summary: "List a case's audit events, oldest first", roles: ROLES, query: historyQuery },
   async ({ actor, params, query }) => {
     await readIncident(actor, params.id);
-    return pageOf(actor, query, [sql`"incidentId" = ${params.id}`, sql`seq > ${query.cursor ?? -1}`], sql`seq`);
+    return pageOf(actor, query, await readHistory(actor, params.id, { ...query, limit: query.limit + 1 }));
   }
 );
 
 router.get(
   '/audit',
-  { summary: "List the organization's audit events, newest first", roles: ['director'], query: trailQuery },
-  async ({ actor, query }) => {
-    const { entity, actorId, from, to, cursor } = query;
-    const conditions = [
-      entity && sql`entity = ${entity}`,
-      actorId && sql`"actorId" = ${actorId}`,
-      (from || to) && (await inPeriod(actor, from, to)),
-      cursor !== undefined && sql`seq < ${cursor}`,
-    ];
-    return pageOf(actor, query, conditions, sql`seq DESC`);
-  }
+  { summary: "List the organization's audit events, newest first", roles: TRAIL_ROLES, query: trailQuery },
+  async ({ actor, query }) => pageOf(actor, query, await readTrail(actor, { ...query, limit: query.limit + 1 }))
 );
 
 export default router;

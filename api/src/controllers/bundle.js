@@ -8,7 +8,7 @@ import { config } from '../config.js';
 import { createRouter } from '../middleware/router.js';
 import { sealsOn } from '../models/media.js';
 import { noted } from '../record/changes.js';
-import { readIncident } from '../cases/cases.js';
+import { readIncident } from '../models/incident.js';
 
 const router = createRouter();
 

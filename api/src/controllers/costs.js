@@ -1,13 +1,16 @@
 import { reasonInput } from '#rules/input';
 import { invalid, Problem } from '#rules/problem';
 import { decideVoid, NOT_VOIDED } from '#rules/record/amend';
-import { canVoid, checkExpenseDate, decideWorkedAt, expenseInput, timeEntryInput } from '#rules/costs/costs';
+import { checkExpenseDate, decideWorkedAt, expenseInput, timeEntryInput } from '#rules/costs/costs';
+import { canVoid } from '#rules/access/cases';
 import { ROLES } from '#rules/vocabulary';
-import { raw, row, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
+import { storedEntry } from '../models/case-entries.js';
+import { Expense } from '../models/expense.js';
+import { TimeEntry } from '../models/time-entry.js';
 import { created, updated } from '../record/changes.js';
 import { announce, findMedia } from '../evidence/attachments.js';
-import { readIncident } from '../cases/cases.js';
+import { readIncident } from '../models/incident.js';
 import { clockAt } from '../settings/clock.js';
 import { entriesQuery, listEntries } from '../cases/entries.js';
 import { incidentToAddTo } from '../cases/late-work.js';
@@ -29,17 +32,17 @@ const bookExpense = async ({ actor, params, body: { amount, currency, category, 
 };
 
 const KINDS = [
-  { entity: 'time', table: 'time_entries', path: '/incidents/:id/time', noun: 'a time entry', input: timeEntryInput, book: bookTime },
-  { entity: 'expense', table: 'expenses', path: '/incidents/:id/expenses', noun: 'an expense', input: expenseInput, book: bookExpense },
+  { Model: TimeEntry, path: '/incidents/:id/time', noun: 'a time entry', input: timeEntryInput, book: bookTime },
+  { Model: Expense, path: '/incidents/:id/expenses', noun: 'an expense', input: expenseInput, book: bookExpense },
 ];
 
-for (const { entity, table, path, noun, input, book } of KINDS) {
-  const find = (incidentId, id) => row(sql`SELECT * FROM ${raw(table)} WHERE id = ${id} AND "incidentId" = ${incidentId}`);
+for (const { Model, path, noun, input, book } of KINDS) {
+  const { entity, tableName } = Model.options;
 
   router.get(
     path,
-    { summary: `List a case's ${table.replace('_', ' ')}, voided ones included`, roles: ROLES, query: entriesQuery },
-    listEntries(entity, table)
+    { summary: `List a case's ${tableName.replace('_', ' ')}, voided ones included`, roles: ROLES, query: entriesQuery },
+    listEntries(Model)
   );
 
   router.post(path, { summary: `Add ${noun} to a case`, roles: ROLES, body: input, records: entity }, async (request) => {
@@ -51,7 +54,7 @@ for (const { entity, table, path, noun, input, book } of KINDS) {
       return [created(entity, { ...common, ...columns, ...NOT_VOIDED }), ...more];
     };
     await write(decide, { locked: Boolean(body.receipt) });
-    return find(params.id, writeId);
+    return storedEntry(actor, Model, params.id, writeId);
   });
 
   router.post(
@@ -59,13 +62,14 @@ for (const { entity, table, path, noun, input, book } of KINDS) {
     { summary: `Void ${noun}: it stays visible and leaves the totals`, roles: ROLES, body: reasonInput, records: entity },
     async ({ actor, params, body: { reason }, now, write }) => {
       await write(async () => {
-        const entry = await find(params.id, params.entryId);
-        await (entry?.memberId === actor.id ? incidentToAddTo : readIncident)(actor, params.id);
+        const entry = await storedEntry(actor, Model, params.id, params.entryId);
+        if (entry?.memberId === actor.id) await incidentToAddTo(actor, params.id);
+        else await readIncident(actor, params.id);
         if (!entry) throw new Problem('not_found');
         if (!canVoid(entry, actor)) throw new Problem('refused', 'Only its author, an investigator or a director can void this.');
         return [updated(entity, entry, decideVoid(entry, actor, { reason }, now), { action: 'void', reason })];
       });
-      return find(params.id, params.entryId);
+      return storedEntry(actor, Model, params.id, params.entryId);
     }
   );
 }

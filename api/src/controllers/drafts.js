@@ -6,9 +6,10 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
 import { detachDraftMedia } from '../evidence/attachments.js';
-import { findIncident } from '../cases/cases.js';
+import { findIncident } from '../models/incident.js';
 import { draftView, findDraft, listDrafts, removeDraft, saveDraft, savedElsewhere } from '../cases/drafts.js';
-import { eventOfDraft, returned } from '../inbox/external-events.js';
+import { returned } from '../inbox/external-events.js';
+import { eventOfDraft } from '../models/external-event.js';
 import { sweepDraftMedia } from '../evidence/storage.js';
 import { assertOwnSite } from '../settings/sites.js';
 

@@ -8,22 +8,20 @@ import { decideTransition, transitionInput } from '#rules/cases/transition';
 import { numberInQuery, paging, time } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
-import { raw } from '../db/query.js';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
 import { acknowledgingToo } from '../alerts/acknowledge.js';
-import { caseAsOf, caseView, decisionChanges, caseContextOf, findIncident, readIncident } from '../cases/cases.js';
+import { caseAsOf, caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
+import { findIncident, readIncident } from '../models/incident.js';
 import { draftView, findDraft } from '../cases/drafts.js';
 import { knownIncident } from '../cases/late-work.js';
-import { filterInput, findIncidents } from '../cases/listing.js';
+import { filterInput } from '../cases/listing.js';
+import { listIncidents } from '../models/incident-lists.js';
 import { noteChange } from '../cases/notes.js';
 import { assertOwnSite } from '../settings/sites.js';
 import { prepareSubmit } from '../cases/submission.js';
 
 const router = createRouter();
 
-const ROW = raw(
-  `id, number, title, "typeId", "siteId", severity, status, location, "reporterId", "assigneeId", "occurredAt", "submittedAt", "closedAt", "dueAt"`
-);
 const viewNow = async (actor, id, now) => caseView(await caseContextOf(await findIncident(actor, id)), actor, now);
 
 router.get(
@@ -34,7 +32,7 @@ router.get(
     query: filterInput.extend({ ...paging, cursor: numberInQuery.default(MAX_KEY) }),
   },
   async ({ actor, query, now }) => {
-    const found = await findIncidents(actor, query, { columns: ROW, before: query.cursor, limit: query.limit + 1 });
+    const found = await listIncidents(actor, query, { before: query.cursor, limit: query.limit + 1 });
     const listed = found.map((incident) => ({ ...incident, draft: false, overdue: isOverdue(incident, now) }));
     return new Page(listed, query.limit, ({ number }) => number);
   }
@@ -49,7 +47,7 @@ router.get(
     const draft = await findDraft(actor, params.id);
     if (draft) return draftView(draft);
     const incident = await readIncident(actor, params.id);
-    return query.asOf === undefined ? caseView(await caseContextOf(incident), actor, now) : caseAsOf(incident.id, query.asOf);
+    return query.asOf === undefined ? caseView(await caseContextOf(incident), actor, now) : caseAsOf(actor, incident, query.asOf);
   }
 );
 

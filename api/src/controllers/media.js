@@ -1,5 +1,6 @@
 import { reasonInput } from '#rules/input';
-import { canOpenMedia, mediaFileName } from '#rules/media/media';
+import { mediaFileName } from '#rules/media/media';
+import { canOpenMedia } from '#rules/access/cases';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { dataPath } from '../config.js';
@@ -8,7 +9,7 @@ import { createRouter } from '../middleware/router.js';
 import { copiesOf } from '../models/media.js';
 import { updated } from '../record/changes.js';
 import { findMedia } from '../evidence/attachments.js';
-import { readIncident } from '../cases/cases.js';
+import { readIncident } from '../models/incident.js';
 import { findDraft } from '../cases/drafts.js';
 import { sweepDraftMedia } from '../evidence/storage.js';
 import { withSeals } from '../evidence/seals.js';

@@ -12,7 +12,8 @@ import { findGrant, revokeGrants, withCode } from '../accounts/codes.js';
 import { assertStillDirects, readMember } from '../accounts/members.js';
 import { moveSeal } from '../accounts/credentials.js';
 import { issueReset } from '../accounts/resets.js';
-import { eventsHeldBy, returned, untieDrafts } from '../inbox/external-events.js';
+import { returned } from '../inbox/external-events.js';
+import { eventsHeldBy, untieDrafts } from '../models/external-event.js';
 import { roster, rosterQuery } from '../settings/lists.js';
 import { endSessionsOf } from '../accounts/sessions.js';
 

@@ -5,12 +5,11 @@ import { quote } from '#rules/forms/values';
 import { invalid, Problem } from '#rules/problem';
 import { deadEndsOf } from '#rules/workflows/dead-ends';
 import { findStatus } from '#rules/workflows/definition';
-import { row, rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
 import { loggedRow } from '../record/as-logged.js';
 import { decisionChanges } from '../cases/cases.js';
 import { definitionVersion } from '../settings/definitions.js';
-import { visibleTo } from '../cases/visibility.js';
+import { countCasesToMove, countLeftBehind, findCasesToMove } from '../models/incident-lists.js';
 
 // A request moves this many, so that filing never waits long for the organization's log.
 const BATCH = 200;
@@ -24,21 +23,10 @@ const findWorkflow = async ({ orgId }, id) => {
   return workflow;
 };
 
-// Open cases on an older version of the workflow, and those of a type that has since switched to it.
-const leftBehind = (actor, { id, version }) => sql`
-  FROM incidents i WHERE ${visibleTo(actor)} AND i."closedAt" IS NULL AND CASE WHEN i."workflowId" = ${id} THEN i."workflowVersion" < ${version}
-  ELSE i."typeId" IN (SELECT id FROM types WHERE "orgId" = ${actor.orgId} AND "workflowId" = ${id}) END`;
-
 const workflowOf = ({ orgId }, { workflowId, workflowVersion }) => definitionVersion('workflow', orgId, workflowId, workflowVersion);
 
-// The cases of a group have one status, one form and one workflow, so a move does the same to them all.
-const GROUP = sql`concat_ws(' ', i."typeId", i."typeVersion", i.status)`;
-
 const groupsLeftBehind = async (actor, workflow) => {
-  const groups = await rows(
-    sql`SELECT status, "typeId", "typeVersion", "workflowId", "workflowVersion", ${GROUP} AS name, count(*)::int AS count
-        ${leftBehind(actor, workflow)} GROUP BY 1, 2, 3, 4, 5 ORDER BY "workflowVersion" DESC, status`
-  );
+  const groups = await countLeftBehind(actor, workflow);
   for (const group of groups) {
     group.suggested = successorOf(group.status, await workflowOf(actor, group), workflow);
     group.deadEnds = deadEndsOf(workflow, await definitionVersion('type', actor.orgId, group.typeId, group.typeVersion));
@@ -46,10 +34,10 @@ const groupsLeftBehind = async (actor, workflow) => {
   return groups;
 };
 
-const casesToMove = async (actor, workflow, { statusMap, skipStranded }) => {
+const selectionOf = async (actor, workflow, { statusMap, skipStranded }) => {
   const groups = skipStranded ? await groupsLeftBehind(actor, workflow) : [];
-  const skipped = groups.filter((group) => isStrandedIn(group, workflow, statusMap)).map(({ name }) => name);
-  return sql`${leftBehind(actor, workflow)} AND i.status = ANY (${Object.keys(statusMap)}) AND ${GROUP} <> ALL (${skipped}::text[])`;
+  const skippedGroups = groups.filter((group) => isStrandedIn(group, workflow, statusMap)).map(({ name }) => name);
+  return { workflow, statuses: Object.keys(statusMap), skippedGroups };
 };
 
 const assertMappable = (workflow, statusMap) => {
@@ -83,16 +71,16 @@ router.post(
       const workflow = await findWorkflow(actor, params.id);
       if (workflow.version !== version) throw new Problem('conflict', `The newest version is now ${workflow.version}.`, { current: workflow });
       assertMappable(workflow, statusMap);
-      const chosen = await casesToMove(actor, workflow, body);
+      const selection = await selectionOf(actor, workflow, body);
       const changes = [];
-      for (const incident of await rows(sql`SELECT i.* ${chosen} ORDER BY i.number LIMIT ${BATCH}`)) {
+      for (const incident of await findCasesToMove(actor, selection, BATCH)) {
         const caseContext = { incident, workflow: await workflowOf(actor, incident) };
         changes.push(...decisionChanges(decideMove(caseContext, actor, { workflow, statusMap }, now)).changes);
       }
       return changes;
     });
-    const remaining = await casesToMove(actor, await definitionVersion('workflow', actor.orgId, params.id, version), body);
-    return { moved: events.length, ...(await row(sql`SELECT count(*)::int AS remaining ${remaining}`)) };
+    const remaining = await selectionOf(actor, await definitionVersion('workflow', actor.orgId, params.id, version), body);
+    return { moved: events.length, remaining: await countCasesToMove(actor, remaining) };
   }
 );
 

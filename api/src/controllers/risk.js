@@ -2,9 +2,10 @@ import { rateRisk, replaces, riskInput } from '#rules/risk/risk';
 import { timeMade } from '#rules/time/judging';
 import { CASE_ROLES, ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
-import { findAssessment, nextOrdinal, riskOf } from '../models/risk-assessment.js';
+import { storedEntry } from '../models/case-entries.js';
+import { nextOrdinal, RiskAssessment, riskOf } from '../models/risk-assessment.js';
 import { created } from '../record/changes.js';
-import { readIncident } from '../cases/cases.js';
+import { readIncident } from '../models/incident.js';
 import { entriesQuery, listEntries } from '../cases/entries.js';
 
 const router = createRouter();
@@ -14,7 +15,7 @@ const OVERTAKEN = 'It arrived after a newer assessment, which still governs';
 router.get(
   '/incidents/:id/risk',
   { summary: "List a case's risk assessments as they arrived; the one made last governs", roles: ROLES, query: entriesQuery },
-  listEntries('risk', 'risk_assessments')
+  listEntries(RiskAssessment)
 );
 
 router.post(
@@ -29,7 +30,7 @@ router.post(
       return [created('risk', assessment, { reason: replaces(assessment, { assessedAt: riskAssessedAt }) ? null : OVERTAKEN })];
     };
     await write(decide, { locked: true });
-    return findAssessment(params.id, writeId);
+    return storedEntry(actor, RiskAssessment, params.id, writeId);
   }
 );
 

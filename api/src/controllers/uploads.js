@@ -5,6 +5,7 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, Page } from '../middleware/router.js';
 import { receiveFile } from '../middleware/upload.js';
+import { Media } from '../models/media.js';
 import { updated } from '../record/changes.js';
 import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } from '../evidence/attachments.js';
 import { findDraft } from '../cases/drafts.js';
@@ -15,7 +16,7 @@ import { withSeals } from '../evidence/seals.js';
 const router = createRouter();
 const fields = z.object({ id: id.default(randomUUID) });
 const uploadQuery = z.object({ announced: z.stringbool('Give true or false.').optional() });
-const listRecorded = listEntries('media', 'media');
+const listRecorded = listEntries(Media);
 const listDrafted = async ({ params, query: { cursor, limit } }) =>
   new Page((await draftMediaOf(params.id)).slice(cursor), limit, () => cursor + limit);
 

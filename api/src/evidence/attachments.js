@@ -5,7 +5,7 @@ import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
-import { findIncident } from '../cases/cases.js';
+import { findIncident } from '../models/incident.js';
 import { assertRoomForUpload, findDraft } from '../cases/drafts.js';
 import { incidentToAddTo, knownIncident } from '../cases/late-work.js';
 

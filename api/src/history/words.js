@@ -4,22 +4,23 @@ import { describeAnyEvent } from '#rules/history/generic';
 import { Problem } from '#rules/problem';
 import { applyEvent, hasParts, inWhole } from '#rules/record/fold';
 import { logError } from '../errors.js';
-import { raw, rows, sql } from '../db/query.js';
-import { eventsWhere } from '../record/pages.js';
+import { renamesIn, stepsOfRow, transitionsAt } from '../models/audit-event.js';
+import { findCaseLabels } from '../models/incident.js';
+import { Member } from '../models/member.js';
+import { Site } from '../models/site.js';
+import { Type } from '../models/type.js';
+import { Workflow } from '../models/workflow.js';
 import { definitionVersion, removedQuestionsOf } from '../settings/definitions.js';
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 
 /** What gives names to an organization's ids: its `members`, `sites`, `types` and `workflows`, and the members' `renames` in order. */
 const directoryOf = async (orgId) => ({
-  members: await rows(sql`SELECT id, "displayName" FROM members WHERE "orgId" = ${orgId}`),
-  sites: await rows(sql`SELECT id, name, "timeZone" FROM sites WHERE "orgId" = ${orgId} ORDER BY "createdAt", id`),
-  types: await rows(sql`SELECT id, name, fields FROM types WHERE "orgId" = ${orgId}`),
-  workflows: await rows(sql`SELECT id, name FROM workflows WHERE "orgId" = ${orgId}`),
-  renames: await rows(
-    sql`SELECT seq, "entityId" AS id, before ->> 'displayName' AS name FROM audit_events
-        WHERE "orgId" = ${orgId} AND entity = 'member' AND before ->> 'displayName' IS NOT NULL ORDER BY seq`
-  ),
+  members: await Member.findAll({ where: { orgId }, attributes: ['id', 'displayName'] }),
+  sites: await Site.findAll({ where: { orgId }, attributes: ['id', 'name', 'timeZone'], order: ['createdAt', 'id'] }),
+  types: await Type.findAll({ where: { orgId }, attributes: ['id', 'name', 'fields'] }),
+  workflows: await Workflow.findAll({ where: { orgId }, attributes: ['id', 'name'] }),
+  renames: await renamesIn(orgId),
 });
 
 const membersAt = ({ members, renames }, seq) => {
@@ -27,8 +28,6 @@ const membersAt = ({ members, renames }, seq) => {
   const renamed = ({ id, displayName }) => names.has(id) && names.get(id) !== displayName;
   return members.map((member) => (renamed(member) ? { ...member, formerName: names.get(member.id) } : member));
 };
-
-const IN_FULL = raw('seq, entity, before, after');
 
 // An update holds only what changed, so the rest of its row comes from the events before it. A publish holds everything.
 const needsItsRow = (event) =>
@@ -40,9 +39,8 @@ async function* withRows(orgId, events) {
   const updates = events.filter(needsItsRow);
   for (const id of distinct(updates.map(({ entityId }) => entityId))) {
     const wanted = new Map(updates.filter(({ entityId }) => entityId === id).map((event) => [event.seq, event]));
-    const earlier = sql`"entityId" = ${id} AND seq <= ${Math.max(...wanted.keys())} AND ("orgId" = ${orgId}) IS TRUE`;
     const folded = new Map();
-    for await (const step of eventsWhere(earlier, IN_FULL)) {
+    for await (const step of stepsOfRow(orgId, id, Math.max(...wanted.keys()))) {
       const was = folded.get(step.entity);
       const is = applyEvent(was, step);
       folded.set(step.entity, is);
@@ -56,23 +54,17 @@ const withoutForm = (error) => {
   if (!(error instanceof Problem)) throw error;
 };
 
-const casesOf = async (orgId, events) => {
-  const ids = distinct(events.map(({ incidentId }) => incidentId));
-  const found = await rows(
-    sql`SELECT id, number, "typeId", "typeVersion", "siteId" FROM incidents WHERE id = ANY(${ids}::uuid[]) AND "orgId" = ${orgId}`
-  );
-  for (const incident of found) incident.type = await definitionVersion('type', orgId, incident.typeId, incident.typeVersion).catch(withoutForm);
+const casesOf = async (actor, events) => {
+  const found = await findCaseLabels(actor, distinct(events.map(({ incidentId }) => incidentId)));
+  for (const incident of found)
+    incident.type = await definitionVersion('type', actor.orgId, incident.typeId, incident.typeVersion).catch(withoutForm);
   return new Map(found.map((incident) => [incident.id, incident]));
 };
 
 // A move's note is also stored as a note, and as the reason of any correction made on the way. All three share the write's time.
 const movesWithNotes = async (events) => {
   const companions = events.filter(({ entity, action }) => entity === 'note' || action === 'correct');
-  const moves = await rows(
-    sql`SELECT "incidentId", "actorId", at, reason, after ->> 'status' AS status FROM audit_events
-        WHERE "incidentId" = ANY(${distinct(companions.map(({ incidentId }) => incidentId))}::uuid[])
-          AND at = ANY(${distinct(companions.map(({ at }) => at))}::timestamptz[]) AND action = 'transition'`
-  );
+  const moves = await transitionsAt(distinct(companions.map(({ incidentId }) => incidentId)), distinct(companions.map(({ at }) => at)));
   const keyOf = ({ incidentId, actorId, at, reason, after }) => JSON.stringify([incidentId, actorId, at, reason ?? after?.text]);
   const statuses = new Map(moves.map((move) => [keyOf(move), move.status]));
   return new Map(companions.map((event) => [event.seq, statuses.get(keyOf(event))]));
@@ -92,9 +84,10 @@ const wordsOf = (event, context) => {
  * The events, each with its `words`. Times are in the zone of the event's case or site, or else of the organization's first site.
  * A caller who has them already gives the `directory`, and the events' `cases` by id, each with its `type`.
  */
-export const withWords = async (orgId, events, known = {}) => {
+export const withWords = async (actor, events, known = {}) => {
+  const { orgId } = actor;
   const directory = known.directory ?? (await directoryOf(orgId));
-  const cases = known.cases ?? (await casesOf(orgId, events));
+  const cases = known.cases ?? (await casesOf(actor, events));
   const movedTo = await movesWithNotes(events);
   const removed = events.some(({ entity }) => entity === 'workflow') ? await removedQuestionsOf(orgId) : [];
   const words = new Map();

@@ -4,7 +4,7 @@ import { keptPayload, SECRET_BYTES, SECRET_PREFIX } from '#rules/inbox/payload';
 import { isSame } from '#rules/forms/values';
 import { Problem } from '#rules/problem';
 import { row, rows, sql } from '../db/query.js';
-import { announce } from '../alerts/raise.js';
+import { broadcast } from '../models/alert.js';
 import { keyedHash, sameHash } from '../secrets.js';
 import { sitesOf } from '../settings/sites.js';
 
@@ -66,5 +66,5 @@ export const noteDelivery = async ({ id: sourceId, orgId, isRefusalKept }, { at,
   await rows(
     sql`UPDATE source_links SET ${result}, sample = coalesce(${JSON.stringify(sample) ?? null}::jsonb, sample) WHERE "sourceId" = ${sourceId}`
   );
-  await announce({ orgId, change: { entity: 'source' } });
+  await broadcast({ orgId, change: { entity: 'source' } });
 };

@@ -6,9 +6,9 @@ import { check } from '#rules/input';
 import { listen } from '../db/listen.js';
 import { logError } from '../errors.js';
 import { createChangeNotices } from '../alerts/changes.js';
-import { CHANNEL } from '../alerts/raise.js';
-import { seqOfAlert } from '../alerts/read.js';
-import { createSwitchboard, hangUpAfter, tell } from '../alerts/subscribers.js';
+import { CHANNEL } from '../models/alert.js';
+import { seqOfAlert } from '../models/alert-lists.js';
+import { createSubscribers, hangUpAfter, tell } from '../alerts/subscribers.js';
 import { canMail } from '../mail/send.js';
 import { memberOfToken } from '../accounts/sessions.js';
 import { repeat } from '../utils/repeat.js';
@@ -28,26 +28,26 @@ const jsonOf = (text) => {
   }
 };
 
-const admit = async ({ switchboard, changes }, socket, message) => {
+const admit = async ({ subscribers, changes }, socket, message) => {
   const { data: greeting } = check(feedGreeting, jsonOf(message));
   if (!greeting) return socket.close(UNREADABLE, 'Send { "token": "…" } as JSON.');
   const member = await memberOfToken(greeting.token);
   if (!member) return socket.close(SIGNED_OUT_CODE);
   const seq = await seqOfAlert(member.id, greeting.after);
   await changes.follow(member.orgId);
-  if (switchboard.countOf(member) >= DEVICES_A_MEMBER) return socket.close(TOO_MANY, `A member may connect ${DEVICES_A_MEMBER} devices.`);
+  if (subscribers.countOf(member) >= DEVICES_A_MEMBER) return socket.close(TOO_MANY, `A member may connect ${DEVICES_A_MEMBER} devices.`);
   if (socket.readyState !== WebSocket.OPEN) return;
   tell(socket, { type: 'ready', byEmail: canMail });
-  switchboard.add({ socket, orgId: member.orgId, memberId: member.id, sessionId: member.sessionId, seq });
+  subscribers.add({ socket, orgId: member.orgId, memberId: member.id, sessionId: member.sessionId, seq });
 };
 
 export const start = async (server) => {
-  const switchboard = createSwitchboard();
-  const changes = createChangeNotices(switchboard);
-  const hear = (news) => (news.change ? changes.add(news.orgId, news.change) : switchboard.hear(news));
+  const subscribers = createSubscribers();
+  const changes = createChangeNotices(subscribers);
+  const hear = (news) => (news.change ? changes.add(news.orgId, news.change) : subscribers.hear(news));
   const stopListening = await listen(CHANNEL, {
     onNews: (payload) => hear(jsonOf(payload) ?? {}),
-    onResume: () => switchboard.review().catch((error) => logError('alerts', error)),
+    onResume: () => subscribers.review().catch((error) => logError('alerts', error)),
   });
 
   const feed = new WebSocketServer({ server, path: FEED_PATH, maxPayload: MAX_GREETING_BYTES });
@@ -59,7 +59,7 @@ export const start = async (server) => {
     socket.on('pong', () => silent.delete(socket));
     socket.once('message', (message) => {
       clearTimeout(deadline);
-      admit({ switchboard, changes }, socket, message).catch((error) => hangUpAfter(error, [socket]));
+      admit({ subscribers, changes }, socket, message).catch((error) => hangUpAfter(error, [socket]));
     });
   });
 
@@ -70,8 +70,8 @@ export const start = async (server) => {
       silent.add(socket);
       socket.ping();
     }
-    switchboard.beat();
-    return switchboard.review();
+    subscribers.beat();
+    return subscribers.review();
   });
 
   const stopTelling = repeat('changes', CHANGES_MS, changes.tellAll);

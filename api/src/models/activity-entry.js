@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { Problem } from '#rules/problem';
-import { CASE_ROLES } from '#rules/vocabulary';
 import { empty, row, rows, sql } from '../db/query.js';
+import { casesKnownTo } from './access.js';
 import { correctionColumns, voidColumns } from './amendments.js';
 import { defineRecorded } from './define.js';
 
@@ -21,12 +21,9 @@ const columns = {
 export const ActivityEntry = defineRecorded('activity', 'activity_entries', columns);
 
 // A director can link an officer's entry to a case that was never theirs. To the officer, it then looks unlinked.
-const knownTo = ({ id, role }) =>
-  CASE_ROLES.includes(role) ? empty : sql`AND (${id} IN ("reporterId", "assigneeId") OR "pastAssigneeIds" @> to_jsonb(${id}::text))`;
-
 const entriesOf = (actor, shift) =>
   sql`SELECT a.*, linked."knownId", linked."incidentNumber" FROM activity_entries a
-      LEFT JOIN (SELECT id AS "knownId", number AS "incidentNumber" FROM incidents WHERE "orgId" = ${actor.orgId} ${knownTo(actor)}) linked
+      LEFT JOIN (SELECT id AS "knownId", number AS "incidentNumber" FROM incidents i WHERE ${casesKnownTo(actor)}) linked
         ON "knownId" = a."incidentId"
       WHERE "shiftId" = ${shift.id}`;
 

@@ -1,4 +1,8 @@
 import { DataTypes } from 'sequelize';
+import { canRead } from '#rules/access/cases';
+import { Problem } from '#rules/problem';
+import { row, rows, sql } from '../db/query.js';
+import { casesVisibleTo } from './access.js';
 import { defineRecorded } from './define.js';
 
 const { DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
@@ -34,3 +38,25 @@ const columns = {
 };
 
 export const Incident = defineRecorded('incident', 'incidents', columns);
+
+/** An incident of the member's organization, whoever may see it, or undefined. It is for a decision: a reply goes through `caseView`. */
+export const findIncident = async ({ orgId }, id) => {
+  const found = await row(sql`SELECT * FROM incidents WHERE id = ${id} AND "orgId" = ${orgId}`, 'incident');
+  delete found?.search;
+  return found;
+};
+
+/** An incident that the member may open, or a 404. */
+export const readIncident = async (actor, id) => {
+  const incident = await findIncident(actor, id);
+  if (!incident || !canRead(incident, actor)) throw new Problem('not_found');
+  return incident;
+};
+
+/** What puts the audit events of some cases into words, for those that the member may read. */
+export const findCaseLabels = (actor, ids) =>
+  rows(sql`SELECT id, number, "typeId", "typeVersion", "siteId" FROM incidents i WHERE id = ANY(${ids}::uuid[]) AND ${casesVisibleTo(actor)}`);
+
+/** Whether any draft or incident has this id. */
+export const isReportIdTaken = async (id) =>
+  Boolean(await row(sql`SELECT id FROM drafts WHERE id = ${id} UNION SELECT id FROM incidents WHERE id = ${id}`));

@@ -36,6 +36,3 @@ export const riskOf = async (incidentId, lastSeq) => {
 /** The ordinal that a case's next assessment takes. Ordinals go by arrival. */
 export const nextOrdinal = async (incidentId) =>
   (await row(sql`SELECT count(*) + 1 AS ordinal FROM risk_assessments WHERE "incidentId" = ${incidentId}`)).ordinal;
-
-/** One assessment of a case that the member has read. */
-export const findAssessment = (incidentId, id) => row(sql`SELECT * FROM risk_assessments WHERE id = ${id} AND "incidentId" = ${incidentId}`);

@@ -1,7 +1,8 @@
 import { DataTypes } from 'sequelize';
+import { canReadShift } from '#rules/access/shifts';
 import { Problem } from '#rules/problem';
-import { seesAllShifts } from '#rules/shifts/shifts';
 import { empty, row, rows, sql } from '../db/query.js';
+import { shiftsVisibleTo } from './access.js';
 import { correctionColumns, voidColumns } from './amendments.js';
 import { defineRecorded } from './define.js';
 
@@ -20,13 +21,10 @@ const columns = {
 
 export const Shift = defineRecorded('shift', 'shifts', columns);
 
-/** The shifts that a member may see, as a condition on `shifts s`. */
-export const shiftsVisibleTo = (actor) => sql`s."orgId" = ${actor.orgId} ${seesAllShifts(actor) ? empty : sql`AND s."memberId" = ${actor.id}`}`;
-
 /** A shift that the member may see, or a 404. */
 export const readShift = async (actor, id) => {
-  const shift = await row(sql`SELECT * FROM shifts s WHERE id = ${id} AND ${shiftsVisibleTo(actor)}`);
-  if (!shift) throw new Problem('not_found');
+  const shift = await row(sql`SELECT * FROM shifts WHERE id = ${id}`);
+  if (!shift || !canReadShift(shift, actor)) throw new Problem('not_found');
   return shift;
 };
 

@@ -1,5 +1,5 @@
 import { rows, sql } from '../db/query.js';
-import { EVENT_COLUMNS } from './event.js';
+import { EVENT_COLUMNS } from '../models/audit-event-pages.js';
 
 const NEWEST = 100;
 

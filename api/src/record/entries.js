@@ -2,7 +2,7 @@ import { row, sql } from '../db/query.js';
 import { alarmOf, logAlarm, raiseAlarm } from './alarm.js';
 import { hashOfLeaf, leafOf } from './event.js';
 import { faultOf, pagesOf } from './log.js';
-import { PAGE } from './pages.js';
+import { PAGE } from '../models/audit-event-pages.js';
 import { signedSoFar } from './signer.js';
 import { storedHashes } from './tree.js';
 

@@ -1,14 +1,10 @@
 import { hash } from 'node:crypto';
 import canonical from 'safe-stable-stringify';
 import { raw } from '../db/query.js';
+import { EVENT_COLUMNS, FIELDS } from '../models/audit-event-pages.js';
 import { keyedHash } from '../secrets.js';
 
-export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
-
-/** The columns of audit_events that make an AuditEvent, and so a leaf. */
-export const EVENT_COLUMNS = raw(FIELDS.map((field) => `"${field}"`).join(', '));
-
-/** The same with what only the server keeps. */
+/** An AuditEvent's columns, with those that only the server keeps. */
 export const STORED_COLUMNS = raw(`${EVENT_COLUMNS.text}, tag, fingerprint`);
 
 /** An event's leaf: its fields as RFC 8785 JSON. The tree hashes this text's UTF-8 bytes. */

@@ -2,7 +2,7 @@
 import { LRUCache } from 'lru-cache';
 import { sql } from '../db/query.js';
 import { STORED_COLUMNS } from './event.js';
-import { eventsWhere } from './pages.js';
+import { eventsWhere } from '../models/audit-event-pages.js';
 import { ofEntity, playEvent, unplayed } from './replay.js';
 
 const REMEMBERED_BYTES = 8_000_000;

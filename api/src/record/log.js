@@ -2,7 +2,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { raw, row, rows, sql } from '../db/query.js';
 import { hashOfLeaf, leafOf, STORED_COLUMNS } from './event.js';
-import { PAGE, readPage } from './pages.js';
+import { PAGE, readPage } from '../models/audit-event-pages.js';
 
 // A forged seq may lie beyond what a JavaScript number can count to.
 const SIZE = raw(`least(seq, ${Number.MAX_SAFE_INTEGER - 1}) + 1 AS size`);

@@ -1,7 +1,7 @@
 // A recorded row is the fold of its events. A replayed row is `{ id, folded, lastSeq, count, mismatches }`.
 import { applyEvent, mismatchOf } from '#rules/record/fold';
 import { raw, row, sql } from '../db/query.js';
-import { readPage } from './pages.js';
+import { readPage } from '../models/audit-event-pages.js';
 
 const SPAN = 500;
 const COLUMNS = raw('id, seq, entity, "entityId", "incidentId", action, before, after');

@@ -11,7 +11,7 @@ import { alarmOf, clearState, logAlarm, raiseAlarm, treeFault } from './alarm.js
 import { noted } from './changes.js';
 import { eventsBetween, faultOf, hashOfEvent, logSize, missing, pagesOf } from './log.js';
 import { firstMismatch } from './mismatches.js';
-import { PAGE } from './pages.js';
+import { PAGE } from '../models/audit-event-pages.js';
 import { Frontier, lastCheckpoint, recordPath, storeCheckpoint, storedHashes, storeLeaves } from './tree.js';
 import { record } from './write.js';
 

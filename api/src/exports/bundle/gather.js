@@ -3,10 +3,9 @@ import fs from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { Problem } from '#rules/problem';
 import { applyEvent, foldRows } from '#rules/record/fold';
-import { row, sql } from '../../db/query.js';
+import { countAuditEvents, signedAuditEvents } from '../../models/audit-event.js';
 import { hashOfLeaf, leafOf } from '../../record/event.js';
 import { verifierKey } from '../../record/keys.js';
-import { eventsWhere } from '../../record/pages.js';
 import { currentCheckpoint } from '../../record/signer.js';
 import { inclusionHashes, merkle } from '../../record/tree.js';
 import { hashFile, mediaPath } from '../../evidence/storage.js';
@@ -34,12 +33,12 @@ const withProofs = (orgId, checkpoint, batch) => {
   });
 };
 
-// A function from a condition to the signed events that meet it, each `{ event, leaf, proof }`.
+// A function from some signed events to the same with their proofs, each `{ event, leaf, proof }`.
 const proverFor = (orgId, checkpoint) => {
   let bytes = 0;
-  return async (condition) => {
+  return async (auditEvents) => {
     const found = [];
-    for await (const event of eventsWhere(sql`"orgId" = ${orgId} AND seq < ${checkpoint.size} AND ${condition}`)) {
+    for await (const event of auditEvents) {
       const leaf = leafOf(event);
       bytes += leaf.length;
       if (bytes > LIMITS.eventBytes) throw tooLarge();
@@ -54,7 +53,7 @@ const proverFor = (orgId, checkpoint) => {
 const eventsOf = (proven) => proven.map(({ event }) => event);
 
 // The publishes of the form and workflow versions that the case has followed: they prove what was asked, and what the rules were.
-const definitionsOf = async (prove, events) => {
+const definitionsOf = async (prove, signed, events) => {
   const wanted = new Map();
   let incident;
   for (const step of events.filter(({ entity }) => entity === 'incident')) {
@@ -64,7 +63,7 @@ const definitionsOf = async (prove, events) => {
   }
   const found = [];
   for (const [id, version] of wanted.values()) {
-    const [publish] = await prove(sql`"entityId" = ${id} AND action = 'publish' AND after ->> 'version' = ${String(version)}`);
+    const [publish] = await prove(signed.publishOf(id, version));
     if (!publish) throw unproven();
     found.push(publish);
   }
@@ -72,30 +71,31 @@ const definitionsOf = async (prove, events) => {
 };
 
 // The events that give names to the organization, and to the members and sites that some events mention.
-const namingEventsOf = async (prove, orgId, proven) => {
+const namingEventsOf = async (prove, signed, orgId, proven) => {
   const mentioned = new Set([orgId, ...proven.flatMap(({ leaf }) => leaf.match(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g))]);
-  return eventsOf(await prove(sql`entity IN ('organization', 'member', 'site') AND "entityId" = ANY(${[...mentioned]}::uuid[])`));
+  return eventsOf(await prove(signed.naming([...mentioned])));
 };
 
 /** A case's `events` under the present `checkpoint`, the publishes that it rests on among them, with their `leaves` and `proofs`. */
 const proveCase = async (orgId, id) => {
   const checkpoint = await currentCheckpoint(orgId);
   // A proof shows that an event is there, and cannot show that none has been taken away.
-  const { count } = await row(sql`SELECT count(*) FROM audit_events WHERE "orgId" = ${orgId} AND seq < ${checkpoint.size}`);
+  const count = await countAuditEvents(orgId, checkpoint.size);
   if (checkpoint.stopped || count !== checkpoint.size) throw unproven();
 
+  const signed = signedAuditEvents(orgId, checkpoint.size);
   const prove = proverFor(orgId, checkpoint);
-  const ofCase = await prove(sql`"incidentId" = ${id}`);
+  const ofCase = await prove(signed.ofCase(id));
   const own = eventsOf(ofCase);
-  const entries = eventsOf(await prove(sql`entity = 'record' AND action IN ('resume', 'restore', 'mismatch')`));
+  const entries = eventsOf(await prove(signed.ofTheRecord()));
   const breaks = entries.filter(({ action }) => action !== 'mismatch').map(({ seq, at, action, after }) => ({ seq, at, action, kept: after.kept }));
   if (!own.some(({ entity }) => entity === 'incident') || skippedVersion(own, breaks)) throw unproven();
 
-  const naming = await namingEventsOf(prove, orgId, ofCase);
+  const naming = await namingEventsOf(prove, signed, orgId, ofCase);
   const mismatches = mismatchesAmong([...own, ...naming, ...entries], breaks);
   if (mismatches.some(({ isAccountedFor }) => !isAccountedFor)) throw unproven();
 
-  const enclosed = [...(await definitionsOf(prove, own)), ...ofCase].sort((a, b) => a.event.seq - b.event.seq);
+  const enclosed = [...(await definitionsOf(prove, signed, own)), ...ofCase].sort((a, b) => a.event.seq - b.event.seq);
   const proofs = enclosed.map(({ event, proof }) => ({ seq: event.seq, proof }));
   const leaves = enclosed.map(({ leaf }) => leaf);
   return { checkpoint, breaks, events: eventsOf(enclosed), leaves, proofs, naming, altered: mismatches.map(({ event }) => event.seq) };
@@ -147,5 +147,5 @@ export const gatherForPdf = async (exported) => {
   const { incident, type, events, members, sites, workflows, renames } = gathered;
   const own = events.filter(({ incidentId }) => incidentId === incident.id);
   const known = { directory: { members, sites, workflows, renames }, cases: new Map([[incident.id, { ...incident, type }]]) };
-  return { ...gathered, history: await withWords(exported.orgId, own, known) };
+  return { ...gathered, history: await withWords({ orgId: exported.orgId }, own, known) };
 };

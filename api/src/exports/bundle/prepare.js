@@ -3,19 +3,16 @@ import { once } from 'node:events';
 import { Problem } from '#rules/problem';
 import { countOf } from '#rules/text';
 import { config } from '../../config.js';
-import { raw, sql } from '../../db/query.js';
-import { readPage } from '../../record/pages.js';
+import { hasAuditEvents } from '../../models/audit-event.js';
 import { recordSealsOfCopies } from '../../evidence/seals.js';
 import { createTurns } from '../../utils/turns.js';
 import { gatherForPdf } from './gather.js';
-import { casePdfApart } from './pdf/pdf-process.js';
+import { casePdfInOwnProcess } from './pdf/pdf-process.js';
 
 const LARGE_FROM_EVENTS = 200;
 
 // Large cases have a line of their own, so that no ordinary export waits for one.
 const [ordinaryInTurn, largeInTurn] = [createTurns(2), createTurns(2)];
-
-const isLarge = async (incidentId) => (await readPage(sql`"incidentId" = ${incidentId}`, { columns: raw('seq'), limit: LARGE_FROM_EVENTS })).isFull;
 
 const tooSlow = () =>
   new Problem(
@@ -28,7 +25,7 @@ const prepare = async (actor, incidentId, signal) => {
   signal.throwIfAborted();
   await recordSealsOfCopies(actor.orgId, incidentId);
   const gathered = await gatherForPdf({ orgId: actor.orgId, incidentId, actorId: actor.id, at: new Date().toISOString() });
-  return { number: gathered.incident.number, pdf: await casePdfApart(gathered, signal), shown: gathered.media.filter(({ path }) => path) };
+  return { number: gathered.incident.number, pdf: await casePdfInOwnProcess(gathered, signal), shown: gathered.media.filter(({ path }) => path) };
 };
 
 /** A case's `number` and `pdf`, and the media `shown` in it. It settles within EXPORT_SECONDS, waiting included, or as soon as `hungUp` aborts. */
@@ -37,6 +34,9 @@ export const prepareExport = async (actor, incidentId, hungUp) => {
   const timer = setTimeout(() => late.abort(tooSlow()), config.EXPORT_SECONDS * 1000);
   const signal = AbortSignal.any([late.signal, hungUp]);
   const stopped = once(signal, 'abort').then(() => Promise.reject(signal.reason));
-  const prepared = isLarge(incidentId).then((large) => (large ? largeInTurn : ordinaryInTurn)(actor.id, () => prepare(actor, incidentId, signal)));
+  const prepared = hasAuditEvents(incidentId, LARGE_FROM_EVENTS).then((isLarge) => {
+    const inTurn = isLarge ? largeInTurn : ordinaryInTurn;
+    return inTurn(actor.id, () => prepare(actor, incidentId, signal));
+  });
   return Promise.race([prepared, stopped]).finally(() => clearTimeout(timer));
 };

@@ -2,24 +2,17 @@ import { setImmediate } from 'node:timers/promises';
 import { formatAnswer } from '#rules/forms/format';
 import { MINUTE } from '#rules/time/clock';
 import { zoneStateAt } from '#rules/time/zones';
-import { raw, row, rows, sql } from '../../db/query.js';
+import { countByTypeVersion, listIncidentsToExport, newestNumber } from '../../models/incident-lists.js';
+import { Member } from '../../models/member.js';
+import { Site } from '../../models/site.js';
 import { Type } from '../../models/type.js';
 import { definitionVersion } from '../../settings/definitions.js';
-import { filtersOf, findIncidents } from '../../cases/listing.js';
-import { visibleTo } from '../../cases/visibility.js';
 import { answerColumns } from './answers.js';
 import { BYTE_ORDER_MARK, cell, END_OF_ROW } from './cells.js';
 
 // Small enough that no statement keeps the embedded database's one connection for long.
 const PAGE = 200;
 const SURVEY_STRIDE = 10_000;
-
-const inUtc = (column) => `to_char("${column}" AT TIME ZONE 'UTC', 'YYYY-MM-DD HH24:MI:SS') AS "${column}"`;
-const SELECTED = raw(
-  `id, number, title, "typeId", "typeVersion", severity, status, "siteId", location, "reporterId", "assigneeId", persons, answers,
-   date_part('epoch', "occurredAt") * 1000 AS occurred, ${['occurredAt', 'submittedAt', 'dueAt', 'closedAt'].map(inUtc)},
-   revisions @? '$.*.corrected ? (@ == true)' AS corrected`
-);
 
 const PERSON = { kind: 'person' };
 const onSiteClock = (time, { timeZone }) => new Date(time + zoneStateAt(timeZone, time).offset * MINUTE).toISOString().slice(0, 19).replace('T', ' ');
@@ -49,14 +42,11 @@ const HEADINGS = COLUMNS.map(([heading]) => heading);
 
 /** What an export would hold now: `{ count, newest, versions }`. The header row must be known before the first row is sent. */
 export const surveyExport = async (actor, filters) => {
-  const { newest } = await row(sql`SELECT coalesce(max(number), 0) AS newest FROM incidents WHERE "orgId" = ${actor.orgId}`);
+  const newest = await newestNumber(actor);
   const versions = new Map();
   let count = 0;
   for (let top = newest; top > 0; top -= SURVEY_STRIDE) {
-    const groups = await rows(
-      sql`SELECT "typeId", "typeVersion", count(*) FROM incidents i
-          WHERE ${visibleTo(actor)} AND number <= ${top} AND number > ${top - SURVEY_STRIDE} ${filtersOf(actor, filters)} GROUP BY 1, 2`
-    );
+    const groups = await countByTypeVersion(actor, filters, { above: top - SURVEY_STRIDE, upTo: top });
     for (const group of groups) {
       count += group.count;
       versions.set(`${group.typeId} ${group.typeVersion}`, await definitionVersion('type', actor.orgId, group.typeId, group.typeVersion));
@@ -67,8 +57,8 @@ export const surveyExport = async (actor, filters) => {
 };
 
 const lookups = async (orgId) => {
-  const sites = await rows(sql`SELECT id, name, "timeZone" FROM sites WHERE "orgId" = ${orgId}`);
-  const members = await rows(sql`SELECT id, "displayName" FROM members WHERE "orgId" = ${orgId}`);
+  const sites = await Site.findAll({ where: { orgId }, attributes: ['id', 'name', 'timeZone'] });
+  const members = await Member.findAll({ where: { orgId }, attributes: ['id', 'displayName'] });
   const types = await Type.findAll({ where: { orgId }, attributes: ['id', 'name'] });
   return {
     sites: new Map(sites.map((site) => [site.id, site])),
@@ -79,7 +69,7 @@ const lookups = async (orgId) => {
 
 // The database reads the next page while this one is written out.
 async function* pagesOf(actor, filters, newest) {
-  const pageBefore = (before) => findIncidents(actor, filters, { columns: SELECTED, before, limit: PAGE });
+  const pageBefore = (before) => listIncidentsToExport(actor, filters, { before, limit: PAGE });
   let next = pageBefore(newest + 1);
   while (next) {
     const page = await next;

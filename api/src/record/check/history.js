@@ -5,7 +5,7 @@ import { admissionFaults, isGenuine, numberBefore } from '../admission.js';
 import { treeFault } from '../alarm.js';
 import { opensIncident } from '../event.js';
 import { eventsBetween, faultOf, hashOfEvent, leavesBetween, logSize, missing, pagesOf } from '../log.js';
-import { PAGE } from '../pages.js';
+import { PAGE } from '../../models/audit-event-pages.js';
 import { signedSoFar } from '../signer.js';
 import { Frontier, storedHashes } from '../tree.js';
 import { Findings } from './findings.js';

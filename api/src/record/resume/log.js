@@ -5,7 +5,7 @@ import { rows, sql } from '../../db/query.js';
 import { noted } from '../changes.js';
 import { tagOf } from '../event.js';
 import { logSize } from '../log.js';
-import { PAGE } from '../pages.js';
+import { PAGE } from '../../models/audit-event-pages.js';
 import { storedHashes } from '../tree.js';
 
 const insert = (orgId, changes) =>

@@ -1,5 +1,5 @@
 import { check, date as dateInput } from '#rules/input';
-import { seesAllShifts } from '#rules/shifts/shifts';
+import { seesAllShifts } from '#rules/access/shifts';
 import { dateInZone } from '#rules/time/clock';
 import DateField from '../../components/DateField';
 import Screen from '../../components/Screen';

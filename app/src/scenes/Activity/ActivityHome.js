@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { seesAllShifts } from '#rules/shifts/shifts';
+import { seesAllShifts } from '#rules/access/shifts';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';

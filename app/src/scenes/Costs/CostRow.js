@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { canVoid } from '#rules/costs/costs';
+import { canVoid } from '#rules/access/cases';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import PendingTag from '../../components/PendingTag';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canReturn } from '#rules/inbox/inbox';
+import { canReturn } from '#rules/access/inbox';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { permissionsFor } from '#rules/access/cases';
-import { canOpenMedia, formatLength, formatSize } from '#rules/media/media';
+import { canOpenMedia, permissionsFor } from '#rules/access/cases';
+import { formatLength, formatSize } from '#rules/media/media';
 import { formatDateTime } from '#rules/time/clock';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';

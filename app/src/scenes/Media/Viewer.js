@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { canOpenMedia, mediaTitle } from '#rules/media/media';
+import { mediaTitle } from '#rules/media/media';
+import { canOpenMedia } from '#rules/access/cases';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';

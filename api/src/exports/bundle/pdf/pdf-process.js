@@ -34,7 +34,7 @@ const putBack = (typesetter) => {
 };
 
 /** The same as `casePdf`, without holding up or swelling the server. `signal` stops the work. */
-export const casePdfApart = async (gathered, signal) => {
+export const casePdfInOwnProcess = async (gathered, signal) => {
   signal.throwIfAborted();
   const typesetter = take();
   const { child, ended } = typesetter;

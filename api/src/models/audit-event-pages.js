@@ -1,6 +1,10 @@
 // Events can be megabytes each, so a page of them ends at a count or at a weight, whichever comes first.
 import { raw, rows, sql } from '../db/query.js';
-import { EVENT_COLUMNS } from './event.js';
+
+export const FIELDS = ['id', 'orgId', 'seq', 'entity', 'entityId', 'incidentId', 'actorId', 'action', 'before', 'after', 'reason', 'device', 'at'];
+
+/** The columns of audit_events that make an AuditEvent, and so a leaf. */
+export const EVENT_COLUMNS = raw(FIELDS.map((field) => `"${field}"`).join(', '));
 
 export const PAGE = 500;
 const PAGE_BYTES = 16 * 2 ** 20;

@@ -8,7 +8,8 @@ const install = await createInstall({ embedded: true });
 Object.assign(process.env, install.env);
 const { openDatabase } = await import('../src/db/open.js');
 const { raw, row } = await import('../src/db/query.js');
-const { start, upkeep } = await import('../src/jobs/upkeep.js');
+const { upkeep } = await import('../src/db/embedded/upkeep.js');
+const { start } = await import('../src/jobs/upkeep.js');
 const database = await openDatabase();
 after(() => database.close().then(install.remove));
 

@@ -82,9 +82,9 @@ export const tryPassword = (req, { email, member, password }) => {
 export const limitCodes = (req, guess) => queuesOfCodes(addressOf(req), () => limitGuess(req, [[wrongCodes, addressOf(req)]], guess));
 
 /** The invite or reset that a code belongs to, within the limit on wrong codes. */
-export const tryCode = async (req, entity, code) => {
-  const grant = await limitCodes(req, () => grantOfCode(entity, code));
-  if (!grant) throw invalid({ code: `No ${entity} has this code. Check it for a typing mistake.` });
+export const tryCode = async (req, model, code) => {
+  const grant = await limitCodes(req, () => grantOfCode(model, code));
+  if (!grant) throw invalid({ code: `No ${model.name} has this code. Check it for a typing mistake.` });
   return grant;
 };
 

@@ -1,22 +1,13 @@
 import { directs } from '#rules/accounts/members';
 import { Problem } from '#rules/problem';
 import { deviceOf } from '../middleware/device.js';
-import { Member } from '../models/member.js';
+import { Member, readMember } from '../models/member.js';
 import { Organization } from '../models/organization.js';
 import { created } from '../record/changes.js';
 import { record } from '../record/write.js';
 import { inCallersTurn, tryPassword } from './limits.js';
 import { createCredentials, hashPassword, isSealed } from './credentials.js';
 import { startSession } from './sessions.js';
-
-export const memberByEmail = (email) => Member.findOne({ where: { email } });
-
-/** A member of the actor's organization, or a 404. */
-export const readMember = async (actor, id) => {
-  const member = await Member.findOne({ where: { id, orgId: actor.orgId } });
-  if (!member) throw new Problem('not_found');
-  return member;
-};
 
 /** For a `locked` write: the actor was a director when the request arrived, but another director may have got in first. */
 export const assertStillDirects = async (actor) => {

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, toIso } from '#rules/time/clock';
-import { rows, sql } from '../db/query.js';
+import { storePassword } from '../models/credential.js';
+import { memberByEmail } from '../models/member.js';
 import { queueResetMail, ResetMail } from '../models/reset-mail.js';
+import { findOpenReset, openResetsFor } from '../models/reset.js';
+import { endSessionsOf } from '../models/session.js';
 import { created, noted } from '../record/changes.js';
 import { record } from '../record/write.js';
-import { openGrants, revokeGrants, storeCode, withCode } from './codes.js';
-import { memberByEmail } from './members.js';
-import { isSealed, storePassword } from './credentials.js';
-import { endSessionsOf } from './sessions.js';
+import { revoked, storeCode, withCode } from './codes.js';
+import { isSealed } from './credentials.js';
 
 const LIFE = { email: HOUR, director: 24 * HOUR, operator: 24 * HOUR };
 const WORTH_RESENDING = 15 * MINUTE;
-const MAX_NOTICES = 25;
 
 const newReset = (member, { id = randomUUID(), via, issuedBy = null }) => {
   const now = Date.now();
@@ -24,7 +24,7 @@ const issued = (reset) => created('reset', reset, { action: 'issue' });
 export const issueReset = async (member, terms) => {
   const reset = newReset(member, terms);
   return {
-    changes: [issued(reset), ...(await revokeGrants('reset', member.orgId, sql`"memberId" = ${member.id}`))],
+    changes: [issued(reset), ...(await openResetsFor(member)).map((earlier) => revoked('reset', earlier))],
     alongside: async () => {
       await storeCode(reset);
       await endSessionsOf(member.id);
@@ -33,13 +33,16 @@ export const issueReset = async (member, terms) => {
 };
 
 /** The decision that sets a password, with the `change` that records it. Every session ends, and so does every other open code. */
-export const replacePassword = async (member, passwordHash, change = noted('password', 'change', { memberId: member.id })) => ({
-  changes: [change, ...(await revokeGrants('reset', member.orgId, sql`"memberId" = ${member.id} AND id <> ${change.entityId}`))],
-  alongside: async () => {
-    await storePassword(member, passwordHash);
-    await endSessionsOf(member.id);
-  },
-});
+export const replacePassword = async (member, passwordHash, change = noted('password', 'change', { memberId: member.id })) => {
+  const others = (await openResetsFor(member)).filter(({ id }) => id !== change.entityId);
+  return {
+    changes: [change, ...others.map((reset) => revoked('reset', reset))],
+    alongside: async () => {
+      await storePassword(member, passwordHash);
+      await endSessionsOf(member.id);
+    },
+  };
+};
 
 /**
  * Queues the e-mail of a code if the address has an active account. Anyone can ask, so asking signs nobody out and cancels no code,
@@ -50,8 +53,8 @@ export const mailReset = async (email) => {
   const member = await memberByEmail(email);
   if (!member?.active || !(await isSealed(member))) return;
   const decide = async () => {
-    const mailed = sql`"memberId" = ${member.id} AND via = 'email' AND "expiresAt" > ${toIso(Date.now() + WORTH_RESENDING)}`;
-    const [open] = await openGrants('reset', member.orgId, mailed);
+    const isWorthResending = ({ via, expiresAt }) => via === 'email' && Date.parse(expiresAt) > Date.now() + WORTH_RESENDING;
+    const open = (await openResetsFor(member)).find(isWorthResending);
     if (open) return { changes: [], alongside: () => queueResetMail(open) };
     const reset = newReset(member, { via: 'email' });
     const alongside = async () => {
@@ -64,7 +67,7 @@ export const mailReset = async (email) => {
 };
 
 const letterOf = async ({ orgId, resetId }) => {
-  const [reset] = await openGrants('reset', orgId, sql`id = ${resetId}`);
+  const reset = await findOpenReset(orgId, resetId);
   if (!reset) return null;
   const minutes = Math.ceil((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
   const text = [
@@ -77,17 +80,3 @@ const letterOf = async ({ orgId, resetId }) => {
 
 /** The mail queue of reset codes. One that was used, withdrawn or has expired meanwhile is not sent. */
 export const resetMail = { name: 'reset e-mail', model: ResetMail, letterOf };
-
-/** Each time a reset code for a member was issued or used, or their password changed, newest first. Read from the log itself. */
-export const noticesOf = (member) =>
-  rows(
-    sql`(SELECT e.id, e.action, r.via, issuer."displayName" AS "issuerName", e.device ->> 'model' AS "deviceModel", e.at
-        FROM resets r JOIN audit_events e ON e."entityId" = r.id AND e."orgId" = r."orgId" AND e.entity = 'reset' AND e.action <> 'revoke'
-        LEFT JOIN members issuer ON issuer.id = r."issuedBy"
-        WHERE r."memberId" = ${member.id} AND (r.via <> 'email' OR e.action = 'use' OR e.at > now() - interval '1 day')
-        ORDER BY e.seq DESC LIMIT ${MAX_NOTICES})
-        UNION ALL
-        (SELECT id, action, NULL, NULL, device ->> 'model', at FROM audit_events
-        WHERE "orgId" = ${member.orgId} AND entity = 'password' AND "actorId" = ${member.id} ORDER BY seq DESC LIMIT ${MAX_NOTICES})
-        ORDER BY at DESC`
-  );

@@ -3,7 +3,7 @@
 import { showCode } from '#rules/accounts/codes';
 import { Problem } from '#rules/problem';
 import { config } from '../config.js';
-import { rows, sql } from '../db/query.js';
+import { lockUntilCommit } from '../db/query.js';
 import { logError } from '../errors.js';
 import { Organization } from '../models/organization.js';
 import { codeFor } from './codes.js';
@@ -29,7 +29,7 @@ export const setupRefusal = (offered) => {
 };
 
 /** Makes new organizations take turns until the transaction ends, so that two cannot both be the first or share a code. */
-export const lockSetup = () => rows(sql`SELECT pg_advisory_xact_lock(hashtextextended('new organization', 0))`);
+export const lockSetup = () => lockUntilCommit('new organization');
 
 /** Shows the operator the set-up link, if the next organization takes one. It never fails. */
 export const printSetupLink = async (origin) => {

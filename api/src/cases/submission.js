@@ -1,28 +1,18 @@
 import { decideSubmit } from '#rules/cases/submit';
 import { invalid, Problem } from '#rules/problem';
-import { raw, row, sql } from '../db/query.js';
-import { detachDraftMedia, draftMediaOf, mediaAtSubmit, takeDraftMedia } from '../evidence/attachments.js';
+import { mediaAtSubmit, takeDraftMedia } from '../evidence/attachments.js';
 import { activeMemberTest, decisionChanges } from './cases.js';
 import { definitionVersion, newestVersions } from '../settings/definitions.js';
-import { removeDraft, typeVersionOf, unknownType } from './drafts.js';
+import { typeVersionOf, unknownType } from './drafts.js';
 import { filed } from '../inbox/external-events.js';
+import { detachDraftMedia, draftMediaOf } from '../models/draft-media.js';
+import { findSubmitFacts, removeDraft } from '../models/draft.js';
 import { eventOfDraft } from '../models/external-event.js';
-import { unknownSite } from '../settings/sites.js';
-
-const lastEventOf = (orgId, entity) => sql`(SELECT max(seq) FROM audit_events WHERE "orgId" = ${orgId} AND entity = '${raw(entity)}')`;
-
-// All that a submit must read, in one round trip.
-const findSetting = ({ id, orgId, siteId }) =>
-  row(
-    sql`SELECT greatest(${lastEventOf(orgId, 'type')}, ${lastEventOf(orgId, 'workflow')}) AS "lastPublish",
-          (SELECT true FROM sites WHERE id = ${siteId} AND "orgId" = ${orgId}) AS "hasSite",
-          (SELECT to_jsonb(d) FROM drafts d WHERE id = ${id}) AS draft`,
-    'submit setting'
-  );
+import { unknownSite } from '../models/site.js';
 
 /** Decides a submit: `{ caseContext, changes, alongside }`, where the incident still lacks its number. */
 export const prepareSubmit = async (actor, id, content, now) => {
-  const { draft, hasSite, lastPublish } = await findSetting({ id, orgId: actor.orgId, siteId: content.siteId });
+  const { draft, hasSite, lastPublish } = await findSubmitFacts(actor, id, content.siteId);
   const newest = content.typeId && (await newestVersions(actor.orgId, content.typeId, lastPublish));
   if (!newest) throw unknownType();
   if (draft && draft.reporterId !== actor.id) throw new Problem('not_found');

@@ -4,10 +4,12 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { updated } from '../record/changes.js';
 import { tryPassword } from '../accounts/limits.js';
-import { readMember, signIn, withOrganization } from '../accounts/members.js';
+import { signIn, withOrganization } from '../accounts/members.js';
 import { hashPassword } from '../accounts/credentials.js';
-import { noticesOf, replacePassword } from '../accounts/resets.js';
+import { replacePassword } from '../accounts/resets.js';
 import { memberOfSession } from '../accounts/sessions.js';
+import { readMember } from '../models/member.js';
+import { noticesOf } from '../models/reset.js';
 
 const router = createRouter();
 

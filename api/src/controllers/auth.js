@@ -4,15 +4,16 @@ import { Problem } from '#rules/problem';
 import { logError } from '../errors.js';
 import { deviceOf } from '../middleware/device.js';
 import { createRouter, PUBLIC } from '../middleware/router.js';
-import { Member } from '../models/member.js';
+import { Member, memberByEmail } from '../models/member.js';
 import { record } from '../record/write.js';
-import { findGrant, used } from '../accounts/codes.js';
+import { used } from '../accounts/codes.js';
 import { inCallersTurn, limitResetRequests, tryCode, tryPassword } from '../accounts/limits.js';
 import { canMail } from '../mail/send.js';
-import { memberByEmail, signIn, withOrganization } from '../accounts/members.js';
+import { signIn, withOrganization } from '../accounts/members.js';
 import { hashPassword } from '../accounts/credentials.js';
 import { mailReset, replacePassword } from '../accounts/resets.js';
 import { renewSession, signOut } from '../accounts/sessions.js';
+import { Reset } from '../models/reset.js';
 
 const router = createRouter();
 const unrecorded = 'Sessions are not part of the record.';
@@ -49,11 +50,11 @@ router.post(
   '/auth/reset/confirm',
   { summary: 'Set a new password with a reset code, and sign in', roles: PUBLIC, body: resetInput, records: 'reset' },
   async ({ req, body, now }) => {
-    const { id, memberId } = await tryCode(req, 'reset', body.code);
+    const { id, memberId } = await tryCode(req, Reset, body.code);
     const member = await Member.findByPk(memberId);
     const passwordHash = await inCallersTurn(req, () => hashPassword(member, body.password));
     const decide = async () => {
-      const reset = await findGrant('reset', id);
+      const reset = await Reset.findByPk(id);
       assertUsable(reset, now, 'ask for a new one');
       return replacePassword(member, passwordHash, used('reset', reset));
     };

@@ -9,11 +9,12 @@ import { storedEntry } from '../models/case-entries.js';
 import { Expense } from '../models/expense.js';
 import { TimeEntry } from '../models/time-entry.js';
 import { created, updated } from '../record/changes.js';
-import { announce, findMedia } from '../evidence/attachments.js';
+import { announce } from '../evidence/attachments.js';
 import { readIncident } from '../models/incident.js';
 import { clockAt } from '../settings/clock.js';
 import { entriesQuery, listEntries } from '../cases/entries.js';
 import { incidentToAddTo } from '../cases/late-work.js';
+import { findMedia } from '../models/media.js';
 
 const router = createRouter();
 

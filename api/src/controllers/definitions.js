@@ -6,13 +6,13 @@ import { invalid, Problem } from '#rules/problem';
 import { fold } from '#rules/text';
 import { ROLES } from '#rules/vocabulary';
 import { checkWorkflow, workflowInput } from '#rules/workflows/definition';
-import { rows, sql } from '../db/query.js';
-import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
+import { createRouter, MAX_KEY, Page, wholeListPage, wholeListQuery } from '../middleware/router.js';
+import { listInOrganization, readInOrganization } from '../models/in-organization.js';
 import { Member } from '../models/member.js';
+import { versionHistory } from '../models/publishes.js';
 import { Type } from '../models/type.js';
-import { Workflow } from '../models/workflow.js';
-import { definitionVersion, firstVersion, nextVersion, versionHistory } from '../settings/definitions.js';
-import { roster, rosterQuery } from '../settings/lists.js';
+import { statusesEverUsed, Workflow } from '../models/workflow.js';
+import { definitionVersion, firstVersion, nextVersion } from '../settings/definitions.js';
 
 const router = createRouter();
 
@@ -43,11 +43,7 @@ const KINDS = [
 for (const { entity, path, Model, input, problemsOf } of KINDS) {
   const publishing = { roles: ['director'], records: entity, bodyKb: 4096 };
 
-  const find = async ({ orgId }, wanted) => {
-    const stored = await Model.findOne({ where: { id: wanted, orgId } });
-    if (!stored) throw new Problem('not_found');
-    return stored;
-  };
+  const find = (actor, wanted) => readInOrganization(Model, actor, wanted);
 
   const overtaken = async (actor, current) => {
     const [{ publishedBy }] = await versionHistory(entity, actor.orgId, current.id, current.version + 1, 1);
@@ -63,8 +59,8 @@ for (const { entity, path, Model, input, problemsOf } of KINDS) {
     if (Object.keys(problems).length > 0) throw invalid(problems);
   };
 
-  router.get(path, { summary: `List every ${entity}, each in its newest version`, roles: ROLES, query: rosterQuery }, ({ actor, query }) =>
-    roster(Model.tableName, actor.orgId, query, { by: 'name' })
+  router.get(path, { summary: `List every ${entity}, each in its newest version`, roles: ROLES, query: wholeListQuery }, async ({ actor, query }) =>
+    wholeListPage(await listInOrganization(Model, actor, query, { by: 'name' }), query)
   );
 
   router.post(
@@ -124,11 +120,8 @@ router.get(
   '/statuses',
   { summary: 'List the statuses of every workflow version, so that a filter finds cases in a renamed one', roles: ROLES },
   async ({ actor }) => {
-    const published = await rows(
-      sql`SELECT after -> 'statuses' AS statuses FROM audit_events WHERE "orgId" = ${actor.orgId} AND entity = 'workflow' ORDER BY seq DESC`
-    );
     const names = new Map();
-    for (const status of published.flatMap(({ statuses }) => statuses)) if (!names.has(fold(status))) names.set(fold(status), status);
+    for (const status of await statusesEverUsed(actor)) if (!names.has(fold(status))) names.set(fold(status), status);
     return [...names.values()];
   }
 );

@@ -5,13 +5,14 @@ import { paging, time } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
-import { detachDraftMedia } from '../evidence/attachments.js';
 import { findIncident } from '../models/incident.js';
-import { draftView, findDraft, listDrafts, removeDraft, saveDraft, savedElsewhere } from '../cases/drafts.js';
+import { draftView, saveDraft, savedElsewhere } from '../cases/drafts.js';
 import { returned } from '../inbox/external-events.js';
 import { eventOfDraft } from '../models/external-event.js';
 import { sweepDraftMedia } from '../evidence/storage.js';
-import { assertOwnSite } from '../settings/sites.js';
+import { detachDraftMedia } from '../models/draft-media.js';
+import { findDraft, listDrafts, removeDraft } from '../models/draft.js';
+import { assertOwnSite } from '../models/site.js';
 
 const router = createRouter();
 const unrecorded = 'a draft is private scratch, and never enters the log';
@@ -51,14 +52,14 @@ router.delete(
       await refuseIfSubmitted(actor, params.id, 'A submitted incident cannot be deleted.');
       const draft = await findDraft(actor, params.id);
       if (!draft) throw new Problem('not_found');
-      // The log gets nothing of the draft, only that the event it was begun from is back in the inbox.
-      const event = await eventOfDraft(draft);
+      // The log gets nothing of the draft, only that the external event it was begun from is back in the inbox.
+      const externalEvent = await eventOfDraft(draft);
       // The row is judged as it is removed, so that a save cannot slip in between. A refusal rolls the removal back.
       const remove = async () => {
         const removed = await removeDraft(actor, params.id);
         if (removed && query.replaces && Date.parse(query.replaces) !== new Date(removed.updatedAt).getTime()) throw savedElsewhere(removed);
       };
-      return { changes: [event && returned(event, 'its draft was deleted')], alongside: remove };
+      return { changes: [externalEvent && returned(externalEvent, 'its draft was deleted')], alongside: remove };
     });
     await sweepDraftMedia();
   }

@@ -8,11 +8,12 @@ import { findIncident, isReportIdTaken } from '../models/incident.js';
 import { Type } from '../models/type.js';
 import { updated } from '../record/changes.js';
 import { caseView, caseContextOf } from '../cases/cases.js';
-import { draftView, findDraft, saveDraft, unknownType } from '../cases/drafts.js';
+import { draftView, saveDraft, unknownType } from '../cases/drafts.js';
 import { derivedId, returned } from '../inbox/external-events.js';
 import { listExternalEvents, readExternalEvent, untieDrafts } from '../models/external-event.js';
-import { readMember } from '../accounts/members.js';
-import { sitesOf } from '../settings/sites.js';
+import { findDraft } from '../models/draft.js';
+import { readMember } from '../models/member.js';
+import { sitesOf } from '../models/site.js';
 
 const router = createRouter();
 const roles = INBOX_ROLES;

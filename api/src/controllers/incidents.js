@@ -12,13 +12,14 @@ import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
 import { acknowledgingToo } from '../alerts/acknowledge.js';
 import { caseAsOf, caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
 import { findIncident, readIncident } from '../models/incident.js';
-import { draftView, findDraft } from '../cases/drafts.js';
+import { draftView } from '../cases/drafts.js';
 import { knownIncident } from '../cases/late-work.js';
 import { filterInput } from '../cases/listing.js';
 import { listIncidents } from '../models/incident-lists.js';
 import { noteChange } from '../cases/notes.js';
-import { assertOwnSite } from '../settings/sites.js';
 import { prepareSubmit } from '../cases/submission.js';
+import { findDraft } from '../models/draft.js';
+import { assertOwnSite } from '../models/site.js';
 
 const router = createRouter();
 

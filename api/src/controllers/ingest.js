@@ -8,8 +8,9 @@ import { Problem } from '#rules/problem';
 import { createRouter, PUBLIC } from '../middleware/router.js';
 import { loggedRow } from '../record/as-logged.js';
 import { receiveEvents } from '../inbox/external-events.js';
-import { sitesOf } from '../settings/sites.js';
-import { findSender, isSecretOf, noteDelivery } from '../inbox/sources.js';
+import { isSecretOf, noteDelivery } from '../inbox/sources.js';
+import { sitesOf } from '../models/site.js';
+import { findSender } from '../models/source.js';
 
 const MOST_SECRETS_TRIED = 10;
 

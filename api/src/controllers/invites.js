@@ -2,14 +2,14 @@ import { assertUsable } from '#rules/accounts/codes';
 import { acceptInput, codeInput, inviteInput } from '#rules/accounts/inputs';
 import { Problem } from '#rules/problem';
 import { DAY, toIso } from '#rules/time/clock';
-import { sql } from '../db/query.js';
-import { createRouter, PUBLIC } from '../middleware/router.js';
+import { createRouter, PUBLIC, wholeListPage, wholeListQuery } from '../middleware/router.js';
 import { Organization } from '../models/organization.js';
 import { created } from '../record/changes.js';
-import { findGrant, revoked, revokeGrants, storeCode, used, withCode } from '../accounts/codes.js';
+import { revoked, storeCode, used, withCode } from '../accounts/codes.js';
 import { tryCode } from '../accounts/limits.js';
-import { assertStillDirects, enrol, memberByEmail } from '../accounts/members.js';
-import { roster, rosterQuery } from '../settings/lists.js';
+import { assertStillDirects, enrol } from '../accounts/members.js';
+import { Invite, listOpenInvites, openInvitesTo, readInvite } from '../models/invite.js';
+import { memberByEmail } from '../models/member.js';
 
 const LIFE = 7 * DAY;
 const REMEDY = 'ask your director for a new one';
@@ -24,8 +24,8 @@ const assertAddressFree = async ({ email }) => {
 const router = createRouter();
 const roles = ['director'];
 
-router.get('/invites', { summary: 'List the invites that can still be accepted', roles, query: rosterQuery }, ({ actor, query }) =>
-  roster('invites', actor.orgId, query, { where: sql`state = 'pending' AND "expiresAt" > now()` })
+router.get('/invites', { summary: 'List the invites that can still be accepted', roles, query: wholeListQuery }, async ({ actor, query }) =>
+  wholeListPage(await listOpenInvites(actor, query), query)
 );
 
 router.post(
@@ -41,29 +41,28 @@ router.post(
         const message = `${member.displayName} has this address${member.active ? ' already.' : '. Reactivate that account instead.'}`;
         throw new Problem('conflict', message, { fields: { email: message } });
       }
-      const earlier = await revokeGrants('invite', actor.orgId, sql`email = ${body.email}`);
+      const earlier = (await openInvitesTo(invite)).map((open) => revoked('invite', open));
       return { changes: [created('invite', invite), ...earlier], alongside: () => storeCode(invite) };
     };
     await write(decide, { locked: true });
-    return withCode(await findGrant('invite', writeId));
+    return withCode(await Invite.findByPk(writeId));
   }
 );
 
 router.post('/invites/:id/revoke', { summary: 'Revoke an invite', roles, records: 'invite' }, async ({ actor, params, write }) => {
   await write(async () => {
-    const invite = await findGrant('invite', params.id);
-    if (invite?.orgId !== actor.orgId) throw new Problem('not_found');
+    const invite = await readInvite(actor, params.id);
     if (invite.state === 'used') throw new Problem('conflict', 'This invite has been accepted. Deactivate the member instead.', { current: invite });
     return [revoked('invite', invite)];
   });
-  return findGrant('invite', params.id);
+  return readInvite(actor, params.id);
 });
 
 router.post(
   '/invites/preview',
   { summary: 'See whom a code invites, and where', roles: PUBLIC, body: codeInput, unrecorded: 'It only reads. A POST keeps the code out of URLs.' },
   async ({ req, body, now }) => {
-    const invite = await tryCode(req, 'invite', body.code);
+    const invite = await tryCode(req, Invite, body.code);
     assertUsable(invite, now, REMEDY);
     await assertAddressFree(invite);
     return { email: invite.email, role: invite.role, organizationName: (await Organization.findByPk(invite.orgId)).name };
@@ -71,12 +70,13 @@ router.post(
 );
 
 router.post('/invites/accept', { summary: 'Accept an invite, and sign in', roles: PUBLIC, body: acceptInput, records: 'member' }, async (request) => {
-  const { id, orgId, email, role } = await tryCode(request.req, 'invite', request.body.code);
+  const { id, orgId, email, role } = await tryCode(request.req, Invite, request.body.code);
   const decide = async (joining) => {
-    const invite = await findGrant('invite', id);
+    const invite = await Invite.findByPk(id);
     assertUsable(invite, request.now, REMEDY);
     await assertAddressFree(invite);
-    return [joining, used('invite', invite), ...(await revokeGrants('invite', orgId, sql`email = ${email} AND id <> ${id}`))];
+    const others = (await openInvitesTo(invite)).filter((other) => other.id !== id);
+    return [joining, used('invite', invite), ...others.map((other) => revoked('invite', other))];
   };
   return enrol(request, { orgId, email, role, takenField: 'code', decide });
 });

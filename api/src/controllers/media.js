@@ -4,16 +4,15 @@ import { canOpenMedia } from '#rules/access/cases';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { dataPath } from '../config.js';
-import { rows, sql } from '../db/query.js';
 import { createRouter } from '../middleware/router.js';
-import { copiesOf } from '../models/media.js';
+import { copiesOf, findMedia } from '../models/media.js';
 import { updated } from '../record/changes.js';
-import { findMedia } from '../evidence/attachments.js';
 import { readIncident } from '../models/incident.js';
-import { findDraft } from '../cases/drafts.js';
 import { sweepDraftMedia } from '../evidence/storage.js';
 import { withSeals } from '../evidence/seals.js';
 import { forgetThumbnail, thumbnailOf } from '../evidence/thumbnails.js';
+import { detachDraftMedia } from '../models/draft-media.js';
+import { findDraft } from '../models/draft.js';
 
 const router = createRouter();
 
@@ -95,9 +94,9 @@ router.delete(
   { summary: 'Delete an upload from a draft; one on the record answers 403', roles: ROLES, unrecorded: "a draft's uploads never enter the log" },
   async ({ actor, params, write }) => {
     const detach = async () => {
-      if (!(await readMedia(actor, params.id)).draft)
-        throw new Problem('refused', 'Stored records cannot be deleted. A director can seal a misfiled photo or video.');
-      return { changes: [], alongside: () => rows(sql`UPDATE draft_media SET "incidentId" = NULL WHERE id = ${params.id}`) };
+      const item = await readMedia(actor, params.id);
+      if (!item.draft) throw new Problem('refused', 'Stored records cannot be deleted. A director can seal a misfiled photo or video.');
+      return { changes: [], alongside: () => detachDraftMedia(item.incidentId, [item.id]) };
     };
     await write(detach, { locked: true });
     await sweepDraftMedia();

@@ -4,18 +4,18 @@ import { assertKeepsDirector, directs } from '#rules/accounts/members';
 import { id } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
-import { sql } from '../db/query.js';
-import { createRouter } from '../middleware/router.js';
-import { Member } from '../models/member.js';
+import { createRouter, wholeListPage, wholeListQuery } from '../middleware/router.js';
+import { listMembers, Member, readMember } from '../models/member.js';
 import { updated } from '../record/changes.js';
-import { findGrant, revokeGrants, withCode } from '../accounts/codes.js';
-import { assertStillDirects, readMember } from '../accounts/members.js';
+import { revoked, withCode } from '../accounts/codes.js';
+import { assertStillDirects } from '../accounts/members.js';
 import { moveSeal } from '../accounts/credentials.js';
 import { issueReset } from '../accounts/resets.js';
 import { returned } from '../inbox/external-events.js';
 import { eventsHeldBy, untieDrafts } from '../models/external-event.js';
-import { roster, rosterQuery } from '../settings/lists.js';
-import { endSessionsOf } from '../accounts/sessions.js';
+import { openInvitesIssuedBy } from '../models/invite.js';
+import { openResetsForOrIssuedBy, openResetsIssuedBy, Reset } from '../models/reset.js';
+import { endSessionsOf } from '../models/session.js';
 
 const router = createRouter();
 const roles = ['director'];
@@ -23,13 +23,13 @@ const roles = ['director'];
 // Someone who no longer directs must not get back in with a code that they issued while they did.
 const lapsedGrants = async (member) => {
   if (directs(member)) return [];
-  const issued = sql`"issuedBy" = ${member.id}`;
-  const resets = member.active ? issued : sql`${issued} OR "memberId" = ${member.id}`;
-  return [...(await revokeGrants('invite', member.orgId, issued)), ...(await revokeGrants('reset', member.orgId, resets))];
+  const invites = await openInvitesIssuedBy(member);
+  const resets = await (member.active ? openResetsIssuedBy(member) : openResetsForOrIssuedBy(member));
+  return [...invites.map((invite) => revoked('invite', invite)), ...resets.map((reset) => revoked('reset', reset))];
 };
 
-router.get('/members', { summary: 'List the members, past ones included', roles: ROLES, query: rosterQuery }, ({ actor, query }) =>
-  roster('members', actor.orgId, query)
+router.get('/members', { summary: 'List the members, past ones included', roles: ROLES, query: wholeListQuery }, async ({ actor, query }) =>
+  wholeListPage(await listMembers(actor, query), query)
 );
 
 router.patch(
@@ -41,9 +41,9 @@ router.patch(
       assertKeepsDirector(member, body, await Member.findAll({ where: { orgId: actor.orgId, role: 'director' } }));
       await assertStillDirects(actor);
       const after = { ...member, ...body };
-      const stranded = after.active ? [] : await eventsHeldBy(member);
+      const heldEvents = after.active ? [] : await eventsHeldBy(member);
       const alongside = async () => {
-        await untieDrafts(stranded);
+        await untieDrafts(heldEvents);
         await moveSeal(member, after);
         if (!after.active) await endSessionsOf(member.id);
       };
@@ -51,7 +51,7 @@ router.patch(
         changes: [
           updated('member', member, body),
           ...(await lapsedGrants(after)),
-          ...stranded.map((event) => returned(event, 'the author of its draft left')),
+          ...heldEvents.map((externalEvent) => returned(externalEvent, 'the author of its draft left')),
         ],
         alongside,
       };
@@ -73,7 +73,7 @@ router.post(
       return issueReset(member, { id: writeId, via: 'director', issuedBy: actor.id });
     };
     await write(decide, { locked: true });
-    return withCode(await findGrant('reset', writeId));
+    return withCode(await Reset.findByPk(writeId));
   }
 );
 

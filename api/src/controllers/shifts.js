@@ -14,10 +14,10 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { findActivity } from '../models/activity-entry.js';
 import { findShifts, readShift } from '../models/shift.js';
+import { assertOwnSite } from '../models/site.js';
 import { created } from '../record/changes.js';
 import { clockAt } from '../settings/clock.js';
 import { decided, pageByStart, pagingByStart } from '../shifts/shared.js';
-import { assertOwnSite } from '../settings/sites.js';
 
 const router = createRouter();
 

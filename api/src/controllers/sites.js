@@ -1,23 +1,16 @@
 import { newSiteInput, siteChangeInput } from '#rules/accounts/inputs';
 import { assertCanRetire } from '#rules/accounts/sites';
-import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
-import { createRouter } from '../middleware/router.js';
-import { Site } from '../models/site.js';
+import { createRouter, wholeListPage, wholeListQuery } from '../middleware/router.js';
+import { listSites, readSite, sitesOf } from '../models/site.js';
 import { created, updated } from '../record/changes.js';
-import { roster, rosterQuery } from '../settings/lists.js';
-import { sitesOf } from '../settings/sites.js';
 
 const router = createRouter();
 const roles = ['director'];
 
-const readSite = async (actor, id) => {
-  const site = await Site.findOne({ where: { id, orgId: actor.orgId } });
-  if (!site) throw new Problem('not_found');
-  return site;
-};
-
-router.get('/sites', { summary: 'List the sites', roles: ROLES, query: rosterQuery }, ({ actor, query }) => roster('sites', actor.orgId, query));
+router.get('/sites', { summary: 'List the sites', roles: ROLES, query: wholeListQuery }, async ({ actor, query }) =>
+  wholeListPage(await listSites(actor, query), query)
+);
 
 router.post('/sites', { summary: 'Add a site', roles, body: newSiteInput, records: 'site' }, async ({ actor, body, now, writeId, write }) => {
   await write(() => [created('site', { ...body, archived: false, id: writeId, orgId: actor.orgId, createdAt: now })]);

@@ -1,8 +1,9 @@
 import { sourceChangeInput, sourceInput, stepInput } from '#rules/inbox/inputs';
-import { createRouter } from '../middleware/router.js';
+import { createRouter, wholeListPage, wholeListQuery } from '../middleware/router.js';
 import { created, updated } from '../record/changes.js';
-import { roster, rosterQuery } from '../settings/lists.js';
-import { forgetRefusal, mendsRefusal, newSecret, readSource, storeSecret, withDeliveries } from '../inbox/sources.js';
+import { mendsRefusal, newSecret, storeSecret } from '../inbox/sources.js';
+import { forgetRefusal } from '../models/source-link.js';
+import { listSources, readSource } from '../models/source.js';
 
 const router = createRouter();
 const roles = ['director'];
@@ -17,10 +18,9 @@ const issueSecret = async ({ actor, write }, id, decide) => {
   return { ...(await readSource(actor, id)), ...(!resent && { secret }) };
 };
 
-router.get('/sources', { summary: 'List the sources, each with its last refusal', roles, query: rosterQuery }, async ({ actor, query }) => {
-  const page = await roster('sources', actor.orgId, query);
-  return Object.assign(page, { data: await withDeliveries(page.data) });
-});
+router.get('/sources', { summary: 'List the sources, each with its last refusal', roles, query: wholeListQuery }, async ({ actor, query }) =>
+  wholeListPage(await listSources(actor, query), query)
+);
 
 router.get('/sources/:id', { summary: 'Read a source, with a sample of its last payload', roles }, ({ actor, params }) =>
   readSource(actor, params.id)

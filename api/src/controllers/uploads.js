@@ -7,11 +7,13 @@ import { createRouter, Page } from '../middleware/router.js';
 import { receiveFile } from '../middleware/upload.js';
 import { Media } from '../models/media.js';
 import { updated } from '../record/changes.js';
-import { decideRefusal, decideUpload, draftMediaOf, findMedia, isDraftTarget } from '../evidence/attachments.js';
-import { findDraft } from '../cases/drafts.js';
+import { decideRefusal, decideUpload, isDraftTarget } from '../evidence/attachments.js';
 import { entriesQuery, listEntries } from '../cases/entries.js';
 import { hashFile, inspect, settleIncoming, store } from '../evidence/storage.js';
 import { withSeals } from '../evidence/seals.js';
+import { draftMediaOf } from '../models/draft-media.js';
+import { findDraft } from '../models/draft.js';
+import { findMedia } from '../models/media.js';
 
 const router = createRouter();
 const fields = z.object({ id: id.default(randomUUID) });

@@ -4,6 +4,10 @@ import { raw, rows, sql } from './query.js';
 /** How a server shows in pg_stat_activity, which is how `restore` knows that one is running. */
 export const SERVER_NAME = 'sims server';
 
+export const showAsServer = () => rows(sql`SELECT set_config('application_name', ${SERVER_NAME}, false)`);
+
+export const pingDatabase = () => rows(sql`SELECT 1`);
+
 export const quoted = (name) => `"${name.replaceAll('"', '""')}"`;
 
 /** Column names as SQL, each after an optional prefix such as `stored.`. */

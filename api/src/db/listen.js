@@ -14,7 +14,7 @@ const listenOnPool = async (subscribe) => {
   await subscribe(connection).finally(() => sequelize.connectionManager.releaseConnection(connection));
 };
 
-const listenApart = async (subscribe) => {
+const listenOnOwnConnection = async (subscribe) => {
   let client = null;
   const keepListening = async () => {
     try {
@@ -46,7 +46,7 @@ const listenApart = async (subscribe) => {
 export const listen = (channel, { onNews, onResume }) => {
   // Bound here, or on the embedded database their queries would join the transaction that sent the news.
   const [hear, resume] = [onNews, onResume].map((listener) => AsyncLocalStorage.bind(listener));
-  return (isEmbedded ? listenOnPool : listenApart)(async (client) => {
+  return (isEmbedded ? listenOnPool : listenOnOwnConnection)(async (client) => {
     await client.on('notification', ({ payload }) => hear(payload)).query(`LISTEN ${channel}`);
     resume();
   });

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { currentTransaction, sequelize } from './sequelize.js';
 
 export { default as sql, empty, join, raw } from 'sql-template-tag';
@@ -18,3 +19,6 @@ export const row = async (statement, name) => (await rows(statement, name))[0];
 
 /** Runs an action in a transaction, or in the one already open. Models and `rows` inside it join by themselves. */
 export const inTransaction = (action) => (currentTransaction() ? action() : sequelize.transaction(() => action()));
+
+/** Waits for a named lock, which every process shares, and holds it until the transaction ends. */
+export const lockUntilCommit = (name) => rows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${name}, 0))`);

@@ -3,11 +3,13 @@ import { canRead } from '#rules/access/cases';
 import { lateRoom, NO_LATE_ROOM } from '#rules/access/late-work';
 import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
-import { row, rows, sql } from '../db/query.js';
 import { created, updated } from '../record/changes.js';
 import { findIncident } from '../models/incident.js';
-import { assertRoomForUpload, findDraft } from '../cases/drafts.js';
+import { assertRoomForUpload } from '../cases/drafts.js';
 import { incidentToAddTo, knownIncident } from '../cases/late-work.js';
+import { deleteDraftMedia, DraftMedia } from '../models/draft-media.js';
+import { findDraft } from '../models/draft.js';
+import { countMedia, findMedia } from '../models/media.js';
 
 // The SQLSTATE on which the write path decides again.
 const STALE = '40001';
@@ -28,11 +30,7 @@ const isSameFile = (a, b) => a.sha256 === b.sha256 && a.sizeBytes === b.sizeByte
 
 // How many more files the member may add to a case or draft, and what to tell them if that is too few.
 const roomIn = async (actor, incidentId) => {
-  const { held, awaited } = await row(
-    sql`SELECT (count(*) + (SELECT count(*) FROM draft_media WHERE "incidentId" = ${incidentId}))::integer AS held,
-          count(*) FILTER (WHERE "uploadState" = 'pending' AND "memberId" = ${actor.id})::integer AS awaited
-        FROM media WHERE "incidentId" = ${incidentId} AND "uploadState" <> 'failed'`
-  );
+  const { held, awaited } = await countMedia(incidentId, actor.id);
   const free = Math.max(MAX_MEDIA - held, 0);
   const incident = await findIncident(actor, incidentId);
   const hasLeft = incident && !canRead(incident, actor);
@@ -43,12 +41,6 @@ const assertRoom = async (actor, incidentId, wanted, field) => {
   const { room, refusal } = await roomIn(actor, incidentId);
   if (wanted > room) throw invalid({ [field]: refusal });
 };
-
-/** An item on the record, or one uploaded to a draft (marked `draft`), whoever may see it. */
-export const findMedia = (id) =>
-  row(sql`SELECT *, false AS draft FROM media WHERE id = ${id} UNION ALL SELECT *, true FROM draft_media WHERE id = ${id}`);
-
-export const draftMediaOf = (draftId) => rows(sql`SELECT * FROM draft_media WHERE "incidentId" = ${draftId} ORDER BY "createdAt", id`);
 
 /** The changes that add files to a case by their hashes, while they are still on the phone. Write them `locked`, or the count can be outrun. */
 export const announce = async (actor, incidentId, list, now, field = 'media') => {
@@ -61,13 +53,6 @@ export const announceMissing = async (actor, incidentId, list, now) => {
   const missing = [];
   for (const item of list) if ((await findMedia(item.id))?.incidentId !== incidentId) missing.push(item);
   return announce(actor, incidentId, missing.slice(0, (await roomIn(actor, incidentId)).room), now);
-};
-
-/** Takes uploads out of a draft, for the sweep to remove, and tells whether there were any. */
-export const detachDraftMedia = async (draftId, ids) => {
-  if (!ids?.length) return false;
-  const detached = await rows(sql`UPDATE draft_media SET "incidentId" = NULL WHERE "incidentId" = ${draftId} AND id = ANY(${ids}) RETURNING id`);
-  return detached.length > 0;
 };
 
 /** The changes that give a new incident its media: what was uploaded to its draft, and what its report announces. */
@@ -83,7 +68,7 @@ export const mediaAtSubmit = (actor, incidentId, announced, uploaded, now) => {
 
 /** Clears a submitted draft's uploads, inside the submit's transaction. If they changed after they were read, the submit is decided again. */
 export const takeDraftMedia = async (draftId, uploaded, removedDraft) => {
-  const taken = await rows(sql`DELETE FROM draft_media WHERE "incidentId" = ${draftId} RETURNING "storageKey"`);
+  const taken = await deleteDraftMedia(draftId);
   const keysOf = (items) => String(items.map(({ storageKey }) => storageKey).sort());
   if (keysOf(taken) !== keysOf(uploaded) || (!removedDraft && uploaded.length > 0))
     throw Object.assign(new Error('The draft changed.'), { code: STALE });
@@ -124,10 +109,7 @@ export const decideUpload = async (actor, incidentId, file, now, { announced = f
   const item = newItem(actor, incidentId, { ...file, uploadState: 'uploaded' }, now);
   if (!toDraft) return [created('media', item)];
   await assertRoomForUpload(actor, file.sizeBytes);
-  return {
-    changes: [],
-    alongside: () => rows(sql`INSERT INTO draft_media SELECT * FROM jsonb_populate_record(NULL::draft_media, ${JSON.stringify(item)})`),
-  };
+  return { changes: [], alongside: () => DraftMedia.create(item) };
 };
 
 /** If the very file that was announced breaks a limit it will never arrive, and colleagues should stop waiting for it. */

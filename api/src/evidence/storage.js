@@ -7,7 +7,8 @@ import { fileTypeFromFile } from 'file-type';
 import { lengthProblem, MEDIA_FORMATS, NOT_MEDIA, sizeProblem } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
 import { dataPath } from '../config.js';
-import { row, rows, sql } from '../db/query.js';
+import { detachLeftoverMedia, DraftMedia } from '../models/draft-media.js';
+import { isStorageKeyUsed } from '../models/media.js';
 import { makeFolder, syncPath } from '../utils/files.js';
 
 export const INCOMING = dataPath('incoming');
@@ -56,8 +57,7 @@ export const store = async (name) => {
 /** Ends an upload, however it went: its stored file stays only if a row names it. */
 export const settleIncoming = async (name) => {
   const key = keyOf(name);
-  const named = await row(sql`SELECT FROM media WHERE "storageKey" = ${key} UNION ALL SELECT FROM draft_media WHERE "storageKey" = ${key}`);
-  if (!named) await remove(mediaPath(key));
+  if (!(await isStorageKeyUsed(key))) await remove(mediaPath(key));
   await remove(path.join(INCOMING, name));
 };
 
@@ -71,11 +71,8 @@ export const sweepIncoming = async (silentSince) => {
 
 /** Removes the uploads of deleted drafts. The row goes last, so that a crash leaves no file unaccounted for. */
 export const sweepDraftMedia = async () => {
-  const left = await rows(
-    sql`UPDATE draft_media m SET "incidentId" = NULL WHERE NOT EXISTS (SELECT FROM drafts WHERE id = m."incidentId") RETURNING "storageKey"`
-  );
-  for (const { storageKey } of left) {
+  for (const { storageKey } of await detachLeftoverMedia()) {
     await remove(mediaPath(storageKey));
-    await rows(sql`DELETE FROM draft_media WHERE "storageKey" = ${storageKey}`);
+    await DraftMedia.destroy({ where: { storageKey } });
   }
 };

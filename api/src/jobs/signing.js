@@ -1,7 +1,6 @@
 // Signs each organization's new events within a second of their commit.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SERVER_NAME } from '../db/catalog.js';
-import { rows, sql } from '../db/query.js';
+import { showAsServer } from '../db/catalog.js';
 import { logError } from '../errors.js';
 import { alarmOf } from '../record/alarm.js';
 import { logSizes } from '../record/log.js';
@@ -42,7 +41,7 @@ export const start = async () => {
 
   // Finds what this process was not told of: events of one that crashed, and logs that grew or shrank by hand.
   const sweep = async () => {
-    await rows(sql`SELECT set_config('application_name', ${SERVER_NAME}, false)`);
+    await showAsServer();
     const folders = foldersOfRecord();
     const sizes = await logSizes();
     for (const orgId of new Set([...folders, ...sizes.keys()])) {

@@ -1,23 +1,6 @@
-// The embedded database has no background workers, so it neither checkpoints nor vacuums by itself.
 import { MINUTE } from '#rules/time/clock';
-import { config } from '../config.js';
-import { raw, rows, sql } from '../db/query.js';
+import { upkeep } from '../db/embedded/upkeep.js';
 import { isEmbedded } from '../db/sequelize.js';
-import { freeBytes } from '../utils/files.js';
 import { repeat } from '../utils/repeat.js';
-
-// A checkpoint that runs out of room stops the database. Left alone on a full disk, it can still be read.
-const ROOM_BYTES = 4 * 1024 * 1024;
-
-// Autovacuum's own rule, near enough: a table is due once a tenth of it has changed. One at a time, so requests get their turn.
-export const upkeep = async () => {
-  if (freeBytes(config.DATA_DIR) < ROOM_BYTES) return;
-  await rows(sql`SELECT pg_stat_force_next_flush()`);
-  const due = await rows(
-    sql`SELECT relid::regclass::text AS name FROM pg_stat_user_tables JOIN pg_class ON oid = relid WHERE n_mod_since_analyze > 50 + reltuples / 10`
-  );
-  for (const { name } of due) await rows(raw(`VACUUM (ANALYZE) ${name}`));
-  await rows(sql`CHECKPOINT`);
-};
 
 export const start = () => (isEmbedded ? repeat('upkeep', MINUTE, upkeep) : undefined);

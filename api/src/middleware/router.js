@@ -1,6 +1,7 @@
 // Every route is declared through here, so sign-in, roles, input checks, the reply's shape and safe resending are written once.
 import { randomUUID } from 'node:crypto';
-import { assertStorable, check, id, parse } from '#rules/input';
+import { z } from 'zod';
+import { assertStorable, check, id, paging, parse } from '#rules/input';
 import { record } from '../record/write.js';
 import { authenticate } from './authenticate.js';
 import { deviceOf } from './device.js';
@@ -21,6 +22,12 @@ export class Page {
     this.next = found.length > limit ? String(cursorOf(found[limit - 1])) : null;
   }
 }
+
+/** The query of a list that the app keeps whole. It is paged only when a `limit` is given. */
+export const wholeListQuery = z.object({ limit: paging.limit.unwrap().optional(), cursor: id.optional() });
+
+/** The reply to a `wholeListQuery`. */
+export const wholeListPage = (found, { limit = Infinity }) => new Page(found, limit, (last) => last.id);
 
 // Every path parameter is a UUID; anything else names no record.
 const matchIds = (req, _res, next) => {
@@ -46,7 +53,9 @@ const respond = (route, handler) => async (req, res) => {
 
   const result = await handler({ actor, params: req.params, query, body, now: new Date().toISOString(), writeId, write, req, res });
   if (res.headersSent) return;
-  res.json(result instanceof Page ? { ok: true, ...result } : { ok: true, data: result ?? null, ...(Array.isArray(result) && { next: null }) });
+  if (result instanceof Page) res.json({ ok: true, ...result });
+  else if (Array.isArray(result)) res.json({ ok: true, data: result, next: null });
+  else res.json({ ok: true, data: result ?? null });
 };
 
 /**

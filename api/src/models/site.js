@@ -1,5 +1,7 @@
 import { DataTypes } from 'sequelize';
+import { invalid } from '#rules/problem';
 import { defineRecorded } from './define.js';
+import { listInOrganization, readInOrganization } from './in-organization.js';
 
 const { BOOLEAN, DATE, TEXT } = DataTypes;
 
@@ -11,3 +13,16 @@ const columns = {
 };
 
 export const Site = defineRecorded('site', 'sites', columns, { governs: true });
+
+export const readSite = (actor, id) => readInOrganization(Site, actor, id);
+
+export const listSites = (actor, query) => listInOrganization(Site, actor, query);
+
+export const sitesOf = (orgId) => Site.findAll({ where: { orgId } });
+
+export const unknownSite = () => invalid({ siteId: "Choose one of your organization's sites." });
+
+/** Throws on the field `siteId` unless it names a site of the member's organization. */
+export const assertOwnSite = async ({ orgId }, id) => {
+  if (!(await Site.findOne({ where: { id, orgId } }))) throw unknownSite();
+};

@@ -13,3 +13,5 @@ const columns = {
 };
 
 export const SourceLink = defineUnrecorded('source_links', columns);
+
+export const forgetRefusal = ({ id }) => SourceLink.update({ lastRefusal: null }, { where: { sourceId: id } });

@@ -1,4 +1,5 @@
 import { DataTypes } from 'sequelize';
+import { rows, sql } from '../db/query.js';
 import { defineRecorded } from './define.js';
 
 const { BOOLEAN, INTEGER, JSONB, TEXT, UUID } = DataTypes;
@@ -14,3 +15,12 @@ const columns = {
 };
 
 export const Type = defineRecorded('type', 'types', columns, { governs: true });
+
+/** The field keys of every version of a type. */
+export const fieldKeysEverUsed = async ({ orgId, id }) => {
+  const found = await rows(
+    sql`SELECT DISTINCT jsonb_path_query(after, 'strict $.fields.** ? (@.options.type() == "array").key') AS key
+        FROM audit_events WHERE "entityId" = ${id} AND entity = 'type' AND "orgId" = ${orgId} ORDER BY 1`
+  );
+  return found.map(({ key }) => key);
+};

@@ -1,4 +1,5 @@
 import { DataTypes } from 'sequelize';
+import { rows, sql } from '../db/query.js';
 import { defineRecorded } from './define.js';
 
 const { INTEGER, JSONB, TEXT } = DataTypes;
@@ -14,3 +15,11 @@ const columns = {
 };
 
 export const Workflow = defineRecorded('workflow', 'workflows', columns, { governs: true });
+
+/** The statuses of every version of the organization's workflows, newest first, with repeats. */
+export const statusesEverUsed = async ({ orgId }) => {
+  const published = await rows(
+    sql`SELECT after -> 'statuses' AS statuses FROM audit_events WHERE "orgId" = ${orgId} AND entity = 'workflow' ORDER BY seq DESC`
+  );
+  return published.flatMap(({ statuses }) => statuses);
+};

@@ -6,7 +6,7 @@ import { parse } from '#rules/input';
 import { STARTER_TYPES, STARTER_WORKFLOW } from '#rules/starters/index';
 import { workflowInput } from '#rules/workflows/definition';
 import { removedFrom } from '#rules/workflows/questions';
-import { rows, sql } from '../db/query.js';
+import { newestPublish, publishOfVersion } from '../models/publishes.js';
 import { Type } from '../models/type.js';
 import { trustedEvent } from '../record/as-logged.js';
 import { created } from '../record/changes.js';
@@ -14,20 +14,17 @@ import { created } from '../record/changes.js';
 // A version never changes, and the engine compiles a form once for as long as it is handed the same object.
 const versions = new LRUCache({ maxSize: 8_000_000, sizeCalculation: (definition) => JSON.stringify(definition).length });
 
-const publishes = (entity, orgId, id) => sql`FROM audit_events WHERE "entityId" = ${id} AND entity = ${entity} AND "orgId" = ${orgId}`;
-
 /** One version of a 'type' or 'workflow', or undefined. One whose event was edited is refused, or it would be obeyed and remembered. */
 export const definitionVersion = async (entity, orgId, id, version) => {
   const key = `${entity} ${orgId} ${id} ${version}`;
   if (!versions.has(key)) {
-    const event = await trustedEvent(sql`${publishes(entity, orgId, id)} AND after ->> 'version' = ${String(version)} ORDER BY seq`);
-    if (event) versions.set(key, { ...event.after, id, orgId });
+    const auditEvent = await trustedEvent(publishOfVersion(entity, orgId, id, version));
+    if (auditEvent) versions.set(key, { ...auditEvent.after, id, orgId });
   }
   return versions.get(key);
 };
 
-const newestPublish = async (entity, orgId, id) =>
-  (await trustedEvent(sql`${publishes(entity, orgId, id)} AND (action = 'publish' OR before IS NULL) ORDER BY seq DESC`))?.after;
+const newestDefinition = async (entity, orgId, id) => (await trustedEvent(newestPublish(entity, orgId, id)))?.after;
 
 const newest = new LRUCache({ max: 10_000 });
 
@@ -38,8 +35,8 @@ const newest = new LRUCache({ max: 10_000 });
 export const newestVersions = async (orgId, typeId, lastPublish) => {
   const key = `${orgId} ${typeId} ${lastPublish}`;
   if (!newest.has(key)) {
-    const type = await newestPublish('type', orgId, typeId);
-    const workflow = type && (await newestPublish('workflow', orgId, type.workflowId));
+    const type = await newestDefinition('type', orgId, typeId);
+    const workflow = type && (await newestDefinition('workflow', orgId, type.workflowId));
     if (workflow) newest.set(key, { typeVersion: type.version, workflowId: type.workflowId, workflowVersion: workflow.version });
   }
   return newest.get(key);
@@ -55,13 +52,6 @@ export const removedQuestionsOf = async (orgId) => {
   }
   return removed;
 };
-
-/** Who published each version and when, newest first, from below version `before`. */
-export const versionHistory = (entity, orgId, id, before, limit) =>
-  rows(
-    sql`SELECT (after ->> 'version')::int AS version, after ->> 'name' AS name, "actorId" AS "publishedBy", at AS "publishedAt"
-        ${publishes(entity, orgId, id)} AND (after ->> 'version')::int < ${before} ORDER BY seq DESC LIMIT ${limit}`
-  );
 
 /** The change that stores a definition's first version. */
 export const firstVersion = (entity, id, orgId, definition) => created(entity, { ...definition, id, orgId, version: 1 }, { action: 'publish' });

@@ -19,9 +19,9 @@ const start = async () => {
     'session/signIn',
     'sync/outbox',
     'media/intake',
-    'media/queue',
+    'media/savedUploads',
     'session/storage',
-    'drafts/store',
+    'drafts/savedDrafts',
     'drafts/sync',
     'drafts/actions',
     'drafts/submit'

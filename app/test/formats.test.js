@@ -1,7 +1,7 @@
 // What a released version left on a phone. Never edit or remake a file of formats/: add one for each release that changes the format.
 import fs from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
-import { draftsState, openDrafts } from '../src/services/drafts/store';
+import { draftsState, openDrafts } from '../src/services/drafts/savedDrafts';
 import { startUploader } from '../src/services/media/uploader';
 import { sendQueued } from '../src/services/sync/outbox';
 import { phone } from './support/phone';

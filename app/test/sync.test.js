@@ -24,7 +24,7 @@ const submit = (content) => act(() => submitReport(randomUUID(), org.report(cont
 const queueNote = (incidentId, text) => {
   const body = { id: randomUUID(), text };
   return act(() =>
-    queueWrite({ id: body.id, kind: 'note', lanes: [incidentId], path: `/incidents/${incidentId}/notes`, body, summary: 'Note on #1', text })
+    queueWrite({ id: body.id, kind: 'note', subjectIds: [incidentId], path: `/incidents/${incidentId}/notes`, body, summary: 'Note on #1', text })
   );
 };
 

@@ -98,7 +98,7 @@ test('a receipt waits for its expense, and cannot be removed from under it', asy
 
   let answer;
   org.standIn.routes['POST /incidents/:id/expenses'] = () => new Promise((resolve) => (answer = resolve));
-  await act(() => queueWrite({ id: crypto.randomUUID(), kind: 'expense', lanes: [id], path: `/incidents/${id}/expenses`, body: { receipt } }));
+  await act(() => queueWrite({ id: crypto.randomUUID(), kind: 'expense', subjectIds: [id], path: `/incidents/${id}/expenses`, body: { receipt } }));
   await waitFor(() => expect(answer).toBeDefined());
   expect([screen.queryByRole('button', { name: 'Remove' }), started]).toEqual([null, []]);
   org.standIn.media.push({ ...receipt, incidentId: id, uploadState: 'pending' });

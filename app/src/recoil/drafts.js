@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { selector, useRecoilValue } from 'recoil';
 import { watchDrafts } from '../services/drafts/actions';
 import { readHabits } from '../services/drafts/habits';
-import { attachingState, draftsState, findDraft, isAttaching, unsavedState } from '../services/drafts/store';
+import { attachingState, draftsState, findDraft, isAttaching, unsavedState } from '../services/drafts/savedDrafts';
 import { isAhead } from '../services/drafts/sync';
 import { useImmediateValue } from '../services/state';
-import { outboxState } from '../services/sync/queue';
+import { outboxState } from '../services/sync/savedWrites';
 import { useUploads } from './uploads';
 
 export { attachToDraft, deleteDraft, markAttaching, removeFromDraft, saveDraft } from '../services/drafts/actions';

@@ -10,7 +10,7 @@ import { api } from '../services/session/api';
 import { amend, forget, remember } from '../services/sync/cache';
 import { activeAmong, changesQueued, withQueued } from '../services/cases/writes';
 import { now } from '../services/session/clock';
-import { setbacks } from '../services/sync/sendQueue';
+import { refusedWrites } from '../services/sync/sendQueue';
 import { onDelivered } from '../services/sync/outbox';
 import { caseOf } from '../services/sync/rewrites';
 import { useSite, useTypeVersion, useWorkflowVersion } from './organization';
@@ -35,7 +35,7 @@ const keepCase = (incident, isNew) => {
 };
 
 onDelivered((write, data) => data?.number && data.id === caseOf(write) && keepCase(data, write.kind === 'submit'));
-setbacks.subscribe((write, { current }) => current?.number && current.id === caseOf(write) && keepCase(current));
+refusedWrites.subscribe((write, { current }) => current?.number && current.id === caseOf(write) && keepCase(current));
 
 // The server searches every answer. Offline, the title, location and number are all that a row has.
 const matches = (row, { status, typeId, siteId, severity, assignee, overdue, q }, member) =>
@@ -95,7 +95,7 @@ const loadCase = async (id) => {
 /** A case with this member's queued writes applied: `{ caseContext, loading, error, refresh }`. `caseContext.base` is what the server last confirmed. */
 export const useCase = (id) => {
   const member = useMember();
-  const queued = useQueued({ lane: id });
+  const queued = useQueued({ subjectId: id });
   const report = queued.find((write) => write.kind === 'submit' && write.id === id);
   const source = useSource(report ? null : `/incidents/${id}`, () => loadCase(id), true);
   const kept = useKept(`/incidents/${id}`);

@@ -2,11 +2,11 @@ import { useEffect, useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 import { api } from '../services/session/api';
 import { amend } from '../services/sync/cache';
-import { setbacks } from '../services/sync/sendQueue';
+import { refusedWrites } from '../services/sync/sendQueue';
 import { reachableState } from '../services/session/http';
 import { leaverState } from '../services/session/leaver';
 import { onDelivered, sendQueued } from '../services/sync/outbox';
-import { outboxState } from '../services/sync/queue';
+import { outboxState } from '../services/sync/savedWrites';
 import { syncNow } from '../services/sync/triggers';
 import { listKey, useServerList } from './server';
 
@@ -27,14 +27,14 @@ export const useLeaversWork = () => useRecoilValue(leaverState);
 export const hideLeaversWork = () => leaverState.set(null);
 
 /** Calls `listener(write, problem, { noted, shown })` when a queued write is refused or loses a conflict. */
-export const useSetbacks = (listener) => useEffect(() => setbacks.subscribe(listener), [listener]);
+export const useRefusedWrites = (listener) => useEffect(() => refusedWrites.subscribe(listener), [listener]);
 
 /** This member's queued writes, oldest first, each with `problem` if it was refused. */
-export const useQueued = ({ kind, lane, id } = {}) => {
+export const useQueued = ({ kind, subjectId, id } = {}) => {
   const items = useRecoilValue(outboxState);
   return useMemo(
-    () => items.filter((item) => (!kind || item.kind === kind) && (!lane || item.lanes.includes(lane)) && (!id || item.id === id)),
-    [items, kind, lane, id]
+    () => items.filter((item) => (!kind || item.kind === kind) && (!subjectId || item.subjectIds.includes(subjectId)) && (!id || item.id === id)),
+    [items, kind, subjectId, id]
   );
 };
 

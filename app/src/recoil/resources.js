@@ -21,7 +21,7 @@ const queueOn = (caseContext, list, kind, entry, { summary, text = summary, show
   const body = { ...entry, id: newId() };
   const preview = shown && { ...body, ...shown, memberId: myId(), createdAt: toIso(now()) };
   const words = { summary: `${summary} on "${caseContext.incident.title}"`, text, zone: caseContext.site?.timeZone };
-  return queueAndWait({ id: body.id, kind, lanes: [caseContext.incident.id], path: pathOf(caseContext, list), body, preview, ...words });
+  return queueAndWait({ id: body.id, kind, subjectIds: [caseContext.incident.id], path: pathOf(caseContext, list), body, preview, ...words });
 };
 
 // The voided entry takes the place of the queued void at once, so it never comes back into the total meanwhile.
@@ -35,7 +35,7 @@ onDelivered(({ kind, path }, voided) => {
 export const useCaseEntries = (caseContext, list) => {
   const source = useEntries(pathOf(caseContext, list));
   const isKept = useKept(listKey(pathOf(caseContext, list))) !== undefined;
-  const voids = useQueued({ kind: 'void', lane: caseContext.incident.id }).filter(({ problem }) => !problem);
+  const voids = useQueued({ kind: 'void', subjectId: caseContext.incident.id }).filter(({ problem }) => !problem);
   const items = source.items.map((entry) => {
     const write = voids.find(({ path }) => path.includes(entry.id));
     return write ? { ...entry, voidedAt: write.stamp.madeAt, voidedBy: myId(), voidReason: write.body.reason, pending: true } : entry;

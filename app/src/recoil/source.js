@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { selectorFamily, useRecoilValue } from 'recoil';
 import { onChanged } from '../services/alerts/feed';
 import { cacheState, emptiedState, forget, recall, remember } from '../services/sync/cache';
-import { setbacks } from '../services/sync/sendQueue';
+import { refusedWrites } from '../services/sync/sendQueue';
 import { onDelivered } from '../services/sync/outbox';
 import { createSignal } from '../services/state';
 import { onChanceToSync } from '../services/sync/triggers';
@@ -30,7 +30,7 @@ export const reloadShown = () => staleness.emit();
 
 onChanceToSync(reloadShown);
 onDelivered(reloadShown);
-setbacks.subscribe(reloadShown);
+refusedWrites.subscribe(reloadShown);
 // An app that is out of sight loads again when it comes to the front.
 onChanged(() => AppState.currentState === 'background' || reloadShown());
 

@@ -6,7 +6,7 @@ import { now } from '../services/session/clock';
 import { savedAtom } from '../services/session/savedAtom';
 
 // By case id. Only a timer's start and stop are kept, so it runs on while the app is closed.
-const timersState = savedAtom('unsent/timer/');
+const timersState = savedAtom('unsent/timer');
 
 const warn = ({ message }) => showMessage({ message, type: 'danger' });
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
-import { addUploads, dropUpload, findUpload, JOINS, saveUpload, uploadsState } from '../services/media/queue';
+import { addUploads, dropUpload, findUpload, JOINS, saveUpload, uploadsState } from '../services/media/savedUploads';
 import { memberStorage } from '../services/session/storage';
 
 /** The files that are still on this device only: all of the member's, or one incident's. */

@@ -59,7 +59,7 @@ export const startField = async (role = 'officer') => {
     },
     /** A case's context as the phone holds it, with its queued writes applied. */
     caseContextOf: (incident) => {
-      const writes = field.queued().filter(({ lanes }) => lanes.includes(incident.id));
+      const writes = field.queued().filter(({ subjectIds }) => subjectIds.includes(incident.id));
       const stored = { incident, type: org.type, workflow: org.workflow, riskLevel: null, isActiveMember: () => true };
       return { ...field.app.withQueued(stored, field.member, writes), base: { version: incident.version, follows: [] } };
     },

@@ -9,15 +9,15 @@ const SERVICES = [
   'session/http',
   'session/leaver',
   'sync/outbox',
-  'sync/queue',
+  'sync/savedWrites',
   'session/session',
   'shifts/writes',
   'session/signIn',
   'sync/triggers',
   'sync/rewrites',
 ];
-const DRAFTS = ['drafts/actions', 'drafts/store', 'drafts/submit', 'drafts/sync'];
-const MEDIA = ['media/files', 'media/intake', 'media/queue', 'media/uploader'];
+const DRAFTS = ['drafts/actions', 'drafts/savedDrafts', 'drafts/submit', 'drafts/sync'];
+const MEDIA = ['media/files', 'media/intake', 'media/savedUploads', 'media/uploader'];
 
 /** Stops the running copy dead: whatever it was in the middle of never finishes. */
 export const kill = () => {

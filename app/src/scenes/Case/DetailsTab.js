@@ -11,7 +11,7 @@ import ReportDetails from './ReportDetails';
 
 const SyncNotice = ({ incident }) => {
   const navigation = useNavigation();
-  const queued = useQueued({ lane: incident.id });
+  const queued = useQueued({ subjectId: incident.id });
   const refused = queued.find(({ problem }) => problem);
   if (refused) {
     const action =

@@ -24,7 +24,7 @@ const QueuedRow = ({ write: { summary, stamp, problem }, zone, last }) => (
 const HistoryTab = ({ caseContext: { incident, site } }) => {
   const navigation = useNavigation();
   const source = useCaseAuditEvents(incident.id);
-  const queued = useQueued({ lane: incident.id });
+  const queued = useQueued({ subjectId: incident.id });
   // A write whose reply was lost is in the record already, under its own id.
   const items = useMemo(() => {
     const recorded = new Set(source.items.map(({ id }) => id));

@@ -3,7 +3,7 @@ import FormSheet from '../../components/FormSheet';
 import Text from '../../components/Text';
 import { deleteDraft, useDraft } from '../../recoil/drafts';
 import { discardWrite, useQueued } from '../../recoil/outbox';
-import { lanesNeeded } from '../../services/sync/writesByCase';
+import { mustFollow } from '../../services/sync/writesByCase';
 import { useMember } from '../../recoil/session';
 import { discardAttachments } from '../../recoil/uploads';
 import { describeWrite } from '../../services/sync/wording';
@@ -12,7 +12,7 @@ import ShareButton from './ShareButton';
 
 const DiscardWrite = ({ write, onClose }) => {
   const author = useMember()?.displayName;
-  const behind = useQueued().filter((other) => other.order > write.order && lanesNeeded(other).some((lane) => write.lanes.includes(lane)));
+  const behind = useQueued().filter((other) => other.order > write.order && mustFollow(other, new Set(write.subjectIds)));
   // A refused report that was being put right has a draft too.
   const draft = useDraft(write.id);
   const media = draft?.content?.media ?? write.body.media ?? (write.body.receipt ? [write.body.receipt] : []);

@@ -1,5 +1,5 @@
-import SetbackWatcher from './SetbackWatcher';
+import RefusalWatcher from './RefusalWatcher';
 import Sync from './Sync';
 import SyncBanner from './SyncBanner';
 
-export default { screens: [{ name: 'Sync', path: 'sync', component: Sync }], Watcher: SetbackWatcher, Banner: SyncBanner };
+export default { screens: [{ name: 'Sync', path: 'sync', component: Sync }], Watcher: RefusalWatcher, Banner: SyncBanner };

@@ -13,7 +13,7 @@ import { cacheState } from '../sync/cache';
 import { now } from '../session/clock';
 import { newId } from '../device/ids';
 import { queueAndWait } from '../sync/outbox';
-import { outboxState } from '../sync/queue';
+import { outboxState } from '../sync/savedWrites';
 import { sessionState } from '../session/session';
 import { describeCorrection, describeReport, describeTransition, nameOfCase, nameOfMember, zoneOfSite } from '../sync/wording';
 
@@ -48,7 +48,7 @@ export const submitReport = async (id, report, type) => {
   const workflow = workflows.find((candidate) => candidate.id === workflowId) ?? { statuses: ['Submitted'], transitions: [] };
   const caseContext = { type, workflow, isActiveMember: activeAmong(settings.get('/members') ?? []) };
   const { incident: preview } = decideSubmit(caseContext, sessionState.get().member, { id, content }, time);
-  const write = { id, kind: 'submit', lanes: [id], path: `/incidents/${id}/submit`, body: content, preview, zone: zoneOfSite(content.siteId) };
+  const write = { id, kind: 'submit', subjectIds: [id], path: `/incidents/${id}/submit`, body: content, preview, zone: zoneOfSite(content.siteId) };
   const words = { summary: `Report: ${content.title}`, text: describeReport(content, type) };
   return queueAndWait({ ...write, ...words, urgent: preview.severity === 'critical' }, { keep: true });
 };
@@ -57,7 +57,7 @@ const queueOnCase = ({ incident }, kind, body, details) =>
   queueAndWait({
     id: body.id,
     kind,
-    lanes: [incident.id],
+    subjectIds: [incident.id],
     path: `/incidents/${incident.id}/${kind}s`,
     body,
     zone: zoneOfSite(incident.siteId),
@@ -85,7 +85,7 @@ export const assignCase = async (caseContext, assigneeId) =>
 
 /** Corrects the case as `caseContext` shows it: from the server's version in it, after this member's own queued changes. */
 export const correctCase = async (caseContext, { changes, rows, reason }) => {
-  const queued = changesQueued(outboxState.get().filter(({ lanes }) => lanes.includes(caseContext.incident.id)));
+  const queued = changesQueued(outboxState.get().filter(({ subjectIds }) => subjectIds.includes(caseContext.incident.id)));
   const follows = [...new Set([...caseContext.base.follows, ...queued])];
   const body = parse(correctionInput, { id: newId(), baseVersion: caseContext.base.version, follows, changes, rows, reason });
   return change(caseContext, 'correction', body, (name) => ({ summary: `Correction to ${name}`, text: describeCorrection(caseContext, body) }));

@@ -3,15 +3,14 @@ import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
 import { now } from '../session/clock';
-import { filesHere, findUpload, forgetUpload, JOINS, uploadRefusals } from '../media/queue';
+import { filesHere, findUpload, forgetUpload, JOINS, uploadRefusals } from '../media/savedUploads';
 import { isQueued, onDelivered } from '../sync/outbox';
 import { requireAccount } from '../session/session';
+import { DRAFT_RETRY_DELAY } from '../sync/retryDelays';
 import { onChanceToSync } from '../sync/triggers';
 import { dropFiles } from './files';
-import { attachingState, findDraft, isAttaching, putDraft, typedParts } from './store';
+import { attachingState, findDraft, isAttaching, putDraft, typedParts } from './savedDrafts';
 import { cancelDraftSync, syncDrafts, syncDraftsSoon } from './sync';
-
-const RETRY_EVERY = 30_000;
 
 /** A draft as it is now, given a copy that a screen may have held for a while. It need not have been saved yet. */
 export const latest = (draft) => (findDraft(draft.id)?.content ? findDraft(draft.id) : { ...draft, seen: findDraft(draft.id)?.seen });
@@ -84,7 +83,7 @@ export const watchDrafts = () => {
   const tidy = ({ id }) => (findDraft(id)?.handingOver ? closeDraft({ id }) : findDraft(id) && syncDraftsSoon());
   // A draft's file is usually refused because another device has changed, deleted or submitted the draft.
   const learnWhy = ({ joins }) => joins === JOINS.draft && syncDrafts();
-  const retrying = setInterval(() => syncDrafts({ pull: false }), RETRY_EVERY);
+  const retrying = setInterval(() => syncDrafts({ pull: false }), DRAFT_RETRY_DELAY);
   const stops = [
     onChanceToSync(() => syncDrafts()),
     onDelivered(tidy),

@@ -2,9 +2,9 @@
 import { hasItem } from '#rules/drafts';
 import { MAX_PAGE } from '#rules/input';
 import { api } from '../session/api';
-import { dropUpload, filesHere, findUpload, forgetUpload, JOINS, queueUpload } from '../media/queue';
+import { dropUpload, filesHere, findUpload, forgetUpload, JOINS, queueUpload } from '../media/savedUploads';
 import { isQueued } from '../sync/outbox';
-import { findDraft } from './store';
+import { findDraft } from './savedDrafts';
 
 /** Makes the queue of uploads match what the server's draft lists: `listed`, which is nothing if it has no such draft. */
 export const queueListedFiles = async ({ storage }, id, listed) => {

@@ -10,14 +10,14 @@ import { toIso } from '#rules/time/clock';
 import { submitReport } from '../cases/writes';
 import { now } from '../session/clock';
 import { newId } from '../device/ids';
-import { addUploads, filesHere, JOINS } from '../media/queue';
+import { addUploads, filesHere, JOINS } from '../media/savedUploads';
 import { queueWrite } from '../sync/outbox';
-import { outboxState } from '../sync/queue';
+import { outboxState } from '../sync/savedWrites';
 import { currentAccount, requireAccount } from '../session/session';
 import { describeReport, nameOfCase, zoneOfSite } from '../sync/wording';
 import { closeDraft, latest } from './actions';
 import { noteHabits } from './habits';
-import { amendDraft, findDraft, isAttaching, putDraft } from './store';
+import { amendDraft, findDraft, isAttaching, putDraft } from './savedDrafts';
 import { typeOf } from './sync';
 
 /** As `checkReport`, now. Submitting would drop what another device typed, so an open clash is a problem too. */
@@ -85,8 +85,14 @@ export const addDraftToCase = async (shown, type, { incident }) => {
   const media = await announceFiles(account, draft.id, draft.content.media);
   // Under the draft's id it holds back the uploads until they are announced, as a report does.
   await queueWrite({
-    ...{ id: draft.id, kind: 'addendum', lanes: [draft.id], path: `/incidents/${draft.id}/addenda`, zone: zoneOfSite(incident.siteId) },
-    ...{ summary: `Addition to ${nameOfCase(incident)}`, text, urgent: severity === 'critical' && incident.severity !== 'critical' },
+    id: draft.id,
+    kind: 'addendum',
+    subjectIds: [draft.id],
+    path: `/incidents/${draft.id}/addenda`,
+    zone: zoneOfSite(incident.siteId),
+    summary: `Addition to ${nameOfCase(incident)}`,
+    text,
+    urgent: severity === 'critical' && incident.severity !== 'critical',
     body: parse(addendumInput, { id: newId(), text, severity, media }),
   });
   await closeDraft(draft);

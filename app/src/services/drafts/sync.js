@@ -4,13 +4,13 @@ import { isSame } from '#rules/forms/values';
 import { MAX_PAGE } from '#rules/input';
 import { toIso } from '#rules/time/clock';
 import { api } from '../session/api';
-import { filesHere } from '../media/queue';
+import { filesHere } from '../media/savedUploads';
 import { loadVersion } from '../sync/organization';
 import { isQueued } from '../sync/outbox';
 import { currentAccount, requireAccount } from '../session/session';
 import { exclusively } from '../device/tabs';
 import { dropFiles, handFilesToCase, queueListedFiles, withdrawFiles } from './files';
-import { amendDraft, draftsState, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './store';
+import { amendDraft, draftsState, findDraft, isAttaching, openDrafts, putDraft, typedParts } from './savedDrafts';
 
 const TYPING_PAUSE = 2000;
 // No draft was saved then, so a save that replaces it can only create one.
@@ -46,7 +46,7 @@ const stillOpen = (account, id) => {
   return findDraft(id)?.content && !isQueued(id) ? findDraft(id) : undefined;
 };
 
-const takeIn = async (account, { id, content, base: known }, remote) => {
+const mergeRemote = async (account, { id, content, base: known }, remote) => {
   const theirs = contentOf(remote);
   if (isSame(theirs, known) && !findDraft(id).sent) return;
   const removed = content.media.filter((item) => theirs.removedMedia?.includes(item.id));
@@ -144,14 +144,14 @@ const reconcile = async (account, id, remote) => {
   if (draft.gone) return finishEnded(account, draft, remote);
   if (!remote) return finishMissing(account, draft);
   if (!remote.draft) return finishFiled(account, draft, remote);
-  await takeIn(account, draft, remote);
+  await mergeRemote(account, draft, remote);
   await queueListedFiles(account, id, contentOf(remote).media);
   return send(account, id, remote);
 };
 
 const isDue = (draft) => draft.gone || (isAhead(draft) && draft.refusal?.editedAt !== draft.editedAt);
 
-const round = async (account, { pull }) => {
+const syncOnce = async (account, { pull }) => {
   requireAccount(account);
   const listed = new Map((pull ? await listRemote() : []).map((remote) => [remote.id, remote]));
   const wanted = [...draftsState.get().values()].filter((draft) => !draft.filedAs && (pull || isDue(draft)));
@@ -174,7 +174,7 @@ const round = async (account, { pull }) => {
 export const syncDrafts = async ({ pull = true } = {}) => {
   const account = currentAccount();
   await openDrafts();
-  return exclusively('drafts', () => round(account, { pull })).catch((problem) => problem);
+  return exclusively('drafts', () => syncOnce(account, { pull })).catch((problem) => problem);
 };
 
 export const cancelDraftSync = () => clearTimeout(timer);

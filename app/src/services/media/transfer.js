@@ -5,7 +5,7 @@ import { download } from '../session/download';
 import { newId } from '../device/ids';
 import { onDemotion, onSessionEnd } from '../session/session';
 import { dropCached, dropFile, showFile } from './files';
-import { withRoomToSend } from './transfer-room';
+import { withRoomToSend } from './freeSpace';
 
 const { fs } = BlobUtil;
 const VIEWED = 'evidence-';

@@ -1,22 +1,21 @@
-// Sends queued files, apart from the outbox, so that no report ever waits for a video.
+// Sends queued files separately from the outbox, so that no report ever waits for a video.
 import { Problem } from '#rules/problem';
 import { toIso } from '#rules/time/clock';
 import { api } from '../session/api';
 import { now } from '../session/clock';
 import { readReply } from '../session/http';
 import { onDelivered } from '../sync/outbox';
-import { outboxState } from '../sync/queue';
+import { outboxState } from '../sync/savedWrites';
 import { memberStorage } from '../session/storage';
 import { exclusively } from '../device/tabs';
+import { uploadRetryDelay } from '../sync/retryDelays';
 import { onChanceToSync } from '../sync/triggers';
 import { findFile } from './files';
-import { amendUpload, dropUpload, findUpload, isCurrent, JOINS, loadUploads, noteUpload, uploadRefusals, uploadsState } from './queue';
+import { amendUpload, dropUpload, findUpload, isCurrent, JOINS, noteUpload, uploadRefusals, uploadsState } from './savedUploads';
 import { postFile } from './transfer';
 
 const STALL_MS = 90_000;
-const FIRST_REST_MS = 2000;
-const LONGEST_REST_MS = 300_000;
-const PASSING = ['offline', 'signed_out', 'too_fast', 'failed', 'unavailable'];
+const TEMPORARY_CODES = ['offline', 'signed_out', 'too_fast', 'failed', 'unavailable'];
 
 // Its report, or the expense whose receipt it is, is still on this device.
 const isHeld = ({ id, incidentId }) => outboxState.get().some((write) => write.id === incidentId || write.body?.receipt?.id === id);
@@ -60,22 +59,26 @@ const transmit = async (storage, upload, control) => {
   }
 };
 
-const failureOf = ({ code, message }) =>
-  code && !PASSING.includes(code) ? { message, final: true } : { message: code && code !== 'offline' ? message : 'The connection was lost.' };
+const failureOf = ({ code, message }) => {
+  if (!code || code === 'offline') return { message: 'The connection was lost.' };
+  return TEMPORARY_CODES.includes(code) ? { message } : { message, final: true };
+};
 
 /** Sends the signed-in member's uploads until the returned function is called. `onUploaded` gets each confirmed item. */
 export const startUploader = (onUploaded) => {
   const storage = memberStorage();
   // One photo and one video at a time, so that a photo does not wait for a video either.
   const sending = new Map();
-  const rests = new Map();
+  const retries = new Map();
   let stopped = false;
 
-  const rest = (id) => {
-    const { timer, wait = FIRST_REST_MS } = rests.get(id) ?? {};
-    clearTimeout(timer);
-    rests.set(id, { timer: setTimeout(() => noteUpload(id, { resting: false }), wait), wait: Math.min(wait * 2, LONGEST_REST_MS) });
-    noteUpload(id, { resting: true });
+  const retryLater = (id) => {
+    const last = retries.get(id);
+    clearTimeout(last?.timer);
+    const failures = (last?.failures ?? 0) + 1;
+    const timer = setTimeout(() => noteUpload(id, { awaitsRetry: false }), uploadRetryDelay(failures));
+    retries.set(id, { failures, timer });
+    noteUpload(id, { awaitsRetry: true });
   };
 
   const deliver = async (upload, control) => {
@@ -104,12 +107,12 @@ export const startUploader = (onUploaded) => {
         if (failure.final) uploadRefusals.emit(upload);
       }
     }
-    if (!stopped && isCurrent(upload) && isToSend(findUpload(upload.id))) rest(upload.id);
+    if (!stopped && isCurrent(upload) && isToSend(findUpload(upload.id))) retryLater(upload.id);
     sending.delete(upload.kind);
     sendNext();
   };
 
-  const isDue = (upload) => isToSend(upload) && !upload.resting && !isHeld(upload);
+  const isDue = (upload) => isToSend(upload) && !upload.awaitsRetry && !isHeld(upload);
 
   const sendNext = () => {
     if (stopped) return;
@@ -117,10 +120,10 @@ export const startUploader = (onUploaded) => {
     for (const upload of uploadsState.get()) if (!sending.has(upload.kind) && isDue(upload)) attempt(upload);
   };
 
-  const wakeAll = () => {
-    rests.forEach(({ timer }) => clearTimeout(timer));
-    rests.clear();
-    uploadsState.set(uploadsState.get().map((upload) => ({ ...upload, resting: false })));
+  const retryAllNow = () => {
+    retries.forEach(({ timer }) => clearTimeout(timer));
+    retries.clear();
+    uploadsState.set(uploadsState.get().map((upload) => ({ ...upload, awaitsRetry: false })));
   };
 
   const followOutbox = () => {
@@ -128,12 +131,17 @@ export const startUploader = (onUploaded) => {
     sendNext();
   };
 
-  const subscriptions = [uploadsState.subscribe(sendNext), outboxState.subscribe(followOutbox), onChanceToSync(wakeAll), onDelivered(wakeAll)];
-  loadUploads(storage).then(sendNext);
+  const subscriptions = [
+    uploadsState.subscribe(sendNext),
+    outboxState.subscribe(followOutbox),
+    onChanceToSync(retryAllNow),
+    onDelivered(retryAllNow),
+  ];
+  uploadsState.load().then(sendNext);
   return () => {
     stopped = true;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     sending.forEach(({ control }) => control.abort());
-    wakeAll();
+    retryAllNow();
   };
 };

@@ -2,7 +2,7 @@
 // someone who gives that member's password, so no password hash is kept on a shared phone and nobody else can open them.
 import { readKept } from '../sync/cache';
 import { versionKey } from '../sync/organization';
-import { readQueue } from '../sync/queue';
+import { outboxState } from '../sync/savedWrites';
 import { storageOf } from './session';
 import { sharedAtom } from '../state';
 import { describeReport, describeWrite } from '../sync/wording';
@@ -21,7 +21,7 @@ export const showLeaversWork = async (serverUrl, memberId) => {
   const storage = storageOf(serverUrl, memberId);
   const valuesIn = async (folder) => (await storage.entries(folder)).map(([, value]) => value);
   const author = (await readKept(storage, '/members'))?.find(({ id }) => id === memberId)?.displayName ?? 'A former member';
-  const writes = await readQueue(storage);
+  const writes = await outboxState.readAll(storage);
   const drafts = (await valuesIn('draft/')).filter(({ id, content }) => content && !writes.some((write) => write.id === id));
   const pieces = [
     ...writes.map((write) => describeWrite(write, author)),

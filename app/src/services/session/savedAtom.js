@@ -1,29 +1,103 @@
-import { currentAccount, onSessionEnd, requireAccount } from './session';
-import { sharedAtom } from '../state';
+// The one way to keep a member's unsent work: a storage key for each value, a copy in memory, and the same copy in every tab.
 import { onTabs, tellTabs } from '../device/tabs';
+import { createSignal, sharedAtom } from '../state';
+import { currentAccount, onSessionEnd } from './session';
+import { memberStorage } from './storage';
 
-/** A shared atom with a Map of what one folder of the member's storage holds, alike in all tabs. It is null until `load` has read it. */
-export const savedAtom = (folder) => {
-  const state = sharedAtom({ key: folder, default: null });
+const same = (value) => value;
 
-  const load = async () => {
-    const account = currentAccount();
-    const saved = await account?.storage.entries(folder);
-    if (saved && account === currentAccount()) state.set(new Map(saved.map(([key, value]) => [key.slice(folder.length), value])));
+// Work that finishes after its member has signed out is still saved, but must not be shown to the next member.
+export const isSignedIn = ({ scope }) => Boolean(scope) && scope === currentAccount()?.storage.scope;
+
+/** A copy of a Map with a new value for `id`, or with none. */
+export const withEntry = (map, id, value) => {
+  const next = new Map(map);
+  if (value) next.set(id, value);
+  else next.delete(id);
+  return next;
+};
+
+/**
+ * A shared atom with the values that the member's storage holds under `name/`. It is a Map by id, or null until `load` has read it.
+ * - `sortBy` makes it a list in the order of that field, empty until read.
+ * - `toDisk` and `fromDisk` translate a value whose stored form differs.
+ * - `merge(saved, shown)` gives what to show when another tab has saved a value.
+ */
+export const savedAtom = (name, { sortBy, toDisk = same, fromDisk = same, merge = same } = {}) => {
+  const folder = `${name}/`;
+  const unread = sortBy ? [] : null;
+  const state = sharedAtom({ key: folder, default: unread });
+  const changes = createSignal();
+  let loading = null;
+
+  const arrange = (byId) => (sortBy ? [...byId.values()].sort((a, b) => a[sortBy] - b[sortBy]) : byId);
+  const shownById = () => (sortBy ? new Map(state.get().map((value) => [value.id, value])) : state.get());
+  const find = (id) => (sortBy ? state.get().find((value) => value.id === id) : state.get()?.get(id));
+
+  /** Changes this tab's memory only. */
+  const show = (id, value) => state.set(arrange(withEntry(shownById(), id, value)));
+
+  /** A value as it is on disk, where another tab may have changed it, or null. */
+  const read = async (id, storage) => {
+    const stored = await storage.get(folder + id);
+    return stored && fromDisk(stored);
   };
 
-  const change = async (write) => {
-    await write(requireAccount().storage);
-    tellTabs(folder);
-    await load();
+  const readById = async (storage) => new Map((await storage.entries(folder)).map(([key, stored]) => [key.slice(folder.length), fromDisk(stored)]));
+
+  const showSaved = async (storage) => {
+    const saved = await readById(storage);
+    const shown = shownById();
+    const addsNothing = shown && saved.size === 0;
+    // What was shown during the read is newer.
+    if (isSignedIn(storage) && !addsNothing) state.set(arrange(new Map([...saved, ...(shown ?? [])])));
   };
 
-  onSessionEnd(() => state.set(null));
-  onTabs(folder, load);
+  /** Reads the folder into memory, once for each sign-in. */
+  const load = async () => currentAccount() && (loading ??= showSaved(memberStorage()));
+
+  /** Changes the disk, and with it the other tabs, but not this tab's memory. With no value it removes the key. */
+  const write = async (id, value, storage, details) => {
+    await (value ? storage.set(folder + id, toDisk(value)) : storage.remove(folder + id));
+    tellTabs(name, { ...details, scope: storage.scope, id });
+  };
+
+  /** Writes, and only then shows, so that nothing looks saved that is not. */
+  const save = async (id, value, storage = memberStorage(), details = {}) => {
+    await write(id, value, storage, details);
+    if (!state.get()) await load();
+    if (!isSignedIn(storage)) return;
+    show(id, value);
+    changes.emit(details);
+  };
+
+  const followOtherTab = async ({ scope, id, ...details }) => {
+    if (!isSignedIn({ scope })) return;
+    const storage = memberStorage();
+    if (!state.get()) await load();
+    const saved = await read(id, storage);
+    if (!isSignedIn(storage)) return;
+    const shown = find(id);
+    show(id, merge(saved, shown));
+    changes.emit({ ...details, addedByOtherTab: Boolean(saved) && !shown });
+  };
+
+  onTabs(name, followOtherTab);
+  onSessionEnd(() => {
+    loading = null;
+    state.set(unread);
+  });
 
   return Object.assign(state, {
+    find,
+    show,
+    read,
+    readAll: async (storage) => arrange(await readById(storage)),
     load,
-    save: (key, value) => change((storage) => storage.set(folder + key, value)),
-    remove: (key) => change((storage) => storage.remove(folder + key)),
+    write,
+    save,
+    remove: (id, storage, details) => save(id, null, storage, details),
+    /** Calls the listener just after a change is shown, in every tab, with the `details` that it was saved with. */
+    onSaved: changes.subscribe,
   });
 };

@@ -2,12 +2,12 @@
 import { reportFromEntry } from '#rules/shifts/activity';
 import { saveDraft } from '../drafts/actions';
 import { newId } from '../device/ids';
-import { outboxState } from '../sync/queue';
+import { outboxState } from '../sync/savedWrites';
 import { savedAtom } from '../session/savedAtom';
 import { linkActivity } from './writes';
 
 /** By entry id, `{ reportId, shift, site, entry }`. */
-export const entryReportsState = savedAtom('entry reports/');
+export const entryReportsState = savedAtom('entry reports');
 
 /** Saves a draft of some type from an entry, and resolves to its id. */
 export const startReportFrom = async ({ shift, site, entry }, type) => {

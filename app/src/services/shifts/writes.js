@@ -24,10 +24,10 @@ const nameOfEntry = (entry, site) => `${ACTIVITY_LABELS[entry.kind]} at ${site.n
 const describeEntry = (entry, site) => `${ACTIVITY_LABELS[entry.kind]}, ${describeSpan(entry, site)}\n${entry.note}`;
 const describeShift = (shift, site) => `Shift at ${site.name}, ${describeSpan(shift, site)}`;
 
-// Each write has a lane of its own, so a refused one holds up nothing else. It waits only for the unsent rows that it `names`.
+// Each write is its own subject, so a refused one holds up nothing else. It waits only for the unsent rows that it `names`.
 const queue = (site, { request, names = [], ...write }) => {
   const body = { ...request, id: newId() };
-  return queueAndWait({ ...write, id: body.id, lanes: [body.id], waitsFor: names.filter(isQueued), body, zone: site.timeZone });
+  return queueAndWait({ ...write, id: body.id, subjectIds: [body.id], waitsFor: names.filter(isQueued), body, zone: site.timeZone });
 };
 
 const queueOnShift = ({ shift, site }, step, write) =>

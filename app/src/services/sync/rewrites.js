@@ -3,7 +3,7 @@ import { MAX_NOTE } from '#rules/cases/notes';
 import { MINUTE, toIso } from '#rules/time/clock';
 import { inHindsight } from '../session/clock';
 import { newId } from '../device/ids';
-import { filesHere } from '../media/queue';
+import { filesHere } from '../media/savedUploads';
 import { timeOfWrite } from './wording';
 
 const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
@@ -43,8 +43,8 @@ export const afterConflict = async (item, problem, { memberId, storage }) => {
     ? `This report was submitted from another device first. This is my version of ${timeOfWrite(item)}.`
     : `My change of ${timeOfWrite(item)} was not applied. ${problem.message}`;
   const text = `${opening}\n\n${item.text || item.summary}`;
-  const { id, order, lanes, stamp, zone, urgent } = item;
-  const write = { id, order, lanes, stamp, zone, urgent, text, lostConflict: true, summary: `Note in place of: ${item.summary}` };
+  const { id, order, subjectIds, stamp, zone, urgent } = item;
+  const write = { id, order, subjectIds, stamp, zone, urgent, text, lostConflict: true, summary: `Note in place of: ${item.summary}` };
   const note = { id: newId(), text };
   if (!isReport && !urgent && text.length <= MAX_NOTE) {
     const preview = { ...note, incidentId, authorId: memberId, amendsId: null, createdAt: stamp.madeAt };

@@ -1,106 +1,114 @@
-// Carries one member's queue to the server, a write at a time. In a browser, one tab does so at a time.
+// Sends one member's queued writes to the server, one at a time. In a browser, one tab does so at a time.
 import { Problem } from '#rules/problem';
+import { exclusively } from '../device/tabs';
 import { api, deviceHeader } from '../session/api';
 import { isClockSure, now } from '../session/clock';
 import { reachableState } from '../session/http';
-import { backoff, nextToSend } from './writesByCase';
-import { outboxState, readItem, reloadItem, removeItem, saveItem } from './queue';
 import { currentAccount, requireAccount } from '../session/session';
 import { createSignal } from '../state';
-import { exclusively } from '../device/tabs';
+import { outboxState, removeDelivered, saveWrite, showAsSaved } from './savedWrites';
+import { writeRetryDelay } from './retryDelays';
 import { afterConflict, withTrueTime } from './rewrites';
+import { nextToSend } from './writesByCase';
 
-/** Emits `(write, problem)` when a write has been refused, or has lost a conflict and become a note. */
-export const setbacks = createSignal();
+/** Emits `(write, problem, { noted, shown })` for a refused write. It is `noted` if it became a note, and `shown` if its form had the error. */
+export const refusedWrites = createSignal();
 
 const isRefusal = ({ status }) => status >= 400 && status < 500 && ![401, 429].includes(status);
 
-export const createCourier = (account) => {
-  const restUntil = new Map();
-  // Open forms that wait for an answer, by write id. Such a form deals with a refusal itself.
-  const waiting = new Map();
-  let misses = 0;
+export const createSendQueue = (account) => {
+  const { storage } = account;
+  const retryAt = new Map();
+  // The forms that wait for an answer, by write id. Such a form deals with a refusal itself.
+  const openForms = new Map();
+  let failedRounds = 0;
   let timer;
-  let round = null;
-  let wanted = false;
+  let sending = null;
+  let askedAgain = false;
 
-  const isResting = ({ id }) => restUntil.get(id) > performance.now();
-  const next = () => account === currentAccount() && nextToSend(outboxState.get(), isResting);
+  const awaitsRetry = ({ id }) => retryAt.get(id) > performance.now();
+  const nextWrite = () => account === currentAccount() && nextToSend(outboxState.get(), awaitsRetry);
 
-  const refuse = async (item, problem) => {
-    const form = waiting.get(item.id);
-    const note = problem.status === 409 && (!form || form.keep) && (await afterConflict(item, problem, account));
+  const noteRefusal = async (write, problem) => {
+    const form = openForms.get(write.id);
+    const staysQueued = !form || form.keep;
+    const note = problem.status === 409 && staysQueued && (await afterConflict(write, problem, account));
     const { code, message, fields } = problem;
+    const refused = { ...write, failing: undefined, problem: { code, message, fields } };
     // The note replaces the write under the same key, so a kill leaves exactly one of them.
-    const settled =
-      form && !form.keep
-        ? removeItem(account, item.id)
-        : saveItem(account, note || { ...item, failing: undefined, problem: { code, message, fields } });
+    const settled = staysQueued ? saveWrite(storage, note || refused) : outboxState.remove(write.id, storage);
     form?.answer(settled.then(() => (note ? { sent: false } : { problem })));
     await settled;
-    if (account === currentAccount()) setbacks.emit(item, problem, { noted: Boolean(note), shown: Boolean(form) && !note });
+    if (account === currentAccount()) refusedWrites.emit(write, problem, { noted: Boolean(note), shown: Boolean(form) && !note });
   };
 
-  const fail = async (item, { code, message }) => {
-    const failing = { count: (item.failing?.count ?? 0) + 1, since: item.failing?.since ?? now(), last: now(), code, message };
-    restUntil.set(item.id, performance.now() + backoff(failing.count));
+  const noteFailure = async (write, { code, message }) => {
+    const { count = 0, since = now() } = write.failing ?? {};
+    const failing = { count: count + 1, since, last: now(), code, message };
+    retryAt.set(write.id, performance.now() + writeRetryDelay(failing.count));
     // Its author may have discarded it meanwhile.
-    if (await readItem(account, item.id)) await saveItem(account, { ...item, failing });
+    if (await outboxState.read(write.id, storage)) await saveWrite(storage, { ...write, failing });
   };
 
   const deliver = async ({ id, failing, stamp }) => {
     // Hearing the server first sets the clock, and tells a write that fails from a network that does.
     if (failing || !reachableState.get() || (stamp.doubt && !isClockSure())) await api.get('/healthz');
-    let item = await readItem(account, id);
-    if (!item || item.problem) return reloadItem(account, id);
-    if (item.stamp.doubt && !isClockSure()) throw new Problem('offline');
-    if (item.stamp.doubt) await saveItem(account, (item = withTrueTime(item)));
+    let write = await outboxState.read(id, storage);
+    if (!write || write.problem) return showAsSaved(storage, id, write);
+    if (write.stamp.doubt) {
+      if (!isClockSure()) throw new Problem('offline');
+      write = withTrueTime(write);
+      await saveWrite(storage, write);
+    }
     requireAccount(account);
-    const outcome = await api.post(item.path, item.body, deviceHeader(item.stamp)).then(
+    const outcome = await api.post(write.path, write.body, deviceHeader(write.stamp)).then(
       (data) => ({ data }),
       (problem) => ({ problem })
     );
-    restUntil.delete(id);
-    if (!outcome.problem) return removeItem(account, id, { write: item, data: outcome.data });
+    retryAt.delete(id);
+    if (!outcome.problem) return removeDelivered(storage, write, outcome.data);
     requireAccount(account);
-    return isRefusal(outcome.problem) ? refuse(item, outcome.problem) : fail(item, outcome.problem);
+    return isRefusal(outcome.problem) ? noteRefusal(write, outcome.problem) : noteFailure(write, outcome.problem);
   };
 
-  const pause = () => {
-    if (misses > 0) return backoff(misses);
-    const rests = outboxState.get().filter((item) => restUntil.has(item.id) && !item.problem);
-    return Math.min(...rests.map(({ id }) => Math.max(restUntil.get(id) - performance.now(), 1000)));
+  // Infinity if nothing waits for a retry.
+  const timeToNextRound = () => {
+    if (failedRounds > 0) return writeRetryDelay(failedRounds);
+    const toRetry = outboxState.get().filter(({ id, problem }) => retryAt.has(id) && !problem);
+    return Math.min(...toRetry.map(({ id }) => Math.max(retryAt.get(id) - performance.now(), 1000)));
   };
 
-  const carry = async () => {
+  const sendRounds = async () => {
     do {
-      wanted = false;
+      askedAgain = false;
       try {
-        await exclusively(`outbox ${account.storage.scope}`, async () => {
-          for (let item = next(); item; item = next()) await deliver(item);
+        await exclusively(`outbox ${storage.scope}`, async () => {
+          for (let write = nextWrite(); write; write = nextWrite()) await deliver(write);
         });
-        misses = 0;
+        failedRounds = 0;
       } catch {
         // The server is away, or the disk is full. Either way the write is still queued.
-        misses++;
+        failedRounds++;
       }
-    } while (wanted);
-    round = null;
-    if (account === currentAccount() && pause() < Infinity) timer = setTimeout(send, pause());
+    } while (askedAgain);
+    sending = null;
+    const delay = timeToNextRound();
+    if (account === currentAccount() && delay < Infinity) timer = setTimeout(send, delay);
   };
 
   /** Resolves once nothing more can be sent for now. */
   const send = () => {
     clearTimeout(timer);
-    wanted = true;
-    return (round ??= carry());
+    askedAgain = true;
+    sending ??= sendRounds();
+    return sending;
   };
 
-  const hurry = () => {
-    restUntil.clear();
-    misses = 0;
+  const retryNow = () => {
+    retryAt.clear();
+    failedRounds = 0;
     return send();
   };
 
-  return { send, hurry, waiting, stop: () => clearTimeout(timer) };
+  return { send, retryNow, openForms, stop: () => clearTimeout(timer) };
 };

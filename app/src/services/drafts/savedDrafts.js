@@ -1,4 +1,4 @@
-// The present member's drafts: one AsyncStorage key each, mirrored in memory and in other tabs.
+// The present member's drafts.
 //
 // A draft is `{ id, content, editedAt }`, and may have:
 //   base         the content that the server was last known to hold
@@ -14,15 +14,18 @@
 //   seen         the digests of the versions that its author has given up
 //   files        its attachments. The only copy of one that another device may have submitted is kept until that is known
 //   removed      the ids of the attachments that were removed from it, for which a case may be waiting
+import pLimit from 'p-limit';
 import { partsOf } from '#rules/drafts';
-import { currentAccount, sessionState } from '../session/session';
+import { isSignedIn, savedAtom, withEntry } from '../session/savedAtom';
+import { onSessionEnd, sessionState } from '../session/session';
+import { memberStorage } from '../session/storage';
 import { sharedAtom } from '../state';
-import { onTabs, tellTabs } from '../device/tabs';
 
-const FOLDER = 'draft/';
+// What was typed here since another tab saved may not have reached the disk yet.
+const laterEdit = (saved, shown) => (shown?.editedAt > saved?.editedAt ? shown : saved);
 
 /** A Map from id to draft, or null until they have been read. */
-export const draftsState = sharedAtom({ key: 'drafts', default: null });
+export const draftsState = savedAtom('draft', { merge: laterEdit });
 
 /** A Map from id to the Problem that kept a draft's latest change off the disk. */
 export const unsavedState = sharedAtom({ key: 'unsaved', default: new Map() });
@@ -32,70 +35,43 @@ export const attachingState = sharedAtom({ key: 'attaching', default: [] });
 
 export const isAttaching = (id) => attachingState.get().includes(id);
 
-let shelf = null;
-
-const withEntry = (map, id, value) => {
-  if (map.get(id) === value) return map;
-  const next = new Map(map);
-  return value ? next.set(id, value) : (next.delete(id), next);
-};
-
-const openShelf = (account) => {
-  const opened = { account, waiting: new Map(), writing: Promise.resolve() };
-  opened.reading = account.storage.entries(FOLDER).then((entries) => {
-    if (shelf === opened) draftsState.set(new Map(entries.map(([, draft]) => [draft.id, draft])));
-  });
-  return opened;
-};
-
 /** Resolves once the present member's drafts are in `draftsState`. */
-export const openDrafts = async () => {
-  const account = currentAccount();
-  if (account === (shelf?.account ?? null)) return shelf?.reading;
-  draftsState.set(null);
-  unsavedState.set(new Map());
-  attachingState.set([]);
-  shelf = account && openShelf(account);
-  return shelf?.reading;
-};
+export const openDrafts = draftsState.load;
+
+export const findDraft = draftsState.find;
 
 sessionState.subscribe(openDrafts);
-
-export const findDraft = (id) => draftsState.get()?.get(id);
+onSessionEnd(() => {
+  unsavedState.set(new Map());
+  attachingState.set([]);
+});
 
 // Writes go one at a time, so an older one never lands last. Keystrokes that arrive meanwhile become one write.
-const write = (own, id, draft) => {
-  const flush = async () => {
-    const { draft: latest } = own.waiting.get(id);
-    own.waiting.delete(id);
-    const { storage } = own.account;
-    const problem = await (latest ? storage.set(FOLDER + id, latest) : storage.remove(FOLDER + id)).then(
-      () => tellTabs('draft', { scope: storage.scope, id }),
-      (cause) => cause
-    );
-    if (own === shelf) unsavedState.set((unsaved) => withEntry(unsaved, id, problem));
+const inTurn = pLimit(1);
+const awaitingTurn = new Map();
+
+const writeLatest = (storage, id, draft) => {
+  const key = `${storage.scope} ${id}`;
+  const write = async () => {
+    const latest = awaitingTurn.get(key).draft;
+    awaitingTurn.delete(key);
+    const problem = await draftsState.write(id, latest, storage).catch((cause) => cause);
+    if (isSignedIn(storage) && unsavedState.get().get(id) !== problem) unsavedState.set((unsaved) => withEntry(unsaved, id, problem));
     return !problem;
   };
-  const written = own.waiting.get(id)?.written ?? (own.writing = own.writing.then(flush));
-  own.waiting.set(id, { draft, written });
+  const written = awaitingTurn.get(key)?.written ?? inTurn(write);
+  awaitingTurn.set(key, { draft, written });
   return written;
 };
 
 /** Shows a draft at once, or with none forgets it, and resolves to whether that reached the disk. */
 export const putDraft = async (id, draft) => {
   if (!draftsState.get()) return false;
-  draftsState.set((drafts) => withEntry(drafts, id, draft));
-  return write(shelf, id, draft);
+  draftsState.show(id, draft);
+  return writeLatest(memberStorage(), id, draft);
 };
 
 /** Changes a draft, unless it has gone. */
 export const amendDraft = async (id, changes) => Boolean(findDraft(id)?.content) && putDraft(id, { ...findDraft(id), ...changes });
 
 export const typedParts = ({ typedHere = [], content }) => (typedHere === true ? partsOf(content) : typedHere);
-
-onTabs('draft', async ({ scope, id }) => {
-  const own = shelf;
-  if (own?.account.storage.scope !== scope) return;
-  const [draft] = await Promise.all([own.account.storage.get(FOLDER + id), own.reading]);
-  if (own === shelf && !(findDraft(id)?.editedAt > draft?.editedAt)) draftsState.set((drafts) => withEntry(drafts, id, draft ?? undefined));
-});

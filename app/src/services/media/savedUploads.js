@@ -1,46 +1,35 @@
 // The signed-in member's files that the server has not confirmed. An upload is the announced item plus `incidentId`, `queuedAt`,
-// how it `joins` the record, and `failure` once it has failed. `progress`, `resting` and `unclaimed` last for this run only.
+// how it `joins` the record, and `failure` once it has failed. `progress`, `awaitsRetry` and `unclaimed` last for this run only.
 // A draft can still be deleted, so a file that the server holds only for a draft stays here too, marked `inDraft`.
 import { invalid } from '#rules/problem';
 import { countOf } from '#rules/text';
-import { currentAccount, sessionState } from '../session/session';
+import { exclusively } from '../device/tabs';
+import { savedAtom } from '../session/savedAtom';
 import { memberStorage } from '../session/storage';
-import { createSignal, sharedAtom } from '../state';
-import { exclusively, onTabs, tellTabs } from '../device/tabs';
+import { createSignal } from '../state';
 import { findFile, removeFile } from './files';
 
 /** By a report or an expense that announces it; by its own upload; with the draft that lists it; or not until the member confirms. */
 export const JOINS = { announced: 'announced', direct: 'direct', draft: 'draft', staged: 'staged' };
 
-const FOLDER = 'uploads/';
+// Each tab has its own delay after a failure, or two would set each other off without end.
+const withOwnDelay = (saved, shown) => saved && { ...saved, awaitsRetry: shown?.awaitsRetry };
 
-export const uploadsState = sharedAtom({ key: 'uploads', default: [] });
+export const uploadsState = savedAtom('uploads', { sortBy: 'queuedAt', merge: withOwnDelay });
 
 /** Emits an upload that the server has refused for good. */
 export const uploadRefusals = createSignal();
 
-sessionState.subscribe(({ member }) => member || uploadsState.set([]));
-
-export const findUpload = (id) => uploadsState.get().find((upload) => upload.id === id);
+export const findUpload = uploadsState.find;
 
 /** Changes an upload for this run only. */
 export const noteUpload = (id, changes) =>
   uploadsState.set((uploads) => uploads.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
 
-// What was saved for a member who has since signed out stays out of the next member's list.
-const show = (storage, id, upload) => {
-  if (currentAccount()?.storage.scope !== storage.scope) return;
-  uploadsState.set((uploads) => [...uploads.filter((other) => other.id !== id), ...(upload ? [upload] : [])].sort((a, b) => a.queuedAt - b.queuedAt));
-};
-
 // Changes take turns, so that one which was decided on an older entry never lands last.
 const inTurn = (change) => exclusively('upload queue', change);
 
-const store = async (storage, { progress, resting, unclaimed, ...upload }) => {
-  await storage.set(FOLDER + upload.id, upload);
-  show(storage, upload.id, upload);
-  tellTabs('uploads', upload.id);
-};
+const store = (storage, { progress, awaitsRetry, unclaimed, ...upload }) => uploadsState.save(upload.id, upload, storage);
 
 export const saveUpload = (storage, upload) => inTurn(() => store(storage, upload));
 
@@ -51,28 +40,12 @@ export const isCurrent = ({ id, queuedAt }) => findUpload(id)?.queuedAt === queu
 export const amendUpload = (storage, upload, changes) => inTurn(async () => isCurrent(upload) && store(storage, { ...upload, ...changes }));
 
 /** Takes an attachment out of the queue, and leaves its file. */
-export const forgetUpload = (storage, item) =>
-  inTurn(async () => {
-    await storage.remove(FOLDER + item.id);
-    show(storage, item.id, null);
-    tellTabs('uploads', item.id);
-  });
+export const forgetUpload = (storage, item) => inTurn(() => uploadsState.remove(item.id, storage));
 
 /** Forgets an attachment and removes its file. The file goes first, so that none is ever left with nothing pointing to it. */
 export const dropUpload = async (storage, item) => {
   await removeFile(storage.scope, item);
   await forgetUpload(storage, item);
-};
-
-onTabs('uploads', async (id) => {
-  const storage = currentAccount()?.storage;
-  const saved = await storage?.get(FOLDER + id);
-  // Each tab has its own pause after a failure, or two would set each other off without end.
-  if (storage) show(storage, id, saved && { ...saved, resting: findUpload(id)?.resting });
-});
-
-export const loadUploads = async (storage) => {
-  for (const [, upload] of await storage.entries(FOLDER)) if (!findUpload(upload.id)) show(storage, upload.id, upload);
 };
 
 /** Those attachments of a list whose files are on this device. */

@@ -1,5 +1,5 @@
 import { showMessage } from 'react-native-flash-message';
-import { useSetbacks } from '../../recoil/outbox';
+import { useRefusedWrites } from '../../recoil/outbox';
 
 const SECOND_VERSION = 'What you entered here is added to the case as a note, with your attachments.';
 
@@ -9,14 +9,14 @@ const wordsFor = ({ kind, summary, body }, { message }, noted) => {
   return { message: `Not applied: ${summary}`, description: `${message} Your change is added to the case as a note.` };
 };
 
-const announce = (write, problem, { noted, shown }) => {
+const showRefusal = (write, problem, { noted, shown }) => {
   if (!shown) showMessage({ ...wordsFor(write, problem, noted), type: noted ? 'warning' : 'danger', duration: 7000 });
 };
 
 /** Says so when work that was queued earlier is refused, or loses to a colleague's change. */
-const SetbackWatcher = () => {
-  useSetbacks(announce);
+const RefusalWatcher = () => {
+  useRefusedWrites(showRefusal);
   return null;
 };
 
-export default SetbackWatcher;
+export default RefusalWatcher;

@@ -1,5 +1,5 @@
 // A backup is a zip whose comment, the file's last 64 bytes, is the SHA-256 of all that comes before it.
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -8,6 +8,7 @@ import yauzl from 'yauzl';
 import yazl from 'yazl';
 import { OperatorError } from '../errors.js';
 import { makeFolder, syncPath } from '../utils/files.js';
+import { hashFile } from '../utils/hash.js';
 
 const MARK = 'sims backup sha256:';
 const DIGITS = 64;
@@ -28,11 +29,7 @@ const sealOf = async (file) => {
   }
 };
 
-const digestOf = async (file, size) => {
-  const hash = createHash('sha256');
-  for await (const chunk of fs.createReadStream(file, { end: size - DIGITS - 1, highWaterMark: 2 ** 20 })) hash.update(chunk);
-  return hash.digest('hex');
-};
+const digestOf = (file, size) => hashFile(file, { end: size - DIGITS - 1 });
 
 /** Whether writing a backup here would destroy nothing but an earlier backup. */
 export const isReplaceable = async (file) => {

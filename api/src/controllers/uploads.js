@@ -9,11 +9,12 @@ import { Media } from '../models/media.js';
 import { updated } from '../record/changes.js';
 import { decideRefusal, decideUpload, isDraftTarget } from '../evidence/attachments.js';
 import { entriesQuery, listEntries } from '../cases/entries.js';
-import { hashFile, inspect, settleIncoming, store } from '../evidence/storage.js';
+import { inspect, settleIncoming, store } from '../evidence/storage.js';
 import { withSeals } from '../evidence/seals.js';
 import { draftMediaOf } from '../models/draft-media.js';
 import { findDraft } from '../models/draft.js';
 import { findMedia } from '../models/media.js';
+import { hashFile } from '../utils/hash.js';
 
 const router = createRouter();
 const fields = z.object({ id: id.default(randomUUID) });

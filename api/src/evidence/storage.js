@@ -1,6 +1,5 @@
 // The files themselves. An upload is written to incoming/ under a name of its own, and linked into media/ before its row is committed.
 // That name stays in incoming/ until the outcome is known, so after a crash it shows which stored file may have no row.
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
@@ -18,12 +17,6 @@ const remove = (file) => fs.promises.rm(file, { force: true });
 
 /** Where a stored item's file is. */
 export const mediaPath = (storageKey) => dataPath('media', storageKey);
-
-export const hashFile = async (file) => {
-  const hash = createHash('sha256');
-  for await (const chunk of fs.createReadStream(file, { highWaterMark: 256 * 1024 })) hash.update(chunk);
-  return hash.digest('hex');
-};
 
 // The video library is heavy, so the first video loads it.
 const secondsOf = async (file) => {

@@ -1,9 +1,9 @@
 // Opens a zip that nobody vouches for. Nothing is written to disk, and a zip that two programs could read differently is refused.
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { promisify } from 'node:util';
 import yauzl from 'yauzl';
 import { ProofError } from '#rules/proof/note';
+import { hashChunks } from '../../utils/hash.js';
 import { LIMITS } from './format.js';
 
 const [KIND_MASK, PLAIN_FILE, FOLDER] = [0o170000, 0o100000, 0o040000];
@@ -56,22 +56,18 @@ const assertOneReading = async (zip, entries, directoryStart) => {
 };
 
 // The library stops a file as soon as it outgrows its stated size.
-const fileOf = (zip, entry, name) => {
-  const chunks = async (take) => {
-    for await (const chunk of await promisify(zip.openReadStream).call(zip, entry)) take(chunk);
-  };
-  return {
-    size: entry.uncompressedSize,
+const fileOf = (zip, entry, name) => ({
+  size: entry.uncompressedSize,
 
-    /** The file's `sha256`, and with `keep` its `bytes`. */
-    read: (keep) =>
-      reading(printable(name), async () => {
-        const [digest, kept] = [createHash('sha256'), []];
-        await chunks((chunk) => digest.update(chunk) && keep && kept.push(chunk));
-        return { sha256: digest.digest('hex'), bytes: Buffer.concat(kept) };
-      }),
-  };
-};
+  /** The file's `sha256`, and with `keep` its `bytes`. */
+  read: (keep) =>
+    reading(printable(name), async () => {
+      const kept = [];
+      const stream = await promisify(zip.openReadStream).call(zip, entry);
+      const sha256 = await hashChunks(stream, (chunk) => keep && kept.push(chunk));
+      return { sha256, bytes: Buffer.concat(kept) };
+    }),
+});
 
 const filesOf = (zip, entries) => {
   const files = new Map();

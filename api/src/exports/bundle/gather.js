@@ -8,8 +8,9 @@ import { hashOfLeaf, leafOf } from '../../record/event.js';
 import { verifierKey } from '../../record/keys.js';
 import { currentCheckpoint } from '../../record/signer.js';
 import { inclusionHashes, merkle } from '../../record/tree.js';
-import { hashFile, mediaPath } from '../../evidence/storage.js';
+import { mediaPath } from '../../evidence/storage.js';
 import { withWords } from '../../history/words.js';
+import { hashFile } from '../../utils/hash.js';
 import { LIMITS, mediaOf, mismatchesAmong, skippedVersion } from './format.js';
 
 // Other requests are served between two batches.

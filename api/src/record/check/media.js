@@ -1,28 +1,22 @@
 // Hashes each uploaded file and holds it against the hash that the log gave it.
-import { createHash } from 'node:crypto';
-import fs from 'node:fs';
 import path from 'node:path';
 import { dataPath } from '../../config.js';
 import { row, sql } from '../../db/query.js';
 import { tableOfEntity } from '../../db/tables.js';
+import { hashFile } from '../../utils/hash.js';
 import { replayTable } from '../replay.js';
 
 const FOLDER = dataPath('media');
 
-const hashOfFile = async (storageKey, breathe) => {
+const hashOfStored = async (storageKey, onChunk) => {
   const file = path.join(FOLDER, storageKey);
   if (!file.startsWith(FOLDER + path.sep)) return null;
-  const hash = createHash('sha256');
   try {
-    for await (const chunk of fs.createReadStream(file, { highWaterMark: 2 ** 20 })) {
-      hash.update(chunk);
-      await breathe();
-    }
+    return await hashFile(file, { onChunk });
   } catch (error) {
     if (['ENOENT', 'ENOTDIR', 'EISDIR', 'ENAMETOOLONG'].includes(error.code)) return null;
     throw error;
   }
-  return hash.digest('hex');
 };
 
 const isOnRecord = (orgId, id, found) =>
@@ -36,7 +30,7 @@ export const checkMedia = async (orgId, findings, advance) => {
     for (const { id, folded } of replayed) {
       const { uploadState, storageKey, sha256, incidentId } = folded;
       if (uploadState !== 'uploaded') continue;
-      const found = await hashOfFile(String(storageKey), () => advance(0));
+      const found = await hashOfStored(String(storageKey), () => advance(0));
       if (found !== sha256 && !(await isOnRecord(orgId, id, found))) {
         const message = `The file media/${storageKey} (media item ${id}) ${found ? 'is not the one that was uploaded' : 'is missing'}.`;
         findings.add({ kind: 'file', id, incidentId, sha256, found, message });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
-import { createTurns } from '../src/utils/turns.js';
+import { createTurns } from '../src/utils/queues.js';
 import { exportCase } from './support/bundle.js';
 import { fetchFile, upload } from './support/media.js';
 import { createOrganization } from './support/organization.js';

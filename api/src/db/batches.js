@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { currentTransaction } from './sequelize.js';
 
@@ -10,7 +11,7 @@ const MOST = 64;
  */
 export const inBatches = (run) => {
   const waiting = [];
-  let isDraining = false;
+  const oneAtATime = pLimit(1);
 
   const answer = async (batch) => {
     try {
@@ -23,17 +24,13 @@ export const inBatches = (run) => {
     }
   };
 
-  const drain = async () => {
-    while (waiting.length > 0) await answer(waiting.splice(0, MOST));
-    isDraining = false;
-  };
+  const answerWaiting = () => waiting.length > 0 && answer(waiting.splice(0, MOST));
 
   return (item) =>
     new Promise((resolve, reject) => {
       // A transaction has its own connection, and sees what others cannot.
       if (currentTransaction()) return answer([{ item, resolve, reject }]);
       waiting.push({ item, resolve, reject });
-      if (!isDraining) setImmediate(drain);
-      isDraining = true;
+      setImmediate(oneAtATime, answerWaiting);
     });
 };

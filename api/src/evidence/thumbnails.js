@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { dataPath } from '../config.js';
 import { replaceFile } from '../utils/files.js';
-import { createTurns } from '../utils/turns.js';
+import { createTurns } from '../utils/queues.js';
 import { mediaPath } from './storage.js';
 import { reducePhoto } from './images.js';
 

@@ -1,10 +1,9 @@
 // Hashes new events into an organization's tree and signs it. The tree only ever grows from the hashes that were signed before,
 // so no checkpoint can contradict an earlier one.
-import pLimit from 'p-limit';
 import { Problem } from '#rules/problem';
 import { sameBytes } from '#rules/proof/merkle';
 import { ProofError } from '#rules/proof/note';
-import { inTransaction, rows, sql } from '../db/query.js';
+import { inTransaction, lockUntilCommit } from '../db/query.js';
 import { isEmbedded } from '../db/sequelize.js';
 import { admissionFaults } from './admission.js';
 import { alarmOf, clearState, logAlarm, raiseAlarm, treeFault } from './alarm.js';
@@ -12,26 +11,22 @@ import { noted } from './changes.js';
 import { eventsBetween, faultOf, hashOfEvent, logSize, missing, pagesOf } from './log.js';
 import { firstMismatch } from './mismatches.js';
 import { PAGE } from '../models/audit-event-pages.js';
+import { createQueues } from '../utils/queues.js';
 import { Frontier, lastCheckpoint, recordPath, storeCheckpoint, storedHashes, storeLeaves } from './tree.js';
 import { record } from './write.js';
 
 // A long backlog is signed in steps, so that a crash loses little and other processes get their turn.
 const STEP = 20 * PAGE;
 
-const turns = new Map();
+const inTurn = createQueues(1);
 const waiting = new Map();
-
-const inTurn = (orgId, action) => {
-  if (!turns.has(orgId)) turns.set(orgId, pLimit(1));
-  return turns.get(orgId)(action);
-};
 
 // The embedded database admits one process, and a transaction there would keep every request waiting for the disk.
 const amongProcesses = (orgId, action) =>
   isEmbedded
     ? action()
     : inTransaction(async () => {
-        await rows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`tree ${orgId}`}, 0))`);
+        await lockUntilCommit(`tree ${orgId}`);
         return action();
       });
 

@@ -5,7 +5,7 @@ import { countOf } from '#rules/text';
 import { config } from '../../config.js';
 import { hasAuditEvents } from '../../models/audit-event.js';
 import { recordSealsOfCopies } from '../../evidence/seals.js';
-import { createTurns } from '../../utils/turns.js';
+import { createTurns } from '../../utils/queues.js';
 import { gatherForPdf } from './gather.js';
 import { casePdfInOwnProcess } from './pdf/pdf-process.js';
 

@@ -33,7 +33,8 @@ const addressOf = (req) => ipKeyGenerator(req.ip ?? '');
 
 // Counts against every one of the `[limit, key]` pairs, or refuses and counts against none. Returns a function that takes the count back.
 const spend = (req, limits) => {
-  const [longest] = limits.map(([limit, key]) => ({ ...limit, waitMs: limit.waitOf(key) })).sort((a, b) => b.waitMs - a.waitMs);
+  const waits = limits.map(([limit, key]) => ({ complaint: limit.complaint, waitMs: limit.waitOf(key) }));
+  const [longest] = waits.sort((a, b) => b.waitMs - a.waitMs);
   if (longest.waitMs > 0) {
     req.res.set('Retry-After', String(Math.ceil(longest.waitMs / 1000)));
     throw new Problem('too_fast', `${longest.complaint} Try again in ${countOf(Math.ceil(longest.waitMs / MINUTE), 'minute')}.`);

@@ -32,17 +32,9 @@ export const enrol = async ({ req, body: { password, ...content }, now, writeId 
   const passwordHash = await inCallersTurn(req, () => hashPassword(member, password));
   const message = `${email} already has an account on this server. Sign in with it, or use another address.`;
   const taken = new Problem('conflict', message, { fields: { [takenField]: message } });
-  const alongside = () => createCredentials(member, passwordHash);
-  const { resent } = await record(
-    { ...member, device: deviceOf(req) },
-    async () => ({ changes: await decide(created('member', member)), alongside }),
-    {
-      id: writeId,
-      content,
-      locked: true,
-      conflicts: { members_email_key: taken },
-    }
-  );
+  const actor = { ...member, device: deviceOf(req) };
+  const decideJoining = async () => ({ changes: await decide(created('member', member)), alongside: () => createCredentials(member, passwordHash) });
+  const { resent } = await record(actor, decideJoining, { id: writeId, content, locked: true, conflicts: { members_email_key: taken } });
   if (!resent) return signIn(member, passwordHash);
 
   const earlier = await Member.findByPk(writeId);

@@ -26,15 +26,15 @@ export const prepareSubmit = async (actor, id, content, now) => {
   const removed = [...(content.removedMedia ?? []), ...(draft?.content.removedMedia ?? [])];
   const isWanted = (item) => !removed.includes(item.id);
   const uploaded = draft ? (await draftMediaOf(id)).filter(isWanted) : [];
-  const event = draft && (await eventOfDraft(draft));
+  const externalEvent = draft && (await eventOfDraft(draft));
   const decision = decideSubmit(
     caseContext,
     actor,
-    { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: event?.id },
+    { id, content, mediaCount: uploaded.length, createdAt, filedAt: actor.device?.madeAt, sourceEventId: externalEvent?.id },
     now
   );
   const media = mediaAtSubmit(actor, id, content.media.filter(isWanted), uploaded, now);
-  const { changes, alongside: alert } = decisionChanges(decision, [...media, event && filed(event)]);
+  const { changes, alongside: alert } = decisionChanges(decision, [...media, externalEvent && filed(externalEvent)]);
   const alertAndClear = async () => {
     await alert?.();
     await detachDraftMedia(id, removed);

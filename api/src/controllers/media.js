@@ -44,13 +44,10 @@ const sendStored = (res, item) =>
     res.sendFile(item.storageKey, { root: dataPath('media'), headers, lastModified: false }, (error) => {
       // A player hangs up whenever it seeks.
       if (!error || error.code === 'ECONNABORTED' || error.syscall === 'write') return resolve(res.end());
-      if (error.status === 416)
-        return resolve(
-          res
-            .status(416)
-            .type('json')
-            .json({ ok: false, error: new Problem('unreadable', 'That range lies outside the file.') })
-        );
+      if (error.status === 416) {
+        const problem = new Problem('unreadable', 'That range lies outside the file.');
+        return resolve(res.status(416).type('json').json({ ok: false, error: problem }));
+      }
       reject(error.code === 'ENOENT' ? new Problem('failed', 'The stored file is missing. The operator should run "sims verify".') : error);
     });
   });

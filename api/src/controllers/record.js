@@ -99,7 +99,7 @@ router.get(
   { summary: 'List restores, resumptions and their acknowledgements, each with its inclusion proof', roles: ROLES, query: breaksQuery },
   async ({ actor: { orgId }, query: { size } }) => {
     await assertSigned(orgId, size, 'size');
-    return (await breaksOf(orgId, size)).map((event) => ({ leaf: leafOf(event), proof: inclusionProof(orgId, event.seq, size) }));
+    return (await breaksOf(orgId, size)).map((auditEvent) => ({ leaf: leafOf(auditEvent), proof: inclusionProof(orgId, auditEvent.seq, size) }));
   }
 );
 

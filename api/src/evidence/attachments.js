@@ -75,7 +75,11 @@ export const takeDraftMedia = async (draftId, uploaded, removedDraft) => {
 };
 
 /** Whether uploads to this id go to the member's draft. It is a 404 unless that, or a case that they read or once had. */
-export const isDraftTarget = async (actor, id) => Boolean(await findDraft(actor, id)) || !(await knownIncident(actor, id));
+export const isDraftTarget = async (actor, id) => {
+  if (await findDraft(actor, id)) return true;
+  await knownIncident(actor, id);
+  return false;
+};
 
 /** The member's own item of this incident or draft with this id, or undefined. Anyone else's is a 409. */
 const ownMedia = async (actor, incidentId, id) => {

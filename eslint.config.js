@@ -9,6 +9,11 @@ const noServer = { regex: '(^|/)api/(src|test)/', message: 'Only the server impo
 const noApp = { regex: '(^|/)app/(src|test)/', message: 'Only the app imports the app. Share through rules/.' };
 const noNode = { regex: '^node:', message: 'This code also runs on the phone.' };
 const noLayer = (...layers) => ({ regex: `^(\\.\\./)+(${layers.join('|')})/`, message: 'Imports run one way: see docs/architecture.md.' });
+const noSql = [
+  { regex: '/db/query\\.js$', allowImportNames: ['inTransaction', 'lockUntilCommit'], message: 'SQL belongs in models/.' },
+  { regex: '^(pg|sql-template-tag)$', message: 'SQL belongs in models/.' },
+  { regex: '^sequelize$|/db/sequelize\\.js$', importNames: ['literal', 'sequelize', 'Sequelize'], message: 'SQL belongs in models/.' },
+];
 const noHttp = { regex: '^axios$|/services/session/api$', message: 'A screen reads and writes through recoil/.' };
 
 export default [
@@ -28,9 +33,10 @@ export default [
   { files: ['rules/**/*.test.js'], languageOptions: { globals: globals.node } },
   { files: ['rules/**'], ignores: ['**/*.test.js'], rules: forbid(noServer, noApp, noNode) },
   { files: ['api/**'], rules: forbid(noApp) },
+  { files: ['api/src/{controllers,jobs}/**'], rules: forbid(noApp, ...noSql) },
   {
     files: ['api/src/{accounts,alerts,cases,dashboard,evidence,exports,history,inbox,mail,middleware,settings,shifts,tls}/**'],
-    rules: forbid(noApp, noLayer('controllers', 'commands')),
+    rules: forbid(noApp, noLayer('controllers', 'commands'), ...noSql),
   },
   { files: ['api/src/record/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware')) },
   { files: ['api/src/{db,models}/**'], rules: forbid(noApp, noLayer('controllers', 'commands', 'middleware', 'record')) },

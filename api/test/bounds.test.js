@@ -43,9 +43,8 @@ for (const route of ROUTES.filter(({ body, reads }) => body ?? reads)) {
       // A draft keeps its answers as they were typed, and they are judged when it is submitted.
       if (route.unrecorded && at[0] === 'answers') continue;
       if (typeof value !== 'string' && !Array.isArray(value)) continue;
-      const { status, text } = await reply(
-        withValue(request.body, at, Array.isArray(value) ? Array(fitting(20_000)).fill(7) : 'x'.repeat(fitting(60_000)))
-      );
+      const tooLong = 'x'.repeat((route.longest?.[at.join('.')] ?? fitting(60_000)) + 1);
+      const { status, text } = await reply(withValue(request.body, at, Array.isArray(value) ? Array(fitting(20_000)).fill(7) : tooLong));
       if (typeof value === 'string') assert.match((await reply(withValue(request.body, at, PILE))).error.message, /accents/);
       assert.ok(status === 422 && text.length < 30_000, `${at.join('.')}: ${status} with ${text.length} characters: ${text.slice(0, 200)}`);
     }

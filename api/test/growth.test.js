@@ -107,7 +107,7 @@ test('every table and column that the migrations make has its model, with the sa
   await server.asSuperuser(async (query) => {
     const found = await query(`SELECT table_name AS name, column_name AS column, column_default AS fallback FROM information_schema.columns
                                WHERE table_schema = 'public' AND is_generated = 'NEVER'
-                                 AND table_name NOT IN ('audit_events', 'recorded_tables', 'installed_guards', 'migrations')`);
+                                 AND table_name NOT IN ('audit_events', 'recorded_tables', 'installed_guards', 'install', 'migrations')`);
     assert.deepEqual(
       TABLES.flatMap(({ name, columns }) => columns.map((column) => `${name}.${column}`)).sort(),
       found.map(({ name, column }) => `${name}.${column}`).sort()

@@ -54,6 +54,8 @@ export default {
     request: (s) => ({ ...ofCase(s), body: { id: newId(), text: s.typed(), amendsId: s.note.id } }),
   },
   'POST /incidents/:id/addenda': {
+    // It takes a whole report's words, as twenty notes.
+    longest: { text: 1_000_000 },
     who: ITS_CONTRIBUTORS,
     request: async (s) => ({
       path: [(await s.make.incident()).id],

@@ -15,7 +15,7 @@ import { cancelDraftSync, syncDrafts, syncDraftsSoon } from './sync';
 /** A draft as it is now, given a copy that a screen may have held for a while. It need not have been saved yet. */
 export const latest = (draft) => (findDraft(draft.id)?.content ? findDraft(draft.id) : { ...draft, seen: findDraft(draft.id)?.seen });
 
-const keep = (draft, changes) => {
+const saveEdit = (draft, changes) => {
   syncDraftsSoon();
   return putDraft(draft.id, { ...draft, ...changes, handingOver: undefined, restored: undefined, editedAt: toIso(now()) });
 };
@@ -23,11 +23,11 @@ const keep = (draft, changes) => {
 /** Saves an edit of `draft`. Only the parts that it changes in that copy are written. Resolves to whether it reached the disk. */
 export const saveDraft = (draft, { content: edited, ...changes } = {}) => {
   const present = latest(draft);
-  if (!edited) return keep(present, changes);
+  if (!edited) return saveEdit(present, changes);
   const content = draft.content ? withEdit(present.content, draft.content, edited) : edited;
   const typedHere = [...new Set([...typedParts(present), ...changedParts(present.content ?? {}, content)])];
   const clashes = (changes.clashes ?? present.clashes)?.filter((clash) => isUndecided(content, clash));
-  return keep(present, { ...changes, content, typedHere, clashes });
+  return saveEdit(present, { ...changes, content, typedHere, clashes });
 };
 
 /** Notes that the saving of some files for a draft has begun, or has ended. */
@@ -39,14 +39,14 @@ export const attachToDraft = async (draft, item) => {
   if (!isAttaching(draft.id)) throw new Problem('not_found', 'The draft was deleted, or its author signed out.');
   const present = latest(draft);
   if (present.content.media.length >= MAX_MEDIA) throw invalid({ media: TOO_MUCH_MEDIA });
-  await keep(present, { content: { ...present.content, media: [...present.content.media, item] } });
+  await saveEdit(present, { content: { ...present.content, media: [...present.content.media, item] } });
 };
 
 /** Removes an attachment from a draft, on every device. */
 export const removeFromDraft = async (draft, item) => {
   const account = requireAccount();
   const present = latest(draft);
-  await keep(present, { content: withoutMedia(present.content, [item.id]) });
+  await saveEdit(present, { content: withoutMedia(present.content, [item.id]) });
   await dropFiles(account, [item]);
 };
 
@@ -80,13 +80,13 @@ export const deleteDraft = async (draft) => {
 /** Keeps drafts in step with the server until the returned function is called. */
 export const watchDrafts = () => {
   // A kill during Submit can leave the draft beside its queued report.
-  const tidy = ({ id }) => (findDraft(id)?.handingOver ? closeDraft({ id }) : findDraft(id) && syncDraftsSoon());
+  const finishSubmit = ({ id }) => (findDraft(id)?.handingOver ? closeDraft({ id }) : findDraft(id) && syncDraftsSoon());
   // A draft's file is usually refused because another device has changed, deleted or submitted the draft.
   const learnWhy = ({ joins }) => joins === JOINS.draft && syncDrafts();
   const retrying = setInterval(() => syncDrafts({ pull: false }), DRAFT_RETRY_DELAY);
   const stops = [
     onChanceToSync(() => syncDrafts()),
-    onDelivered(tidy),
+    onDelivered(finishSubmit),
     uploadRefusals.subscribe(learnWhy),
     cancelDraftSync,
     () => clearInterval(retrying),

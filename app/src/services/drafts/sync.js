@@ -60,7 +60,7 @@ const mergeRemote = async (account, { id, content, base: known }, remote) => {
     (old) => isUndecided(merged, old) && !clashes.some(({ path, myRow }) => path === old.path && isSame(myRow, old.myRow))
   );
   const editedAt = isSame(merged, draft.content) ? draft.editedAt : [draft.editedAt, remote.updatedAt].sort()[1];
-  // What the other device saw and then changed is no longer this one's to watch over.
+  // A part that the other device changed after seeing it no longer counts as typed here.
   const unsynced = changedParts(base, draft.content);
   const replaced = changedParts(draft.content, merged).filter((path) => !unsynced.includes(path));
   const typedHere = typedParts(draft).filter((path) => !replaced.includes(path));
@@ -89,7 +89,7 @@ const send = async (account, id, remote) => {
   }
 };
 
-// Deleted or submitted here. The server's draft goes only if it is a version that this device's author had before them.
+// Deleted or submitted here. The server's draft goes only if this device has seen that version of it.
 const finishEnded = async (account, { id, seen, files = [], removed }, remote) => {
   if (remote?.draft && seen && !seen.includes(digestOf(contentOf(remote)))) {
     const restored = { ...fromServer(remote), restored: true };
@@ -118,17 +118,17 @@ const finishFiled = async (account, { id, content }, incident) => {
   await (unsaid.length > 0 ? amendDraft(id, { filedAs: incident.number, unsaid, handingOver: undefined }) : putDraft(id, undefined));
 };
 
-const hasNews = (draft) => isAhead(draft) || isAttaching(draft.id) || draft.clashes?.length > 0;
+const hasUnsentWork = (draft) => isAhead(draft) || isAttaching(draft.id) || draft.clashes?.length > 0;
 
 // Not on the server: never sent, or deleted elsewhere. With changes that the other device never saw, it is saved there again.
 const finishMissing = async (account, before) => {
   const { id, content } = before;
-  if (!hasNews(before)) await dropFiles(account, content.media);
+  if (!hasUnsentWork(before)) await dropFiles(account, content.media);
   const here = await filesHere(account.storage, content.media);
   await queueListedFiles(account, id, []);
   const draft = stillOpen(account, id);
   if (!draft) return;
-  if (!hasNews(draft)) return putDraft(id, undefined);
+  if (!hasUnsentWork(draft)) return putDraft(id, undefined);
   // The other device's files were deleted with the draft.
   const media = draft.content.media.filter((item) => hasItem(here, item) || !hasItem(content.media, item));
   if (media.length < draft.content.media.length) await amendDraft(id, { content: { ...draft.content, media } });
@@ -162,7 +162,8 @@ const syncOnce = async (account, { pull }) => {
     try {
       // One that ended after the list was fetched is asked about afresh, and one that never left this device not at all.
       const isListed = listed.has(id) && !gone && !handingOver;
-      await reconcile(account, id, isListed ? listed.get(id) : (base || sent || gone || handingOver) && (await findRemote(id)));
+      const mayBeOnServer = base || sent || gone || handingOver;
+      await reconcile(account, id, isListed ? listed.get(id) : mayBeOnServer && (await findRemote(id)));
     } catch (problem) {
       // A draft that fails is tried again in a later round, and holds up no other.
       if (['offline', 'signed_out'].includes(problem.code)) throw problem;

@@ -20,7 +20,7 @@ const tidy = () => {
 
 const noRoom = (bytes) => new Problem('unavailable', `This device needs ${formatSize(bytes)} of free space to send this. Free some, and it will go.`);
 
-/** Runs `send`, which uploads `file`, if there is room for the copy. A lack of room is a Problem that passes. */
+/** Runs `send`, which uploads `file`, if there is room for the copy. A lack of room is not final, so the upload is tried again. */
 export const withRoomToSend = async (file, send) => {
   const tidied = tidy();
   underWay += 1;

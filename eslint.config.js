@@ -14,7 +14,12 @@ const noSql = [
   { regex: '^(pg|sql-template-tag)$', message: 'SQL belongs in models/.' },
   { regex: '^sequelize$|/db/sequelize\\.js$', importNames: ['literal', 'sequelize', 'Sequelize'], message: 'SQL belongs in models/.' },
 ];
-const noHttp = { regex: '^axios$|/services/session/api$', message: 'A screen reads and writes through recoil/.' };
+const THROUGH_RECOIL = "A screen reads and writes through its entity's file in recoil/.";
+const noHttp = {
+  regex: '^axios$|/recoil/(server|source|entries)$|/services/session/(api|http|download|signIn)$|/services/sync/(cache|organization)$',
+  message: THROUGH_RECOIL,
+};
+const noDownload = { regex: '/services/device/files$', importNames: ['saveFromServer'], message: THROUGH_RECOIL };
 
 export default [
   { ignores: ['**/dist', 'app/android', 'app/ios', 'bench/.work', 'data', 'test-results'] },
@@ -60,8 +65,9 @@ export default [
       'react-native/no-unused-styles': 'error',
     },
   },
-  { files: ['app/src/scenes/**'], rules: forbid(noServer, noNode, noHttp) },
-  { files: ['app/src/components/**'], rules: forbid(noServer, noNode, noHttp, noLayer('scenes', 'navigation')) },
+  { files: ['app/src/scenes/**'], rules: forbid(noServer, noNode, noHttp, noDownload) },
+  { files: ['app/src/components/**'], rules: forbid(noServer, noNode, noHttp, noDownload, noLayer('scenes', 'navigation')) },
+  { files: ['app/src/{scenes,components}/**'], rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] } },
   { files: ['app/src/recoil/**'], rules: forbid(noServer, noNode, noLayer('scenes', 'navigation', 'components')) },
   { files: ['app/src/{services,utils,icons}/**'], rules: forbid(noServer, noNode, noLayer('scenes', 'navigation', 'components', 'recoil')) },
   { files: ['app/**/*.web.js'], languageOptions: { globals: globals.browser } },

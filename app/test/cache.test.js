@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { transitionCase, submitReport, useCase, useIncidentList } from '../src/recoil/incidents';
 import { reloadShown } from '../src/recoil/server';
 import IncidentList from '../src/scenes/Incidents/IncidentList';
-import { cacheState, MAX_RECENT, recall, remember } from '../src/services/sync/cache';
+import { cacheState, MAX_RECENT, recall, remember, withCase } from '../src/services/sync/cache';
 import { loadOrganization, loadVersion } from '../src/services/sync/organization';
 import { signOut } from '../src/services/session/signIn';
 import { renderInApp } from './support/render';
@@ -43,6 +43,21 @@ test('a case that was opened can be read and worked offline, with queued steps a
   expect(new Set(opened.seen.slice(since).map(({ caseContext }) => caseContext.incident.status))).toEqual(new Set(['Closed']));
 });
 
+test('offline, a row of the list shows its queued step, also when its case has to be read from the disk', async () => {
+  const org = await signInToStandIn('investigator');
+  const { id } = await org.file(org.director);
+  const list = watch(() => useIncidentList({}));
+  await waitFor(() => expect(list.now().items).toHaveLength(1));
+  list.unmount();
+  const opened = await openCase(id);
+  await org.setOffline(true);
+  await act(() => transitionCase(opened.now().caseContext, { to: 'Closed' }));
+  opened.unmount();
+  await emptyMemory();
+  renderInApp(<IncidentList />);
+  await waitFor(() => expect(screen.getByTestId('incident-row')).toHaveTextContent(/Closed.*pending sync/));
+});
+
 test('a case that is no longer theirs to see leaves the screen and the phone', async () => {
   const org = await signInToStandIn('officer');
   const { id } = await org.file(org.director, { title: 'Payroll theft' });
@@ -57,12 +72,13 @@ test('a case that is no longer theirs to see leaves the screen and the phone', a
 
 test('only the most recently opened cases are kept, each with its tabs, and none after sign-out', async () => {
   await signInToStandIn();
-  const keys = Array.from({ length: MAX_RECENT + 1 }, () => `/incidents/${randomUUID()}`);
-  for (const key of [...keys.slice(0, -1), keys[0], keys.at(-1)]) {
-    await remember(key, { title: 'A kept case' });
-    await remember(`${key}/notes`, ['A kept note']);
+  const ids = Array.from({ length: MAX_RECENT + 1 }, () => randomUUID());
+  const recallCase = (id) => recall(`/incidents/${id}`, withCase(id));
+  for (const id of [...ids.slice(0, -1), ids[0], ids.at(-1)]) {
+    await remember(`/incidents/${id}`, withCase(id), { title: 'A kept case' });
+    await remember(`/incidents/${id}/notes`, withCase(id), ['A kept note']);
   }
-  expect([onDisk('A kept case'), onDisk('A kept note'), await recall(keys[1]), await recall(keys[0])]).toEqual([
+  expect([onDisk('A kept case'), onDisk('A kept note'), await recallCase(ids[1]), await recallCase(ids[0])]).toEqual([
     MAX_RECENT,
     MAX_RECENT,
     undefined,

@@ -9,7 +9,7 @@ import { loadList } from '../services/sync/organization';
 import { currentAccount } from '../services/session/session';
 import { sharedAtom, useImmediateValue } from '../services/state';
 import { useTypes, useWorkflows } from './organization';
-import { fetchData, send } from './server';
+import { fetchData, sendSetting } from './server';
 import { reloadShown, useSource } from './source';
 
 const PREFIX = 'editing/';
@@ -85,7 +85,7 @@ export const isUnconfirmed = (problem) => problem.code === 'offline' || problem.
 export const publishVersion = async ({ kind, id, base, value }) => {
   const path = `/${kind}s`;
   try {
-    return await (base ? send('put', `${path}/${id}`, { ...value, version: base.version }) : send('post', path, { ...value, id }));
+    return await (base ? sendSetting('put', `${path}/${id}`, { ...value, version: base.version }) : sendSetting('post', path, { ...value, id }));
   } catch (problem) {
     if (problem.status !== 409 && !isUnconfirmed(problem)) throw problem;
     const next = await fetchData(`${path}/${id}`, { version: (base?.version ?? 0) + 1 }).catch(() => null);
@@ -158,7 +158,7 @@ export const useDefinitions = () => {
   }, [storage]);
   // An organization always has a type and a workflow, so an empty list has not arrived yet.
   const hasArrived = workflows.length > 0 && types.length > 0;
-  const { error } = useSource(hasArrived ? null : 'definitions', () => Promise.all(['/types', '/workflows'].map(loadList)), false);
+  const { error } = useSource(hasArrived ? null : 'definitions', () => Promise.all(['/types', '/workflows'].map(loadList)));
   const ready = isOurs && hasArrived;
   useEffect(() => {
     if (ready) [...types, ...workflows].forEach(followOwnPublish);
@@ -171,13 +171,4 @@ export const useDefinitions = () => {
     }),
     [ready, error, state, types, workflows]
   );
-};
-
-/** Moves open cases to a workflow's version, batch after batch, telling `onProgress` how many so far. Resolves to how many in all. */
-export const moveCases = async ({ id, version }, request, onProgress) => {
-  for (let total = 0; ;) {
-    const { moved, remaining } = await send('post', `/workflows/${id}/moves`, { id: newId(), version, ...request });
-    onProgress((total += moved));
-    if (remaining === 0) return total;
-  }
 };

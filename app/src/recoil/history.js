@@ -1,20 +1,18 @@
 import { MAX_PAGE } from '#rules/input';
 import { useSite, useTypeVersion } from './organization';
 import { useQueued } from './outbox';
-import { useServerData, useServerList } from './server';
-
-const WHOLE = { params: { words: true, limit: MAX_PAGE }, keep: true, all: true };
+import { useServerData, useServerList, withCase } from './server';
 
 /** A case's audit events with their words, oldest first, as a source that works offline. A report that is still queued has none. */
 export const useCaseAuditEvents = (id) => {
   const unsent = useQueued({ kind: 'submit', id }).length > 0;
-  return useServerList(unsent ? null : `/incidents/${id}/audit`, WHOLE);
+  return useServerList(unsent ? null : `/incidents/${id}/audit`, { params: { words: true, limit: MAX_PAGE }, keep: withCase(id), all: true });
 };
 
 /** The organization's audit events with their words, newest first. `filters` are those of `GET /audit`. */
 export const useTrail = (filters) => useServerList('/audit', { params: { ...filters, words: true } });
 
-/** A case as the event with some `seq` left it: `{ caseContext, error, refresh }`, where `caseContext` has the `incident`, its `type` and its `site`. */
+/** A case as the audit event with some `seq` left it: `{ caseContext, error, refresh }`, where `caseContext` has the `incident`, its `type` and its `site`. */
 export const usePastCase = (id, seq) => {
   const past = useServerData(`/incidents/${id}`, { params: { asOf: seq } });
   const incident = past.data;

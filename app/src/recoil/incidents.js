@@ -2,20 +2,20 @@ import { useMemo } from 'react';
 import { isOverdue } from '#rules/cases/due';
 import { MAX_PAGE } from '#rules/input';
 import { Problem } from '#rules/problem';
-import { riskAfter } from '#rules/risk/risk';
 import { fold } from '#rules/text';
 import { toIso } from '#rules/time/clock';
 import { actionsFor } from '#rules/workflows/actions';
 import { api } from '../services/session/api';
-import { amend, forget, remember } from '../services/sync/cache';
+import { forget, remember } from '../services/sync/cache';
 import { activeAmong, changesQueued, withQueued } from '../services/cases/writes';
 import { now } from '../services/session/clock';
 import { refusedWrites } from '../services/sync/sendQueue';
 import { onDelivered } from '../services/sync/outbox';
 import { caseOf } from '../services/sync/rewrites';
+import { useEntries } from './entries';
 import { useSite, useTypeVersion, useWorkflowVersion } from './organization';
 import { useQueued } from './outbox';
-import { listKey, useServerList } from './server';
+import { keepRow, listKey, RECENT, useServerData, useServerList, withCase } from './server';
 import { useMember } from './session';
 import { useKept, useSource } from './source';
 
@@ -27,11 +27,9 @@ const WHOLE_LIST = listKey('/incidents');
 // The server's answer to a write is the case as it now stands, so it shows without waiting for another load.
 const keepCase = (incident, isNew) => {
   const key = `/incidents/${incident.id}`;
-  if (!incident.version) return forget(key);
-  remember(key, incident);
-  const replace = (items) => items.map((row) => (row.id === incident.id ? incident : row));
-  const isMissing = (items) => isNew && items.length < MAX_PAGE && !items.some(({ id }) => id === incident.id);
-  return amend(WHOLE_LIST, ({ items, next }) => ({ items: isMissing(items) ? [incident, ...items] : replace(items), next }));
+  if (!incident.version) return forget(key, withCase(incident.id));
+  remember(key, withCase(incident.id), incident);
+  return keepRow(WHOLE_LIST, RECENT, incident, (items) => (isNew && items.length < MAX_PAGE ? [incident, ...items] : items));
 };
 
 onDelivered((write, data) => data?.number && data.id === caseOf(write) && keepCase(data, write.kind === 'submit'));
@@ -49,18 +47,11 @@ const matches = (row, { status, typeId, siteId, severity, assignee, overdue, q }
     .split(' ')
     .every((word) => fold(`#${row.number ?? ''} ${row.title} ${row.location}`).includes(word));
 
-const sketch = (row, { kind, body, preview }) => {
-  if (kind === 'risk') return { ...row, ...riskAfter(row, preview) };
-  if (kind === 'transition') return { ...row, status: body.to, overdue: false };
-  if (kind === 'assignment') return { ...row, assigneeId: body.assigneeId };
-  return kind === 'correction' ? { ...row, ...body.changes } : row;
-};
-
-/** The incidents that match the filters, as a source for List: queued reports first, and queued changes shown on their rows. */
+/** The incidents that match the filters, as a source for List: queued reports first. A row that `hasQueuedChanges` is shown through `useCase`. */
 export const useIncidentList = (filters = {}) => {
   const member = useMember();
   const key = listKey('/incidents', filters);
-  const source = useServerList('/incidents', { params: filters, keep: key === WHOLE_LIST });
+  const source = useServerList('/incidents', { params: filters, keep: key === WHOLE_LIST ? RECENT : undefined });
   const whole = useKept(WHOLE_LIST)?.items ?? NONE;
   const queued = useQueued();
   const isFromKept = source.items.length === 0 && source.error?.code === 'offline';
@@ -78,7 +69,9 @@ export const useIncidentList = (filters = {}) => {
         rows.set(id, write.preview);
       }
       const row = rows.get(id);
-      if (row) rows.set(id, { ...(write.problem ? row : sketch(row, write)), pending: true, refused: Boolean(row.refused || write.problem) });
+      if (!row) continue;
+      const hasQueuedChanges = row.hasQueuedChanges || write.kind !== 'submit';
+      rows.set(id, { ...row, hasQueuedChanges, pending: true, refused: Boolean(row.refused || write.problem) });
     }
     return [...reports, ...stored.map(({ id }) => id)].map((id) => rows.get(id));
   }, [source.items, isFromKept, whole, queued, asked, member]);
@@ -97,7 +90,7 @@ export const useCase = (id) => {
   const member = useMember();
   const queued = useQueued({ subjectId: id });
   const report = queued.find((write) => write.kind === 'submit' && write.id === id);
-  const source = useSource(report ? null : `/incidents/${id}`, () => loadCase(id), true);
+  const source = useSource(report ? null : `/incidents/${id}`, () => loadCase(id), withCase(id));
   const kept = useKept(`/incidents/${id}`);
   const stored = report?.preview ?? source.data ?? kept;
   const type = useTypeVersion(stored?.typeId, stored?.typeVersion);
@@ -131,3 +124,8 @@ export const useCase = (id) => {
   const refresh = () => Promise.all([source.refresh(), type.refresh(), workflow.refresh()]);
   return { caseContext, loading: !caseContext && !error, error, refresh };
 };
+
+export const useNotes = (id) => useEntries(`/incidents/${id}/notes`, id);
+
+/** The draft or case that the server has under an id, or nothing without one. It is not kept. */
+export const useServerReport = (id) => useServerData(id ? `/incidents/${id}` : null);

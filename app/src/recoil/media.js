@@ -8,7 +8,7 @@ import { startUploader } from '../services/media/uploader';
 import { forgetViewed, openMedia } from '../services/media/viewing';
 import { memberStorage } from '../services/session/storage';
 import { onChanceToSync } from '../services/sync/triggers';
-import { useEntries } from './outbox';
+import { useEntries } from './entries';
 import { reloadShown, send } from './server';
 import { isStaged, useUploads } from './uploads';
 
@@ -30,9 +30,12 @@ export const useUploader = () => {
   }, [setConfirmed]);
 };
 
+/** The media of a case that the server has, as a source. */
+export const useStoredMedia = (incidentId) => useEntries(`/incidents/${incidentId}/media`, incidentId);
+
 /** A case's media as a source, with those still on this device. These carry their `upload`; `staged` ones are not yet confirmed. */
 export const useCaseMedia = ({ id: incidentId }) => {
-  const source = useEntries(`/incidents/${incidentId}/media`);
+  const source = useStoredMedia(incidentId);
   const uploads = useUploads(incidentId);
   const confirmed = useRecoilValue(confirmedState).filter((item) => item.incidentId === incidentId);
 

@@ -1,11 +1,11 @@
-import { send, useServerList } from './server';
+import { send, sendSetting, SETTING, useServerList } from './server';
 
 /** Every member, leavers included, as a source for List. */
-export const useMemberList = () => useServerList('/members', { keep: true });
+export const useMemberList = () => useServerList('/members', { keep: SETTING });
 
-export const changeMember = (id, changes) => send('patch', `/members/${id}`, changes);
+export const changeMember = (id, changes) => sendSetting('patch', `/members/${id}`, changes);
 
-export const issueResetCode = (id) => send('post', `/members/${id}/reset`);
+export const issueResetCode = (id) => sendSetting('post', `/members/${id}/reset`);
 
 export const usePendingInvites = () => useServerList('/invites');
 

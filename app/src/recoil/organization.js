@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { freshenList, loadVersion, versionKey } from '../services/sync/organization';
+import { SETTING, useServerData } from './server';
 import { useKept, useReloads, useSource } from './source';
 
 const NONE = [];
@@ -13,6 +14,7 @@ export const useTypes = () => useList('/types');
 export const useWorkflows = () => useList('/workflows');
 export const useSites = () => useList('/sites');
 export const useMembers = () => useList('/members');
+export const useStatuses = () => useServerData('/statuses', { keep: SETTING }).data;
 
 // Cheap enough for every row of a list: the server is asked only about an id that this device has not seen yet.
 const useFinder = (path) => {
@@ -38,7 +40,7 @@ export const useMemberName = () => {
 const useVersion = (list, id, version) => {
   const present = useKept(list)?.find((row) => row.id === id);
   const wanted = version ?? present?.version;
-  const { data, error, refresh } = useSource(id ? versionKey(list, id, wanted) : null, () => loadVersion(list, id, wanted), true);
+  const { data, error, refresh } = useSource(id ? versionKey(list, id, wanted) : null, () => loadVersion(list, id, wanted), SETTING);
   const found = present && present.version === wanted ? present : data;
   return { data: found, loading: Boolean(id) && !found && !error, error: found ? null : error, refresh };
 };

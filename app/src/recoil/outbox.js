@@ -1,14 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 import { api } from '../services/session/api';
-import { amend } from '../services/sync/cache';
 import { refusedWrites } from '../services/sync/sendQueue';
 import { reachableState } from '../services/session/http';
 import { leaverState } from '../services/session/leaver';
-import { onDelivered, sendQueued } from '../services/sync/outbox';
+import { sendQueued } from '../services/sync/outbox';
 import { outboxState } from '../services/sync/savedWrites';
 import { syncNow } from '../services/sync/triggers';
-import { listKey, useServerList } from './server';
 
 export { discardWrite, queueAndWait, queueWrite, retryWrite } from '../services/sync/outbox';
 
@@ -36,25 +34,4 @@ export const useQueued = ({ kind, subjectId, id } = {}) => {
     () => items.filter((item) => (!kind || item.kind === kind) && (!subjectId || item.subjectIds.includes(subjectId)) && (!id || item.id === id)),
     [items, kind, subjectId, id]
   );
-};
-
-// A delivered entry takes the place of its preview at once, rather than vanishing until the next load.
-onDelivered(({ path, preview }, data) => {
-  if (!preview || !data?.id) return;
-  amend(listKey(path), (list) => (list.items.some(({ id }) => id === data.id) ? list : { ...list, items: [...list.items, data] }));
-});
-
-/** Every row at a path, kept for use offline, followed by the previews of writes queued to that path. */
-export const useEntries = (path) => {
-  const queued = useRecoilValue(outboxState);
-  const awaitsReport = queued.some((item) => item.kind === 'submit' && path?.startsWith(`/incidents/${item.id}/`));
-  const source = useServerList(awaitsReport ? null : path, { keep: true, all: true });
-  const items = useMemo(() => {
-    const stored = new Set(source.items.map(({ id }) => id));
-    const previews = queued
-      .filter((item) => item.path === path && item.preview)
-      .map((item) => ({ id: item.body.id ?? item.id, ...item.preview, pending: true, refused: Boolean(item.problem) }));
-    return [...source.items, ...previews.filter(({ id }) => !stored.has(id))];
-  }, [source.items, queued, path]);
-  return { ...source, items };
 };

@@ -5,7 +5,7 @@ import { onDelivered } from '../services/sync/outbox';
 import { currentAccount } from '../services/session/session';
 import { onChanceToSync } from '../services/sync/triggers';
 import { checkRecord, witnessState } from '../services/record/witness';
-import { send, useServerData } from './server';
+import { RECENT, send, useServerData } from './server';
 
 export { acknowledgeChange, markChangesRead } from '../services/record/witness';
 
@@ -44,7 +44,7 @@ export const useWitnessing = () =>
 
 /** What the server's own checks have found: a source of `{ alarm, checked, checking }` that follows a running check. */
 export const useServerChecks = () => {
-  const source = useServerData('/record/status', { keep: true });
+  const source = useServerData('/record/status', { keep: RECENT });
   const { data, error, refresh } = source;
   const pause = data?.checking && !error ? POLL : MINUTE;
   useEffect(() => {

@@ -3,13 +3,14 @@ import { checkExpenseDate, decideWorkedAt, formatWorkedAt } from '#rules/costs/c
 import { formatMoney } from '#rules/costs/money';
 import { rateRisk } from '#rules/risk/risk';
 import { formatDate, formatDuration, toIso } from '#rules/time/clock';
-import { amend } from '../services/sync/cache';
 import { now } from '../services/session/clock';
 import { newId } from '../services/device/ids';
 import { onDelivered } from '../services/sync/outbox';
 import { sessionState } from '../services/session/session';
-import { queueAndWait, useEntries, useQueued } from './outbox';
-import { listKey } from './server';
+import { caseOf } from '../services/sync/rewrites';
+import { useEntries } from './entries';
+import { queueAndWait } from './outbox';
+import { keepRow, listKey, withCase } from './server';
 import { useKept } from './source';
 import { queueUploads } from './uploads';
 
@@ -25,22 +26,15 @@ const queueOn = (caseContext, list, kind, entry, { summary, text = summary, show
 };
 
 // The voided entry takes the place of the queued void at once, so it never comes back into the total meanwhile.
-onDelivered(({ kind, path }, voided) => {
-  if (kind !== 'void') return;
-  const key = listKey(path.replace(`/${voided.id}/void`, ''));
-  amend(key, ({ items, next }) => ({ items: items.map((entry) => (entry.id === voided.id ? voided : entry)), next }));
+onDelivered((write, voided) => {
+  if (write.kind === 'void') keepRow(listKey(write.path.replace(`/${voided.id}/void`, '')), withCase(caseOf(write)), voided);
 });
 
 /** A case's 'time', 'expenses' or 'risk' as a source, newest first, with this member's queued entries and voids. Unless it `isWhole`, some may be missing. */
 export const useCaseEntries = (caseContext, list) => {
-  const source = useEntries(pathOf(caseContext, list));
+  const source = useEntries(pathOf(caseContext, list), caseContext.incident.id);
   const isKept = useKept(listKey(pathOf(caseContext, list))) !== undefined;
-  const voids = useQueued({ kind: 'void', subjectId: caseContext.incident.id }).filter(({ problem }) => !problem);
-  const items = source.items.map((entry) => {
-    const write = voids.find(({ path }) => path.includes(entry.id));
-    return write ? { ...entry, voidedAt: write.stamp.madeAt, voidedBy: myId(), voidReason: write.body.reason, pending: true } : entry;
-  });
-  return { ...source, items: items.reverse(), isWhole: isKept || !(source.loading || source.error) };
+  return { ...source, items: [...source.items].reverse(), isWhole: isKept || !(source.loading || source.error) };
 };
 
 export const bookTime = async (caseContext, entry) => {

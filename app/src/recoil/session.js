@@ -4,7 +4,7 @@ import { FIXED_SERVER } from '../services/device/device';
 import { sessionState } from '../services/session/session';
 import { startSession } from '../services/session/signIn';
 
-export { enter, setServerUrl, signOut } from '../services/session/signIn';
+export { setServerUrl, signOut } from '../services/session/signIn';
 
 export const CAN_CHOOSE_SERVER = FIXED_SERVER === null;
 

@@ -1,23 +1,19 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { addDays } from '#rules/time/clock';
-import { amend } from '../services/sync/cache';
 import { entryReportsState, watchEntryReports } from '../services/shifts/entryReports';
 import { onDelivered } from '../services/sync/outbox';
-import { withQueuedChanges } from '../services/shifts/writes';
 import { useDraft } from './drafts';
-import { useEntries, useQueued } from './outbox';
-import { listKey, send, useServerList } from './server';
+import { useEntries, withQueuedChanges } from './entries';
+import { useQueued } from './outbox';
+import { keepRow, listKey, RECENT, send, useServerList } from './server';
 import { useMember } from './session';
 
+export { reloadShown } from './source';
 export { linkToChosenCase, startReportFrom } from '../services/shifts/entryReports';
 export { correctActivity, correctShift, endShift, logActivity, startShift, voidActivity, voidShift } from '../services/shifts/writes';
 
-const keepIn = (key, row) =>
-  amend(key, ({ items, next }) => ({
-    items: items.some(({ id }) => id === row.id) ? items.map((other) => (other.id === row.id ? row : other)) : [row, ...items],
-    next,
-  }));
+const keepIn = (key, row) => keepRow(key, RECENT, row, (items) => [row, ...items]);
 
 // The server's answer takes the place of the queued write at once, so a shift never seems to vanish or reopen.
 onDelivered(({ kind }, row) => {
@@ -28,7 +24,7 @@ onDelivered(({ kind }, row) => {
 /** This member's recent shifts as a source, with queued starts and changes applied, and the `open` one. */
 export const useOwnShifts = () => {
   const memberId = useMember()?.id;
-  const source = useServerList('/shifts', { params: { memberId }, keep: true });
+  const source = useServerList('/shifts', { params: { memberId }, keep: RECENT });
   const queued = useQueued();
   const starts = queued
     .filter(({ id, kind }) => kind === 'shift' && !source.items.some((shift) => shift.id === id))
@@ -48,12 +44,12 @@ export const useShiftsAround = (date, memberId) => {
   return { ...source, items: [...own, ...others] };
 };
 
+export const useOpenShifts = () => useServerList('/shifts', { params: { open: 'true' }, all: true });
+
 /** A shift's entries as a source, earliest first, with queued entries and changes. */
 export const useActivity = (shift) => {
   const source = useEntries(`/shifts/${shift.id}/activity`);
-  const queued = useQueued();
-  const items = source.items.map((entry) => withQueuedChanges(entry, queued));
-  return { ...source, items: items.sort((a, b) => a.start.localeCompare(b.start)) };
+  return { ...source, items: [...source.items].sort((a, b) => a.start.localeCompare(b.start)) };
 };
 
 export const endForgottenShift = (shift, ending) => send('post', `/shifts/${shift.id}/end`, ending);

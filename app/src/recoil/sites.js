@@ -1,8 +1,8 @@
-import { send, useServerList } from './server';
+import { sendSetting, SETTING, useServerList } from './server';
 
 /** Every site, retired ones included, as a source for List. */
-export const useSiteList = () => useServerList('/sites', { keep: true });
+export const useSiteList = () => useServerList('/sites', { keep: SETTING });
 
-export const addSite = (site) => send('post', '/sites', site);
+export const addSite = (site) => sendSetting('post', '/sites', site);
 
-export const changeSite = (id, changes) => send('put', `/sites/${id}`, changes);
+export const changeSite = (id, changes) => sendSetting('put', `/sites/${id}`, changes);

@@ -1,5 +1,6 @@
 // The one way a screen reads from the server: what is kept shows at once, and is replaced when the server answers.
 import { NavigationContext } from '@react-navigation/native';
+import pLimit from 'p-limit';
 import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { selectorFamily, useRecoilValue } from 'recoil';
@@ -49,36 +50,39 @@ export const useReloads = (reload) => {
   }, [navigation, reload]);
 };
 
-// Loads of one key run one at a time, and any number of requests made meanwhile become one more.
+const isGone = (error) => [403, 404].includes(error?.status);
+
+// Loads of one key run one at a time, and any number of refreshes asked for meanwhile become one more.
 const createLoader = (key, keep, load, report) => {
   const emptied = emptiedState.get();
+  const oneAtATime = pLimit(1);
   let data;
-  let last = Promise.resolve();
-  let queued = null;
+  let waitingRefresh = null;
   const run = async (step) => {
     try {
       data = await step(keep ? cacheState.get().get(key) : data);
-      if (keep && emptied === emptiedState.get()) remember(key, data);
+      if (keep && emptied === emptiedState.get()) remember(key, keep, data);
       report({ data, error: null });
     } catch (error) {
-      const isGone = [403, 404].includes(error.status);
-      if (isGone) data = undefined;
-      if (keep) await (isGone ? forget(key) : recall(key).then((kept) => (data = kept)));
+      if (isGone(error)) {
+        data = undefined;
+        if (keep) await forget(key, keep);
+      } else if (keep) data = await recall(key, keep);
       report({ data, error });
     }
   };
-  const then = (step) => (last = last.then(() => run(step)));
-  const refresh = () =>
-    (queued ??= then((shown) => {
-      queued = null;
-      return load(shown);
-    }));
-  return { then, refresh };
+  const startRefresh = (shown) => {
+    waitingRefresh = null;
+    return load(shown);
+  };
+  const extend = (step) => oneAtATime(run, step);
+  return { extend, refresh: () => (waitingRefresh ??= extend(startRefresh)) };
 };
 
 /**
  * `{ data, loading, error, refresh, extend }` for a key, or nothing while the key is null. `load(shown)` fetches the data, and
  * `extend(step)` replaces it by `step(shown)`. A refusal removes what was kept; any other failure leaves it beside the error.
+ * With a `keep` (see services/sync/cache.js), the data is stored for use offline.
  */
 export const useSource = (key, load, keep) => {
   const [state, setState] = useState({});
@@ -97,16 +101,16 @@ export const useSource = (key, load, keep) => {
     const loadIfShown = (shown) => (loader.current === own ? latestLoad.current(shown) : new Promise(() => {}));
     const own = createLoader(key, keep, loadIfShown, (result) => loader.current === own && setState({ key, emptied, ...result }));
     loader.current = own;
-    if (keep) recall(key);
+    if (keep) recall(key, keep);
     return () => (loader.current = null);
   }, [key, keep, emptied]);
 
   const refresh = useCallback(async () => (key === null ? undefined : loader.current?.refresh()), [key]);
-  const extend = useCallback(async (step) => loader.current?.then(step), []);
+  const extend = useCallback(async (step) => loader.current?.extend(step), []);
   useReloads(refresh);
   useEffect(() => void (emptied > 0 && refresh()), [emptied, refresh]);
 
   const { data: loaded, error = null } = state.key === key && state.emptied === emptied ? state : {};
-  const data = [403, 404].includes(error?.status) ? undefined : (kept ?? loaded);
+  const data = isGone(error) ? undefined : (kept ?? loaded);
   return { data, loading: key !== null && data === undefined && !error, error, refresh, extend };
 };

@@ -1,20 +1,15 @@
-import { useEffect } from 'react';
 import LinkRow from '../../components/LinkRow';
 import LoadState from '../../components/LoadState';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { markNoticesSeen, useNotices } from '../../recoil/notices';
+import { useShownNotices } from '../../recoil/notices';
 import describeNotice from './describeNotice';
 
 const ICONS = { issue: 'key-outline', use: 'lock-reset', change: 'lock-outline' };
 
 const PasswordHistory = () => {
-  const source = useNotices();
+  const source = useShownNotices();
   const { notices } = source;
-
-  useEffect(() => {
-    if (notices) markNoticesSeen(notices);
-  }, [notices]);
 
   return (
     <Section title="Password history">

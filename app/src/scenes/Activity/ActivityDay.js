@@ -6,9 +6,8 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import SelectField from '../../components/SelectField';
 import { useMembers } from '../../recoil/organization';
-import { reloadShown } from '../../recoil/server';
 import { useMember } from '../../recoil/session';
-import { useShiftsAround } from '../../recoil/shifts';
+import { reloadShown, useShiftsAround } from '../../recoil/shifts';
 import { deviceZone, now } from '../../services/session/clock';
 import Timeline from './Timeline';
 

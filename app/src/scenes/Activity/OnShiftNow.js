@@ -8,7 +8,7 @@ import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useMemberName, useSite } from '../../recoil/organization';
-import { useServerList } from '../../recoil/server';
+import { useOpenShifts } from '../../recoil/shifts';
 import useNow from '../../utils/useNow';
 import EndShiftSheet from './EndShiftSheet';
 
@@ -29,7 +29,7 @@ const OnShift = ({ shift, onEnd }) => {
 };
 
 const OnShiftNow = () => {
-  const source = useServerList('/shifts', { params: { open: 'true' }, all: true });
+  const source = useOpenShifts();
   const [ending, setEnding] = useState(null);
   return (
     <Section title="On shift now">

@@ -7,7 +7,7 @@ import { compileForm } from '#rules/forms/compile';
 import { pickableQuestions, removedFrom, scopeOfTypes } from '#rules/workflows/questions';
 import { editEntry, useDefinitions } from '../../recoil/editing';
 import { useMembers, useSites } from '../../recoil/organization';
-import { useServerData } from '../../recoil/server';
+import { useRemovedQuestions } from '../../recoil/versions';
 
 const NONE = [];
 
@@ -69,7 +69,7 @@ const forWorkflow = (entry, { types: entries, workflows, sites, removedQuestions
 const useBuilder = (id) => {
   const { source, types, workflows } = useDefinitions();
   const [sites, members] = [useSites(), useMembers()];
-  const removedQuestions = useServerData(id ? '/removed-questions' : null, { keep: true }).data ?? NONE;
+  const removedQuestions = useRemovedQuestions(Boolean(id)).data ?? NONE;
   const builder = useMemo(() => {
     const entry = [...types, ...workflows].find((other) => other.id === id);
     if (!entry) return undefined;

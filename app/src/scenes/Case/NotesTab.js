@@ -9,8 +9,7 @@ import List from '../../components/List';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
-import { addNote } from '../../recoil/incidents';
-import { useEntries } from '../../recoil/outbox';
+import { addNote, useNotes } from '../../recoil/incidents';
 import { useUnsent } from '../../recoil/unsent';
 import useForm from '../../utils/useForm';
 import NoteThread from './NoteThread';
@@ -67,7 +66,7 @@ const AmendSheet = ({ caseContext, note, onClose }) => {
 };
 
 const NotesTab = ({ caseContext }) => {
-  const source = useEntries(`/incidents/${caseContext.incident.id}/notes`);
+  const source = useNotes(caseContext.incident.id);
   const threads = useMemo(() => threadsOf(source.items), [source.items]);
   const [amending, setAmending] = useState(null);
   return (

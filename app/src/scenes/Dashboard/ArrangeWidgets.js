@@ -10,14 +10,13 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { changeLayout } from '../../recoil/dashboard';
-import { useServerData } from '../../recoil/server';
+import { changeLayout, useLayout } from '../../recoil/dashboard';
 import useFilterWords from './useFilterWords';
 import WidgetSheet from './WidgetSheet';
 
 /** Each change is saved as it is made. */
 const ArrangeWidgets = () => {
-  const source = useServerData('/dashboard');
+  const source = useLayout();
   const filterWords = useFilterWords();
   const [editing, setEditing] = useState(null);
   const [busy, setBusy] = useState(false);

@@ -10,8 +10,8 @@ import HeaderTabs from '../../components/HeaderTabs';
 import LoadState from '../../components/LoadState';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
+import { useDashboard } from '../../recoil/dashboard';
 import { useSites } from '../../recoil/organization';
-import { useServerData } from '../../recoil/server';
 import { useMember } from '../../recoil/session';
 import { textSize } from '../../utils/theme';
 import useForm from '../../utils/useForm';
@@ -51,7 +51,7 @@ const DashboardHome = ({ navigation, route }) => {
   const today = todays.at(-1) ?? dateInZone(time, 'UTC');
   const span = range.days ? { from: addDays(today, 1 - range.days), to: today } : range;
   const endsDiffer = Boolean(range.days) && todays.length > 1;
-  const source = useServerData('/dashboard/data', { params: range });
+  const source = useDashboard(range);
   const arrange = { icon: 'tune-variant', label: 'Arrange widgets', onPress: () => navigation.navigate('ArrangeWidgets') };
 
   return (

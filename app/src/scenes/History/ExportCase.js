@@ -3,9 +3,8 @@ import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import Icon from '../../icons/Icon';
-import { reloadShown } from '../../recoil/server';
+import { exportCase } from '../../recoil/exports';
 import { useUploads } from '../../recoil/uploads';
-import { saveFromServer } from '../../services/device/files';
 import useForm from '../../utils/useForm';
 
 const CONTENTS = [
@@ -16,7 +15,7 @@ const CONTENTS = [
 
 const ExportCase = ({ caseContext: { incident }, onClose }) => {
   const isBehind = useUploads(incident.id).length > 0 || incident.pending;
-  const form = useForm({ onSubmit: () => saveFromServer(`/incidents/${incident.id}/export`, {}, `case-${incident.number}.zip`).then(reloadShown) });
+  const form = useForm({ onSubmit: () => exportCase(incident) });
   return (
     <FormSheet title={`Export case #${incident.number}`} form={form} submitLabel="Save case bundle" onClose={onClose}>
       {CONTENTS.map(({ icon, title, detail }) => (

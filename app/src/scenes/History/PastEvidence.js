@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import LoadState from '../../components/LoadState';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { useEntries } from '../../recoil/outbox';
+import { useStoredMedia } from '../../recoil/media';
 import Gallery from '../Media/Gallery';
 import MediaDetails from '../Media/MediaDetails';
 
@@ -12,7 +12,7 @@ const creationsOf = (auditEvents, entity) => auditEvents.filter((auditEvent) => 
 
 // The present rows decide what is sealed, so that going back before the seal does not show the photo.
 const PastMedia = ({ caseContext, ids }) => {
-  const source = useEntries(`/incidents/${caseContext.incident.id}/media`);
+  const source = useStoredMedia(caseContext.incident.id);
   const items = source.items.filter(({ id }) => ids.includes(id));
   const open = items.filter(({ sealedAt }) => !sealedAt);
   return (

@@ -1,12 +1,10 @@
-import { dateInZone } from '#rules/time/clock';
 import FormSheet from '../../components/FormSheet';
 import Text from '../../components/Text';
-import { deviceZone, now } from '../../services/session/clock';
-import { saveFromServer } from '../../services/device/files';
+import { exportIncidents } from '../../recoil/exports';
 import useForm from '../../utils/useForm';
 
 const ExportSheet = ({ filters, onClose }) => {
-  const form = useForm({ onSubmit: () => saveFromServer('/incidents.csv', filters, `incidents-${dateInZone(now(), deviceZone())}.csv`) });
+  const form = useForm({ onSubmit: () => exportIncidents(filters) });
   const which = Object.keys(filters).length ? 'every incident that matches your search and filters' : 'every incident that you can see';
   return (
     <FormSheet title="Export incidents" message={`A spreadsheet of ${which}, with all answers.`} form={form} submitLabel="Save CSV" onClose={onClose}>

@@ -2,15 +2,14 @@ import { capitalize } from '#rules/text';
 import { SEVERITIES } from '#rules/vocabulary';
 import FilterPills from '../../components/FilterPills';
 import HeaderPill from '../../components/HeaderPill';
-import { useSites, useTypes } from '../../recoil/organization';
-import { useServerData } from '../../recoil/server';
+import { useSites, useStatuses, useTypes } from '../../recoil/organization';
 
 export const FILTERS = ['assignee', 'status', 'typeId', 'severity', 'siteId', 'overdue'];
 
 const named = ({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name });
 
 const useMenus = () => {
-  const { data: statuses } = useServerData('/statuses', { keep: true });
+  const statuses = useStatuses();
   const types = useTypes();
   const sites = useSites();
   return [

@@ -5,9 +5,10 @@ import DateBlock from '../../components/DateBlock';
 import Stack from '../../components/Stack';
 import Tag from '../../components/Tag';
 import Text from '../../components/Text';
+import { useCase } from '../../recoil/incidents';
 import { useMemberName, useSite, useType } from '../../recoil/organization';
 
-const IncidentRow = ({ incident, now, onPress }) => {
+const Row = ({ incident, now, onPress }) => {
   const { number, title, typeId, siteId, assigneeId, closedAt, occurredAt, submittedAt } = incident;
   const nameOf = useMemberName();
   const site = useSite(siteId);
@@ -30,5 +31,9 @@ const IncidentRow = ({ incident, now, onPress }) => {
     </Card>
   );
 };
+
+const ChangedRow = ({ incident, ...props }) => <Row incident={useCase(incident.id).caseContext?.incident ?? incident} {...props} />;
+
+const IncidentRow = (props) => (props.incident.hasQueuedChanges ? <ChangedRow {...props} /> : <Row {...props} />);
 
 export default IncidentRow;

@@ -4,9 +4,9 @@ import { suggestTitle } from '#rules/cases/content';
 import { contentOf } from '#rules/drafts';
 import { toIso } from '#rules/time/clock';
 import { fromServer, syncDrafts, useDraft, useHabits } from '../../recoil/drafts';
+import { useServerReport } from '../../recoil/incidents';
 import { useSites, useTypes } from '../../recoil/organization';
 import { useQueued } from '../../recoil/outbox';
-import { useServerData } from '../../recoil/server';
 import { deviceZone, now } from '../../services/session/clock';
 
 const LOOK_EVERY = 10_000;
@@ -38,7 +38,7 @@ const useOpenDraft = (id, typeId) => {
   const kept = stored?.content && stored;
   const isNew = Boolean(type) && !stored && !hasEnded;
   if (kept && !wasKept) setWasKept(true);
-  const source = useServerData(isRead && !opened && !kept && !queued && !isNew ? `/incidents/${id}` : null);
+  const source = useServerReport(isRead && !opened && !kept && !queued && !isNew ? id : null);
 
   useEffect(() => {
     if (!typeId) syncDrafts();

@@ -16,7 +16,7 @@ const arrivals = createSignal();
 const acknowledgements = createSignal();
 const changes = createSignal();
 const beats = createSignal();
-const doubts = createSignal();
+const reconnectRequests = createSignal();
 
 /** `state` is 'connecting', 'connected' or 'offline'. `byEmail` says whether the server also e-mails alerts, once it has said. */
 export const feedState = sharedAtom({ key: 'feed', default: { state: 'connecting' } });
@@ -34,13 +34,13 @@ export const onChanged = changes.subscribe;
 export const onBeat = beats.subscribe;
 
 /** Gives up the present connection for dead, and makes another. */
-export const reconnect = doubts.emit;
+export const reconnect = reconnectRequests.emit;
 
 /** The local version of the feed: a test alert that needs no server. */
 export const emitTestAlert = () => arrivals.emit([{ id: newId(), cause: 'test', local: true }]);
 
 // One connection. It rejects when it ends: with a 401 if its token was refused, and so is worth a refresh.
-const converse = (serverUrl, greeting, signal, onReady) =>
+const listenOnSocket = (serverUrl, greeting, signal, onReady) =>
   new Promise((_resolve, reject) => {
     const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + FEED_PATH);
     let silence;
@@ -83,17 +83,17 @@ export const registerDevice = (lastAlertId) => {
     mayHaveMissed = false;
   };
 
-  const hangUp = () => {
+  const disconnect = () => {
     clearTimeout(timer);
     attempt?.abort();
   };
 
   const replace = async () => {
-    hangUp();
+    disconnect();
     const { signal } = (attempt = new AbortController());
     await withToken(async (_bearer, { serverUrl, accessToken: token }) => {
       const after = await lastAlertId();
-      if (!signal.aborted) await converse(serverUrl, { token, after }, signal, ready);
+      if (!signal.aborted) await listenOnSocket(serverUrl, { token, after }, signal, ready);
     }).catch(() => {});
     if (signal.aborted) return;
     mayHaveMissed = true;
@@ -117,9 +117,9 @@ export const registerDevice = (lastAlertId) => {
   startOver();
   // A socket that slept or changed network may look open and be dead, so it is replaced. Nothing is lost by that.
   // After a failed request the screens are not loaded again for that, or one route that a proxy blocks would set off a loop.
-  const stops = [doubts.subscribe(startOver), onChanceToSync(connect), reachableState.subscribe((reachable) => reachable || replace())];
+  const stops = [reconnectRequests.subscribe(startOver), onChanceToSync(connect), reachableState.subscribe((reachable) => reachable || replace())];
   return () => {
     stops.forEach((stop) => stop());
-    hangUp();
+    disconnect();
   };
 };

@@ -1,6 +1,6 @@
 import { invalid } from '#rules/problem';
 import { deviceHeader, withToken } from './api';
-import { openCache, writeKept } from '../sync/cache';
+import { openCache, writeSetting } from '../sync/cache';
 import { restoreClock } from './clock';
 import { FIXED_SERVER } from '../device/device';
 import { deviceStorage } from '../device/disk';
@@ -78,7 +78,7 @@ export const enter = async (path, body) => {
       const { data } = await exchange({ baseURL: serverUrl, method: 'post', url: path, data: body, headers: { ...deviceHeader(), ...bearer } });
       const saved = await saveSession(serverUrl, data);
       const lists = await fetchLists(saved);
-      await Promise.all(lists.map(([list, rows]) => writeKept(storageOf(serverUrl, saved.member.id), list, rows)));
+      await Promise.all(lists.map(([list, rows]) => writeSetting(storageOf(serverUrl, saved.member.id), list, rows)));
       await adopt(saved);
       await Promise.all(lists.map(([list, rows]) => keepList(list, rows)));
       return data;

@@ -111,17 +111,3 @@ export const linkActivity = ({ shift, site, entry }, incidentId) =>
     summary: `${incidentId ? 'Link to a case' : 'Unlink from its case'}: ${nameOfEntry(entry, site)}`,
     text: describeEntry(entry, site),
   });
-
-const EFFECTS = {
-  end: ({ body }) => ({ end: body.end }),
-  corrections: ({ body }) => ({ ...body.changes, correctedBy: me().id, correctionReason: body.reason }),
-  void: ({ body, stamp }) => ({ voidedAt: stamp.madeAt, voidedBy: me().id, voidReason: body.reason }),
-  link: ({ body }) => ({ incidentId: body.incidentId, incidentNumber: null }),
-};
-
-/** A shift or an entry with the member's queued changes to it applied. */
-export const withQueuedChanges = (stored, writes) =>
-  writes.reduce((row, write) => {
-    const [id, step] = write.path.split('/').slice(-2);
-    return id === row.id && step in EFFECTS && !write.problem ? { ...row, ...EFFECTS[step](write), pending: true } : row;
-  }, stored);

@@ -1,6 +1,6 @@
 // The settings that filing and reading a report need, fetched ahead so that the app starts with no network.
 import { api } from '../session/api';
-import { keyOf, recall, remember } from './cache';
+import { keyOf, recall, remember, SETTING } from './cache';
 import { currentAccount, readSavedSession, requireAccount, saveSession, SESSION_LOCK, sessionState, showSession } from '../session/session';
 import { exclusively } from '../device/tabs';
 
@@ -16,10 +16,10 @@ export const keepList = async (path, rows) => {
   // A draft or a case keeps its version after a director saves the next, so each version is kept as soon as it is seen.
   const versions = ['/types', '/workflows'].includes(path) ? rows : [];
   await Promise.all([
-    remember(path, rows),
+    remember(path, SETTING, rows),
     ...versions.map(async (row) => {
       const key = versionKey(path, row.id, row.version);
-      if (!(await recall(key)) && account === currentAccount()) await remember(key, row);
+      if (!(await recall(key, SETTING)) && account === currentAccount()) await remember(key, SETTING, row);
     }),
   ]);
 };
@@ -60,10 +60,11 @@ export const freshenList = (path) => {
 /** One version of a type or workflow. Versions never change, so the server is asked only once. */
 export const loadVersion = async (list, id, version) => {
   const account = requireAccount();
-  const kept = await recall(versionKey(list, id, version));
+  const key = versionKey(list, id, version);
+  const kept = await recall(key, SETTING);
   requireAccount(account);
   if (kept) return kept;
   const row = await api.get(`${list}/${id}`, { version });
-  await remember(versionKey(list, id, version), row);
+  await remember(key, SETTING, row);
   return row;
 };

@@ -1,10 +1,10 @@
 import { compileForm } from '#rules/forms/compile';
-import { useServerData } from '../../../recoil/server';
+import { useQuestionKeys } from '../../../recoil/versions';
 
 /** The keys of every published version of a type, as server data. A new question must not take one of them. */
 const usePublishedKeys = ({ id, published }) => {
   const hasOlder = published?.version > 1;
-  const older = useServerData(hasOlder ? `/types/${id}/keys` : null, { keep: true });
+  const older = useQuestionKeys(hasOlder ? id : null);
   const newest = published ? compileForm(published.fields).nodes.map(({ key }) => key) : [];
   return hasOlder ? { ...older, data: older.data && [...older.data, ...newest] } : { data: newest };
 };

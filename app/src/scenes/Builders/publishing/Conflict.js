@@ -8,8 +8,8 @@ import Section from '../../../components/Section';
 import Text from '../../../components/Text';
 import { keepCopy } from '../../../recoil/editing';
 import { useMemberName } from '../../../recoil/organization';
-import { useServerList } from '../../../recoil/server';
 import { useMember } from '../../../recoil/session';
+import { useVersions } from '../../../recoil/versions';
 import Bullets from '../Bullets';
 
 const SIDES = [
@@ -21,7 +21,7 @@ const SIDES = [
 const Conflict = ({ builder: { kind, id, base, value, published, merge, describeChanges } }) => {
   const [keepTheirs, setKeepTheirs] = useState([]);
   const nameOf = useMemberName();
-  const author = useServerList(`/${kind}s/${id}/versions`).items.find(({ version }) => version === published.version)?.publishedBy;
+  const author = useVersions(kind, id).items.find(({ version }) => version === published.version)?.publishedBy;
   const isMine = author === useMember().id;
   const theirChanges = isMine ? 'What that version changed' : 'What they changed';
   const { merged, clashes } = merge(base, value, published, keepTheirs);

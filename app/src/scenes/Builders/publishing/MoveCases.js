@@ -13,8 +13,7 @@ import ScrollBody from '../../../components/ScrollBody';
 import SelectField from '../../../components/SelectField';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import { moveCases } from '../../../recoil/editing';
-import { useServerData } from '../../../recoil/server';
+import { moveCases, useCasesToMove } from '../../../recoil/versions';
 import useForm from '../../../utils/useForm';
 import withBuilder from '../withBuilder';
 
@@ -23,7 +22,7 @@ const STAY = { value: null, label: 'Leave them as they are' };
 const countAll = (groups) => groups.reduce((sum, { count }) => sum + count, 0);
 
 const MoveCases = ({ builder: { id, value, published, scope }, navigation }) => {
-  const source = useServerData(`/workflows/${id}/moves`);
+  const source = useCasesToMove(id);
   const [chosen, setChosen] = useState(new Map());
   const [moved, setMoved] = useState(0);
   const [movesStranded, setMovesStranded] = useState(false);

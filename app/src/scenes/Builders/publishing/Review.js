@@ -9,7 +9,7 @@ import ScrollBody from '../../../components/ScrollBody';
 import Section from '../../../components/Section';
 import Stack from '../../../components/Stack';
 import { discardCopy, isUnconfirmed, publishCopy } from '../../../recoil/editing';
-import { fetchData } from '../../../recoil/server';
+import { fetchCasesToMove } from '../../../recoil/versions';
 import useForm from '../../../utils/useForm';
 import Bullets from '../Bullets';
 import useBuilder from '../useBuilder';
@@ -29,7 +29,7 @@ const UNCONFIRMED = {
 
 // The workflow's screen makes the same offer, so a failed look-up costs nothing.
 const hasCasesToMove = (workflowId) =>
-  fetchData(`/workflows/${workflowId}/moves`).then(
+  fetchCasesToMove(workflowId).then(
     ({ statuses }) => statuses.length > 0,
     () => false
   );

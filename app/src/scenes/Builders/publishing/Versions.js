@@ -4,7 +4,7 @@ import List from '../../../components/List';
 import Screen from '../../../components/Screen';
 import Tag from '../../../components/Tag';
 import { useMemberName } from '../../../recoil/organization';
-import { useServerList } from '../../../recoil/server';
+import { useVersions } from '../../../recoil/versions';
 import { deviceZone } from '../../../services/session/clock';
 import withBuilder from '../withBuilder';
 
@@ -20,7 +20,7 @@ const Versions = ({ builder: { kind, id, value, published }, navigation }) => {
   );
   return (
     <Screen title="Versions" subtitle={value.name}>
-      <List source={useServerList(`/${kind}s/${id}/versions`)} keyExtractor={({ version }) => String(version)} renderItem={renderItem} />
+      <List source={useVersions(kind, id)} keyExtractor={({ version }) => String(version)} renderItem={renderItem} />
     </Screen>
   );
 };

@@ -10,7 +10,7 @@ import Notice from '../../../components/Notice';
 import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
 import Stack from '../../../components/Stack';
-import { useServerData } from '../../../recoil/server';
+import { useCasesToMove } from '../../../recoil/versions';
 import { color } from '../../../utils/theme';
 import ListHeading from '../ListHeading';
 import PartRow from '../PartRow';
@@ -18,7 +18,7 @@ import ShiftButtons from '../ShiftButtons';
 
 const LeftBehind = ({ id }) => {
   const navigation = useNavigation();
-  const count = useServerData(`/workflows/${id}/moves`).data?.statuses.reduce((sum, group) => sum + group.count, 0);
+  const count = useCasesToMove(id).data?.statuses.reduce((sum, group) => sum + group.count, 0);
   if (!count) return null;
   const action = { label: 'Move cases', onPress: () => navigation.push('MoveCases', { id }) };
   return <Notice message={`An earlier workflow version still governs ${countOf(count, 'open case')}.`} action={action} />;

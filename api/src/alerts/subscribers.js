@@ -1,8 +1,7 @@
 // The devices that are connected to this process. News only says where to look: what a device is sent is always read from the database.
-import { fn, Op } from 'sequelize';
 import { SIGNED_OUT_CODE } from '#rules/alerts';
 import { logError } from '../errors.js';
-import { Session } from '../models/session.js';
+import { findLiveSessions } from '../models/session.js';
 import { alertsAwaiting } from '../models/alert-lists.js';
 
 const PAGE = 200;
@@ -78,7 +77,7 @@ export const createSubscribers = () => {
       const devices = allDevices();
       if (devices.length === 0) return;
       catchUp(devices);
-      const found = await Session.findAll({ where: { id: devices.map(({ sessionId }) => sessionId), expiresAt: { [Op.gt]: fn('now') } } });
+      const found = await findLiveSessions(devices.map(({ sessionId }) => sessionId));
       const live = new Set(found.map(({ id }) => id));
       dismiss(devices.filter(({ sessionId }) => !live.has(sessionId)));
     },

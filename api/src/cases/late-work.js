@@ -2,11 +2,11 @@
 import { addingProblem, canRead, knowsOf } from '#rules/access/cases';
 import { invalid, Problem } from '#rules/problem';
 import { assignmentsOf } from '../models/audit-event.js';
-import { findIncident } from '../models/incident.js';
+import { storedIncident } from '../models/incident.js';
 
 /** An incident that the member may open or was once assigned, or a 404. Nothing of it may be shown to them on that ground alone. */
 export const knownIncident = async (actor, id) => {
-  const incident = await findIncident(actor, id);
+  const incident = await storedIncident(actor, id);
   if (!incident || !knowsOf(incident, actor)) throw new Problem('not_found');
   return incident;
 };

@@ -4,7 +4,7 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { announceMissing } from '../evidence/attachments.js';
 import { caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
-import { findIncident } from '../models/incident.js';
+import { storedIncident } from '../models/incident.js';
 import { incidentToAddTo } from '../cases/late-work.js';
 import { noteChange } from '../cases/notes.js';
 
@@ -21,7 +21,7 @@ router.post(
       return decisionChanges(decideAddendum(caseContext, actor, { ...body, id: writeId }), [...notes, ...media]);
     };
     await write(decide, { locked: true });
-    return caseView(await caseContextOf(await findIncident(actor, params.id)), actor, now);
+    return caseView(await caseContextOf(await storedIncident(actor, params.id)), actor, now);
   }
 );
 

@@ -4,7 +4,7 @@ import { createRouter, Page } from '../middleware/router.js';
 import { acknowledging } from '../alerts/acknowledge.js';
 import { raiseTestAlert } from '../models/alert.js';
 import { latestAlertMail, listAlerts, readAlert, roundsOfAlerts } from '../models/alert-lists.js';
-import { findIncident, readIncident } from '../models/incident.js';
+import { storedIncident, readIncident } from '../models/incident.js';
 
 const router = createRouter();
 
@@ -26,7 +26,7 @@ router.post(
   async ({ actor, params, now, write }) => {
     const decide = async () => {
       const alert = await readAlert(actor, params.id);
-      return alert.acknowledgedAt ? [] : acknowledging(actor, await findIncident(actor, alert.incidentId), [alert], now);
+      return alert.acknowledgedAt ? [] : acknowledging(actor, await storedIncident(actor, alert.incidentId), [alert], now);
     };
     await write(decide, { locked: true });
     return readAlert(actor, params.id);

@@ -3,7 +3,7 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { noted } from '../record/changes.js';
 import { csvChunks, surveyExport } from '../exports/csv/export.js';
-import { filterInput } from '../cases/listing.js';
+import { filterInput } from '../cases/filters.js';
 
 const router = createRouter();
 

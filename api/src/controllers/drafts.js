@@ -5,7 +5,7 @@ import { paging, time } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, idCursor, Page } from '../middleware/router.js';
-import { findIncident } from '../models/incident.js';
+import { storedIncident } from '../models/incident.js';
 import { draftView, saveDraft, savedElsewhere } from '../cases/drafts.js';
 import { returned } from '../inbox/external-events.js';
 import { eventOfDraft } from '../models/external-event.js';
@@ -19,7 +19,7 @@ const unrecorded = 'a draft is private scratch, and never enters the log';
 const replacing = z.object({ replaces: time.optional() });
 
 const refuseIfSubmitted = async (actor, id, message) => {
-  const incident = await findIncident(actor, id);
+  const incident = await storedIncident(actor, id);
   if (incident) throw canRead(incident, actor) ? new Problem('refused', message) : new Problem('not_found');
 };
 

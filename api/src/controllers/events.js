@@ -4,14 +4,14 @@ import { convertInput, inboxQuery, stepInput } from '#rules/inbox/inputs';
 import { reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { createRouter, Page } from '../middleware/router.js';
-import { findIncident, isReportIdTaken } from '../models/incident.js';
+import { storedIncident, isReportIdTaken } from '../models/incident.js';
 import { Type } from '../models/type.js';
 import { updated } from '../record/changes.js';
 import { caseView, caseContextOf } from '../cases/cases.js';
 import { draftView, saveDraft, unknownType } from '../cases/drafts.js';
 import { derivedId, returned } from '../inbox/external-events.js';
-import { listExternalEvents, readExternalEvent, untieDrafts } from '../models/external-event.js';
-import { findDraft } from '../models/draft.js';
+import { listExternalEvents, readExternalEvent } from '../models/external-event.js';
+import { findDraft, untieDrafts } from '../models/draft.js';
 import { readMember } from '../models/member.js';
 import { sitesOf } from '../models/site.js';
 
@@ -54,7 +54,7 @@ router.post(
     await write(decide, { id: derivedId('conversion', draftId) });
     const draft = await findDraft(actor, draftId);
     if (draft) return draftView(draft);
-    const incident = await findIncident(actor, draftId);
+    const incident = await storedIncident(actor, draftId);
     return incident && caseView(await caseContextOf(incident), actor, now);
   }
 );

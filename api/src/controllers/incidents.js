@@ -11,10 +11,10 @@ import { ROLES } from '#rules/vocabulary';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
 import { acknowledgingToo } from '../alerts/acknowledge.js';
 import { caseAsOf, caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
-import { findIncident, readIncident } from '../models/incident.js';
+import { storedIncident, readIncident } from '../models/incident.js';
 import { draftView } from '../cases/drafts.js';
 import { knownIncident } from '../cases/late-work.js';
-import { filterInput } from '../cases/listing.js';
+import { filterInput } from '../cases/filters.js';
 import { listIncidents } from '../models/incident-lists.js';
 import { noteChange } from '../cases/notes.js';
 import { prepareSubmit } from '../cases/submission.js';
@@ -23,7 +23,7 @@ import { assertOwnSite } from '../models/site.js';
 
 const router = createRouter();
 
-const viewNow = async (actor, id, now) => caseView(await caseContextOf(await findIncident(actor, id)), actor, now);
+const viewNow = async (actor, id, now) => caseView(await caseContextOf(await storedIncident(actor, id)), actor, now);
 
 router.get(
   '/incidents',
@@ -59,7 +59,7 @@ router.post(
     const content = Object.keys(req.body ?? {}).some((key) => key !== 'id') ? body : (await findDraft(actor, id))?.content;
     if (!content) {
       // The draft is gone, which for its author means that this submit has been through already.
-      if ((await findIncident(actor, id))?.reporterId !== actor.id) throw new Problem('not_found', 'There is no saved draft to submit.');
+      if ((await storedIncident(actor, id))?.reporterId !== actor.id) throw new Problem('not_found', 'There is no saved draft to submit.');
       return viewNow(actor, id, now);
     }
     let prepared;

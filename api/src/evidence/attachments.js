@@ -4,7 +4,7 @@ import { lateRoom, NO_LATE_ROOM } from '#rules/access/late-work';
 import { MAX_MEDIA, TOO_MUCH_MEDIA } from '#rules/media/media';
 import { invalid, Problem } from '#rules/problem';
 import { created, updated } from '../record/changes.js';
-import { findIncident } from '../models/incident.js';
+import { storedIncident } from '../models/incident.js';
 import { assertRoomForUpload } from '../cases/drafts.js';
 import { incidentToAddTo, knownIncident } from '../cases/late-work.js';
 import { deleteDraftMedia, DraftMedia } from '../models/draft-media.js';
@@ -32,7 +32,7 @@ const isSameFile = (a, b) => a.sha256 === b.sha256 && a.sizeBytes === b.sizeByte
 const roomIn = async (actor, incidentId) => {
   const { held, awaited } = await countMedia(incidentId, actor.id);
   const free = Math.max(MAX_MEDIA - held, 0);
-  const incident = await findIncident(actor, incidentId);
+  const incident = await storedIncident(actor, incidentId);
   const hasLeft = incident && !canRead(incident, actor);
   return hasLeft ? { room: lateRoom({ free, awaited }), refusal: NO_LATE_ROOM } : { room: free, refusal: TOO_MUCH_MEDIA };
 };

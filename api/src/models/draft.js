@@ -74,3 +74,7 @@ export const findSubmitFacts = ({ orgId }, id, siteId) =>
           (SELECT to_jsonb(d) FROM drafts d WHERE id = ${id}) AS draft`,
     'submit facts'
   );
+
+/** Cuts drafts loose from the inbox items that were returned. What was typed in them stays their author's. */
+export const untieDrafts = (externalEvents) =>
+  rows(sql`UPDATE drafts SET "sourceEventId" = NULL WHERE id = ANY(${externalEvents.map(({ draftId }) => draftId)}::uuid[])`);

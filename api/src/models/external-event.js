@@ -72,9 +72,5 @@ export const timesOf = async (ids, timePath = '') => {
 export const eventOfDraft = async (draft) =>
   draft?.sourceEventId ? row(sql`SELECT * FROM external_events WHERE id = ${draft.sourceEventId} AND "draftId" = ${draft.id}`) : undefined;
 
-/** Cuts drafts loose from the events that were returned. What was typed in them stays their author's. */
-export const untieDrafts = (events) =>
-  rows(sql`UPDATE drafts SET "sourceEventId" = NULL WHERE id = ANY(${events.map(({ draftId }) => draftId)}::uuid[])`);
-
 /** The events that wait in a member's drafts. */
 export const eventsHeldBy = (member) => rows(sql`SELECT * FROM external_events WHERE "handledBy" = ${member.id} AND "draftId" IS NOT NULL`);

@@ -40,7 +40,7 @@ const columns = {
 export const Incident = defineRecorded('incident', 'incidents', columns);
 
 /** An incident of the member's organization, whoever may see it, or undefined. It is for a decision: a reply goes through `caseView`. */
-export const findIncident = async ({ orgId }, id) => {
+export const storedIncident = async ({ orgId }, id) => {
   const found = await row(sql`SELECT * FROM incidents WHERE id = ${id} AND "orgId" = ${orgId}`, 'incident');
   delete found?.search;
   return found;
@@ -48,7 +48,7 @@ export const findIncident = async ({ orgId }, id) => {
 
 /** An incident that the member may open, or a 404. */
 export const readIncident = async (actor, id) => {
-  const incident = await findIncident(actor, id);
+  const incident = await storedIncident(actor, id);
   if (!incident || !canRead(incident, actor)) throw new Problem('not_found');
   return incident;
 };

@@ -31,7 +31,9 @@ export const createSession = async (memberId, passwordHash) => {
   );
 };
 
-export const findLiveSession = (id) => Session.findOne({ where: { id, expiresAt: { [Op.gt]: fn('now') } } });
+export const findLiveSessions = (ids) => Session.findAll({ where: { id: ids, expiresAt: { [Op.gt]: fn('now') } } });
+
+export const findLiveSession = async (id) => (await findLiveSessions([id]))[0];
 
 /** Extends a session and sets its generation. Returns it, or undefined if it is past that generation. */
 export const advanceSession = (id, generation) =>

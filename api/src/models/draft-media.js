@@ -1,26 +1,12 @@
 import { DataTypes } from 'sequelize';
 import { rows, sql } from '../db/query.js';
 import { defineUnrecorded } from './define.js';
+import { MEDIA_COLUMNS } from './media.js';
 
-const { DATE, INTEGER, TEXT, UUID } = DataTypes;
+const { UUID } = DataTypes;
 
-const columns = {
-  id: { type: UUID, primaryKey: true },
-  orgId: UUID,
-  incidentId: UUID,
-  memberId: UUID,
-  kind: TEXT,
-  sizeBytes: INTEGER,
-  sha256: TEXT,
-  uploadState: TEXT,
-  storageKey: TEXT,
-  mimeType: TEXT,
-  durationSeconds: INTEGER,
-  createdAt: DATE,
-  sealedAt: DATE,
-  sealedBy: UUID,
-  sealReason: TEXT,
-};
+// A submit moves these rows into `media`, so the two tables have the same columns.
+const columns = { id: { type: UUID, primaryKey: true }, orgId: UUID, ...MEDIA_COLUMNS };
 
 export const DraftMedia = defineUnrecorded('draft_media', columns);
 

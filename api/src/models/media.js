@@ -4,7 +4,7 @@ import { defineRecorded } from './define.js';
 
 const { DATE, INTEGER, TEXT, UUID } = DataTypes;
 
-const columns = {
+export const MEDIA_COLUMNS = {
   incidentId: UUID,
   memberId: UUID,
   kind: TEXT,
@@ -20,7 +20,7 @@ const columns = {
   sealReason: { type: TEXT, changeable: true },
 };
 
-export const Media = defineRecorded('media', 'media', columns);
+export const Media = defineRecorded('media', 'media', MEDIA_COLUMNS);
 
 /** The organization's sealed items that have the same bytes as any of these, the earliest seal first. */
 export const sealsOn = (orgId, items) =>

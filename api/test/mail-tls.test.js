@@ -23,7 +23,7 @@ test('a relay that offers no STARTTLS gets a reset code only if it is on loopbac
     server.output = '';
     await server.start();
     await doorOf(server).askReset(email);
-    await eventually(() => mailbox.unread.length > 0 || server.output.includes('reset e-mail: Error ETLS'));
+    await eventually(() => mailbox.unread.length > 0 || server.output.includes('Error ETLS'));
     assert.deepEqual(mailbox.unread, [], url);
   }
 });

@@ -72,3 +72,12 @@ test("an upload's failure shows in another tab without ending that tab's own del
   await first.saveUpload(first.storage, { ...upload, failure: { message: 'Cut off' } });
   await waitFor(() => expect(second.findUpload('photo')).toMatchObject({ failure: { message: 'Cut off' }, awaitsRetry: true }));
 });
+
+test('work that could not be read is read at the next try, with no new sign-in', async () => {
+  const tab = openTab();
+  await tab.storage.set('uploads/photo', { id: 'photo', queuedAt: 1 });
+  jest.spyOn(tab.storage, 'entries').mockRejectedValueOnce(new Error('The database is locked'));
+  await expect(tab.uploadsState.load()).rejects.toThrow('locked');
+  await tab.uploadsState.load();
+  expect(tab.findUpload('photo')).toEqual({ id: 'photo', queuedAt: 1 });
+});

@@ -53,8 +53,15 @@ export const savedAtom = (name, { sortBy, toDisk = same, fromDisk = same, merge 
     if (isSignedIn(storage) && !addsNothing) state.set(arrange(new Map([...saved, ...(shown ?? [])])));
   };
 
-  /** Reads the folder into memory, once for each sign-in. */
-  const load = async () => currentAccount() && (loading ??= showSaved(memberStorage()));
+  /** Reads the folder into memory, once for each sign-in. After a failure, the next call tries again. */
+  const load = async () => {
+    if (!currentAccount()) return;
+    loading ??= showSaved(memberStorage());
+    await loading.catch((error) => {
+      loading = null;
+      throw error;
+    });
+  };
 
   /** Changes the disk, and with it the other tabs, but not this tab's memory. With no value it removes the key. */
   const write = async (id, value, storage, details) => {

@@ -2,7 +2,7 @@
 import { DAY } from '../time/clock.js';
 
 /** How long after leaving a case a member's earlier work is still accepted. */
-export const LATE_DAYS = 7;
+const LATE_DAYS = 7;
 
 // When work was made is only the device's word, so it must not be enough to use up a case's places for files.
 const LATE_FILES_AWAITED = 10;

@@ -2,7 +2,7 @@
 // The code is a keyed hash of the grant's terms, so it opens no grant whose member, role or expiry was altered in the database.
 import { base32crockford } from '@scure/base';
 import { CODE_LENGTH, showCode } from '#rules/accounts/codes';
-import { Code } from '../models/code.js';
+import { Code, openGrants } from '../models/code.js';
 import { updated } from '../record/changes.js';
 import { keyedHash, sameHash } from '../secrets.js';
 
@@ -30,3 +30,7 @@ export const grantOfCode = async (model, code) => {
 export const used = (entity, grant) => updated(entity, grant, { state: 'used' }, { action: 'use' });
 
 export const revoked = (entity, grant) => updated(entity, grant, { state: 'revoked' }, { action: 'revoke' });
+
+/** The changes that revoke some `openGrants`, except the one with the id `keptId`. */
+export const revokeGrants = async (model, orgId, where, keptId) =>
+  (await openGrants(model, orgId, where)).filter(({ id }) => id !== keptId).map((grant) => revoked(model.options.entity, grant));

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, toIso } from '#rules/time/clock';
+import { openGrants } from '../models/code.js';
 import { storePassword } from '../models/credential.js';
 import { memberByEmail } from '../models/member.js';
 import { queueResetMail, ResetMail } from '../models/reset-mail.js';
-import { findOpenReset, openResetsFor } from '../models/reset.js';
+import { Reset } from '../models/reset.js';
 import { endSessionsOf } from '../models/session.js';
 import { created, noted } from '../record/changes.js';
 import { record } from '../record/write.js';
-import { revoked, storeCode, withCode } from './codes.js';
+import { revokeGrants, storeCode, withCode } from './codes.js';
 import { isSealed } from './credentials.js';
 
 const LIFE = { email: HOUR, director: 24 * HOUR, operator: 24 * HOUR };
@@ -24,7 +25,7 @@ const issued = (reset) => created('reset', reset, { action: 'issue' });
 export const issueReset = async (member, terms) => {
   const reset = newReset(member, terms);
   return {
-    changes: [issued(reset), ...(await openResetsFor(member)).map((earlier) => revoked('reset', earlier))],
+    changes: [issued(reset), ...(await revokeGrants(Reset, member.orgId, { memberId: member.id }))],
     alongside: async () => {
       await storeCode(reset);
       await endSessionsOf(member.id);
@@ -33,16 +34,13 @@ export const issueReset = async (member, terms) => {
 };
 
 /** The decision that sets a password, with the `change` that records it. Every session ends, and so does every other open code. */
-export const replacePassword = async (member, passwordHash, change = noted('password', 'change', { memberId: member.id })) => {
-  const others = (await openResetsFor(member)).filter(({ id }) => id !== change.entityId);
-  return {
-    changes: [change, ...others.map((reset) => revoked('reset', reset))],
-    alongside: async () => {
-      await storePassword(member, passwordHash);
-      await endSessionsOf(member.id);
-    },
-  };
-};
+export const replacePassword = async (member, passwordHash, change = noted('password', 'change', { memberId: member.id })) => ({
+  changes: [change, ...(await revokeGrants(Reset, member.orgId, { memberId: member.id }, change.entityId))],
+  alongside: async () => {
+    await storePassword(member, passwordHash);
+    await endSessionsOf(member.id);
+  },
+});
 
 /**
  * Queues the e-mail of a code if the address has an active account. Anyone can ask, so asking signs nobody out and cancels no code,
@@ -53,8 +51,8 @@ export const mailReset = async (email) => {
   const member = await memberByEmail(email);
   if (!member?.active || !(await isSealed(member))) return;
   const decide = async () => {
-    const isWorthResending = ({ via, expiresAt }) => via === 'email' && Date.parse(expiresAt) > Date.now() + WORTH_RESENDING;
-    const open = (await openResetsFor(member)).find(isWorthResending);
+    const mailed = await openGrants(Reset, member.orgId, { memberId: member.id, via: 'email' });
+    const open = mailed.find(({ expiresAt }) => Date.parse(expiresAt) > Date.now() + WORTH_RESENDING);
     if (open) return { changes: [], alongside: () => queueResetMail(open) };
     const reset = newReset(member, { via: 'email' });
     const alongside = async () => {
@@ -67,7 +65,7 @@ export const mailReset = async (email) => {
 };
 
 const letterOf = async ({ orgId, resetId }) => {
-  const reset = await findOpenReset(orgId, resetId);
+  const [reset] = await openGrants(Reset, orgId, { id: resetId });
   if (!reset) return null;
   const minutes = Math.ceil((Date.parse(reset.expiresAt) - Date.now()) / MINUTE);
   const text = [

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import jwt from 'jsonwebtoken';
 import { Problem } from '#rules/problem';
 import { config } from '../config.js';
-import { advanceSession, createSession, endSession, findLiveSession, findSessionMember } from '../models/session.js';
+import { advanceSession, createSession, endSession, findLiveSessions, findSessionMember } from '../models/session.js';
 import { fitsSeal } from './credentials.js';
 import { keyedHash, keyFor, sameHash } from '../secrets.js';
 
@@ -38,7 +38,7 @@ export const memberOfToken = async (token) => {
 
 const sessionOfToken = async (token) => {
   const [, id, digits] = token.match(REFRESH_TOKEN) ?? [];
-  const session = id && (await findLiveSession(id));
+  const [session] = id ? await findLiveSessions([id]) : [];
   return session && sameHash(token, refreshTokenOf(session, Number(digits))) ? { ...session, generation: Number(digits) } : null;
 };
 

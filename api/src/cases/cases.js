@@ -5,6 +5,7 @@ import { Problem } from '#rules/problem';
 import { applyEvent } from '#rules/record/fold';
 import { stepsFor } from '#rules/workflows/actions';
 import { stepsOfCase } from '../models/audit-event.js';
+import { storedIncident } from '../models/incident.js';
 import { Member } from '../models/member.js';
 import { riskOf } from '../models/risk-assessment.js';
 import { raiseAlerts } from '../models/alert.js';
@@ -29,6 +30,12 @@ export const caseView = (caseContext, actor, now) => {
   const { incident, riskLevel, riskAssessedAt = null } = caseContext;
   const view = { ...incident, draft: false, riskLevel, riskAssessedAt, overdue: isOverdue(incident, now), ...stepsFor(caseContext, actor) };
   return shownCase(view, incident, actor);
+};
+
+/** The view of a case as it is stored now, or undefined. It is the reply to a write. */
+export const viewNow = async (actor, id, now) => {
+  const incident = await storedIncident(actor, id);
+  return incident && caseView(await caseContextOf(incident), actor, now);
 };
 
 /** The view of a case as it stood after the audit event with a `seq`, or at a time, replayed from the log. */

@@ -3,8 +3,7 @@ import { addendumInput, decideAddendum, inNotes } from '#rules/cases/addendum';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter } from '../middleware/router.js';
 import { announceMissing } from '../evidence/attachments.js';
-import { caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
-import { storedIncident } from '../models/incident.js';
+import { caseContextOf, decisionChanges, viewNow } from '../cases/cases.js';
 import { incidentToAddTo } from '../cases/late-work.js';
 import { noteChange } from '../cases/notes.js';
 
@@ -21,7 +20,7 @@ router.post(
       return decisionChanges(decideAddendum(caseContext, actor, { ...body, id: writeId }), [...notes, ...media]);
     };
     await write(decide, { locked: true });
-    return caseView(await caseContextOf(await storedIncident(actor, params.id)), actor, now);
+    return viewNow(actor, params.id, now);
   }
 );
 

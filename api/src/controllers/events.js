@@ -4,10 +4,10 @@ import { convertInput, inboxQuery, stepInput } from '#rules/inbox/inputs';
 import { reasonInput } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { createRouter, Page } from '../middleware/router.js';
-import { storedIncident, isReportIdTaken } from '../models/incident.js';
+import { isReportIdTaken } from '../models/incident.js';
 import { Type } from '../models/type.js';
 import { updated } from '../record/changes.js';
-import { caseView, caseContextOf } from '../cases/cases.js';
+import { viewNow } from '../cases/cases.js';
 import { draftView, saveDraft, unknownType } from '../cases/drafts.js';
 import { derivedId, returned } from '../inbox/external-events.js';
 import { listExternalEvents, readExternalEvent } from '../models/external-event.js';
@@ -53,9 +53,7 @@ router.post(
     // The draft's own id is kept free for its submit.
     await write(decide, { id: derivedId('conversion', draftId) });
     const draft = await findDraft(actor, draftId);
-    if (draft) return draftView(draft);
-    const incident = await storedIncident(actor, draftId);
-    return incident && caseView(await caseContextOf(incident), actor, now);
+    return draft ? draftView(draft) : viewNow(actor, draftId, now);
   }
 );
 

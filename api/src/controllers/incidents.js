@@ -10,7 +10,7 @@ import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, MAX_KEY, Page } from '../middleware/router.js';
 import { acknowledgingToo } from '../alerts/acknowledge.js';
-import { caseAsOf, caseView, decisionChanges, caseContextOf } from '../cases/cases.js';
+import { caseAsOf, caseView, decisionChanges, caseContextOf, viewNow } from '../cases/cases.js';
 import { storedIncident, readIncident } from '../models/incident.js';
 import { draftView } from '../cases/drafts.js';
 import { knownIncident } from '../cases/late-work.js';
@@ -22,8 +22,6 @@ import { findDraft } from '../models/draft.js';
 import { assertOwnSite } from '../models/site.js';
 
 const router = createRouter();
-
-const viewNow = async (actor, id, now) => caseView(await caseContextOf(await storedIncident(actor, id)), actor, now);
 
 router.get(
   '/incidents',

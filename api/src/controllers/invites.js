@@ -5,10 +5,11 @@ import { DAY, toIso } from '#rules/time/clock';
 import { createRouter, PUBLIC, wholeListPage, wholeListQuery } from '../middleware/router.js';
 import { Organization } from '../models/organization.js';
 import { created } from '../record/changes.js';
-import { revoked, storeCode, used, withCode } from '../accounts/codes.js';
+import { revoked, revokeGrants, storeCode, used, withCode } from '../accounts/codes.js';
 import { tryCode } from '../accounts/limits.js';
 import { assertStillDirects, enrol } from '../accounts/members.js';
-import { Invite, listOpenInvites, openInvitesTo, readInvite } from '../models/invite.js';
+import { readInOrganization } from '../models/in-organization.js';
+import { Invite, listOpenInvites } from '../models/invite.js';
 import { memberByEmail } from '../models/member.js';
 
 const LIFE = 7 * DAY;
@@ -41,7 +42,7 @@ router.post(
         const message = `${member.displayName} has this address${member.active ? ' already.' : '. Reactivate that account instead.'}`;
         throw new Problem('conflict', message, { fields: { email: message } });
       }
-      const earlier = (await openInvitesTo(invite)).map((open) => revoked('invite', open));
+      const earlier = await revokeGrants(Invite, actor.orgId, { email: body.email });
       return { changes: [created('invite', invite), ...earlier], alongside: () => storeCode(invite) };
     };
     await write(decide, { locked: true });
@@ -51,11 +52,11 @@ router.post(
 
 router.post('/invites/:id/revoke', { summary: 'Revoke an invite', roles, records: 'invite' }, async ({ actor, params, write }) => {
   await write(async () => {
-    const invite = await readInvite(actor, params.id);
+    const invite = await readInOrganization(Invite, actor, params.id);
     if (invite.state === 'used') throw new Problem('conflict', 'This invite has been accepted. Deactivate the member instead.', { current: invite });
     return [revoked('invite', invite)];
   });
-  return readInvite(actor, params.id);
+  return readInOrganization(Invite, actor, params.id);
 });
 
 router.post(
@@ -75,8 +76,7 @@ router.post('/invites/accept', { summary: 'Accept an invite, and sign in', roles
     const invite = await Invite.findByPk(id);
     assertUsable(invite, request.now, REMEDY);
     await assertAddressFree(invite);
-    const others = (await openInvitesTo(invite)).filter((other) => other.id !== id);
-    return [joining, used('invite', invite), ...others.map((other) => revoked('invite', other))];
+    return [joining, used('invite', invite), ...(await revokeGrants(Invite, orgId, { email }, id))];
   };
   return enrol(request, { orgId, email, role, takenField: 'code', decide });
 });

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { z } from 'zod';
 import { memberChangeInput } from '#rules/accounts/inputs';
 import { assertKeepsDirector, directs } from '#rules/accounts/members';
@@ -5,17 +6,18 @@ import { id } from '#rules/input';
 import { Problem } from '#rules/problem';
 import { ROLES } from '#rules/vocabulary';
 import { createRouter, wholeListPage, wholeListQuery } from '../middleware/router.js';
-import { listMembers, Member, readMember } from '../models/member.js';
+import { listInOrganization } from '../models/in-organization.js';
+import { Member, readMember } from '../models/member.js';
 import { updated } from '../record/changes.js';
-import { revoked, withCode } from '../accounts/codes.js';
+import { revokeGrants, withCode } from '../accounts/codes.js';
 import { assertStillDirects } from '../accounts/members.js';
 import { moveSeal } from '../accounts/credentials.js';
 import { issueReset } from '../accounts/resets.js';
 import { returned } from '../inbox/external-events.js';
 import { eventsHeldBy } from '../models/external-event.js';
 import { untieDrafts } from '../models/draft.js';
-import { openInvitesIssuedBy } from '../models/invite.js';
-import { openResetsForOrIssuedBy, openResetsIssuedBy, Reset } from '../models/reset.js';
+import { Invite } from '../models/invite.js';
+import { Reset } from '../models/reset.js';
 import { endSessionsOf } from '../models/session.js';
 
 const router = createRouter();
@@ -24,13 +26,13 @@ const roles = ['director'];
 // Someone who no longer directs must not get back in with a code that they issued while they did.
 const lapsedGrants = async (member) => {
   if (directs(member)) return [];
-  const invites = await openInvitesIssuedBy(member);
-  const resets = await (member.active ? openResetsIssuedBy(member) : openResetsForOrIssuedBy(member));
-  return [...invites.map((invite) => revoked('invite', invite)), ...resets.map((reset) => revoked('reset', reset))];
+  const issued = { issuedBy: member.id };
+  const resets = member.active ? issued : { [Op.or]: [issued, { memberId: member.id }] };
+  return [...(await revokeGrants(Invite, member.orgId, issued)), ...(await revokeGrants(Reset, member.orgId, resets))];
 };
 
 router.get('/members', { summary: 'List the members, past ones included', roles: ROLES, query: wholeListQuery }, async ({ actor, query }) =>
-  wholeListPage(await listMembers(actor, query), query)
+  wholeListPage(await listInOrganization(Member, actor, query), query)
 );
 
 router.patch(

@@ -2,7 +2,7 @@
 import { seesAllShifts } from '#rules/access/shifts';
 import { SEVERITIES } from '#rules/vocabulary';
 import { caseMinutes, countIncidents, expensesByMonth, highRiskOpenCases, shiftMinutes, spanAtSites } from '../models/dashboard-figures.js';
-import { Site } from '../models/site.js';
+import { sitesOf } from '../models/site.js';
 
 const tally = async (context, name, keyOf, keys = []) => {
   const counts = new Map(keys.map((key) => [key, 0]));
@@ -34,7 +34,7 @@ const FIGURES = {
 
 /** Each widget with its `rows`, over what the member may see. Widgets with the same filter share one count of incidents. */
 export const withFigures = async (actor, widgets, asked, now) => {
-  const span = spanAtSites(await Site.findAll({ where: { orgId: actor.orgId } }), asked, now);
+  const span = spanAtSites(await sitesOf(actor.orgId), asked, now);
   const contexts = new Map();
   const contextFor = (filter) => {
     const key = JSON.stringify([filter.siteId, filter.typeId, filter.severity]);

@@ -1,6 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { defineRecorded } from './define.js';
-import { listInOrganization, readInOrganization } from './in-organization.js';
+import { readInOrganization } from './in-organization.js';
 
 const { BOOLEAN, DATE, TEXT } = DataTypes;
 
@@ -18,5 +18,3 @@ export const Member = defineRecorded('member', 'members', columns, { governs: tr
 export const memberByEmail = (email) => Member.findOne({ where: { email } });
 
 export const readMember = (actor, id) => readInOrganization(Member, actor, id);
-
-export const listMembers = (actor, query) => listInOrganization(Member, actor, query);

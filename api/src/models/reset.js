@@ -1,4 +1,4 @@
-import { DataTypes, fn, Op } from 'sequelize';
+import { DataTypes } from 'sequelize';
 import { rows, sql } from '../db/query.js';
 import { defineRecorded } from './define.js';
 
@@ -14,16 +14,6 @@ const columns = {
 };
 
 export const Reset = defineRecorded('reset', 'resets', columns);
-
-const openResets = (where) => Reset.findAll({ where: { ...where, state: 'pending', expiresAt: { [Op.gt]: fn('now') } } });
-
-export const findOpenReset = async (orgId, id) => (await openResets({ orgId, id }))[0];
-
-export const openResetsFor = ({ orgId, id }) => openResets({ orgId, memberId: id });
-
-export const openResetsIssuedBy = ({ orgId, id }) => openResets({ orgId, issuedBy: id });
-
-export const openResetsForOrIssuedBy = ({ orgId, id }) => openResets({ orgId, [Op.or]: { memberId: id, issuedBy: id } });
 
 const MAX_NOTICES = 25;
 

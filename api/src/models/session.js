@@ -33,8 +33,6 @@ export const createSession = async (memberId, passwordHash) => {
 
 export const findLiveSessions = (ids) => Session.findAll({ where: { id: ids, expiresAt: { [Op.gt]: fn('now') } } });
 
-export const findLiveSession = async (id) => (await findLiveSessions([id]))[0];
-
 /** Extends a session and sets its generation. Returns it, or undefined if it is past that generation. */
 export const advanceSession = (id, generation) =>
   row(sql`UPDATE sessions SET generation = ${generation}, "expiresAt" = ${IDLE_UNTIL} WHERE id = ${id} AND generation <= ${generation} RETURNING *`);

@@ -1,7 +1,6 @@
 import { DataTypes } from 'sequelize';
 import { invalid } from '#rules/problem';
 import { defineRecorded } from './define.js';
-import { listInOrganization, readInOrganization } from './in-organization.js';
 
 const { BOOLEAN, DATE, TEXT } = DataTypes;
 
@@ -13,10 +12,6 @@ const columns = {
 };
 
 export const Site = defineRecorded('site', 'sites', columns, { governs: true });
-
-export const readSite = (actor, id) => readInOrganization(Site, actor, id);
-
-export const listSites = (actor, query) => listInOrganization(Site, actor, query);
 
 export const sitesOf = (orgId) => Site.findAll({ where: { orgId } });
 

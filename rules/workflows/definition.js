@@ -15,8 +15,8 @@ const MAX_STATUSES = 50;
 const MAX_TRANSITIONS = 2500;
 const MAX_DEMANDS = 5000;
 const MAX_DUE_HOURS = 87_600;
-export const REQUIREMENTS = ['note', 'assignee', 'risk'];
-export const EXCLUSIONS = ['reporter', 'assignee'];
+const REQUIREMENTS = ['note', 'assignee', 'risk'];
+const EXCLUSIONS = ['reporter', 'assignee'];
 
 export const statusName = text(100);
 export const transitionLabel = text(100);

@@ -28,7 +28,7 @@ export const withTrueTime = (write) => {
   return { ...write, stamp, body: allCorrected(write.body), preview: allCorrected(write.preview) };
 };
 
-/** The case that a write is addressed to, if any. */
+/** The case that a write is addressed to, if any. A stored write names it only in its path. */
 export const caseOf = (write) => write.path.match(/^\/incidents\/([^/]+)\//)?.[1];
 
 /**

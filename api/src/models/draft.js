@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { raw, row, rows, sql } from '../db/query.js';
+import { row, rows, sql } from '../db/query.js';
 import { defineUnrecorded } from './define.js';
 
 const { DATE, JSONB, UUID } = DataTypes;
@@ -64,7 +64,9 @@ export const upsertDraft = (actor, id, json, { sourceEventId = null, replaces = 
 /** Removes the member's draft, and returns it if there was one. */
 export const removeDraft = (actor, id) => row(sql`DELETE FROM drafts WHERE id = ${id} AND "reporterId" = ${actor.id} RETURNING *`);
 
-const lastEventOf = (orgId, entity) => sql`(SELECT max(seq) FROM audit_events WHERE "orgId" = ${orgId} AND entity = '${raw(entity)}')`;
+// A range of one entity, in order, keeps the planner to the index on entity. With `=` it may read the whole log backwards.
+const lastEventOf = (orgId, entity) => sql`(
+  SELECT seq FROM audit_events WHERE "orgId" = ${orgId} AND entity BETWEEN ${entity} AND ${entity} ORDER BY entity DESC, seq DESC LIMIT 1)`;
 
 /** All that a submit must read, in one round trip: `lastPublish`, `hasSite`, and the `draft` with this id, whoever owns it. */
 export const findSubmitFacts = ({ orgId }, id, siteId) =>

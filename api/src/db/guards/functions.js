@@ -1,4 +1,6 @@
 // The database functions that apply events to the recorded tables, and refuse every other change.
+// Their plans are cached, perhaps while the tables are empty and any index looks as good as another. So each lookup asks for an order
+// that only the right index gives.
 import { columnList } from '../catalog.js';
 import { RECORDED_TABLES } from '../tables.js';
 
@@ -55,7 +57,7 @@ DECLARE
         WHERE "orgId" = org AND entity = 'incident' AND before IS NULL AND seq < below ORDER BY seq DESC LIMIT 1)
       UNION ALL
       (SELECT seq, after ->> 'lastNumber' FROM audit_events
-        WHERE "orgId" = org AND entity = 'record' AND action = 'resume' AND seq < below ORDER BY seq DESC LIMIT 1)
+        WHERE "orgId" = org AND entity BETWEEN 'record' AND 'record' AND action = 'resume' AND seq < below ORDER BY entity DESC, seq DESC LIMIT 1)
     ) found ORDER BY seq DESC LIMIT 1);
 BEGIN
   RETURN CASE WHEN last ~ '^[0-9]{1,9}$' THEN last::integer ELSE 0 END;
@@ -146,9 +148,10 @@ BEGIN
   PERFORM lock_record(NEW."orgId");
   NEW.seq := coalesce((SELECT seq + 1 FROM audit_events WHERE "orgId" = NEW."orgId" ORDER BY seq DESC LIMIT 1), 0);
   IF NEW.seq > seen + 1 THEN
-    IF NEW.seq > seen + ${MOST_EVENTS_MISSED} OR EXISTS (
-      SELECT FROM audit_events WHERE "orgId" = NEW."orgId" AND seq > seen
+    IF NEW.seq > seen + ${MOST_EVENTS_MISSED} OR (
+      SELECT true FROM audit_events WHERE "orgId" = NEW."orgId" AND seq > seen
         AND (entity IN (${GOVERNING.join(', ')}) OR "incidentId" = NEW."incidentId" OR "entityId" = NEW."entityId") IS TRUE
+      ORDER BY seq LIMIT 1
     ) THEN
       RAISE EXCEPTION 'what the decision read has changed' USING ERRCODE = 'serialization_failure';
     END IF;
@@ -164,7 +167,9 @@ BEGIN
   IF NEW.entity = 'incident' THEN
     next_number := last_number(NEW."orgId", NEW.seq) + 1;
     -- Only a forged row can hold the number already, and that must not stop reports from being filed.
-    WHILE EXISTS (SELECT FROM incidents WHERE "orgId" = NEW."orgId" AND number = next_number) LOOP next_number := next_number + 1; END LOOP;
+    WHILE next_number = (SELECT number FROM incidents WHERE "orgId" = NEW."orgId" AND number >= next_number ORDER BY number LIMIT 1) LOOP
+      next_number := next_number + 1;
+    END LOOP;
     NEW.after := NEW.after || jsonb_build_object('number', next_number);
   END IF;
   PERFORM store_row(NEW.entity, NEW.after);

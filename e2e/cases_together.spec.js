@@ -1,5 +1,5 @@
 import { ANA, BO, CASUALTIES, CY } from '../rules/cases/fixtures.js';
-import { openCase, statusOf } from './support/cases.js';
+import { beforeNextWrite, openCase, statusOf } from './support/cases.js';
 import { fill, press, sheetOf, shown, showTab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -12,10 +12,6 @@ const startCorrection = async (device, member) => {
   return page;
 };
 
-// A colleague gets in just ahead of this phone's next write, so that no refresh of the screen can show it first.
-const beforeNextWrite = (page, kind, colleague) =>
-  page.route(`**/incidents/*/${kind}`, (route) => colleague().then(() => route.continue()), { times: 1 });
-
 const fileCasualties = async (org) => {
   await org.director.put(`/types/${org.type.id}`, { ...org.type, fields: CASUALTIES });
   return org.file(org.director, { answers: { injured: [ANA, BO, CY] }, persons: [{ name: 'Dee', role: 'witness' }] });
@@ -25,6 +21,8 @@ test('two members correct different rows of a repeat, and each screen shows just
   const { id } = await fileCasualties(org);
   const first = await startCorrection(device, await org.invite('investigator'));
   const second = await startCorrection(device, org.director);
+  // Until its first edit a form follows the case, so the second member begins while Bo is still in the second row.
+  await fill(rowOf(second, 'Injured person 2'), 'Care', 'Stitches');
 
   await press(first, 'Remove Injured person 1');
   await press(first, 'Remove');
@@ -38,7 +36,6 @@ test('two members correct different rows of a repeat, and each screen shows just
   await press(first, 'Save correction');
   await expect(shown(first, 'Removed by a correction')).toBeVisible();
 
-  await fill(rowOf(second, 'Injured person 2'), 'Care', 'Stitches');
   await press(second, 'Review 1 change');
   await fill(second, 'Reason', 'Asked the nurse');
   await press(second, 'Save correction');

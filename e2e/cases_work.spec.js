@@ -1,5 +1,5 @@
 import { createOrganization } from '../api/test/support/organization.js';
-import { openCase, statusOf, takeAction } from './support/cases.js';
+import { beforeNextWrite, openCase, statusOf, takeAction } from './support/cases.js';
 import { boxOf, press } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { storedOn } from './support/storage.js';
@@ -113,9 +113,12 @@ test("a correction survives a reload, never undoes a colleague's unseen, and kee
 
   await test.step("a colleague's change of the same entry is shown before it is replaced", async () => {
     const changes = { location: 'Gate 5', title: 'Door forced open' };
-    await org.director.post(`/incidents/${id}/corrections`, { baseVersion: 1, changes, reason: 'Seen on camera' });
+    await beforeNextWrite(page, 'corrections', () =>
+      org.director.post(`/incidents/${id}/corrections`, { baseVersion: 1, changes, reason: 'Seen on camera' })
+    );
     await press(page, 'Save correction');
     await expect(page.getByText('Someone else has just changed this to: Gate 5')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Save correction' })).toBeDisabled();
     await press(page, 'Replace with my correction');
   });
 

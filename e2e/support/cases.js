@@ -20,3 +20,7 @@ export const takeAction = async (page, label, note) => {
   await page.getByRole('button', { name: /^Move to / }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 };
+
+// A colleague gets in just ahead of this phone's next write, so that no refresh of the screen can show it first.
+export const beforeNextWrite = (page, kind, colleague) =>
+  page.route(`**/incidents/*/${kind}`, (route) => colleague().then(() => route.continue()), { times: 1 });

@@ -48,12 +48,15 @@ const ReviewSheet = ({ caseContext, correction, onReason, onSaved, onClose }) =>
   const after = correctedCase(caseContext.type, present, correctionFor(caseContext.type, correction, present));
   const paths = changedPaths(present, after);
   const clashes = clashingPaths(paths, base, present);
+  const hasClash = clashes.length > 0;
   const reasonField = form.field('reason');
 
   const footer = (
     <Stack>
       {Boolean(form.error) && <Notice tone="danger" message={form.error} />}
-      <Button label={clashes.length > 0 ? 'Replace with my correction' : 'Save correction'} busy={form.busy} onPress={form.submit} />
+      {/* A colleague's change can arrive at any moment, so a tap meant for Save must never land on Replace. */}
+      {hasClash && <Button label="Replace with my correction" busy={form.busy} onPress={form.submit} />}
+      <Button label="Save correction" disabled={hasClash} busy={form.busy && !hasClash} onPress={form.submit} />
     </Stack>
   );
   return (

@@ -82,7 +82,7 @@ test('whoever moves a case second is shown its new state, and keeps what they ty
   await openCase(page, 'Door forced');
   await press(page, 'Close');
   await boxOf(page, 'Note').fill('False alarm');
-  await org.director.post(`/incidents/${incident.id}/transitions`, { from: 'Open', to: 'Investigating' });
+  await beforeNextWrite(page, 'transitions', () => org.director.post(`/incidents/${incident.id}/transitions`, { from: 'Open', to: 'Investigating' }));
   await press(page, 'Move to Closed');
 
   await expect(page.getByText('It is now Investigating. Your move was not applied.')).toBeVisible();

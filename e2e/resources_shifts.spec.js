@@ -10,7 +10,8 @@ test('an officer with an open shift cannot start another', async ({ org, device 
   const page = await device(officer);
   await showTab(page, 'Activity');
   await press(page, 'Start shift');
-  await officer.post('/shifts', { siteId: org.site.id });
+  // Another device gets in just ahead of this one, so that no refresh of the screen can show its shift first.
+  await page.route('**/shifts', (route) => officer.post('/shifts', { siteId: org.site.id }).then(() => route.continue()), { times: 1 });
   await press(page, 'Start');
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('You already have an open shift. End it before you start another.');
   expect(await officer.get('/shifts')).toHaveLength(1);
